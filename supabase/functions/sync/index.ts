@@ -1,0 +1,2 @@
+import { serveJson } from '../_shared/server/http.ts';
+serveJson(() => Promise.resolve({}));
