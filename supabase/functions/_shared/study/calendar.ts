@@ -1,0 +1,87 @@
+import { type Day, daysBetween, shiftDay } from './days.ts';
+import { capDayFor, isHeldByCap, type Standing } from './exam-cap.ts';
+import type { Importance } from './exams.ts';
+
+/** The most that any day gets on top of its own reviews, from an absence or from the exam cap. */
+export const MOVED_A_DAY = 15;
+const BRING_FORWARD_DAYS = 13;
+
+export interface Review extends Standing {
+  topicId: string;
+  importance: Importance;
+}
+
+export interface Calendar {
+  days: Map<Day, Review[]>;
+  /** Due before the first day, most pressing first. Each is also on a day or in `ifTimeAllows`. */
+  carried: Review[];
+  /** No day before the exam has room for these. */
+  ifTimeAllows: Review[];
+}
+
+const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+export const mostPressingFirst = (a: Review, b: Review): number =>
+  b.importance - a.importance || ascending(a.dueOn, b.dueOn) || ascending(a.topicId, b.topicId);
+
+const longestUnseenFirst = (a: Review, b: Review): number =>
+  b.importance - a.importance ||
+  ascending(a.lastRatedOn, b.lastRatedOn) ||
+  ascending(a.topicId, b.topicId);
+
+function place({ days }: Calendar, day: Day, reviews: Review[]): void {
+  const placed = days.get(day);
+  if (placed) placed.push(...reviews);
+  else if (reviews.length > 0) days.set(day, reviews);
+}
+
+/** Fills the cap day, then as few days before it as the excess needs. Returns what is left. */
+function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Day): Review[] {
+  const stretchStart = shiftDay(capDay, -BRING_FORWARD_DAYS);
+  held.sort(longestUnseenFirst);
+  const unrevised = held.filter(({ lastRatedOn }) => lastRatedOn < stretchStart);
+  const revised = held.filter(({ lastRatedOn }) => lastRatedOn >= stretchStart);
+
+  const room = MOVED_A_DAY * Math.min(BRING_FORWARD_DAYS, daysBetween(firstDay, capDay));
+  const forward = unrevised.splice(0, Math.min(room, held.length - MOVED_A_DAY));
+  for (let daysBefore = 1; forward.length > 0; daysBefore++) {
+    place(calendar, shiftDay(capDay, -daysBefore), forward.splice(-MOVED_A_DAY));
+  }
+
+  const rest = unrevised.concat(revised);
+  place(calendar, capDay, rest.splice(0, MOVED_A_DAY));
+  return rest;
+}
+
+/** Returns those that would fall after `lastDay`. */
+function placeCarried(calendar: Calendar, firstDay: Day, lastDay: Day | null): Review[] {
+  const carried = calendar.carried.sort(mostPressingFirst);
+  for (let start = 0; start < carried.length; start += MOVED_A_DAY) {
+    const day = shiftDay(firstDay, start / MOVED_A_DAY);
+    if (lastDay && day > lastDay) return carried.slice(start);
+    place(calendar, day, carried.slice(start, start + MOVED_A_DAY));
+  }
+  return [];
+}
+
+/** Gives each review a day from `firstDay` on, so that no day has a pile. */
+export function layOut(
+  reviews: Review[],
+  firstDay: Day,
+  { today, examDate }: { today: Day; examDate: Day | null },
+): Calendar {
+  const capDay = capDayFor(examDate, today);
+  const isCapAhead = capDay !== null && capDay >= firstDay;
+  const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [] };
+  const held: Review[] = [];
+  for (const review of reviews) {
+    if (isHeldByCap(review, capDay)) (isCapAhead ? held : calendar.carried).push(review);
+    else if (review.dueOn < firstDay) calendar.carried.push(review);
+    else place(calendar, review.dueOn, [review]);
+  }
+  const lastDay = capDay && today > capDay ? examDate : capDay;
+  calendar.ifTimeAllows = placeCarried(calendar, firstDay, lastDay).concat(
+    isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : [],
+  );
+  return calendar;
+}

@@ -1,0 +1,69 @@
+import { type Day, daysBetween, istDay } from './days.ts';
+import { oldestFirst, type ReviewEvent } from './entries.ts';
+import type { Standing } from './exam-cap.ts';
+import type { Importance } from './exams.ts';
+import { type DatedRating, scheduleTopic } from './schedule.ts';
+
+/** What a topic's events come to once the undone ones are left out. */
+export interface TopicHistory {
+  /** As it was at the first rating, so that no past interval is ever rewritten. */
+  importance: Importance;
+  ratings: DatedRating[];
+  /** The day on which the user stopped revising it, unless they have rated it since. */
+  restedOn: Day | null;
+  /** The rating or rest that Undo would void. */
+  lastEventId: string;
+}
+
+/**
+ * Time zones explain one day ahead. More than that was a wrong clock, and then the day comes from
+ * the timestamp, which the server keeps out of the future.
+ */
+const trustedDay = ({ on, at }: ReviewEvent, today: Day): Day =>
+  on > today && daysBetween(today, on) > 1 ? istDay(at) : on;
+
+/** Null until the topic has a rating. The events may come in any order. */
+export function foldEvents(events: readonly ReviewEvent[], today: Day): TopicHistory | null {
+  const voided = new Set(events.flatMap((event) => (event.kind === 'undo' ? event.voids : [])));
+  const standing = events
+    .filter(({ kind, id }) => (kind === 'rate' || kind === 'rest') && !voided.has(id))
+    .sort(oldestFirst);
+  const ratings = standing.filter((event) => event.kind === 'rate');
+  const [first] = ratings;
+  const last = standing.at(-1);
+  if (!first || !last) return null;
+  return {
+    importance: first.importance,
+    ratings: ratings.map((event) => ({ on: trustedDay(event, today), rating: event.rating })),
+    restedOn: last.kind === 'rest' ? trustedDay(last, today) : null,
+    lastEventId: last.id,
+  };
+}
+
+export interface QueueItem {
+  topicId: string;
+  importance: Importance;
+  /** Before today's ratings; null if it was not in the queue then. */
+  atDawn: Standing | null;
+  /** Null while it rests. */
+  now: Standing | null;
+}
+
+export function toQueueItem(topicId: string, history: TopicHistory, today: Day): QueueItem {
+  const { importance, ratings, restedOn } = history;
+  const standingAfter = (given: DatedRating[]): Standing | null => {
+    const last = given.at(-1);
+    if (!last) return null;
+    const { dueOn } = scheduleTopic({ importance, ratings: given, examDate: null, today });
+    return { dueOn, lastRatedOn: last.on };
+  };
+  const current = standingAfter(ratings);
+  const earlier = ratings.filter(({ on }) => on < today);
+  const atDawn = earlier.length === ratings.length ? current : standingAfter(earlier);
+  return {
+    topicId,
+    importance,
+    atDawn: restedOn && restedOn < today ? null : atDawn,
+    now: restedOn ? null : current,
+  };
+}
