@@ -1,0 +1,17 @@
+/**
+ * A body, scheme, law or term. The sentences are model-written. They hold no digits beyond those
+ * in the entry's names, because every figure in a topic must be found in the topic's sources.
+ */
+export interface GlossaryEntry {
+  /** Names that mean nothing else, the usual one first. Plurals and hyphens need no variant. */
+  names: string[];
+  /** Names with other meanings. They count only in a release that has one of `names` or `context`. */
+  ambiguousNames?: string[];
+  context?: RegExp;
+  /** Named in so many releases that it says little about any one of them. */
+  generic?: true;
+  /** One sentence on what it is. */
+  what: string;
+  /** One sentence on why it matters. It names its subject, so it reads without `what`. */
+  why: string;
+}

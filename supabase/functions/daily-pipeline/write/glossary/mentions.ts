@@ -1,0 +1,60 @@
+import type { GlossaryEntry } from './entry.ts';
+
+/** A name found in a text. Positions count words, and `end` is the word after the name. */
+export interface Mention {
+  entry: GlossaryEntry;
+  ambiguous: boolean;
+  start: number;
+  end: number;
+}
+
+// Full stops count as words, so that no name is read across two sentences.
+const WORD = /[A-Za-z\d]+|[.;:]/g;
+const ACRONYM = /^[A-Z]$|[A-Z].*[A-Z]/;
+
+function wordsOf(text: string): string[] {
+  const respelled = text
+    .replaceAll('&', ' and ')
+    .replace(/['’]s\b/g, '')
+    .replace(/\b(co)-(?=op)/gi, '$1')
+    .replace(/ization/gi, 'isation');
+  return respelled.match(WORD) ?? [];
+}
+
+const singular = (word: string) => (word.endsWith('s') ? word.slice(0, -1) : word);
+const folded = (word: string) => singular(word.toLowerCase());
+
+function isSameWord(inName: string, inText = ''): boolean {
+  const plain = ACRONYM.test(inName) ? singular : folded;
+  return plain(inName) === plain(inText);
+}
+
+/** Returns a function that finds the entries' names in one pass. The longest name at a place wins. */
+export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string) => Mention[] {
+  const names = entries
+    .flatMap((entry) =>
+      [...entry.names, ...(entry.ambiguousNames ?? [])].map((name) => ({
+        entry,
+        ambiguous: !entry.names.includes(name),
+        words: wordsOf(name),
+      })),
+    )
+    .sort((a, b) => b.words.length - a.words.length);
+  const namesByFirstWord = Map.groupBy(names, ({ words: [first = ''] }) => folded(first));
+
+  return (text) => {
+    const words = wordsOf(text);
+    const mentions: Mention[] = [];
+    let end = 0;
+    words.forEach((word, start) => {
+      if (start < end) return;
+      const found = namesByFirstWord
+        .get(folded(word))
+        ?.find((name) => name.words.every((part, at) => isSameWord(part, words[start + at])));
+      if (!found) return;
+      end = start + found.words.length;
+      mentions.push({ entry: found.entry, ambiguous: found.ambiguous, start, end });
+    });
+    return mentions;
+  };
+}
