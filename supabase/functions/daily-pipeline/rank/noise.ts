@@ -1,0 +1,38 @@
+import type { Release } from '../types.ts';
+import { anyOf } from './cues.ts';
+
+const ENFORCEMENT =
+  anyOf(`in the matter of, (?:adjudication|settlement|interim|final|release|remittance) order,
+  order (?:against|in respect of), recovery (?:certificate|proceedings), notices? of (?:demand|attachment),
+  attachment (?:order|of), show.cause, defaulter, appeal no, (?:imposes|levies) .*(?:penalty|penalties|fine),
+  penalty (?:of .* )?imposed, cancels .*(?:licen[cs]e|registration), surrender .*registration, debars?,
+  directions? under section 35 ?a, arrests, arrested, nabs, busts?, seizes, raids?, charge.?sheets?,
+  sentences .*(?:years?|imprisonment), suo motu cogni[sz]ance, sanctions list, designation of .*individuals`);
+
+const TAX_ID = /\b[A-Z]{3}[PCHF][A-Z]\d{4}[A-Z]\b/;
+
+const MARKET_ROUTINE = anyOf(`auctions?, money market operations, weekly statistical supplement,
+  reserve money for, money supply for, statement of position, premature redemption, lead bank responsibility,
+  (?:inclusion|exclusion|alteration) .*second schedule`);
+
+const CEREMONY =
+  anyOf(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
+  subhashitam, shares (?:an? article|glimpses), (?:text|rendering) of .*(?:address|speech|remarks|statement),
+  cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the,
+  (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?`);
+
+type Heading = Pick<Release, 'title' | 'source'>;
+
+/** A judgment's title names its parties, but what it decides is law. */
+const isEnforcement = ({ title, source }: Heading) =>
+  source !== 'sci' && (ENFORCEMENT.test(title) || TAX_ID.test(title));
+
+/** Why a release can never be a topic, whatever the model makes of it. */
+export function noiseReason(release: Heading & Pick<Release, 'url'>): string | undefined {
+  const { title, source, url } = release;
+  if (isEnforcement(release) || url.includes('/enforcement/'))
+    return 'enforcement against a named party';
+  if (source === 'rbi' && MARKET_ROUTINE.test(title)) return 'routine market notice';
+  if (source !== 'sci' && CEREMONY.test(title)) return 'ceremony or routine notice';
+  return undefined;
+}

@@ -1,0 +1,46 @@
+import type { ExamId } from '../../_shared/study/exams.ts';
+import { countWords } from '../../_shared/study/layers.ts';
+import type { Release } from '../types.ts';
+import { featuresOf, type Rarity } from './features.ts';
+import { type Model, perExam, predictorFrom, rarityFrom, type Scores } from './model.ts';
+import { noiseReason } from './noise.ts';
+import { judgeByRule } from './regulators.ts';
+import { subjectFor, themesOf } from './themes.ts';
+import shippedModel from './weights.json' with { type: 'json' };
+
+export interface Merit {
+  scores: Scores;
+  subjects: Record<ExamId, string>;
+  words: number;
+}
+
+export type Relevance = Merit | { noise: string };
+
+export interface Ranker {
+  rarity: Rarity;
+  judge(release: Release): Relevance;
+}
+
+export function createRanker(model = shippedModel as Model): Ranker {
+  const rarity = rarityFrom(model);
+  const predict = predictorFrom(model);
+
+  function judgeByModel(release: Release) {
+    const themes = themesOf(release);
+    return { themes, scores: predict(featuresOf(release, themes, rarity)) };
+  }
+
+  return {
+    rarity,
+    judge(release) {
+      const noise = noiseReason(release);
+      if (noise) return { noise };
+      const { scores, themes } = judgeByRule(release) ?? judgeByModel(release);
+      return {
+        scores: perExam((examId) => Number((scores[examId] ?? 0).toFixed(2))),
+        subjects: perExam((examId) => subjectFor(examId, themes)),
+        words: countWords(release.text),
+      };
+    },
+  };
+}
