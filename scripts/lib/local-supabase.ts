@@ -2,7 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
-import { waitFor } from './wait';
+import { waitFor } from './wait.ts';
 
 const DEFAULT_PORT = 54321;
 const FUNCTION_SETTINGS = 'supabase/functions/.env';

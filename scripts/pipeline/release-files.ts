@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseRelease } from '../../supabase/functions/daily-pipeline/collect/release.ts';
+import { reasonOf } from '../../supabase/functions/daily-pipeline/failure.ts';
+import type { Release } from '../../supabase/functions/daily-pipeline/types.ts';
+
+function filesAt(path: string): string[] {
+  if (!existsSync(path)) throw new Error(`There is no file or folder at ${path}.`);
+  if (!Deno.statSync(path).isDirectory) return [path];
+  const names = [...Deno.readDirSync(path)].map(({ name }) => name);
+  return names
+    .filter((name) => /^[^.].*\.jsonl$/i.test(name))
+    .sort()
+    .map((name) => join(path, name));
+}
+
+/** Parses each line of a JSON Lines file. A bad line is reported by file and line, and skipped. */
+export function readJsonLines<T>(
+  file: string,
+  parse: (json: unknown) => T,
+  report: (problem: string) => void = console.error,
+): T[] {
+  const lines = new TextDecoder().decode(Deno.readFileSync(file)).split(/\r\n?|\n/);
+  return lines.flatMap((line, index) => {
+    if (!line.trim()) return [];
+    try {
+      return [parse(JSON.parse(line))];
+    } catch (error) {
+      report(`${file}:${index + 1}: ${reasonOf(error)}`);
+      return [];
+    }
+  });
+}
+
+/** The releases of a file, or of a folder's `.jsonl` files: each address once, oldest first. */
+export function readReleases(path: string, report?: (problem: string) => void): Release[] {
+  const releases = filesAt(path).flatMap((file) => readJsonLines(file, parseRelease, report));
+  if (releases.length === 0) {
+    throw new Error(
+      `${path} holds no releases. A .jsonl file has one {url, title, publishedAt, source, issuer, text} on each line.`,
+    );
+  }
+  const firstAtEachUrl = new Map(releases.toReversed().map((release) => [release.url, release]));
+  return [...firstAtEachUrl.values()].sort((a, b) =>
+    a.publishedAt + a.url < b.publishedAt + b.url ? -1 : 1,
+  );
+}
