@@ -1,7 +1,6 @@
 import { lengthProblems, type Question } from '../../_shared/study/layers.ts';
 import type { NewsEvent, TopicDraft } from '../types.ts';
-import { isAmong, takeDates } from './dates.ts';
-import { figuresMissingFrom } from './figures.ts';
+import { claimsMissingFrom } from './claims.ts';
 import { pressLanguageIn } from './press-language.ts';
 
 export const TITLE_MAX_CHARACTERS = 160;
@@ -26,17 +25,6 @@ function questionProblems({ stem, options, correctIndex, explanation }: Question
   ].flatMap((fault) => (fault ? [`A question ${fault}.`] : []));
 }
 
-/** Returns a function that lists the dates and figures of a text that the sources do not state. */
-function claimsMissingFrom(sources: string, releaseYear: number): (text: string) => string[] {
-  const stated = takeDates(sources).dates;
-  const missingFigures = figuresMissingFrom(sources);
-  return (text) => {
-    const { dates, rest } = takeDates(text);
-    const missingDates = dates.filter((date) => !isAmong(date, stated, releaseYear));
-    return [...missingDates.map((date) => date.text), ...missingFigures(rest)];
-  };
-}
-
 /** "Statement 2" and "1 only" point into the stem, and claim nothing. */
 const withoutStatementNumbers = (text: string): string =>
   text.replace(
@@ -47,13 +35,7 @@ const withoutStatementNumbers = (text: string): string =>
 /** What is wrong with a topic from any writer. Empty when it may be published. */
 export function checkTopic(draft: TopicDraft, event: NewsEvent): string[] {
   const questions = [...draft.questions, ...draft.angles.map((angle) => angle.sampleQuestion)];
-  const sources = event.releases
-    .map(({ title, text, publishedAt }) => `${title} | ${text} | ${publishedAt.slice(0, 10)}`)
-    .join(' | ');
-  const missingClaims = claimsMissingFrom(
-    sources,
-    Number(event.releases[0].publishedAt.slice(0, 4)),
-  );
+  const missingClaims = claimsMissingFrom(event.releases);
 
   // Stems and wrong options are false on purpose, so only the answers count as claims.
   const parts = Object.entries({

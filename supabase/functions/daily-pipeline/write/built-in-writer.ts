@@ -1,54 +1,47 @@
-import { EXAMS } from '../../_shared/study/exams.ts';
-import { countWords, READ_WORDS, type Question } from '../../_shared/study/layers.ts';
-import { spellDay } from '../check/dates.ts';
-import { pressLanguageIn } from '../check/press-language.ts';
+import { claimsMissingFrom } from '../check/claims.ts';
 import type { TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
-import { chanceFrom } from './questions/chance.ts';
-import { splitSentences } from './text/sentences.ts';
+import { findGlossaryEntries } from './glossary/glossary.ts';
+import { writeRead } from './layers/read.ts';
+import { writeRemember } from './layers/remember.ts';
+import { writeUnderstand } from './layers/understand.ts';
+import { writeAngle } from './layers/why-it-matters.ts';
+import { writeQuestions } from './questions/questions.ts';
+import { storyOf } from './story/story.ts';
 
-const HONORIFIC = /\b(?:Shri|Smt|Hon['’]?ble)\b\.? ?/gi;
-
-function blankQuestion(fact: string): Question {
-  const answer = Number(/\d+/.exec(fact)?.[0]);
-  const correctIndex = Math.min(answer, chanceFrom(fact).below(4));
-  const options = [0, 1, 2, 3].map((place) => String(answer + place - correctIndex));
-  return { stem: fact.replace(/\d+/, '____'), options, correctIndex, explanation: fact };
-}
+const MOST_QUESTIONS = 5;
 
 function writeTopic({ event, placements, attempt }: WritingBrief): TopicDraft {
   const [release] = event.releases;
-  const eventDate = release.publishedAt.slice(0, 10);
-  const text = release.text.replace(/\s+/g, ' ').replace(HONORIFIC, '');
-  const sentences = splitSentences(text.replace(/\btoday\b/g, `on ${spellDay(eventDate)}`))
-    .filter((sentence) => countWords(sentence) >= 6 && pressLanguageIn(sentence).length === 0)
-    .slice(attempt === 'retry' ? 1 : 0);
-  const read = [`Reported on ${spellDay(eventDate)}.`];
-  for (const sentence of sentences) {
-    if (countWords([...read, sentence].join(' ')) <= READ_WORDS.max) read.push(sentence);
-  }
-  const facts = sentences.filter((sentence) => /^\D* \d+ /.test(sentence)).slice(0, 6);
-  const questions = facts.slice(0, 3).map(blankQuestion);
-  const [sampleQuestion] = questions;
-  if (!sampleQuestion) throw new Error('The source has no figure to ask about.');
-  const title = release.title.replace(HONORIFIC, '').slice(0, 160);
+  const story = storyOf(release);
+  const read = writeRead(story);
+  const facts = writeRemember(story, read);
+
+  const missingClaims = claimsMissingFrom([release]);
+  const terms = findGlossaryEntries(story.title, [read.text, ...facts].join(' ')).filter(
+    ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
+  );
+
+  const { gaps, statements } = writeQuestions(facts, story, `${release.url} ${attempt}`);
+  const questions = [...(statements ? [statements] : []), ...gaps].slice(0, MOST_QUESTIONS);
+  const [anyQuestion] = questions;
+  if (!anyQuestion) throw new Error('The release holds nothing exact enough to ask about.');
+
   return {
-    title: /[a-z]/.test(title) ? title : title.charAt(0) + title.slice(1).toLowerCase(),
-    eventDate,
-    readText: read.join(' '),
-    understandText: sentences
-      .filter((sentence) => !read.includes(sentence))
-      .slice(0, 3)
-      .join(' '),
-    rememberFacts: [...new Set([...facts, ...sentences])].slice(0, 5),
+    title: story.title,
+    eventDate: release.publishedAt.slice(0, 10),
+    readText: read.text,
+    understandText: writeUnderstand(story, read, terms),
+    rememberFacts: facts,
     questions,
-    angles: placements.map(({ examId, subject }) => ({
-      examId,
-      whyAngle: `${EXAMS[examId].name} asks about this under ${subject}.`,
-      sampleQuestion,
+    angles: placements.map((placement) => ({
+      examId: placement.examId,
+      whyAngle: writeAngle(placement, facts, terms),
+      sampleQuestion: (placement.examId === 'UPSC_CSE' ? statements : gaps[0]) ?? anyQuestion,
     })),
   };
 }
 
+/** Writes from the release's own sentences and the glossary, with no model and no network. */
 export const builtInWriter: TopicWriter = {
   name: 'built-in',
   write: async (brief) => writeTopic(brief),

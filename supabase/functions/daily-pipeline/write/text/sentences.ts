@@ -2,7 +2,7 @@ import { DefaultAbbrMarkerOptions, split } from 'sentence-splitter';
 
 const { language } = DefaultAbbrMarkerOptions;
 const OFFICIAL_ABBREVIATIONS =
-  'Rs. Re. No. Nos. Smt. Sh. Md. Sec. Art. Pvt. Ltd. Govt. Retd. viz. approx. w.e.f. v. vs. sq. Anr. Ors. M/s. H.E.'.split(
+  'Rs. Re. No. Nos. Smt. Sh. Md. Sec. Art. Pvt. Ltd. Govt. Retd. approx. v. vs. sq. Anr. Ors. M/s. H.E.'.split(
     ' ',
   );
 const OPTIONS = {
@@ -14,5 +14,20 @@ const OPTIONS = {
   },
 };
 
-export const splitSentences = (paragraph: string): string[] =>
-  split(paragraph, OPTIONS).flatMap((node) => (node.type === 'Sentence' ? [node.raw.trim()] : []));
+// The splitter never ends a sentence inside quotes or brackets, and releases often leave them open.
+const PAIRED_MARK = /["“”‘’'()[\]]/g;
+const STOP_INSIDE_QUOTE = /\.["”’](?= [A-Z])/g;
+const INITIAL = /(?<=\b[A-Z])\./g;
+
+export function splitSentences(paragraph: string): string[] {
+  const masked = paragraph
+    .replace(STOP_INSIDE_QUOTE, '_.')
+    .replace(INITIAL, '_')
+    .replace(PAIRED_MARK, ' ');
+  const ends = split(masked, OPTIONS).flatMap((node) =>
+    node.type === 'Sentence' ? [node.range[1]] : [],
+  );
+  return ends.map((end, at) =>
+    paragraph.slice(ends[at - 1] ?? 0, at === ends.length - 1 ? undefined : end).trim(),
+  );
+}

@@ -1,0 +1,126 @@
+import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
+import { kindOf } from '../story/names.ts';
+import { attributed } from '../story/press-release.ts';
+import type { Sentence, Story } from '../story/story.ts';
+import { introduce } from '../text/abbreviations.ts';
+import { shorterForms } from '../text/shorten.ts';
+import { keywords, shareIn } from '../text/words.ts';
+import { type Gist, gistOf, repeats, worthOf } from './worth.ts';
+
+const WORDS = { least: 70, best: 80, longestLead: 58, longestSentence: 48 };
+const LEAD_CANDIDATES = 6;
+const BODY_CANDIDATES = 24;
+
+export interface Read {
+  text: string;
+  used: Sentence[];
+}
+
+interface Summary extends Read {
+  gists: Gist[];
+  worth: number;
+}
+
+/** The dated opening sentences that a summary could start with, the best first. */
+function openings(story: Story): Summary[] {
+  if (story.lead) return [{ text: story.lead, used: [], gists: [], worth: 0 }];
+  const titleWords = keywords(story.title);
+  return story.sentences
+    .slice(0, LEAD_CANDIDATES)
+    .filter((sentence) => !sentence.leansOnPrevious)
+    .flatMap((sentence, at) =>
+      shorterForms(sentence.text).map((form) => {
+        const isDated = form.includes(story.date);
+        const text = introduce(
+          isDated ? form : attributed(form, story.release),
+          story.abbreviations,
+        );
+        const worth =
+          worthOf(form, sentence, story) +
+          2 * shareIn(titleWords, keywords(text)) +
+          (isDated ? 1.5 : 0) +
+          (at === 0 ? 1.5 : 0) -
+          (sentence.opensParagraph ? 0 : 1) -
+          2 * sentence.unnamed.length -
+          0.08 * Math.max(0, countWords(text) - 42);
+        return { text, used: [sentence], gists: [gistOf(form)], worth };
+      }),
+    )
+    .filter(({ text }) => countWords(text) <= WORDS.longestLead)
+    .sort((a, b) => b.worth - a.worth);
+}
+
+const follows = (sentence: Sentence, { used }: Read) => used.at(-1)?.place === sentence.place - 1;
+
+/** Whether a reader who has seen only `before` would take the sentence as its author meant it. */
+export function isClearAfter(sentence: Sentence, before: string): boolean {
+  const seen = before.toLowerCase();
+  const isKnown = (noun: string) =>
+    seen.includes(noun.replace(/s$/, '')) && !(kindOf(noun) && sentence.about === null);
+  return !sentence.leansOnPrevious && sentence.unnamed.every(isKnown);
+}
+
+/** For each length, the summary of most worth that keeps the release's order. */
+function summariesFrom(opening: Summary, story: Story): Summary[] {
+  const candidates = story.sentences
+    .filter((sentence) => !opening.used.includes(sentence))
+    .map((sentence) => ({ sentence, worth: worthOf(sentence.text, sentence, story) }))
+    .sort((a, b) => b.worth - a.worth)
+    .slice(0, BODY_CANDIDATES)
+    .map(({ sentence }) => sentence)
+    .sort((a, b) => a.place - b.place);
+
+  const byLength = new Map([[countWords(opening.text), opening]]);
+  for (const sentence of candidates) {
+    const [inContext = [], alone = []] = [sentence.inContext, sentence.text].map((text) =>
+      shorterForms(text)
+        .filter((form) => countWords(form) <= WORDS.longestSentence)
+        .map((form) => ({
+          form,
+          gist: gistOf(form),
+          worth:
+            (worthOf(form, sentence, story) -
+              (sentence.isBackground ? 2.5 : 0) -
+              (form === text ? 0 : 0.3)) *
+            countWords(form) ** 0.8,
+        })),
+    );
+    for (const summary of [...byLength.values()]) {
+      const isNext = follows(sentence, summary);
+      if (!isNext && !isClearAfter(sentence, summary.text)) continue;
+      for (const { form, gist, worth } of isNext ? inContext : alone) {
+        if (summary.gists.some((earlier) => repeats(gist, earlier))) continue;
+        const text = `${summary.text} ${introduce(form, story.abbreviations, summary.text)}`;
+        const length = countWords(text);
+        if (
+          length > READ_WORDS.max ||
+          summary.worth + worth <= (byLength.get(length)?.worth ?? -Infinity)
+        )
+          continue;
+        byLength.set(length, {
+          text,
+          used: [...summary.used, sentence],
+          gists: [...summary.gists, gist],
+          worth: summary.worth + worth,
+        });
+      }
+    }
+  }
+  return [...byLength.values()];
+}
+
+function appeal({ text, worth }: Summary): number {
+  const length = countWords(text);
+  return worth - 1.5 * Math.max(0, length - WORDS.best) - 20 * Math.max(0, WORDS.least - length);
+}
+
+/** About 80 words: a dated opening, then the sentences that say the most. */
+export function writeRead(story: Story): Read {
+  let longest: Read = { text: '', used: [] };
+  for (const opening of openings(story).slice(0, 3)) {
+    const [best = opening] = summariesFrom(opening, story).sort((a, b) => appeal(b) - appeal(a));
+    if (countWords(best.text) >= WORDS.least) return best;
+    if (best.text.length > longest.text.length) longest = best;
+  }
+  return longest;
+}

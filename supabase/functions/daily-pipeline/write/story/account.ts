@@ -1,0 +1,16 @@
+import type { Paragraph } from '../text/paragraphs.ts';
+
+/** A release without its covering matter. Each kind of release has its own way to get there. */
+export interface Account {
+  title: string;
+  /** An opening sentence with the date, for a text that has none of its own. */
+  lead?: string;
+  /** What to call the matter in a fact that does not name it. */
+  label?: string;
+  /** The sentences of this kind of release that are not worth studying. */
+  skip?: RegExp;
+  paragraphs: (Paragraph & {
+    /** Tells how things stood before, so it may explain the news but is never drilled. */
+    isBackground?: boolean;
+  })[];
+}

@@ -1,0 +1,63 @@
+import { anyOf, countMatches, pattern, wordsLike } from './patterns.ts';
+
+/** The verbs of official prose. A tagger would do better, but not within the function's memory. */
+const VERBS =
+  `accept account achieve acknowledge add address adopt advise affirm agree aim allocate allow amend announce
+  apply appoint approve arrive assess assist attract authorise bar become begin bring build call carry celebrate chair challenge
+  clarify clear combine come commence commission complete comprise conclude conduct confirm connect consider consist
+  constitute contain continue contribute cover create cross decide declare decline decrease define
+  deliver demonstrate deploy describe develop direct disburse discover discuss dismiss emerge emphasise emphasize employ empower enable encourage
+  enhance ensure enter entail envisage establish estimate examine exceed exchange exempt expand expect export extend facilitate
+  fall file finalise find fix flag focus follow form generate get give govern grant grow guarantee help highlight hold host
+  identify implement impose improve inaugurate include incorporate increase indicate induct integrate intend introduce invite involve
+  issue join keep launch lay lead let leverage lie link lower maintain make mandate mark mean measure meet monitor move need note notify
+  observe offer open operate order organise organize outline overrule participate pass pay permit place plan play prescribe present prevent produce
+  prohibit project promote propose protect provide publish put quash raise rank reach reaffirm reason receive recognise recognize recommend record
+  reduce refer reflect register regulate reiterate reject release remain remove replace report represent require restore restrict retain reveal
+  review revise rise rule run sanction say secure seek serve set show sign simplify span specify stand start state stay stipulate
+  strengthen strike submit suggest supply support surge take target total touch track train transfer treat undertake unveil uphold use
+  violate visit vote welcome widen win witness work`.split(/\s+/);
+
+const thirdPerson = (verb: string) =>
+  `${verb.replace(/(?<![aeiou])y$/, 'ie').replace(/(s|sh|ch|x)$/, '$1e')}s`;
+const pastTense = (verb: string) =>
+  `${verb
+    .replace(/(?<![aeiou])y$/, 'i')
+    .replace(/(?<=mi|fe|pla|spa|ba|fla)([trng])$/, '$1$1')
+    .replace(/e$/, '')}ed`;
+const IRREGULAR_PAST =
+  `became began brought came cut fell found gave grew held kept laid led left made met paid ran rose said saw set spoke
+  stood struck took undertook upheld went won`.split(/\s+/);
+
+const AUXILIARY = anyOf(
+  'is, are, was, were, has, have, had, will, shall, would, should, may, must, can, cannot, could, does, do, did',
+);
+const PRESENT = `(?:${VERBS.map(thirdPerson).join('|')})`;
+const BASE = `(?:${VERBS.join('|')})`;
+export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR_PAST].join('|')})\b`;
+
+const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
+const ACTIVE_PAST_VERB = pattern()` ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
+const SUBORDINATE_CLAUSE = /\b(?:which|who|where|wherein|whether|that|if|when)\b.*?(?:,|$)/g;
+const OPENS_WITH_VERB = pattern(
+  'i',
+)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
+const OPENS_WITH_PHRASE = /^(?:To|For|By|With|[A-Z][a-z]+ing(?= (?:the|of|a|an|up|and)\b)) [^,]*$/;
+const MODAL = wordsLike('shall, will, must, may, ha(?:s|ve) been', '');
+
+/** Whether the words have a subject and a main verb, unlike a heading or an item of a list. */
+export function isWholeSentence(text: string): boolean {
+  if (OPENS_WITH_VERB.test(text)) return false;
+  if (OPENS_WITH_PHRASE.test(text) && !MODAL.test(text)) return false;
+  const mainClause = text.replace(/\([^()]*\) ?/g, '').replace(SUBORDINATE_CLAUSE, '');
+  if (PRESENT_VERB.test(mainClause) || /^(?:A|An|The|Any|Every) .* shall\b/.test(text)) return true;
+  return ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text);
+}
+
+/** Headlines capitalise their verbs and may drop the auxiliary. */
+export const headlineHasVerb = (headline: string): boolean =>
+  pattern()`${PRESENT_VERB} | ${PAST_VERB}| to ${BASE}\b`.test(headline.toLowerCase());
+
+export const hasClosedBrackets = (text: string): boolean =>
+  countMatches(text, /[([]/) === countMatches(text, /[)\]]/) &&
+  countMatches(text, /["“”]/) % 2 === 0;

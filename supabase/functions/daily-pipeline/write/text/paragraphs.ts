@@ -1,0 +1,71 @@
+import { countWords } from '../../../_shared/study/layers.ts';
+import { inHouseStyle } from './house-style.ts';
+import { pattern } from './patterns.ts';
+import { unglue } from './unglue.ts';
+import { isFunctionWord, isTitleCased } from './words.ts';
+
+export interface Paragraph {
+  text: string;
+  /** A lettered or bulleted item, which may depend on the words that open its list. */
+  isListItem: boolean;
+}
+
+const BULLET = /[•·●▪◦➢✓❖\uf0a7\uf0b7\uf0d8]/;
+const ITEM_LETTER =
+  /\(?(?:[a-z]|[ivx]{1,5}[a-z]?)[.)](?![a-z]\.)|\(\d{1,2}[A-Za-z]?\)|\d{1,2}\)|[o*–-](?= )/;
+const PARAGRAPH_NUMBER =
+  /\d{1,3}[A-Z]{0,2}(?:\.\d{1,2})*\.(?!\d)|\d{1,3}[A-Z]?(?:\.\d{1,2}|\(\w{1,4}\))+(?= [A-Z“"])|(?:[A-Z]|[IVX]{2,4})\.\d?(?= )/;
+const ITEM_MARKER = pattern()`^[“"‘]?(?:${BULLET}|${ITEM_LETTER})`;
+const MARKERS = pattern()`^(?:[“"‘]?(?:${BULLET}|${ITEM_LETTER}|${PARAGRAPH_NUMBER})(?! ?(?:[Ll]akh|[Cc]rore|[GM]W|LMT))\s*)+`;
+const PAGE_NUMBER = /^Page \d+ of \d+$/;
+const SENTENCE_END = /(?<!\b(?:Rs|Dr|Smt|No|Mr|Prof|viz))[.?!:][”"’]?$/;
+const PDF_LINE = { shortest: 55, longest: 130 };
+
+/** Pages break lines at inline tags, and PDFs at the margin. Neither ends a paragraph. */
+function continues(previous: string, line: string, isWrapped: boolean): boolean {
+  if (/^[,.;:)%]/.test(line)) return true;
+  if (MARKERS.test(line) && !(isWrapped && /[a-z,]$/.test(previous) && /^\d{3}|^\d+\.$/.test(line)))
+    return false;
+  if (SENTENCE_END.test(previous))
+    return /^[a-z]/.test(line) || (isWrapped && previous.endsWith('.'));
+  if (/^[a-z(]/.test(line) || (isWrapped && previous.length >= PDF_LINE.shortest)) return true;
+  const lastWord = previous.split(' ').at(-1) ?? '';
+  if (isFunctionWord(lastWord) || /[,.(&“‘₹–-]$|^Shri$/.test(lastWord)) return true;
+  return (
+    /^[a-z]/.test(lastWord) && !isFunctionWord(line.split(' ')[0] ?? '') && !SENTENCE_END.test(line)
+  );
+}
+
+function joinLines(text: string): string[] {
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line && !PAGE_NUMBER.test(line));
+  const isWrapped = lines.every((line) => line.length <= PDF_LINE.longest);
+  const joined: string[] = [];
+  lines.forEach((line, at) => {
+    const previous = lines[at - 1];
+    if (!previous || !continues(previous, line, isWrapped)) joined.push(line);
+    else joined.push(`${joined.pop()}${/^[B-Z]$/.test(previous) ? '' : ' '}${line}`);
+  });
+  return joined;
+}
+
+export const isHeading = (text: string): boolean =>
+  countWords(text) <= 14 && !/[.;,]$/.test(text) && (isTitleCased(text) || !text.endsWith(':'));
+
+export const proseOf = (paragraphs: Paragraph[]): string =>
+  paragraphs
+    .flatMap(({ text }) => (/[.:;]$/.test(text) && !isTitleCased(text) ? [text] : []))
+    .join(' ');
+
+/** A release's text as whole paragraphs in house style, without their numbers and bullets. */
+export function paragraphsOf(text: string): Paragraph[] {
+  return joinLines(unglue(text))
+    .flatMap((block) => block.split(pattern()`(?=${BULLET})`))
+    .map((block) => ({
+      text: inHouseStyle(block.replace(MARKERS, '')),
+      isListItem: ITEM_MARKER.test(block),
+    }))
+    .filter((paragraph) => paragraph.text);
+}

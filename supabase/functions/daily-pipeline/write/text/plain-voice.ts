@@ -1,0 +1,142 @@
+import { shiftDay, type Day } from '../../../_shared/study/days.ts';
+import { spellDay } from '../../check/dates.ts';
+import { PAST_VERB } from './grammar.ts';
+import { FULL_DATE } from './house-style.ts';
+import { anyOf, pattern, rewrite, type Rewrite } from './patterns.ts';
+import { capitalise } from './words.ts';
+
+const HONORIFIC = /\b(?:Shri|Smt|Sushri|Sh|Dr|Prof|Mr|Mrs|Ms|Thiru)\b\.? ?/;
+const STYLE_OF_ADDRESS = /\b(?:Hon['’]*ble|Honou?rable|(?:His|Her) Excellency,?|H\.E\.) ?/;
+const PERSON = /(?:[A-Z](?:[a-z]+|\.) ?){1,4}(?<! )/;
+const PRIME_MINISTER = pattern()`(?:the )?(?:Prime Minister|PM)(?: of India)?(?:,? ${HONORIFIC}?${PERSON})?`;
+const PORTFOLIOS = /(?:[A-Z(][\w()’'-]*|of|for|and|the|in|&)[,;]? /;
+
+const DIGNITARIES: Rewrite[] = [
+  [pattern('gi')`${STYLE_OF_ADDRESS}`, ''],
+  [pattern('g')`(?<=Cabinet|Affairs|\)),? chaired by ${PRIME_MINISTER},?`, ''],
+  [
+    pattern(
+      'g',
+    )`,? ?\b(?:[Uu]nder|[Ii]n line with|[Gg]uided by|[Ii]nspired by) the (?:\w+ )?(?:leadership|guidance|vision) of ${PRIME_MINISTER}(?! and),?`,
+    '',
+  ],
+  [
+    pattern(
+      'g',
+    )`(?:[Tt]he )?(?:Union )?Minister of State ${PORTFOLIOS}{1,45}?${HONORIFIC}(${PERSON}),?`,
+    'Minister of State $1',
+  ],
+  [
+    pattern(
+      'g',
+    )`(?:[Tt]he )?Union (?:Home )?Minister ${PORTFOLIOS}{1,25}?${HONORIFIC}(${PERSON}),?`,
+    'Union Minister $1',
+  ],
+  [
+    pattern(
+      'g',
+    )`(?:[Tt]he )?(Prime Minister|Vice[- ]President|President)(?: of India)?, ${HONORIFIC}(${PERSON}),?`,
+    '$1 $2',
+  ],
+  // "PM SHRI" is a scheme, and "Dr. Ambedkar" is part of many names.
+  [pattern('g')`${HONORIFIC}(?! ?(?:B\. ?R\. )?Ambedkar)(?=[A-Z])`, ''],
+  [/ [Jj]i\b/g, ''],
+];
+
+const CONNECTIVE =
+  anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
+  Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
+  In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
+const PRAISE = anyOf(
+  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, massive, whopping`,
+);
+const FLOURISH = anyOf(
+  `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving`,
+);
+
+const PRAISING_WORDS: Rewrite[] = [
+  [pattern('g')`\b([Aa])n? ${PRAISE} (?!and|of|in |for)(?=[aeioAEIO])`, '$1n '],
+  [pattern('g')`\b([Aa])n? ${PRAISE} (?!for)(?=[^aeiouAEIOU])`, '$1 '],
+  [
+    pattern(
+      'g',
+    )`(?<!\b(?:[Aa]n?|and|is|was|as|been|most)|,) ${PRAISE} (?!and|of|in |for|high|low|site|monument|city|town)`,
+    ' ',
+  ],
+];
+
+export const withoutPraise = (text: string): string => rewrite(text, PRAISING_WORDS);
+
+const ORNAMENTS: Rewrite[] = [
+  [
+    pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|in\b))+`,
+    '',
+  ],
+  [
+    /^(?:In|As|Marking) (?:an?|another|yet another) (?:major|significant|landmark|historic|key|big|important|decisive)\b[^,]*, (?=the |[A-Z])/i,
+    '',
+  ],
+  [
+    /^It (?:is|may be) (?:\w+ )?(?:noted|informed|stated|mentioned|submitted|noteworthy|to (?:note|mention)) that,? /i,
+    '',
+  ],
+  [pattern()`, (?:thereby |further )?${FLOURISH} \D*$`, '.'],
+  ...PRAISING_WORDS,
+  [/(?<!but|as|,) also\b(?! known| called)/, ''],
+  [/\b(has|have) further\b/, '$1'],
+  [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
+  [/ hereby\b/g, ''],
+];
+
+const SAID =
+  anyOf(`said, stated, informed, noted, added, highlighted, emphasi[sz]ed, underlined, underscored, observed, mentioned,
+  pointed out, remarked, stressed, reiterated, explained, asserted, told, shared, recalled, announced`);
+const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker)\b|${HONORIFIC}`;
+const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:[^,.]{0,70}? that,?|,|(?= the (?!Lok|Rajya|House)(?<=said the ))|(?<=said)(?= [A-Z])) `;
+const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|the (?:Union )?Minister|${HONORIFIC}${PERSON}) (?:further )?${SAID}\.$`;
+const IN_A_REPLY = /^In (?:a |his |her )?(?:written )?reply[^,]*, /;
+
+export const withoutDignitaries = (text: string): string => rewrite(text, DIGNITARIES).trim();
+
+/** "The Minister said that X" as "X". Courts, committees and studies keep their attribution. */
+export function reportedClaim(sentence: string): string | undefined {
+  const [attribution, speaker = ''] = ATTRIBUTION.exec(sentence) ?? [];
+  if (attribution && SPEAKER.test(speaker)) return sentence.slice(attribution.length);
+  return TRAILING_ATTRIBUTION.test(sentence)
+    ? sentence.replace(TRAILING_ATTRIBUTION, '.')
+    : undefined;
+}
+
+const NOWADAYS =
+  /^Today,? (?=.*\b(?:is|are|has|have|stands?)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|ha(?:s|ve) (?!\w+ed\b)))/;
+const RELATIVE_DAY =
+  /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
+const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
+
+/** "Today" becomes a date where it dates an event, and goes where it only means "nowadays". */
+export function withRealDates(sentence: string, publishedOn: Day): string {
+  const text = sentence.replace(NOWADAYS, '');
+  const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
+  if (!phrase) return text;
+  const date = spellDay(shiftDay(publishedOn, DAYS_AWAY[word.toLowerCase()] ?? 0));
+  if (text.includes(date)) return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?)?`, '');
+  if (pattern()`\b(?:till|until|from|as o[nf]) ${word}`.test(text))
+    return text.replace(phrase, date);
+  if (pattern()`\b(?:of|for) ${word}`.test(text)) return text;
+  if (!PAST_VERB.test(text) && !/\b(?:was|were|will|\w+ed)\b/.test(text))
+    return text.replace(` ${phrase}`, '');
+  if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
+    return text.replace(phrase, `as of ${date}`);
+  return text
+    .replace(phrase, `on ${date}`)
+    .replace(
+      pattern()`(?:ha(?:s|ve) (on ${FULL_DATE})|(on ${FULL_DATE}) ha(?:s|ve)) (?=\w+ed\b)`,
+      '$1$2 ',
+    );
+}
+
+/** A sentence without honorifics, praise, or the words that tied it to the one before. */
+export const inPlainVoice = (sentence: string): string =>
+  capitalise(
+    rewrite(capitalise(withoutDignitaries(sentence.replace(IN_A_REPLY, ''))), ORNAMENTS).trim(),
+  );

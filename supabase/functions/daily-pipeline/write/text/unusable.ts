@@ -1,0 +1,44 @@
+import { countWords } from '../../../_shared/study/layers.ts';
+import { pressLanguageIn } from '../../check/press-language.ts';
+import { hasClosedBrackets, isWholeSentence } from './grammar.ts';
+import { wordsLike } from './patterns.ts';
+
+const SENTENCE_WORDS = { min: 6, max: 95 };
+
+const NOT_FOR_STUDY = {
+  unfinished: /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e)\.$/,
+  quotation: /^[“"”][^”"]{60}|[“"][^”"]{160}/,
+  firstPerson:
+    /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|have|would|will|[a-z]+ed)\b/,
+  otherScript: /[\u0900-\u0dff]|\p{Extended_Pictographic}/u,
+  tableRow:
+    /\||(?:(?<!\S)-?\d[\d.,]*%?(?<!,) ){3}|\bS[lr]?\. ?No\b|^(?:Table|Fig(?:ure)?|Note|Source)\b/,
+  runOn:
+    /[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
+  brokenList:
+    /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|:.*:(?!\d)/,
+  pointsElsewhere:
+    wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following,
+    (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated) (?:below|above), the above, above[- ]mentioned, aforesaid, aforementioned,
+    (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
+    available (?:at|on) .*(?:website|link), ibid, herein\\w*, supra, vide`),
+  ceremony:
+    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, lauded, hailed, commended,
+    applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction|appreciation),
+    ceremonial welcome, luncheon, testament, proud`),
+  reference:
+    /\b[A-Z]+[./][A-Z]+[./][\w.]*\d|\b(?:G\.?S\.?R|S\.O)\.? ?\d|\b(?:[Cc]ircular|[Nn]otification|[Ll]etter|F\.) [Nn]o\b|\w\.(?:gov|nic|org)\.in/,
+};
+
+/** Whether a sentence is whole, is prose, and says something that could be studied. */
+export function isUsable(sentence: string): boolean {
+  const words = countWords(sentence);
+  return (
+    words >= SENTENCE_WORDS.min &&
+    words <= SENTENCE_WORDS.max &&
+    !Object.values(NOT_FOR_STUDY).some((fault) => fault.test(sentence)) &&
+    pressLanguageIn(sentence).length === 0 &&
+    hasClosedBrackets(sentence) &&
+    isWholeSentence(sentence)
+  );
+}
