@@ -3,13 +3,15 @@
  * in the entry's names, because every figure in a topic must be found in the topic's sources.
  */
 export interface GlossaryEntry {
-  /** Names that mean nothing else, the usual one first. Plurals and hyphens need no variant. */
+  /** Names that point to this entry alone. Plurals and hyphens need no variant. */
   names: string[];
   /** Names with other meanings. They count only in a release that has one of `names` or `context`. */
   ambiguousNames?: string[];
   context?: RegExp;
   /** Named in so many releases that it says little about any one of them. */
   generic?: true;
+  /** Its name heads everything that it issues, so it comes after every other match. */
+  issuer?: true;
   /** One sentence on what it is. */
   what: string;
   /** One sentence on why it matters. It names its subject, so it reads without `what`. */

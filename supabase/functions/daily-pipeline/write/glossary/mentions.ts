@@ -9,12 +9,14 @@ export interface Mention {
 }
 
 // Full stops count as words, so that no name is read across two sentences.
-const WORD = /[A-Za-z\d]+|[.;:]/g;
+const WORD = /\d+(?:[.,]+\d+)+|[A-Za-z\d]+|[.;:]/g;
 const ACRONYM = /^[A-Z]$|[A-Z].*[A-Z]/;
+const LIST_OF_ARTICLES = /\bArticles\s+\d[\w()]*(?:(?:,|,?\s+and)\s+\d[\w()]*)+/g;
 
 function wordsOf(text: string): string[] {
   const respelled = text
     .replaceAll('&', ' and ')
+    .replace(LIST_OF_ARTICLES, (list) => list.replace(/\s(?=\d)/g, ' Article '))
     .replace(/['’]s\b/g, '')
     .replace(/\b(co)-(?=op)/gi, '$1')
     .replace(/ization/gi, 'isation');

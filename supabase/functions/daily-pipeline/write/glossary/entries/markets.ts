@@ -4,6 +4,7 @@ export const MARKETS: GlossaryEntry[] = [
   {
     names: ['Securities and Exchange Board of India', 'SEBI'],
     generic: true,
+    issuer: true,
     what: 'The Securities and Exchange Board of India (SEBI) is the statutory body charged with protecting investors and with developing and regulating the securities market.',
     why: 'SEBI makes regulations, investigates breaches and passes orders, and its circulars bind exchanges, intermediaries and listed companies.',
   },
@@ -53,7 +54,7 @@ export const MARKETS: GlossaryEntry[] = [
   {
     names: ['insider trading', 'unpublished price sensitive information', 'UPSI'],
     what: 'Insider trading is dealing in a listed company’s securities while holding price-sensitive information that has not been made public.',
-    why: 'SEBI prohibits insider trading because it lets the well-connected profit at other investors’ cost and weakens trust in market prices.',
+    why: 'SEBI prohibits insider trading because it lets the well-connected profit at other investors’ cost and weakens trust in the fairness of the market.',
   },
   {
     names: ['Real Estate Investment Trust', 'REIT'],
@@ -81,6 +82,7 @@ export const MARKETS: GlossaryEntry[] = [
   },
   {
     names: ['stock broker', 'trading member'],
+    generic: true,
     what: 'A stock broker is a SEBI-registered member of a stock exchange who buys and sells securities on behalf of clients.',
     why: 'Stock brokers handle their clients’ money and securities, so the rules for them centre on preventing misuse and keeping trading systems reliable.',
   },
@@ -124,5 +126,88 @@ export const MARKETS: GlossaryEntry[] = [
     generic: true,
     what: 'The Companies Act governs how companies are formed, managed, audited and wound up, and is administered by the Ministry of Corporate Affairs.',
     why: 'The Companies Act sets directors’ duties and shareholders’ rights, the base on which SEBI’s stricter rules for listed companies rest.',
+  },
+  {
+    names: [
+      'equity derivative',
+      'commodity derivative',
+      'interest rate derivative',
+      'OTC derivative',
+      'credit derivative',
+      'derivatives contract',
+      'futures and options',
+    ],
+    ambiguousNames: ['derivative'],
+    what: 'A derivative is a contract, such as a future, option or swap, whose value depends on an underlying asset, index or rate.',
+    why: 'Derivatives let users hedge risk, but their leverage magnifies losses, so regulators rely on margins, position limits and reporting.',
+  },
+  {
+    names: ['margin trading facility', 'upfront margin', 'margin obligation', 'margin pledge'],
+    what: 'Margin is the cash or securities that an investor must put up as collateral when taking a position in the market.',
+    why: 'Margins protect brokers and clearing corporations when a client defaults, and limit how much leverage can build up in the market.',
+  },
+  {
+    names: ['Portfolio Manager', 'Portfolio Management Services'],
+    what: 'A portfolio manager is a SEBI-registered firm that manages or advises on each client’s own portfolio of securities under a contract.',
+    why: 'Portfolio management is tailored and can be riskier than a pooled mutual fund, so SEBI sets a high minimum investment for it.',
+  },
+  {
+    names: ['Investor Charter', 'SEBI Complaints Redress System'],
+    what: 'An investor charter is a statement, required by SEBI, of the services, timelines, rights and complaint channels that investors can expect from a market entity.',
+    why: 'Investors whose complaints stay unresolved can take them to SEBI’s SCORES platform and then to online dispute resolution.',
+  },
+  {
+    names: ['Registrar and Transfer Agent', 'Share Transfer Agent'],
+    ambiguousNames: ['RTA'],
+    what: 'A registrar and transfer agent (RTA) is a SEBI-registered firm that keeps an issuer’s records of investors and handles their service requests.',
+    why: 'Investors depend on registrars for duplicate certificates, changes of details and the passing of securities to heirs, where delay and fraud are the main risks.',
+  },
+  {
+    names: ['International Financial Services Centre', 'IFSCA', 'GIFT City', 'GIFT-IFSC'],
+    ambiguousNames: ['IFSC'],
+    what: 'The International Financial Services Centre at GIFT City in Gujarat hosts financial business in foreign currencies under a single regulator, the IFSCA.',
+    why: 'GIFT City is meant to bring home India-related banking, fund, insurance and leasing business that would otherwise be done in offshore centres.',
+  },
+  {
+    names: ['Corporate Social Responsibility'],
+    ambiguousNames: ['CSR'],
+    what: 'Corporate social responsibility (CSR) is the duty, under the Companies Act, of larger companies to spend a share of their profits on listed social causes.',
+    why: 'CSR spending is compulsory in India, so company boards answer for how the money is used and for any amount left unspent.',
+  },
+  {
+    names: [
+      'National Company Law Tribunal',
+      'National Company Law Appellate Tribunal',
+      'NCLT',
+      'NCLAT',
+    ],
+    what: 'The National Company Law Tribunal (NCLT) decides company law disputes and corporate insolvency cases, with appeals going to its appellate tribunal, the NCLAT.',
+    why: 'The NCLT’s speed affects how much creditors recover, because a distressed company loses value while its case is pending.',
+  },
+  {
+    names: ['Investor Education and Protection Fund', 'IEPFA', 'IEPF'],
+    what: 'The Investor Education and Protection Fund, set up under the Companies Act, holds dividends, shares and deposits that have long gone unclaimed.',
+    why: 'Rightful owners can still claim their money and shares from the authority that runs the Investor Education and Protection Fund, which also promotes investor awareness.',
+  },
+  {
+    names: ['National Financial Reporting Authority', 'NFRA'],
+    what: 'The National Financial Reporting Authority (NFRA) is the statutory body that oversees accounting and auditing standards and the auditors of listed and large companies.',
+    why: 'NFRA can investigate, fine and debar auditors, which replaced the profession’s self-regulation with independent oversight for the companies that matter most to the public.',
+  },
+  {
+    names: ['Insurance Regulatory and Development Authority', 'IRDAI'],
+    generic: true,
+    what: 'The Insurance Regulatory and Development Authority of India (IRDAI) is the statutory body that licenses and supervises insurers and protects policyholders.',
+    why: 'IRDAI’s rules on solvency, products and selling affect both how many people are insured and whether their claims are paid.',
+  },
+  {
+    names: [
+      'National Pension System',
+      'Pension Fund Regulatory and Development Authority',
+      'PFRDA',
+    ],
+    ambiguousNames: ['NPS'],
+    what: 'The National Pension System (NPS) is a contributory, market-linked retirement scheme regulated by the Pension Fund Regulatory and Development Authority.',
+    why: 'Under the NPS, a pension depends on contributions and returns, which limits the burden on public budgets but leaves market risk with the subscriber.',
   },
 ];

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { findGlossaryEntries } from './glossary.ts';
+
+const found = (title, text = '') => findGlossaryEntries(title, text).map(({ names }) => names[0]);
+const filler = (sentences) =>
+  'Officials went over the work done in each district this season. '.repeat(sentences);
+
+Deno.test('a release that names nothing has no entries', () => {
+  assert.deepEqual(found('', ''), []);
+  assert.deepEqual(found('District review', filler(3)), []);
+});
+
+Deno.test('the title outranks frequency, and frequency and earliness order the rest', () => {
+  const text = `UPI and FDI came up. ${'Talk then turned to GST once more. '.repeat(6)}`;
+  assert.deepEqual(found('Repo rate held', text), [
+    'repo rate',
+    'Goods and Services Tax',
+    'Unified Payments Interface',
+    'Foreign Direct Investment',
+  ]);
+});
+
+Deno.test('the subject of a rule comes before the lender it binds, and its issuer last', () => {
+  const title = 'Reserve Bank of India tells Payments Banks to refresh Know Your Customer files';
+  assert.deepEqual(found(title, 'The RBI said so. The RBI will check. The RBI may fine.'), [
+    'Know Your Customer',
+    'Payments Bank',
+    'Reserve Bank of India',
+  ]);
+});
+
+Deno.test('a generic name in the title outranks a specific one in the body', () => {
+  assert.equal(
+    found('New law for MSMEs', 'Disputes may go to an arbitral tribunal.')[0],
+    'Micro, Small and Medium Enterprises',
+  );
+});
+
+Deno.test('a passing mention is left out, and a long release needs more mentions', () => {
+  const thrice = 'Fees can be paid by UPI. '.repeat(3);
+  assert.deepEqual(found('Review', `${filler(10)} Fees can be paid by UPI.`), []);
+  assert.deepEqual(found('Review', filler(10) + thrice), ['Unified Payments Interface']);
+  assert.deepEqual(found('Review', filler(180) + thrice), []);
+  assert.deepEqual(found('Manuscripts', 'A plan from the Union Budget will save them.'), []);
+});
+
+Deno.test('a name followed by its acronym is one mention', () => {
+  const twice = 'Fees go through the Unified Payments Interface (UPI). '.repeat(2);
+  assert.deepEqual(found('Review', filler(10) + twice), []);
+});
+
+Deno.test('an acronym matches only as a whole word in its own case', () => {
+  assert.deepEqual(found('Orders on GeM'), ['Government e-Marketplace']);
+  assert.deepEqual(found('GEM AND JEWELLERY GROUPINGS', 'A gem from Udupi.'), []);
+});
+
+Deno.test('case, plurals, line breaks and spelling do not hide a full name', () => {
+  for (const title of ['URBAN CO-OPERATIVE BANKS', 'urban cooperative\nbank’s board']) {
+    assert.deepEqual(found(title), ['Urban Cooperative Bank']);
+  }
+  assert.deepEqual(found('Farmer Producer Organizations'), ['Farmer Producer Organisation']);
+  assert.deepEqual(found('Insolvency & Bankruptcy Code'), ['Insolvency and Bankruptcy Code']);
+});
+
+for (const [acronym, otherSense, support, name] of [
+  [
+    'CCI',
+    'It bought cotton.',
+    'It cleared a proposed combination.',
+    'Competition Commission of India',
+  ],
+  ['IBC', 'Buddhist monks met.', 'Insolvency cases fell.', 'Insolvency and Bankruptcy Code'],
+  ['PLI', 'The postal PLI scheme grew.', 'Manufacturing grew.', 'Production Linked Incentive'],
+  [
+    'NCB',
+    'It tested cement.',
+    'The Narcotics Control Bureau met.',
+    'Narcotic Drugs and Psychotropic Substances',
+  ],
+  ['MPC', 'A multipurpose centre opened.', 'Monetary policy eased.', 'Monetary Policy Committee'],
+  ['RRB', 'Railway exams begin.', 'Each has a sponsor bank.', 'Regional Rural Bank'],
+  [
+    'Article 21',
+    'The tax treaty changed.',
+    'The Constitution applies.',
+    'Article 21 of the Constitution',
+  ],
+]) {
+  Deno.test(`${acronym} needs its full name or supporting context`, () => {
+    assert.deepEqual(found(`${acronym} update`, otherSense), []);
+    assert.deepEqual(found(`${acronym} update`, support), [name]);
+  });
+}
+
+Deno.test('the longer of two overlapping names wins', () => {
+  assert.deepEqual(found('State Finance Commission reports'), ['State Finance Commission']);
+  assert.deepEqual(found('Article 21-A of the Constitution'), ['Right to Education Act']);
+});
+
+Deno.test('a name is not read across sentences or out of a longer number', () => {
+  assert.deepEqual(found('Review', 'They lack finance. Commission agents lend.'), []);
+  assert.deepEqual(found('Article 213 and Article 21.4 of the Constitution'), []);
+});
+
+Deno.test('each Article in a list is found', () => {
+  assert.deepEqual(found('Ban breaches Articles 14, 19(1)(a) and 21 of the Constitution'), [
+    'Article 14 of the Constitution',
+    'Article 19 of the Constitution',
+    'Article 21 of the Constitution',
+  ]);
+});
+
+Deno.test('a circular is not about its addressees or those it leaves out', () => {
+  const circular = 'To\nAll Mutual Funds\nAll Portfolio Managers\nMadam / Sir,\nREITs must report.';
+  assert.deepEqual(found('Reporting', circular), ['Real Estate Investment Trust']);
+  assert.deepEqual(found('Reporting', 'All funds (other than mutual funds) must report.'), []);
+});
