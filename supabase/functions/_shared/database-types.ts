@@ -10,6 +10,77 @@ export type Json =
 export type Database = {
   public: {
     Tables: {
+      entitlements: {
+        Row: {
+          expires_at: string | null
+          plan: Database["public"]["Enums"]["plan_id"] | null
+          status: Database["public"]["Enums"]["access_status"]
+          updated_at: string
+          user_id: string
+        }
+        Insert: {
+          expires_at?: string | null
+          plan?: Database["public"]["Enums"]["plan_id"] | null
+          status?: Database["public"]["Enums"]["access_status"]
+          updated_at?: string
+          user_id: string
+        }
+        Update: {
+          expires_at?: string | null
+          plan?: Database["public"]["Enums"]["plan_id"] | null
+          status?: Database["public"]["Enums"]["access_status"]
+          updated_at?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "entitlements_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      flags: {
+        Row: {
+          created_at: string
+          id: string
+          reason: string
+          resolved_at: string | null
+          topic_id: string
+          user_id: string
+        }
+        Insert: {
+          created_at?: string
+          id: string
+          reason: string
+          resolved_at?: string | null
+          topic_id: string
+          user_id: string
+        }
+        Update: {
+          created_at?: string
+          id?: string
+          reason?: string
+          resolved_at?: string | null
+          topic_id?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "flags_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "flags_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
       questions: {
         Row: {
           correct_index: number
@@ -43,6 +114,138 @@ export type Database = {
             foreignKeyName: "questions_topic_id_fkey"
             columns: ["topic_id"]
             referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      read_records: {
+        Row: {
+          read_at: string
+          topic_id: string
+          user_id: string
+        }
+        Insert: {
+          read_at: string
+          topic_id: string
+          user_id: string
+        }
+        Update: {
+          read_at?: string
+          topic_id?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "read_records_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "read_records_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      review_events: {
+        Row: {
+          change_number: number
+          happened_at: string
+          happened_on: string
+          id: string
+          importance: number | null
+          kind: Database["public"]["Enums"]["review_event_kind"]
+          rating: Database["public"]["Enums"]["rating"] | null
+          topic_id: string
+          user_id: string
+          voids: string | null
+        }
+        Insert: {
+          change_number?: number
+          happened_at: string
+          happened_on: string
+          id: string
+          importance?: number | null
+          kind: Database["public"]["Enums"]["review_event_kind"]
+          rating?: Database["public"]["Enums"]["rating"] | null
+          topic_id: string
+          user_id: string
+          voids?: string | null
+        }
+        Update: {
+          change_number?: number
+          happened_at?: string
+          happened_on?: string
+          id?: string
+          importance?: number | null
+          kind?: Database["public"]["Enums"]["review_event_kind"]
+          rating?: Database["public"]["Enums"]["rating"] | null
+          topic_id?: string
+          user_id?: string
+          voids?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "review_events_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "review_events_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      review_items: {
+        Row: {
+          due_on: string
+          ease: number
+          id: string
+          interval_days: number
+          is_resting: boolean
+          lapses: number
+          last_rating: Database["public"]["Enums"]["rating"]
+          topic_id: string
+          user_id: string
+        }
+        Insert: {
+          due_on: string
+          ease: number
+          id?: string
+          interval_days: number
+          is_resting?: boolean
+          lapses: number
+          last_rating: Database["public"]["Enums"]["rating"]
+          topic_id: string
+          user_id: string
+        }
+        Update: {
+          due_on?: string
+          ease?: number
+          id?: string
+          interval_days?: number
+          is_resting?: boolean
+          lapses?: number
+          last_rating?: Database["public"]["Enums"]["rating"]
+          topic_id?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "review_items_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "review_items_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
             referencedColumns: ["id"]
           },
         ]
@@ -85,6 +288,135 @@ export type Database = {
           url?: string
         }
         Relationships: []
+      }
+      study_windows: {
+        Row: {
+          days: number[]
+          enabled: boolean
+          id: string
+          label: string
+          minutes: number
+          position: number
+          start_time: string
+          user_id: string
+        }
+        Insert: {
+          days: number[]
+          enabled?: boolean
+          id: string
+          label: string
+          minutes: number
+          position: number
+          start_time: string
+          user_id: string
+        }
+        Update: {
+          days?: number[]
+          enabled?: boolean
+          id?: string
+          label?: string
+          minutes?: number
+          position?: number
+          start_time?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "study_windows_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      test_attempts: {
+        Row: {
+          answered_at: string
+          answers: number[]
+          change_number: number
+          id: string
+          score: number
+          started_at: string
+          submitted_at: string | null
+          test_set_id: string
+          user_id: string
+        }
+        Insert: {
+          answered_at: string
+          answers: number[]
+          change_number?: number
+          id?: string
+          score: number
+          started_at: string
+          submitted_at?: string | null
+          test_set_id: string
+          user_id: string
+        }
+        Update: {
+          answered_at?: string
+          answers?: number[]
+          change_number?: number
+          id?: string
+          score?: number
+          started_at?: string
+          submitted_at?: string | null
+          test_set_id?: string
+          user_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "test_attempts_test_set_id_fkey"
+            columns: ["test_set_id"]
+            referencedRelation: "test_sets"
+            referencedColumns: ["id"]
+          },
+          {
+            foreignKeyName: "test_attempts_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      test_sets: {
+        Row: {
+          created_at: string
+          exam_id: Database["public"]["Enums"]["exam_id"]
+          id: string
+          kind: Database["public"]["Enums"]["test_kind"]
+          question_ids: string[]
+          section: string | null
+          user_id: string | null
+          week_start: string | null
+        }
+        Insert: {
+          created_at?: string
+          exam_id: Database["public"]["Enums"]["exam_id"]
+          id?: string
+          kind: Database["public"]["Enums"]["test_kind"]
+          question_ids: string[]
+          section?: string | null
+          user_id?: string | null
+          week_start?: string | null
+        }
+        Update: {
+          created_at?: string
+          exam_id?: Database["public"]["Enums"]["exam_id"]
+          id?: string
+          kind?: Database["public"]["Enums"]["test_kind"]
+          question_ids?: string[]
+          section?: string | null
+          user_id?: string | null
+          week_start?: string | null
+        }
+        Relationships: [
+          {
+            foreignKeyName: "test_sets_user_id_fkey"
+            columns: ["user_id"]
+            referencedRelation: "users"
+            referencedColumns: ["id"]
+          },
+        ]
       }
       topic_exams: {
         Row: {
@@ -177,15 +509,171 @@ export type Database = {
         }
         Relationships: []
       }
+      users: {
+        Row: {
+          auth_subject: string
+          created_at: string
+          deletion_requested_at: string | null
+          exam_date: string | null
+          exam_id: Database["public"]["Enums"]["exam_id"] | null
+          id: string
+          review_cap_on: string | null
+          role: Database["public"]["Enums"]["user_role"]
+          settings_stamps: NonNullable<Json>
+          sync_clock: number
+          timezone: string
+          trial_ends_at: string
+        }
+        Insert: {
+          auth_subject?: never
+          created_at?: string
+          deletion_requested_at?: string | null
+          exam_date?: string | null
+          exam_id?: Database["public"]["Enums"]["exam_id"] | null
+          id: string
+          review_cap_on?: string | null
+          role?: Database["public"]["Enums"]["user_role"]
+          settings_stamps?: NonNullable<Json>
+          sync_clock?: number
+          timezone?: string
+          trial_ends_at?: string
+        }
+        Update: {
+          auth_subject?: never
+          created_at?: string
+          deletion_requested_at?: string | null
+          exam_date?: string | null
+          exam_id?: Database["public"]["Enums"]["exam_id"] | null
+          id?: string
+          review_cap_on?: string | null
+          role?: Database["public"]["Enums"]["user_role"]
+          settings_stamps?: NonNullable<Json>
+          sync_clock?: number
+          timezone?: string
+          trial_ends_at?: string
+        }
+        Relationships: []
+      }
     }
     Views: {
       [_ in never]: never
     }
     Functions: {
+      all_review_events: { Args: { account: string }; Returns: Json }
+      correct_topic: {
+        Args: { correction: Json; seen_revision: number; topic: string }
+        Returns: undefined
+      }
+      create_sectional_test: {
+        Args: {
+          exam: Database["public"]["Enums"]["exam_id"]
+          question_count: number
+          section: string
+        }
+        Returns: string
+      }
+      dismiss_flags: {
+        Args: { seen_revision: number; topic: string }
+        Returns: undefined
+      }
+      file_flag: {
+        Args: {
+          account: string
+          flag_id: string
+          reason: string
+          topic: string
+        }
+        Returns: undefined
+      }
+      flagged_topics: { Args: Record<PropertyKey, never>; Returns: Json }
+      keep_account: { Args: Record<PropertyKey, never>; Returns: undefined }
+      record_subscription: {
+        Args: {
+          expires_at: string
+          plan: Database["public"]["Enums"]["plan_id"]
+          store: string
+        }
+        Returns: undefined
+      }
+      request_deletion: { Args: { account: string }; Returns: undefined }
+      search_topics: {
+        Args: {
+          before_id?: string
+          exam?: Database["public"]["Enums"]["exam_id"]
+          from_day?: string
+          query?: string
+          subject?: string
+          to_day?: string
+        }
+        Returns: Json
+      }
+      sync_commit: {
+        Args: {
+          account: string
+          held_ids: string[]
+          seen_clock: number
+          since: number
+          writes?: Json
+        }
+        Returns: Json
+      }
+      sync_state: {
+        Args: {
+          account: string
+          entry_ids: string[]
+          set_ids: string[]
+          topic_ids: string[]
+        }
+        Returns: Json
+      }
+      test_overview: {
+        Args: {
+          exam: Database["public"]["Enums"]["exam_id"]
+          sections: string[]
+        }
+        Returns: Json
+      }
+      test_paper: { Args: { set_id: string }; Returns: Json }
+      topic_changes: {
+        Args: {
+          exam: Database["public"]["Enums"]["exam_id"]
+          needs_editions: boolean
+          since?: number
+        }
+        Returns: Json
+      }
+      topic_headings: { Args: { ids: string[] }; Returns: Json }
+      topic_texts: {
+        Args: { exam: Database["public"]["Enums"]["exam_id"]; ids: string[] }
+        Returns: Json
+      }
+      unpublish_topic: {
+        Args: { seen_revision: number; topic: string }
+        Returns: undefined
+      }
+      weekly_candidates: {
+        Args: {
+          exam: Database["public"]["Enums"]["exam_id"]
+          week_start: string
+        }
+        Returns: {
+          id: string
+          importance: number
+          is_from_week: boolean
+          subject: string
+          topic_id: string
+        }[]
+      }
     }
     Enums: {
+      access_status: "trial" | "free" | "pro" | "expired"
       exam_id: "RBI_B" | "SEBI_A" | "NABARD_AB" | "UPSC_CSE" | "CLAT_PG"
+      plan_id: "monthly" | "yearly"
+      rating: "again" | "shaky" | "good" | "easy"
+      review_event_kind: "rate" | "undo" | "read" | "rest"
+      test_kind: "weekly" | "sectional"
       topic_status: "draft" | "published" | "flagged" | "unpublished"
+      user_role: "aspirant" | "editor"
     }
     CompositeTypes: {
       [_ in never]: never
@@ -313,8 +801,14 @@ export type CompositeTypes<
 export const Constants = {
   public: {
     Enums: {
+      access_status: ["trial", "free", "pro", "expired"],
       exam_id: ["RBI_B", "SEBI_A", "NABARD_AB", "UPSC_CSE", "CLAT_PG"],
+      plan_id: ["monthly", "yearly"],
+      rating: ["again", "shaky", "good", "easy"],
+      review_event_kind: ["rate", "undo", "read", "rest"],
+      test_kind: ["weekly", "sectional"],
       topic_status: ["draft", "published", "flagged", "unpublished"],
+      user_role: ["aspirant", "editor"],
     },
   },
 } as const

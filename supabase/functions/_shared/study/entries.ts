@@ -14,7 +14,7 @@ const id = z.guid().check(z.toLowerCase());
 const stamp = { id, at: instant };
 const onTopic = { ...stamp, topicId: id, on: daySchema };
 
-const reviewEventSchemas = [
+export const reviewEventSchema = z.discriminatedUnion('kind', [
   z.object({
     ...onTopic,
     kind: z.literal('rate'),
@@ -23,7 +23,7 @@ const reviewEventSchemas = [
   }),
   z.object({ ...onTopic, kind: z.literal('undo'), voids: id }),
   z.object({ ...onTopic, kind: z.literal(['read', 'rest']) }),
-] as const;
+]);
 
 const settingsEntrySchema = z.object({
   ...stamp,
@@ -50,7 +50,7 @@ export const flagSchema = z.object({ id, topicId: id, reason: flagReasonSchema }
 
 /** What the `sync` function takes. */
 export const syncEntrySchema = z.discriminatedUnion('kind', [
-  ...reviewEventSchemas,
+  reviewEventSchema,
   settingsEntrySchema,
   attemptEntrySchema,
 ]);
@@ -61,8 +61,7 @@ export const entrySchema = z.union([
   z.extend(flagSchema, { at: instant, kind: z.literal('flag') }),
 ]);
 
-export type ReviewEvent = z.infer<(typeof reviewEventSchemas)[number]>;
-export type SettingsEntry = z.infer<typeof settingsEntrySchema>;
+export type ReviewEvent = z.infer<typeof reviewEventSchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
 export type SyncEntry = z.infer<typeof syncEntrySchema>;
 export type Entry = z.infer<typeof entrySchema>;

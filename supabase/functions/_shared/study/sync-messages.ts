@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { entitlementSchema } from './entitlement.ts';
-import { type Attempt, type ReviewEvent, SYNC_BATCH_LIMIT } from './entries.ts';
+import { attemptSchema, reviewEventSchema, SYNC_BATCH_LIMIT } from './entries.ts';
 import { settingsSchema } from './settings.ts';
 
 export const syncRequestSchema = z.object({
@@ -24,22 +24,19 @@ export const profileSchema = z.object({
   erasesAt: z.nullable(z.number()),
 });
 
+export const syncReplySchema = z.object({
+  /** A result with no refusal means that the entry is stored, now or by an earlier request. */
+  results: z.array(z.object({ id: z.nullable(z.string()), refusal: z.optional(z.string()) })),
+  /** What the device lacks, or holds in another form. */
+  events: z.array(reviewEventSchema),
+  attempts: z.array(attemptSchema),
+  cursor: z.number(),
+  hasMore: z.boolean(),
+  /** Absent when the device's tag is current. */
+  profile: z.optional(profileSchema),
+});
+
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type Profile = z.infer<typeof profileSchema>;
-
-export interface EntryResult {
-  id: string | null;
-  /** Absent when the entry is stored, now or by an earlier request. */
-  refusal?: string;
-}
-
-export interface SyncReply {
-  results: EntryResult[];
-  /** What the device lacks, or holds in another form. */
-  events: ReviewEvent[];
-  attempts: Attempt[];
-  cursor: number;
-  hasMore: boolean;
-  /** Absent when the device's tag is current. */
-  profile?: Profile;
-}
+export type SyncReply = z.infer<typeof syncReplySchema>;
+export type EntryResult = SyncReply['results'][number];
