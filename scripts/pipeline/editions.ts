@@ -1,4 +1,5 @@
 import { type Day, daysBetween, shiftDay } from '../../supabase/functions/_shared/study/days.ts';
+import type { RunReport } from '../../supabase/functions/daily-pipeline/edition/report.ts';
 import {
   completeEdition,
   type Newsroom,
@@ -6,7 +7,6 @@ import {
 import type {
   Edition,
   FinishedTopic,
-  RunReport,
 } from '../../supabase/functions/daily-pipeline/edition/store.ts';
 import {
   CANDIDATE_DAYS,
@@ -71,14 +71,6 @@ export async function makeEditions(
   const entries: Entry[] = [];
   let addedUpTo = '';
   for (const edition of editions) {
-    if ((await newsroom.store.openRun(edition)).isPublished) {
-      log(
-        edition.isSample
-          ? 'There is already an edition, so no samples were added.'
-          : `${edition.day}: already published`,
-      );
-      continue;
-    }
     const { from, before } = spanOf(edition, CANDIDATE_DAYS);
     const due = releases.filter(
       ({ publishedAt: at }) => at >= from && at >= addedUpTo && at < before,
@@ -87,7 +79,9 @@ export async function makeEditions(
     addedUpTo = before;
 
     const made = await completeEdition(edition, newsroom);
-    log(made ? describeRun(edition.day, made.report) : `${edition.day}: published by another run`);
+    if (made) log(describeRun(edition.day, made.report));
+    else if (edition.isSample) log('There is already an edition, so no samples were published.');
+    else log(`${edition.day}: already published`);
     entries.push(...(made?.topics ?? []).flatMap((topic) => entriesOf(edition.day, topic)));
   }
   return entries;

@@ -1,21 +1,22 @@
 import type { Day } from '../../supabase/functions/_shared/study/days.ts';
+import { EXAM_IDS } from '../../supabase/functions/_shared/study/exams.ts';
 import type {
-  Attempt,
   EditionStore,
-  FinishedTopic,
   Run,
   Span,
+  WrittenAttempt,
 } from '../../supabase/functions/daily-pipeline/edition/store.ts';
 import type { Grouped } from '../../supabase/functions/daily-pipeline/group/stories.ts';
 import type { Relevance } from '../../supabase/functions/daily-pipeline/rank/ranker.ts';
+import type { JudgedRelease } from '../../supabase/functions/daily-pipeline/rank/shortlist.ts';
 import type { Release } from '../../supabase/functions/daily-pipeline/types.ts';
 
 /** The store of a dry run, which holds either samples or real releases and keeps nothing. */
 export function memoryStore(): EditionStore {
   const releases = new Map<string, Release>();
   const groupings = new Map<string, Grouped & { relevance: Relevance }>();
-  const runs = new Map<Day, Run & { attempts: Map<string, Attempt> }>();
-  const published: FinishedTopic[] = [];
+  const runs = new Map<Day, Run & { attempts: Map<string, WrittenAttempt> }>();
+  const stories = new Map<string, Pick<JudgedRelease, 'closedTo' | 'citedUrls'>>();
 
   const keepFirst = <T>(map: Map<string, T>, key: string, value: T): T => {
     const kept = map.get(key) ?? value;
@@ -23,7 +24,14 @@ export function memoryStore(): EditionStore {
     return kept;
   };
   const runOf = (id: string) =>
-    keepFirst(runs, id, { id, shortlist: null, isPublished: false, attempts: new Map() });
+    keepFirst(runs, id, {
+      id,
+      startedAt: new Date().toISOString(),
+      shortlist: null,
+      isPublished: false,
+      attempts: new Map(),
+    });
+  const historyOf = (story: string) => keepFirst(stories, story, { closedTo: [], citedUrls: [] });
   const within = <T extends { publishedAt: string }>({ from, before }: Span, all: Map<string, T>) =>
     [...all.values()]
       .filter(({ publishedAt }) => publishedAt >= from && publishedAt < before)
@@ -40,15 +48,12 @@ export function memoryStore(): EditionStore {
     grouped: async (span) => within(span, groupings),
     saveGrouping: async (grouped) =>
       grouped.forEach((release) => keepFirst(groupings, release.url, release)),
-    async judged(span) {
-      const topicsOf = Map.groupBy(published, ({ story }) => story);
-      return within(span, groupings).map((release) => ({
+    judged: async (span) =>
+      within(span, groupings).map((release) => ({
         ...release,
-        usedBy: (topicsOf.get(release.story) ?? []).flatMap(({ exams }) =>
-          exams.map(({ examId }) => examId),
-        ),
-      }));
-    },
+        ...historyOf(release.story),
+        newsAt: release.publishedAt,
+      })),
     openRun: async ({ day }) => runOf(day),
     async saveShortlist(runId, shortlist) {
       runOf(runId).shortlist ??= shortlist;
@@ -57,10 +62,23 @@ export function memoryStore(): EditionStore {
     async saveAttempt(runId, attempt) {
       keepFirst(runOf(runId).attempts, attempt.attempt + attempt.story, attempt);
     },
+    async passedDrafts(runId) {
+      const passed = [...runOf(runId).attempts.values()].filter(({ problems }) => !problems.length);
+      return new Map(
+        passed.flatMap(({ story, draft }) => (draft ? [[story, draft] as const] : [])),
+      );
+    },
     async publish(runId, topics) {
-      if (runOf(runId).isPublished) return false;
-      runOf(runId).isPublished = true;
-      published.push(...topics);
+      const run = runOf(runId);
+      if (run.isPublished) return false;
+      run.isPublished = true;
+      for (const { story, sourceUrls, exams } of topics) {
+        historyOf(story).citedUrls = sourceUrls;
+        historyOf(story).closedTo.push(...exams.map(({ examId }) => examId));
+      }
+      for (const { story, attempt, problems } of run.attempts.values()) {
+        if (attempt === 'retry' && problems.length) historyOf(story).closedTo = [...EXAM_IDS];
+      }
       return true;
     },
   };

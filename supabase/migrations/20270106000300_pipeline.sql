@@ -1,11 +1,14 @@
 -- What the pipeline works out once about a release. `story` is the address of the first release
--- that told the same event, and is null until the release has been grouped.
+-- that told the same event, and is null until the release has been grouped. A site can list a
+-- text long after its date, as the Supreme Court does, and it is news from then.
 alter table public.source_events
   add column is_sample boolean not null default false,
+  add column listed_at timestamptz,
+  add column news_at timestamptz generated always as (greatest(published_at, listed_at)) stored,
   add column story text,
   add column fingerprint text,
   add column relevance jsonb;
-create index on public.source_events (published_at, url) where story is null;
+create index on public.source_events (news_at, url);
 
 -- Stories that have a topic, so that none gets a second.
 create table public.story_topics (
@@ -37,6 +40,7 @@ create table public.edition_drafts (
   problems text[] not null,
   primary key (run_id, story, attempt)
 );
+create index on public.edition_drafts (story);
 
 -- Every link that a feed has offered, so that each is fetched once.
 create table public.feed_items (
@@ -47,19 +51,20 @@ create table public.feed_items (
   html text,
   seen_at timestamptz not null,
   tries smallint not null default 0,
-  -- Null once the item is stored, skipped or given up.
+  -- Null once the item is stored or given up.
   next_try_at timestamptz,
-  outcome text
+  problem text
 );
 create index on public.feed_items (next_try_at) where next_try_at is not null;
 
+-- Each feed is read once a half hour. `skipped` counts the entries left unfetched, by reason.
 create table public.feed_polls (
+  half_hour timestamptz not null,
   feed text not null,
-  polled_at timestamptz not null,
-  items int not null default 0,
   new_items int not null default 0,
+  skipped jsonb not null default '{}',
   problem text,
-  primary key (polled_at, feed)
+  primary key (half_hour, feed)
 );
 
 -- One row, which lets one tick work at a time.
@@ -95,16 +100,16 @@ create function public.add_releases(releases jsonb, as_samples boolean) returns 
 language sql set search_path = '' as $$
   select pg_advisory_xact_lock(hashtext('source_events'));
   insert into public.source_events as stored
-    (url, title, domain, source, issuer, published_at, body, is_sample)
-  select distinct on (url)
-    url, title, substring(url from '://([^/:?#]+)'), source, issuer, "publishedAt", text, as_samples
-  from jsonb_to_recordset(releases)
-    as release (url text, title text, source text, issuer text, "publishedAt" timestamptz, text text)
+    (url, title, domain, source, issuer, published_at, listed_at, body, is_sample)
+  select distinct on (url) url, title, substring(url from '://([^/:?#]+)'), source, issuer,
+    "publishedAt", "listedAt", text, as_samples
+  from jsonb_to_recordset(releases) as release (url text, title text, source text, issuer text,
+    "publishedAt" timestamptz, "listedAt" timestamptz, text text)
   order by url
   on conflict (url) do update
     set title = excluded.title, source = excluded.source, issuer = excluded.issuer,
-      published_at = excluded.published_at, body = excluded.body, is_sample = false,
-      story = null, fingerprint = null, relevance = null
+      published_at = excluded.published_at, listed_at = excluded.listed_at, body = excluded.body,
+      seen_at = now(), is_sample = false, story = null, fingerprint = null, relevance = null
     where stored.is_sample and not as_samples
 $$;
 
@@ -125,6 +130,12 @@ declare
   run public.edition_runs;
 begin
   perform pg_advisory_xact_lock(hashtext('edition_runs'));
+  -- A run that found nothing does not close its day: it starts again once there is more to read.
+  delete from public.edition_runs as empty
+  where (day = for_day or news_day = for_news_day) and is_sample = of_samples
+    and report -> 'published' = '[]' and (day <> for_day or news_day <> for_news_day or exists (
+      select from public.source_events where seen_at > empty.published_at));
+
   -- Samples are only for a database that has nothing else to show.
   select * into run from public.edition_runs
   where published_at is not null and case
@@ -184,7 +195,8 @@ begin
     from jsonb_to_recordset(topic.exams) as exam (
         "examId" public.exam_id, subject text, importance int, "whyAngle" text, "sampleQuestion" jsonb),
       jsonb_to_record("sampleQuestion")
-        as question (stem text, options text[], "correctIndex" int, explanation text);
+        as question (stem text, options text[], "correctIndex" int, explanation text)
+    on conflict do nothing;
   end loop;
 
   -- Once an exam has real topics, its samples move back to the days of their events. They stay
@@ -203,7 +215,7 @@ begin
 end $$;
 
 -- Releases that no topic cites go after 30 days, with the working records. Run reports stay.
--- Links are remembered for longer, since a listing page can show the same one for a year.
+-- A link is remembered until it is too old to be collected again.
 create function public.prune_pipeline(as_of timestamptz) returns void
 language sql set search_path = '' as $$
   delete from public.source_events as release
@@ -212,18 +224,24 @@ language sql set search_path = '' as $$
     where cited.id = release.id);
   delete from public.edition_drafts using public.edition_runs as run
   where run.id = run_id and run.started_at < as_of - interval '30 days';
-  delete from public.feed_polls where polled_at < as_of - interval '30 days';
-  delete from public.feed_items where seen_at < as_of - interval '400 days';
+  delete from public.feed_polls where half_hour < as_of - interval '30 days';
+  delete from public.feed_items where seen_at < as_of - interval '90 days';
 $$;
 
--- A grouped release, with the exams that have had its story. A topic that an editor or a reader
--- has put in doubt is closed to further exams.
+-- A grouped release, with the exams that may not have its story: those that have had it, or all of
+-- them once it has failed its checks twice or an editor or a reader has put its topic in doubt.
 create view public.grouped_releases with (security_invoker) as
-  select release.url, release.title, release.published_at, release.is_sample, release.story,
+  select release.url, release.title, release.news_at, release.is_sample, release.story,
     release.relevance,
-    case when topic.status <> 'published' or topic.corrected_at is not null
+    case when topic.status <> 'published' or topic.corrected_at is not null or exists (
+        select from public.edition_drafts as draft join public.edition_runs as run on run.id = run_id
+        where draft.story = release.story and attempt = 'retry' and problems <> '{}'
+          and run.published_at is not null and not run.is_sample)
       then enum_range(null::public.exam_id)
-      else array(select exam_id from public.topic_exams where topic_id = topic.id) end as used_by
+      else array(select exam_id from public.topic_exams where topic_id = topic.id) end as closed_to,
+    array(
+      select url from unnest(topic.source_event_ids) with ordinality as cited (id, place)
+      join public.source_events using (id) order by place) as cited_urls
   from public.source_events as release
   left join public.story_topics using (story)
   left join public.topics as topic on topic.id = story_topics.topic_id

@@ -1,5 +1,7 @@
 import { type Day, IST_OFFSET_MS } from '../_shared/study/days.ts';
 
+export const MINUTE_MS = 60_000;
+
 /** The instant of `HH:mm` IST on a day. */
 export const istInstant = (day: Day, time: string): number => Date.parse(`${day}T${time}:00+05:30`);
 

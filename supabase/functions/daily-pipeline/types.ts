@@ -2,6 +2,9 @@ import type { Day } from '../_shared/study/days.ts';
 import type { ExamId, Importance } from '../_shared/study/exams.ts';
 import type { Question, SharedLayers } from '../_shared/study/layers.ts';
 
+/** The operator's settings, as the environment gives them. */
+export type Settings = Record<string, string | undefined>;
+
 /** One official text, from a feed or from a line of a releases file. */
 export interface Release {
   url: string;

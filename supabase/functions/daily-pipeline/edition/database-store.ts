@@ -4,6 +4,7 @@ import { type ServiceClient, unwrap } from '../../_shared/server/database.ts';
 import type { Grouped } from '../group/stories.ts';
 import { istStamp } from '../ist-time.ts';
 import type { JudgedRelease, Shortlist } from '../rank/shortlist.ts';
+import type { TopicDraft } from '../types.ts';
 import type { Attempt, EditionStore, Span } from './store.ts';
 
 const ROWS_PER_REPLY = 1000;
@@ -26,9 +27,9 @@ interface Filterable<Query> {
 const within = <Query extends Filterable<Query>>(span: Span, query: Query) =>
   query
     .filter('is_sample', 'eq', span.isSample)
-    .filter('published_at', 'gte', span.from)
-    .filter('published_at', 'lt', span.before)
-    .order('published_at')
+    .filter('news_at', 'gte', span.from)
+    .filter('news_at', 'lt', span.before)
+    .order('news_at')
     .order('url');
 
 async function everyRow<Row>(query: {
@@ -75,8 +76,10 @@ export function databaseStore(database: ServiceClient): EditionStore {
     async judged(span) {
       const query = database
         .from('grouped_releases')
-        .select('url, title, published_at, story, relevance, usedBy:used_by');
-      return (await everyRow(within(span, query))).map(inIst) as JudgedRelease[];
+        .select(
+          'url, title, newsAt:news_at, story, relevance, closedTo:closed_to, citedUrls:cited_urls',
+        );
+      return (await everyRow(within(span, query))) as JudgedRelease[];
     },
     async openRun({ day, newsDay, isSample }) {
       const run = unwrap(
@@ -88,6 +91,7 @@ export function databaseStore(database: ServiceClient): EditionStore {
       );
       return {
         id: run.id,
+        startedAt: run.started_at,
         shortlist: run.shortlist as Shortlist | null,
         isPublished: run.published_at !== null,
       };
@@ -97,14 +101,17 @@ export function databaseStore(database: ServiceClient): EditionStore {
       unwrap(await update.eq('id', runId).is('shortlist', null).is('published_at', null));
     },
     async attempts(runId) {
-      const query = database
-        .from('edition_drafts')
-        .select('story, attempt, writer, draft, problems');
+      const query = database.from('edition_drafts').select('story, attempt, writer, problems');
       return unwrap(await query.eq('run_id', runId).order('attempt')) as Attempt[];
     },
     async saveAttempt(runId, attempt) {
       const row = { ...attempt, run_id: runId, draft: asJson(attempt.draft) };
       unwrap(await database.from('edition_drafts').upsert(row, { ignoreDuplicates: true }));
+    },
+    async passedDrafts(runId) {
+      const query = database.from('edition_drafts').select('story, draft').eq('run_id', runId);
+      const rows = unwrap(await query.filter('problems', 'eq', '{}'));
+      return new Map(rows.map(({ story, draft }) => [story, draft as unknown as TopicDraft]));
     },
     async publish(runId, topics, report) {
       return unwrap(

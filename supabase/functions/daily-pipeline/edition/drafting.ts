@@ -1,7 +1,7 @@
 import { reasonOf } from '../failure.ts';
-import type { NewsEvent, TopicDraft, TopicWriter } from '../types.ts';
+import type { NewsEvent, Release, TopicDraft, TopicWriter } from '../types.ts';
 import type { Assignment } from './lineup.ts';
-import type { Attempt, EditionStore } from './store.ts';
+import type { Attempt, WrittenAttempt } from './store.ts';
 
 export interface Desk {
   writers: Record<Attempt['attempt'], TopicWriter>;
@@ -9,27 +9,39 @@ export interface Desk {
   check(draft: TopicDraft, event: NewsEvent): string[];
 }
 
+const failed = ({ story, attempt }: Assignment, desk: Desk, problem: string): WrittenAttempt => ({
+  story,
+  attempt,
+  writer: desk.writers[attempt].name,
+  draft: null,
+  problems: [problem],
+});
+
+export const abandoned = (assignment: Assignment, desk: Desk) =>
+  failed(assignment, desk, 'Writing it was cut off again and again.');
+
 /** Writes and checks one draft. A writer that throws has failed its attempt like any other. */
 export async function attemptDraft(
-  { story, sourceUrls, attempt, placements }: Assignment,
+  assignment: Assignment,
+  [main, ...others]: Release[],
   desk: Desk,
-  store: EditionStore,
-): Promise<Attempt> {
+): Promise<WrittenAttempt> {
+  if (!main) return failed(assignment, desk, 'Its sources are no longer stored.');
+  const { story, attempt, placements } = assignment;
   const writer = desk.writers[attempt];
-  const record = { story, attempt, writer: writer.name };
-  const [main, ...others] = (await store.releasesAt(sourceUrls)).sort(
-    (a, b) => sourceUrls.indexOf(a.url) - sourceUrls.indexOf(b.url),
-  );
-  if (!main) return { ...record, draft: null, problems: ['Its sources are no longer stored.'] };
-
   const event: NewsEvent = { releases: [main, ...others] };
   try {
     const draft = await writer.write({ event, placements, attempt });
     const unanswered = placements
       .filter(({ examId }) => draft.angles.filter((angle) => angle.examId === examId).length !== 1)
       .map(({ examId }) => `It needs exactly one angle for ${examId}.`);
-    return { ...record, draft, problems: [...desk.check(draft, event), ...unanswered] };
+    const problems = [...desk.check(draft, event), ...unanswered];
+    // Postgres refuses a null character or half a surrogate pair, and the step would never end.
+    if (/\\u(?:0000|d[89a-f])/.test(JSON.stringify([draft, problems]))) {
+      return failed(assignment, desk, "It holds a character that can't be stored.");
+    }
+    return { story, attempt, writer: writer.name, draft, problems };
   } catch (error) {
-    return { ...record, draft: null, problems: [`The writer failed: ${reasonOf(error)}`] };
+    return failed(assignment, desk, `The writer failed: ${reasonOf(error)}`);
   }
 }

@@ -1,14 +1,14 @@
-import { EXAM_IDS, EXAMS } from '../../_shared/study/exams.ts';
-import { perExam } from '../rank/model.ts';
+import { EXAM_IDS } from '../../_shared/study/exams.ts';
 import type { Candidate, Shortlist } from '../rank/shortlist.ts';
-import type { Attempt, FinishedTopic, RunReport } from './store.ts';
+import type { TopicDraft } from '../types.ts';
+import type { Attempt, FinishedTopic } from './store.ts';
 
 export const TOPICS_PER_EXAM = { min: 8, max: 12 };
 
-const attemptsAt = (story: string, attempts: Attempt[]) =>
+export const attemptsAt = (story: string, attempts: Attempt[]) =>
   attempts.filter((attempt) => attempt.story === story);
 
-const passed = (story: string, attempts: Attempt[]) =>
+export const passed = (story: string, attempts: Attempt[]) =>
   attemptsAt(story, attempts).find(({ problems }) => problems.length === 0);
 
 const isDropped = (story: string, attempts: Attempt[]) =>
@@ -44,10 +44,14 @@ export function nextAssignment(shortlist: Shortlist, attempts: Attempt[]) {
 
 export type Assignment = NonNullable<ReturnType<typeof nextAssignment>>;
 
-export function finishedTopics(shortlist: Shortlist, attempts: Attempt[]): FinishedTopic[] {
+export function finishedTopics(
+  shortlist: Shortlist,
+  attempts: Attempt[],
+  drafts: Map<string, TopicDraft>,
+): FinishedTopic[] {
   const lineup = lineupOf(shortlist, attempts);
   return onePerStory(lineup).flatMap(({ story, sourceUrls }) => {
-    const draft = passed(story, attempts)?.draft;
+    const draft = drafts.get(story);
     if (!draft) return [];
     const { angles, ...layers } = draft;
     const exams = angles.flatMap((angle) => {
@@ -58,32 +62,5 @@ export function finishedTopics(shortlist: Shortlist, attempts: Attempt[]): Finis
   });
 }
 
-export function reportOf(
-  shortlist: Shortlist,
-  attempts: Attempt[],
-  topics: FinishedTopic[],
-): RunReport {
-  const published = topics.map(({ title, story, sourceUrls: [url = story], exams }) => ({
-    title,
-    url,
-    writer: passed(story, attempts)?.writer ?? '',
-    exams: exams.map(({ examId }) => examId),
-  }));
-  const dropped = onePerStory(everyCandidate(shortlist))
-    .filter(({ story }) => isDropped(story, attempts))
-    .map(({ title, story, sourceUrls: [url = story] }) => ({
-      title,
-      url,
-      problems: [...new Set(attemptsAt(story, attempts).flatMap(({ problems }) => problems))],
-    }));
-  const topicsPerExam = perExam(
-    (examId) => published.filter(({ exams }) => exams.includes(examId)).length,
-  );
-  const shortfalls = EXAM_IDS.filter((examId) => topicsPerExam[examId] < TOPICS_PER_EXAM.min).map(
-    (examId) => {
-      const relevant = shortlist.candidates[examId].length;
-      return `${EXAMS[examId].name} is short. Relevant unused events: ${relevant}. Failed their checks: ${relevant - topicsPerExam[examId]}.`;
-    },
-  );
-  return { saw: shortlist.saw, published, dropped, topicsPerExam, shortfalls };
-}
+export const droppedStories = (shortlist: Shortlist, attempts: Attempt[]) =>
+  onePerStory(everyCandidate(shortlist)).filter(({ story }) => isDropped(story, attempts));

@@ -1,93 +1,109 @@
 import { fingerprintOf } from '../group/fingerprint.ts';
 import { assignStories, MEMORY_DAYS } from '../group/stories.ts';
 import type { Ranker } from '../rank/ranker.ts';
-import { shortlistOf } from '../rank/shortlist.ts';
-import type { Release } from '../types.ts';
-import { attemptDraft, type Desk } from './drafting.ts';
-import { finishedTopics, nextAssignment, reportOf } from './lineup.ts';
-import type { Edition, EditionStore, FinishedTopic, RunReport } from './store.ts';
-import { CANDIDATE_DAYS, spanOf, STEP_BUDGET_MS } from './timetable.ts';
+import { type Shortlist, shortlistOf } from '../rank/shortlist.ts';
+import { stepBudget } from '../step-budget.ts';
+import type { Release, Settings } from '../types.ts';
+import { abandoned, attemptDraft, type Desk } from './drafting.ts';
+import { finishedTopics, nextAssignment } from './lineup.ts';
+import { reportOf } from './report.ts';
+import type { Attempt, Edition, EditionStore } from './store.ts';
+import { CANDIDATE_DAYS, spanOf } from './timetable.ts';
 
+/** The ranker and the writers are large, so each is loaded only by the step that needs it. */
 export interface Newsroom {
   store: EditionStore;
-  ranker: Ranker;
-  desk: Desk;
+  ranker(): Promise<Ranker>;
+  desk(): Promise<Desk>;
 }
 
-export type EditionStep =
-  | { step: 'group'; releases: number }
-  | { step: 'rank'; stories: number }
-  | { step: 'write'; drafts: number }
-  | { step: 'publish'; report: RunReport; topics: FinishedTopic[] }
-  | { step: 'ready' | 'already published' };
+export const openNewsroom = (store: EditionStore, settings: Settings): Newsroom => ({
+  store,
+  ranker: async () => (await import('../rank/ranker.ts')).shippedRanker,
+  desk: async () => (await import('./desk.ts')).deskFromSettings(settings),
+});
+
+interface Progress {
+  runId: string;
+  shortlist: Shortlist;
+  attempts: Attempt[];
+}
 
 const RELEASES_PER_GROUP_STEP = 100;
 
-async function group(batch: Release[], edition: Edition, { store, ranker }: Newsroom) {
+async function group(batch: Release[], edition: Edition, newsroom: Newsroom) {
+  const { rarity, judge } = await newsroom.ranker();
   const profiles = batch.map((release) => {
     const { text, issuer, ...heading } = release;
-    return {
-      ...heading,
-      fingerprint: fingerprintOf(release, ranker.rarity),
-      relevance: ranker.judge(release),
-    };
+    return { ...heading, fingerprint: fingerprintOf(release, rarity), relevance: judge(release) };
   });
-  await store.saveGrouping(
-    assignStories(profiles, await store.grouped(spanOf(edition, MEMORY_DAYS))),
-  );
+  const known = await newsroom.store.grouped(spanOf(edition, MEMORY_DAYS));
+  await newsroom.store.saveGrouping(assignStories(profiles, known));
+  return { step: 'group', releases: batch.length } as const;
 }
 
-/** Does the next small piece of an edition. What that is follows from the store alone. */
+async function rank(runId: string, edition: Edition, store: EditionStore) {
+  const releases = await store.judged(spanOf(edition, CANDIDATE_DAYS));
+  const shortlist = shortlistOf(releases, edition.isSample ? undefined : edition.newsDay);
+  await store.saveShortlist(runId, shortlist);
+  return { step: 'rank', stories: shortlist.saw.stories } as const;
+}
+
+async function write(
+  { runId, shortlist, attempts }: Progress,
+  newsroom: Newsroom,
+  isStuck: boolean,
+) {
+  const { store } = newsroom;
+  const desk = await newsroom.desk();
+  const budget = stepBudget();
+  const made: Attempt[] = [];
+  do {
+    const assignment = nextAssignment(shortlist, [...attempts, ...made]);
+    if (!assignment) break;
+    const sources = await budget.waitFor(store.releasesAt(assignment.sourceUrls));
+    const attempt = isStuck
+      ? abandoned(assignment, desk)
+      : await attemptDraft(assignment, sources, desk);
+    await budget.waitFor(store.saveAttempt(runId, attempt));
+    made.push(attempt);
+  } while (!isStuck && !budget.isSpent());
+  return { step: 'write', drafts: made.length } as const;
+}
+
+async function publish({ runId, shortlist, attempts }: Progress, store: EditionStore) {
+  const topics = finishedTopics(shortlist, attempts, await store.passedDrafts(runId));
+  const report = reportOf(shortlist, attempts, topics);
+  const isFirst = await store.publish(runId, topics, report);
+  return isFirst ? ({ step: 'publish', report, topics } as const) : undefined;
+}
+
+/**
+ * Does the next small piece of an edition, which follows from the store alone. Undefined if the
+ * edition is published, or only waits for its hour. `isStuck` gives up the draft that is next.
+ */
 export async function advanceEdition(
   edition: Edition,
   newsroom: Newsroom,
-  { mayPublish = true } = {},
-): Promise<EditionStep> {
-  const { store, desk } = newsroom;
-  const { id, shortlist, isPublished } = await store.openRun(edition);
-  if (isPublished) return { step: 'already published' };
+  { mayPublish = true, isStuck = false } = {},
+) {
+  const { store } = newsroom;
+  const { id: runId, shortlist, isPublished } = await store.openRun(edition);
+  if (isPublished) return undefined;
 
   if (!shortlist) {
-    const span = spanOf(edition, CANDIDATE_DAYS);
-    const batch = await store.ungrouped(span, RELEASES_PER_GROUP_STEP);
-    if (batch.length > 0) {
-      await group(batch, edition, newsroom);
-      return { step: 'group', releases: batch.length };
-    }
-    const ranked = shortlistOf(
-      await store.judged(span),
-      edition.isSample ? undefined : edition.newsDay,
-    );
-    await store.saveShortlist(id, ranked);
-    return { step: 'rank', stories: ranked.saw.stories };
+    const batch = await store.ungrouped(spanOf(edition, CANDIDATE_DAYS), RELEASES_PER_GROUP_STEP);
+    return batch.length > 0 ? group(batch, edition, newsroom) : rank(runId, edition, store);
   }
-
-  const attempts = await store.attempts(id);
-  const deadline = performance.now() + STEP_BUDGET_MS;
-  let drafts = 0;
-  do {
-    const assignment = nextAssignment(shortlist, attempts);
-    if (!assignment) break;
-    const attempt = await attemptDraft(assignment, desk, store);
-    await store.saveAttempt(id, attempt);
-    attempts.push(attempt);
-    drafts += 1;
-  } while (performance.now() < deadline);
-  if (drafts > 0) return { step: 'write', drafts };
-
-  if (!mayPublish) return { step: 'ready' };
-  const topics = finishedTopics(shortlist, attempts);
-  const report = reportOf(shortlist, attempts, topics);
-  return (await store.publish(id, topics, report))
-    ? { step: 'publish', report, topics }
-    : { step: 'already published' };
+  const progress = { runId, shortlist, attempts: await store.attempts(runId) };
+  if (nextAssignment(shortlist, progress.attempts)) return write(progress, newsroom, isStuck);
+  return mayPublish ? publish(progress, store) : undefined;
 }
 
 /** Runs every remaining step. Undefined if some other run published the edition. */
 export async function completeEdition(edition: Edition, newsroom: Newsroom) {
   for (;;) {
     const done = await advanceEdition(edition, newsroom);
-    if (done.step === 'publish') return done;
-    if (done.step === 'already published') return undefined;
+    if (!done || done.step === 'publish') return done;
   }
 }

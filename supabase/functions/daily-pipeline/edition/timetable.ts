@@ -1,21 +1,29 @@
-import { shiftDay } from '../../_shared/study/days.ts';
-import { istInstant, istStamp } from '../ist-time.ts';
+import { type Day, istDay, shiftDay } from '../../_shared/study/days.ts';
+import { istInstant, istStamp, MINUTE_MS } from '../ist-time.ts';
 import type { Edition, Span } from './store.ts';
 
-/** Times of day in IST. From `hurry`, an operator's slow model no longer holds the edition up. */
-export const TIMETABLE = { prepare: '02:00', hurry: '03:30', publish: '04:00' };
+export const publishingTime = (day: Day) => istInstant(day, '04:00');
+
+/** Work on an edition begins this long after midnight IST. */
+const WORK_BEGINS_MS = 120 * MINUTE_MS;
+
+/** After this long, so from 03:30, neither collecting nor a slow model holds an edition up. */
+export const HURRY_AFTER_MS = 90 * MINUTE_MS;
 
 /** How long an unused event may still fill a thin day. */
 export const CANDIDATE_DAYS = 7;
 
-/** A step starts no further piece of work after this long, which keeps it under a second of CPU. */
-export const STEP_BUDGET_MS = 300;
+/** The edition that the scheduler works on. Made late, as a first one is, it takes all news so far. */
+export function editionAt(now: number): Edition {
+  const day = istDay(now - WORK_BEGINS_MS);
+  return { day, newsDay: day, isSample: false, closesAt: now + MINUTE_MS };
+}
 
 /** The releases of an edition's last `days` days. Samples count whatever their age. */
-export function spanOf({ newsDay, isSample }: Edition, days: number): Span {
+export function spanOf({ newsDay, isSample, closesAt }: Edition, days: number): Span {
   return {
     from: istStamp(isSample ? 0 : istInstant(shiftDay(newsDay, -days), '00:00')),
-    before: istStamp(istInstant(newsDay, TIMETABLE.publish)),
+    before: istStamp(closesAt ?? publishingTime(newsDay)),
     isSample,
   };
 }

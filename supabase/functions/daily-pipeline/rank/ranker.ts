@@ -21,7 +21,7 @@ export interface Ranker {
   judge(release: Release): Relevance;
 }
 
-export function createRanker(model = shippedModel as Model): Ranker {
+export function createRanker(model: Model): Ranker {
   const rarity = rarityFrom(model);
   const predict = predictorFrom(model);
 
@@ -44,3 +44,5 @@ export function createRanker(model = shippedModel as Model): Ranker {
     },
   };
 }
+
+export const shippedRanker = createRanker(shippedModel as Model);

@@ -1,15 +1,19 @@
-import { type Day, daysBetween } from '../../_shared/study/days.ts';
+import { type Day, daysBetween, istDay } from '../../_shared/study/days.ts';
 import { EXAM_IDS, type ExamId, type Importance } from '../../_shared/study/exams.ts';
 import type { Placement, Release } from '../types.ts';
 import { tally } from '../words.ts';
 import { perExam } from './model.ts';
 import type { Merit, Relevance } from './ranker.ts';
 
-export interface JudgedRelease extends Pick<Release, 'url' | 'title' | 'publishedAt'> {
+export interface JudgedRelease extends Pick<Release, 'url' | 'title'> {
+  /** When it was published, or listed by its feed if that was later. */
+  newsAt: string;
   story: string;
   relevance: Relevance;
-  /** The exams that have already had this story. */
-  usedBy: ExamId[];
+  /** The exams that have had this story. All of them, if it was dropped or put in doubt. */
+  closedTo: ExamId[];
+  /** The sources of the story's topic. Empty until it has one. */
+  citedUrls: string[];
 }
 
 export interface Candidate extends Placement {
@@ -52,7 +56,7 @@ function fitnessAsMain({ title, relevance: { scores, words } }: Telling): number
 
 function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Candidate[] {
   const [main] = tellings;
-  if (!main || main.usedBy.includes(examId)) return [];
+  if (!main || main.closedTo.includes(examId)) return [];
   const merit = Math.max(...tellings.map(({ relevance }) => relevance.scores[examId]));
   if (merit < BAR.filler) return [];
   const isFresh = daysLate === 0;
@@ -63,7 +67,10 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
       examId,
       story: main.story,
       title: main.title,
-      sourceUrls: tellings.slice(0, SOURCES_PER_TOPIC).map(({ url }) => url),
+      sourceUrls:
+        main.citedUrls.length > 0
+          ? main.citedUrls
+          : tellings.slice(0, SOURCES_PER_TOPIC).map(({ url }) => url),
       subject: main.relevance.subjects[examId],
       importance,
       score: Number(
@@ -76,8 +83,8 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
 
 /** Ranks the unused stories for each exam. With no `newsDay`, as for samples, age plays no part. */
 export function shortlistOf(releases: JudgedRelease[], newsDay?: Day): Shortlist {
-  const daysLate = ({ publishedAt }: JudgedRelease) =>
-    newsDay ? Math.max(0, daysBetween(publishedAt.slice(0, 10), newsDay) - 1) : 0;
+  const daysLate = ({ newsAt }: JudgedRelease) =>
+    newsDay ? Math.max(0, daysBetween(istDay(Date.parse(newsAt)), newsDay) - 1) : 0;
   const tellings = releases.filter((release): release is Telling => 'scores' in release.relevance);
   const stories = [...Map.groupBy(tellings, ({ story }) => story).values()].map((story) => ({
     tellings: story.sort((a, b) => fitnessAsMain(b) - fitnessAsMain(a)),
