@@ -1,44 +1,70 @@
+import { REMEMBER_FACTS } from '../../_shared/study/layers.ts';
+import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
-import type { TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
-import { findGlossaryEntries } from './glossary/glossary.ts';
+import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
+import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { writeRead } from './layers/read.ts';
-import { writeRemember } from './layers/remember.ts';
+import { isShortEnough, writeRemember } from './layers/remember.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
 import { writeQuestions } from './questions/questions.ts';
-import { storyOf } from './story/story.ts';
+import { type Story, storyOf } from './story/story.ts';
+import { keywords, shareIn } from './text/words.ts';
 
-const MOST_QUESTIONS = 5;
+const MOST_RETELLINGS = 2;
 
-function writeTopic({ event, placements, attempt }: WritingBrief): TopicDraft {
-  const [release] = event.releases;
+/** The glossary's entries for what the topic says, then for the rest of its release. */
+function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] {
+  const missingClaims = claimsMissingFrom([release]);
+  const central = findGlossaryEntries(title, topicText);
+  const entries =
+    central.length > 0 ? central : findGlossaryEntries(title, release.text).slice(0, 1);
+  return entries.filter(
+    ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
+  );
+}
+
+function draftFrom(release: Release, { placements, attempt }: WritingBrief): TopicDraft {
   const story = storyOf(release);
   const read = writeRead(story);
   const facts = writeRemember(story, read);
-
-  const missingClaims = claimsMissingFrom([release]);
-  const terms = findGlossaryEntries(story.title, [read.text, ...facts].join(' ')).filter(
-    ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
-  );
-
-  const { gaps, statements } = writeQuestions(facts, story, `${release.url} ${attempt}`);
-  const questions = [...(statements ? [statements] : []), ...gaps].slice(0, MOST_QUESTIONS);
-  const [anyQuestion] = questions;
-  if (!anyQuestion) throw new Error('The release holds nothing exact enough to ask about.');
+  const terms = termsOf(story, [read.text, ...facts].join(' '));
+  const { questions, sampleFor } = writeQuestions(facts, terms, story, attempt);
+  const isOneShort = attempt === 'retry' && facts.length === REMEMBER_FACTS.min - 1;
+  const definition = isOneShort ? terms.map(({ what }) => what).find(isShortEnough) : undefined;
 
   return {
     title: story.title,
     eventDate: release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText: writeUnderstand(story, read, terms),
-    rememberFacts: facts,
+    rememberFacts: definition ? [...facts, definition] : facts,
     questions,
-    angles: placements.map((placement) => ({
-      examId: placement.examId,
-      whyAngle: writeAngle(placement, facts, terms),
-      sampleQuestion: (placement.examId === 'UPSC_CSE' ? statements : gaps[0]) ?? anyQuestion,
-    })),
+    angles: placements.flatMap((placement) => {
+      const { examId } = placement;
+      const sampleQuestion = sampleFor(examId);
+      return sampleQuestion
+        ? [{ examId, whyAngle: writeAngle(placement, facts, terms), sampleQuestion }]
+        : [];
+    }),
   };
+}
+
+function retells(other: Release, main: Release): boolean {
+  const [a, b] = [keywords(other.text), keywords(main.text)];
+  return Math.max(shareIn(a, b), shareIn(b, a)) >= 0.6;
+}
+
+/** A retry turns to the event's other releases, and may take one fact from the glossary. */
+function writeTopic(brief: WritingBrief): TopicDraft {
+  const [main, ...others] = brief.event.releases;
+  const retellings =
+    brief.attempt === 'retry' ? others.filter((other) => retells(other, main)) : [];
+  const sound = retellings
+    .slice(0, MOST_RETELLINGS)
+    .map((release) => draftFrom(release, brief))
+    .find((draft) => checkTopic(draft, brief.event).length === 0);
+  return sound ?? draftFrom(main, brief);
 }
 
 /** Writes from the release's own sentences and the glossary, with no model and no network. */

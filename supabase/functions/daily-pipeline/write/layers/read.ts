@@ -1,11 +1,12 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
-import { kindOf } from '../story/names.ts';
 import { attributed } from '../story/press-release.ts';
+import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { keywords, shareIn } from '../text/words.ts';
-import { type Gist, gistOf, repeats, worthOf } from './worth.ts';
+import { clarityOf } from './clarity.ts';
+import { type Gist, gistOf, PUFFERY, repeats, worthOf } from './worth.ts';
 
 const WORDS = { least: 70, best: 80, longestLead: 58, longestSentence: 48 };
 const LEAD_CANDIDATES = 6;
@@ -39,9 +40,9 @@ function openings(story: Story): Summary[] {
           worthOf(form, sentence, story) +
           2 * shareIn(titleWords, keywords(text)) +
           (isDated ? 1.5 : 0) +
-          (at === 0 ? 1.5 : 0) -
+          (at === 0 && !PUFFERY.test(form) ? 1 : 0) -
           (sentence.opensParagraph ? 0 : 1) -
-          2 * sentence.unnamed.length -
+          2 * unnamedIn(form).length -
           0.08 * Math.max(0, countWords(text) - 42);
         return { text, used: [sentence], gists: [gistOf(form)], worth };
       }),
@@ -51,14 +52,6 @@ function openings(story: Story): Summary[] {
 }
 
 const follows = (sentence: Sentence, { used }: Read) => used.at(-1)?.place === sentence.place - 1;
-
-/** Whether a reader who has seen only `before` would take the sentence as its author meant it. */
-export function isClearAfter(sentence: Sentence, before: string): boolean {
-  const seen = before.toLowerCase();
-  const isKnown = (noun: string) =>
-    seen.includes(noun.replace(/s$/, '')) && !(kindOf(noun) && sentence.about === null);
-  return !sentence.leansOnPrevious && sentence.unnamed.every(isKnown);
-}
 
 /** For each length, the summary of most worth that keeps the release's order. */
 function summariesFrom(opening: Summary, story: Story): Summary[] {
@@ -85,9 +78,10 @@ function summariesFrom(opening: Summary, story: Story): Summary[] {
             countWords(form) ** 0.8,
         })),
     );
+    const isClear = clarityOf(sentence, story);
     for (const summary of [...byLength.values()]) {
       const isNext = follows(sentence, summary);
-      if (!isNext && !isClearAfter(sentence, summary.text)) continue;
+      if (!isNext && !isClear(summary.text)) continue;
       for (const { form, gist, worth } of isNext ? inContext : alone) {
         if (summary.gists.some((earlier) => repeats(gist, earlier))) continue;
         const text = `${summary.text} ${introduce(form, story.abbreviations, summary.text)}`;

@@ -4,7 +4,8 @@ import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { countMatches, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
-import { isClearAfter, type Read } from './read.ts';
+import { clarityOf } from './clarity.ts';
+import type { Read } from './read.ts';
 import { figuresIn, gistOf, PUFFERY, repeats, worthOf } from './worth.ts';
 
 const WORDS = { least: 45, fromRelease: 60, longestSentence: 45, most: 125 };
@@ -31,7 +32,7 @@ function explanations(story: Story, read: Read) {
   return story.sentences
     .filter(
       (sentence) =>
-        !read.used.includes(sentence) && isClearAfter(sentence, `${story.title} ${read.text}`),
+        !read.used.includes(sentence) && clarityOf(sentence, story)(`${story.title} ${read.text}`),
     )
     .flatMap((sentence) => {
       const text = shorterForms(introduce(sentence.text, story.abbreviations, read.text)).find(

@@ -10,7 +10,7 @@ export const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/;
 const COUNT = /\b(?!(?:19|20)\d\d\b)\d[\d,]* [A-Za-z]/;
 
 const SUBSTANCE =
-  wordsLike(`approved, launched, notified, signed, passed, decided, held that, struck down, overruled, overturned, upheld, quashed, unconstitutional,
+  wordsLike(`approved, recommends, recommended, launched, notified, signed, passed, decided, held that, struck down, overruled, overturned, upheld, quashed, unconstitutional,
   outlay, target, takes effect, took effect, into force, eligible, mandatory, limit, minimum, maximum, at least, ranks?, ranked, first, largest, highest, repo rate, projected, nodal`);
 export const PUFFERY =
   wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*, underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed,

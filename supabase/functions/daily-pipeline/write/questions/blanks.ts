@@ -1,9 +1,15 @@
 import type { Release } from '../../types.ts';
 import { MONTH } from '../text/house-style.ts';
-import { anyOf, pattern } from '../text/patterns.ts';
+import { anyOf, mentions, pattern } from '../text/patterns.ts';
 import type { Chance } from './chance.ts';
-import { ARTICLES, LOOK_ALIKES } from './look-alikes.ts';
-import { dateScale, ladderScale, neighboursOn, numberScale, type Scale } from './wrong-figures.ts';
+import { ARTICLES, CASES, LOOK_ALIKES } from './look-alikes.ts';
+import {
+  dateScales,
+  ladderScales,
+  neighboursOn,
+  numberScales,
+  type Scale,
+} from './wrong-figures.ts';
 
 /** A part of a fact that a question can ask for. */
 export interface Blank {
@@ -30,48 +36,51 @@ const RATIOS = '25:75 30:70 40:60 50:50 60:40 70:30 75:25 80:20 85:15 90:10 95:5
 
 const START =
   /(?<![\w.,:/–-]|\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
-const END = /(?![\w/–]|[.,:]\d|-\d| (?:to|[–-]) ₹?\d)/;
+const END = /(?![\w/–]|[.,:]\d|-\d|(?<=\d) (?:to|[–-]) ₹?\d)/;
 const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
+const NOT_IN_A_NAME = /(?<![₹$]|[A-Z][\w.]* (?<!(?:^|: )\w+ ))/;
+const COUNTED = pattern()`(?= (?!${MONTH}|to |and |of |lakh|crore)[A-Za-z]|(?<=\d{3}|crore|lakh)(?:\.$| \())`;
 const SIZE = /(?: (?:lakh|crore|thousand|million|billion|trillion))*/;
 const MEASURE = anyOf('[GM]W, km, LMT, MMT, MT, tonnes, hectares, basis points');
 const TIME = /(?:working |calendar )?(?:hours|days|weeks|months|years)/;
 
-const onNumbers = ({ value, after, chance }: Found) => numberScale(value, after, chance);
-const onDates = ({ value, publishedOn }: Found) => dateScale(value, publishedOn);
+const onNumbers = ({ value, after, chance }: Found) => numberScales(value, after, chance);
+const onDates = ({ value, publishedOn }: Found) => dateScales(value, publishedOn);
+const onLadders =
+  (...ladders: string[][]) =>
+  ({ value }: Found) =>
+    ladderScales(ladders, value);
+const onSections = ({ value }: Found): Scale[] =>
+  [3, 1].map(
+    (step) => (steps) =>
+      Number(value) + steps * step > 1 ? String(Number(value) + steps * step) : undefined,
+  );
 
 /** In the order that examiners favour. Each pattern's group is the value. */
-const FIGURES: [kind: string, RegExp, (found: Found) => Scale][] = [
+const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
+  ['provision', /(?<=\bArticles? )(\d+(?:\(\w\))*)(?![\w(])/g, onLadders(...ARTICLES)],
   [
     'provision',
-    /\bArticle (\d+(?:\(\w\))*)(?![\w(])/g,
-    ({ value }) => ladderScale(ARTICLES.find((ladder) => ladder.includes(value)) ?? [], value),
-  ],
-  [
-    'provision',
-    /\b(?:[Ss]ection|Entry|Rule|Regulation) (\d+)(?:-?[A-Z]{1,2})?(?:\(\w+\))*(?![\w(]|\.\d)/g,
-    ({ value }) =>
-      (steps) => {
-        const other = Number(value) + steps * (Number(value) > 12 ? 3 : 1);
-        return other > 1 ? String(other) : undefined;
-      },
+    /(?<=\b(?:[Ss]ections?|Entry|Rule|Regulation) )(\d{1,3})(?:-?[A-Z]{1,2})?(?:\(\w+\))*(?![\w(]|\.\d)/g,
+    onSections,
   ],
   ['amount', pattern('g')`(?:₹|(?:US)?\$|USD )(${NUMBER})${SIZE}${END}`, onNumbers],
   ['figure', pattern('g')`${START}(${NUMBER})(?:%|${SIZE} ${MEASURE})${END}`, onNumbers],
-  ['period', pattern('g')`${START}(${NUMBER}) ${TIME}\b`, onNumbers],
-  ['ratio', /\b(\d\d:\d\d)\b(?! ?[AaPp]\.?[Mm]|:)/g, ({ value }) => ladderScale(RATIOS, value)],
+  ['period', pattern('g')`${START}(?<!(?:last|past) )(${NUMBER}) ${TIME}\b`, onNumbers],
+  ['ratio', /\b(\d\d:\d\d)\b(?! ?[AaPp]\.?[Mm]|:)/g, onLadders(RATIOS)],
   [
     'number',
-    pattern(
-      'g',
-    )`${START}(?<![₹$]|[A-Z][\w.]* (?<!^\w+ ))(?!(?:19|20)\d\d\b)(${NUMBER})${SIZE}(?= (?!${MONTH}|to |and |of |lakh|crore)[A-Za-z])`,
+    pattern('g')`${START}${NOT_IN_A_NAME}(?!(?:19|20)\d\d\b)(${NUMBER})${SIZE}${COUNTED}`,
     onNumbers,
   ],
+  ['number', /\b(two|three|five|seven|nine)(?=[ -]judge)/g, onLadders(BENCH_SIZES)],
   [
-    'number',
-    /\b(two|three|five|seven|nine)(?=[ -]judge)/g,
-    ({ value }) => ladderScale(BENCH_SIZES, value),
+    'date',
+    pattern(
+      'g',
+    )`${START}(?<!\d (?:and )?|(?:[Aa]s o[nf]|till|up to|reported in) )((?:\d{1,2} )?${MONTH} \d{4})${END}`,
+    onDates,
   ],
-  ['date', pattern('g')`${START}(?<!\d (?:and )?)((?:\d{1,2} )?${MONTH} \d{4})${END}`, onDates],
   [
     'year',
     pattern('g')`(?<=\b(?:[Ii]n|[Ss]ince|[Bb]y|of|year|until|Act,) )((?:19|20)\d\d)${END}`,
@@ -81,24 +90,26 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale][] = [
     'number',
     pattern(
       'g',
-    )`(?<![\w-]|(?:[Tt]he|last|past) )(${NUMBER_WORDS.join('|')})(?= (?!judges)(?:[a-z]+ )?[A-Za-z]+s\b)`,
-    ({ value }) => ladderScale(NUMBER_WORDS, value),
+    )`(?<![\w-]|(?:[Tt]he|last|past|and) )(${NUMBER_WORDS.join('|')})(?= (?!judges|hundred)(?:[A-Za-z]+ )?[A-Za-z]+s\b)`,
+    onLadders(NUMBER_WORDS),
   ],
 ];
 
 function figureBlanks(fact: string, publishedOn: string, chance: Chance): Blank[] {
   const taken: [from: number, to: number][] = [];
-  return FIGURES.flatMap(([kind, figure, scaleFor]) =>
+  return FIGURES.flatMap(([kind, figure, scalesFor]) =>
     [...fact.matchAll(figure)].flatMap(({ 0: answer, 1: value = '', index }) => {
       if (taken.some(([from, to]) => index < to && index + answer.length > from)) return [];
       taken.push([index, index + answer.length]);
       const after = fact.slice(index + answer.indexOf(value) + value.length);
+      const asOption = (other: string) =>
+        answer.replace(value, other).replace(/^(1 .*(?:hour|day|week|month|year))s$/, '$1');
+      const scales = scalesFor({ value, after, publishedOn, chance });
       const wrongOptions = neighboursOn(
-        scaleFor({ value, after, publishedOn, chance }),
+        scales,
+        (other) => !mentions(fact, asOption(other)),
         chance,
-      ).map((other) =>
-        answer.replace(value, other).replace(/^(1 .*(?:hour|day|week|month|year))s$/, '$1'),
-      );
+      ).map(asOption);
       return [{ fact, index, answer, kind, wrongOptions }];
     }),
   );
@@ -111,8 +122,10 @@ function nameBlanks(fact: string, source: string, chance: Chance): Blank[] {
     if (!answer || others.length > 0 || /\b(?:including|such as|like)\b/.test(fact)) return [];
     const index = fact.indexOf(answer);
     const isPartOfName =
-      /(?:[A-Z]\w*,? |[(–-])$/.test(fact.slice(0, index)) ||
-      /^(?:[\w–-]|,? [A-Z(])/.test(fact.slice(index + answer.length));
+      /(?:(?!The|In)\b[A-Z]\w*,? |\(|(?<!India)[–-])$/.test(fact.slice(0, index)) ||
+      /^(?:[\w–-]|(?:,| and| &)? (?!India|Joint|Free)[A-Z]| \([A-Z])/.test(
+        fact.slice(index + answer.length),
+      );
     const absent = groups
       .find((group) => group.includes(answer))
       ?.filter((name) => !source.includes(name));
@@ -122,13 +135,23 @@ function nameBlanks(fact: string, source: string, chance: Chance): Blank[] {
   });
 }
 
-/** What can fairly be asked of a fact, the best first. */
-export function blanksIn(fact: string, release: Release, chance: Chance): Blank[] {
-  return [
-    ...figureBlanks(fact, release.publishedAt.slice(0, 10), chance),
-    ...nameBlanks(fact, release.text, chance),
-  ].filter(({ wrongOptions }) => wrongOptions.length === 3);
+/** A holding that is labelled with its case, as in "A v B (2024): The Court held…". */
+function caseBlanks(fact: string, source: string, chance: Chance): Blank[] {
+  const [, answer] =
+    /^(.+ v .+) \(\d{4}\): The Court (?:\w+ )?(?:held|ruled|struck|upheld|declared)/.exec(fact) ??
+    [];
+  const uncited = CASES.filter((name) => !source.includes(name.replace(/ v .*/, '')));
+  return answer
+    ? [{ fact, index: 0, answer, kind: 'case', wrongOptions: chance.shuffled(uncited).slice(0, 3) }]
+    : [];
 }
+
+/** The parts of a fact that could be asked for. Some may lack their three wrong options. */
+export const blanksIn = (fact: string, { text, publishedAt }: Release, chance: Chance): Blank[] => [
+  ...figureBlanks(fact, publishedAt.slice(0, 10), chance),
+  ...nameBlanks(fact, text, chance),
+  ...caseBlanks(fact, text, chance),
+];
 
 export const filledWith = ({ fact, index, answer }: Blank, text: string): string =>
   fact.slice(0, index) + text + fact.slice(index + answer.length);

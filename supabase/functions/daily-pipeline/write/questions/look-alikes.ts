@@ -1,11 +1,16 @@
+import { LARGER_STATES, NORTH_EASTERN_STATES } from '../text/places.ts';
+
 const list = (items: string): string[] => items.split(/;\s+/);
 
 /** Names of one kind, any of which makes a believable wrong option for another. */
 export const LOOK_ALIKES: Record<string, string[][]> = {
-  State: [
-    list(`Andhra Pradesh; Assam; Bihar; Chhattisgarh; Gujarat; Haryana; Himachal Pradesh; Jharkhand; Karnataka; Kerala;
-      Madhya Pradesh; Maharashtra; Odisha; Punjab; Rajasthan; Tamil Nadu; Telangana; Uttar Pradesh; Uttarakhand; West Bengal`),
-    list('Arunachal Pradesh; Manipur; Meghalaya; Mizoram; Nagaland; Sikkim; Tripura'),
+  State: [LARGER_STATES, NORTH_EASTERN_STATES],
+  ministry: [
+    list(`Finance; Corporate Affairs; Home Affairs; Rural Development; Cooperation; Panchayati Raj; Tribal Affairs;
+      Jal Shakti; Education; Power; Mines; Textiles; Heavy Industries; Earth Sciences; Labour and Employment;
+      Commerce and Industry; Law and Justice; Food Processing Industries`).map(
+      (name) => `Ministry of ${name}`,
+    ),
   ],
   city: [
     list(`Ahmedabad; Bengaluru; Bhopal; Bhubaneswar; Chennai; Gandhinagar; Guwahati; Hyderabad; Jaipur; Kochi;
@@ -15,6 +20,8 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
     list('Bangladesh; Bhutan; Maldives; Mauritius; Myanmar; Nepal; Seychelles; Sri Lanka'),
     list('Australia; Indonesia; Japan; Malaysia; New Zealand; Singapore; Thailand; Vietnam'),
     list('Brazil; Canada; France; Germany; Israel; Italy; Norway; Russia; South Africa'),
+    list('Kazakhstan; Kyrgyzstan; Mongolia; Tajikistan; Uzbekistan'),
+    list('European Union; United Arab Emirates; United Kingdom; United States; Russian Federation'),
     list('Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia'),
   ],
   body: [
@@ -31,6 +38,12 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
       Legal Metrology Act, 2009; Food Safety and Standards Act, 2006`),
   ],
 };
+
+/** Judgments of the last years. */
+export const CASES =
+  list(`Anuradha Bhasin v Union of India; Joseph Shine v Union of India; Shilpa Sailesh v Varun Sreenivasan;
+  Kaushal Kishor v State of Uttar Pradesh; Janhit Abhiyan v Union of India; Anoop Baranwal v Union of India;
+  Vineeta Sharma v Rakesh Sharma; Swiss Ribbons v Union of India; Indore Development Authority v Manoharlal`);
 
 /** Well-known Articles in order, the plain ones apart from those cited with a clause. */
 export const ARTICLES = [

@@ -1,90 +1,110 @@
+import type { ExamId } from '../../../_shared/study/exams.ts';
 import type { Question } from '../../../_shared/study/layers.ts';
+import type { GlossaryEntry } from '../glossary/glossary.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions, wordsLike } from '../text/patterns.ts';
-import { keywords, shareIn } from '../text/words.ts';
 import { type Blank, blanksIn, filledWith } from './blanks.ts';
 import { type Chance, chanceFrom } from './chance.ts';
+import { gapQuestion, statementsQuestion } from './formats.ts';
+import { reversalIn } from './reversals.ts';
+import { definitionBlank, fullFormBlank, properNameBlanks } from './terms.ts';
 
-const GAP = '_____';
-const VERDICTS = ['1 only', '2 only', 'Both 1 and 2', 'Neither 1 nor 2'];
+const QUESTIONS = { least: 2, enough: 4, most: 5 };
 
 /** "Over 40" is still true when the source says "over 50", so it makes no false statement. */
 const BOUND = wordsLike(
   '(?:over|than|above|below|least|most|up to|within|nearly|about|around|approximately|almost|exceed\\w*|cross\\w*|surpass\\w*|by|before|after|since) $',
 );
 
-function gapQuestion(blank: Blank, story: Story, chance: Chance): Question {
-  const { fact, answer, kind, wrongOptions } = blank;
-  const options = chance.shuffled([answer, ...wrongOptions]);
-  const gapped = introduce(filledWith(blank, GAP), story.abbreviations);
-  return {
-    stem: `${setting(story, [blank])}, which ${kind} completes this statement?\n${gapped}`,
-    options,
-    correctIndex: options.indexOf(answer),
-    explanation: fact,
+/** The newer of two figures, and one outside brackets, is the one that an examiner asks for. */
+const SIDE_FIGURE =
+  /(?:\b(?:from|against|compared (?:to|with))(?: \w+)? (?<!(?:effect|force|effective) from )|\([^)]*)$/;
+
+const comesAfter = (words: RegExp, { fact, index }: Blank): boolean =>
+  words.test(fact.slice(0, index));
+
+const isFair = (blank: Blank | undefined): blank is Blank =>
+  blank?.wrongOptions.length === 3 && !mentions(filledWith(blank, ' '), blank.answer);
+
+/** What can be asked of a fact, the best first. The day that it was published is not worth asking. */
+const askable = (fact: string, { release, date }: Story, chance: Chance): Blank[] =>
+  blanksIn(fact, release, chance)
+    .filter((blank) => !date.endsWith(blank.answer) && isFair(blank))
+    .sort((a, b) => Number(comesAfter(SIDE_FIGURE, a)) - Number(comesAfter(SIDE_FIGURE, b)));
+
+/** Figures first. Names, terms and second details follow only while questions are short. */
+function gapQuestions(
+  facts: string[],
+  terms: GlossaryEntry[],
+  story: Story,
+  chance: Chance,
+): Question[] {
+  const { abbreviations, release, lead = '' } = story;
+  const asked = new Map<string, Question>();
+  const ask = (upTo: number, find: () => (Blank | undefined)[], about?: Story) => {
+    for (const blank of asked.size < upTo ? find().filter(isFair) : []) {
+      if (asked.size < upTo && !asked.has(blank.answer))
+        asked.set(blank.answer, gapQuestion(blank, chance, about));
+    }
   };
-}
-
-/** A test mixes topics, so a stem says which news it is about, unless that would tell the answer. */
-function setting({ title, date }: Story, blanks: Blank[]): string {
-  const tells = blanks.some(
-    ({ answer }) =>
-      mentions(title, answer) || (/\d/.test(answer) && /(?<![\d-])(?!20\d\d)\d/.test(title)),
+  const blanks = [...facts, lead].map((fact) => askable(fact, story, chance));
+  const shortForms = [...abbreviations].filter(([short]) =>
+    facts.some((fact) => fact.includes(short)),
   );
-  const isNamed = blanks.every(({ fact }) => shareIn(keywords(title), keywords(fact)) >= 0.7);
-  return tells || isNamed
-    ? `From the news of ${date.replace(/^\d+ /, '')}`
-    : `On “${title}” (${date.replace(/^\d+ /, '')})`;
+
+  ask(QUESTIONS.most, () => blanks.map(([best]) => best), story);
+  ask(QUESTIONS.enough, () =>
+    terms.slice(0, 2).map((term) => (term.generic ? undefined : definitionBlank(term, chance))),
+  );
+  ask(
+    QUESTIONS.enough - 1,
+    () =>
+      facts.map((fact) =>
+        properNameBlanks(introduce(fact, abbreviations), release.text, chance).find(isFair),
+      ),
+    story,
+  );
+  ask(QUESTIONS.enough - 1, () =>
+    shortForms.map(([short, name]) => fullFormBlank(short, name, chance)),
+  );
+  ask(QUESTIONS.least, () => blanks.flat(), story);
+  return [...asked.values()];
 }
 
-/** "Which of these statements is correct?", where a false one has one detail changed. */
-function statementsQuestion(pair: Blank[], story: Story, chance: Chance): Question {
-  const correctIndex = chance.below(VERDICTS.length);
-  const isTrue = (at: number) => correctIndex === at || correctIndex === 2;
-  const statements = pair.map((blank, at) => {
-    const text = isTrue(at)
-      ? blank.fact
-      : filledWith(blank, chance.shuffled(blank.wrongOptions)[0] ?? '');
-    return `${at + 1}. ${text}`;
-  });
-  return {
-    stem: [
-      `${setting(story, pair)}, consider these statements:`,
-      introduce(statements.join('\n'), story.abbreviations),
-      'Which of them is or are correct?',
-    ].join('\n'),
-    options: VERDICTS,
-    correctIndex,
-    explanation: pair
-      .map(
-        ({ fact }, at) =>
-          `Statement ${at + 1} is ${isTrue(at) ? 'correct.' : `wrong. It should read: ${fact}`}`,
-      )
-      .join(' '),
+/** Up to five questions on a topic's facts and terms, and the one that suits each exam best. */
+export function writeQuestions(
+  facts: string[],
+  terms: GlossaryEntry[],
+  story: Story,
+  attempt: string,
+) {
+  const chance = chanceFrom(`${story.release.url} ${attempt}`);
+  const gaps = gapQuestions(facts, terms, story, chance);
+
+  // The last facts, since the first have the gap questions that are kept.
+  const pair = facts
+    .flatMap(
+      (fact) =>
+        askable(fact, story, chance).find(
+          (blank) => blank.kind !== 'case' && !comesAfter(BOUND, blank),
+        ) ??
+        reversalIn(fact) ??
+        [],
+    )
+    .slice(-2);
+  const statements =
+    pair.length === 2 && pair[0]?.answer !== pair[1]?.answer
+      ? [statementsQuestion(pair, story, chance)]
+      : [];
+
+  const legal = gaps.find(({ stem }) => /which (?:provision|case) /.test(stem));
+  const favourites: Partial<Record<ExamId, Question>> = {
+    UPSC_CSE: statements[0],
+    CLAT_PG: legal ?? statements[0],
   };
-}
-
-export interface Questions {
-  /** One for each fact that has something to ask. */
-  gaps: Question[];
-  statements?: Question;
-}
-
-export function writeQuestions(facts: string[], story: Story, seed: string): Questions {
-  const chance = chanceFrom(seed);
-  const isFair = (blank: Blank) =>
-    !story.date.endsWith(blank.answer) &&
-    ![blank.answer, ...blank.wrongOptions].some((option) =>
-      mentions(filledWith(blank, GAP), option),
-    );
-  const blanks = facts.map((fact) => blanksIn(fact, story.release, chance).filter(isFair));
-  const exact = blanks.flatMap(
-    (found) => found.find(({ fact, index }) => !BOUND.test(fact.slice(0, index))) ?? [],
-  );
-  const pair = exact.slice(0, 2);
   return {
-    gaps: blanks.flatMap(([best]) => (best ? [gapQuestion(best, story, chance)] : [])),
-    statements: pair.length === 2 ? statementsQuestion(pair, story, chance) : undefined,
+    questions: [...gaps.slice(0, QUESTIONS.most - statements.length), ...statements],
+    sampleFor: (examId: ExamId) => favourites[examId] ?? gaps[0] ?? statements[0],
   };
 }

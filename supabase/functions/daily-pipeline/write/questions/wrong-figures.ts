@@ -11,15 +11,28 @@ export type Scale = (steps: number) => string | undefined;
  * Three neighbours of the answer. Its rank among them is drawn first and never adjusted, since
  * moving it when a scale runs out would make the smallest or largest option a good guess.
  */
-export function neighboursOn(scale: Scale, chance: Chance): string[] {
+export function neighboursOn(
+  scales: Scale[],
+  isFree: (value: string) => boolean,
+  chance: Chance,
+): string[] {
   const rank = chance.below(4);
-  return [0, 1, 2, 3].flatMap((place) => (place === rank ? [] : (scale(place - rank) ?? [])));
+  const side = (scale: Scale, direction: number, count: number) =>
+    [1, 2, 3, 4, 5]
+      .flatMap((steps) => scale(direction * steps) ?? [])
+      .filter(isFree)
+      .slice(0, count);
+  return (
+    scales
+      .map((scale) => [...side(scale, -1, rank), ...side(scale, 1, 3 - rank)])
+      .find((values) => values.length === 3) ?? []
+  );
 }
 
-export const ladderScale =
-  (rungs: readonly string[], answer: string): Scale =>
-  (steps) =>
-    rungs.includes(answer) ? rungs[rungs.indexOf(answer) + steps] : undefined;
+export const ladderScales = (ladders: readonly string[][], answer: string): Scale[] =>
+  ladders
+    .filter((rungs) => rungs.includes(answer))
+    .map((rungs) => (steps) => rungs[rungs.indexOf(answer) + steps]);
 
 const ROUND_NUMBERS = [
   1,
@@ -38,70 +51,73 @@ const USUAL_VALUES: [unit: RegExp, values: number[]][] = [
   [/^%/, [2, 3, 4, 5, 10, 15, 20, 25, 30, 40, 50, 60, 70, 75, 80, 90, 100]],
 ];
 
-function stepFor(value: number, decimals: number, isPercent: boolean, chance: Chance): number {
-  if (decimals > 0 && value < 15 && Number.isInteger(value * 4)) return decimals === 1 ? 0.5 : 0.25;
-  const zeros =
-    10 **
-    (decimals > 0
-      ? -(String(value).split('.')[1]?.length ?? 0)
-      : (/0*$/.exec(String(value))?.[0].length ?? 0));
-  const grain =
-    value >= 25 * zeros && Math.round(value / zeros) % 5 === 0 && decimals === 0
-      ? 5 * zeros
-      : zeros;
-  const room = isPercent && value < 100 ? Math.min(value, 2 * (100 - value)) : value;
-  return grain * Math.max(1, Math.round((room * (0.09 + chance.below(70) / 1000)) / grain));
+/** The smallest change that leaves a number as round, or as exact, as it was. */
+function grainOf(value: number, decimals: number): number {
+  if (decimals === 2 && value < 15 && Number.isInteger(value * 4)) return 0.25;
+  const [whole = '', fraction] = String(value).split('.');
+  const lastPlace =
+    10 ** (fraction ? -fraction.length : whole.length - whole.replace(/0+$/, '').length);
+  return value >= 25 * lastPlace &&
+    Math.round(value / lastPlace) % 5 === 0 &&
+    value < 1000 * lastPlace
+    ? 5 * lastPlace
+    : lastPlace;
 }
 
-/** Values as round, or as exact, as the answer. `unit` is the text that follows it. */
-export function numberScale(digits: string, unit: string, chance: Chance): Scale {
+/** Scales for a number, the most natural first. `unit` is the text that follows it. */
+export function numberScales(digits: string, unit: string, chance: Chance): Scale[] {
   const value = Number(digits.replaceAll(',', ''));
   const decimals = digits.split('.')[1]?.length ?? 0;
-  const isPercent = unit.startsWith('%');
-  const usual = USUAL_VALUES.find(([pattern]) => pattern.test(unit))?.[1] ?? ROUND_NUMBERS;
-  const step = stepFor(value, decimals, isPercent, chance);
+  const ceiling =
+    unit.startsWith('%') && value <= 100
+      ? 100
+      : /^ States/i.test(unit)
+        ? /^ States ?(?:\/|and) ?U/i.test(unit)
+          ? 36
+          : 28
+        : Infinity;
   const grouping = /,\d{3},|^\d{3},/.test(digits) ? /\B(?=(?:\d{3})+$)/g : /\B(?=(?:\d\d)*\d{3}$)/g;
-  const isGrouped = digits.includes(',') || value < 1000;
+  const separator = digits.includes(',') || value < 1000 ? ',' : '';
+  const spell = (other = 0) =>
+    other > 1e-9 && other <= ceiling
+      ? other.toFixed(decimals).replace(/^\d+/, (whole) => whole.replace(grouping, separator))
+      : undefined;
 
-  return (steps) => {
-    const other = usual.includes(value)
-      ? usual[usual.indexOf(value) + steps]
-      : value + steps * step;
-    if (other === undefined || other < 1e-9 || (isPercent && value <= 100 && other > 100))
-      return undefined;
-    return other
-      .toFixed(decimals)
-      .replace(/^\d+/, (whole) => (isGrouped ? whole.replace(grouping, ',') : whole));
-  };
+  const usual = USUAL_VALUES.find(([pattern]) => pattern.test(unit))?.[1] ?? ROUND_NUMBERS;
+  const grain = grainOf(value, decimals);
+  const room = Math.min(value, 2 * (ceiling - value));
+  const step =
+    grain === 0.25
+      ? grain
+      : grain * Math.max(1, Math.round((room * (0.09 + chance.below(70) / 1000)) / grain));
+  return [
+    (steps) => (usual.includes(value) ? spell(usual[usual.indexOf(value) + steps]) : undefined),
+    (steps) => spell(value + steps * step),
+  ];
 }
 
-/** A year, a month or a day. What has happened stays in the past, and a deadline in the future. */
-export function dateScale(answer: string, publishedOn: string): Scale {
-  const [year = '', month, day] = answer.split(' ').reverse();
-  const monthsPerStep = month
-    ? day === '1' || Number(day) >= 30
-      ? 3
-      : 1
-    : Number(year) % 5 === 0 && year > publishedOn
-      ? 60
-      : 12;
-  const after = (steps: number) => {
-    const months = Math.max(0, MONTHS.indexOf(month ?? '')) + steps * monthsPerStep;
-    const isMonthEnd =
-      Number(day) >= 30 &&
-      new Date(
-        Date.UTC(Number(year), MONTHS.indexOf(month ?? ''), Number(day) + 1),
-      ).getUTCDate() === 1;
-    return new Date(
-      Date.UTC(Number(year), months + Number(isMonthEnd), isMonthEnd ? 0 : Number(day ?? 1)),
-    );
-  };
+/** Scales for a year, a month or a day. What has happened stays past, and a deadline stays ahead. */
+export function dateScales(answer: string, publishedOn: string): Scale[] {
+  const [year = '', monthName, dayText] = answer.split(' ').reverse();
+  const [month, day] = [Math.max(0, MONTHS.indexOf(monthName ?? '')), Number(dayText ?? 1)];
+  const isMonthEnd = new Date(Date.UTC(Number(year), month, day + 1)).getUTCDate() === 1;
+  const after = (months: number) =>
+    new Date(Date.UTC(Number(year), month + months + Number(isMonthEnd), isMonthEnd ? 0 : day));
   const isPast = (date: Date) => date.getTime() <= Date.parse(publishedOn);
-  return (steps) => {
-    const date = after(steps);
-    if (isPast(date) !== isPast(after(0))) return undefined;
-    return [day && date.getUTCDate(), month && MONTHS[date.getUTCMonth()], date.getUTCFullYear()]
-      .filter(Boolean)
-      .join(' ');
-  };
+
+  // Rules start and end with a quarter, and targets are set for round years.
+  const roundStep = monthName
+    ? (dayText === '1' || isMonthEnd) && 3
+    : Number(year) % 5 === 0 && !isPast(after(0)) && 60;
+  return [...(roundStep ? [roundStep] : []), ...(monthName ? [1] : roundStep ? [] : [12])].map(
+    (months) => (steps) => {
+      const date = after(steps * months);
+      const parts = [
+        dayText && date.getUTCDate(),
+        monthName && MONTHS[date.getUTCMonth()],
+        date.getUTCFullYear(),
+      ];
+      return isPast(date) === isPast(after(0)) ? parts.filter(Boolean).join(' ') : undefined;
+    },
+  );
 }

@@ -9,6 +9,8 @@ export interface Account {
   label?: string;
   /** The sentences of this kind of release that are not worth studying. */
   skip?: RegExp;
+  /** Short forms that its readers are taken to know, with their names. */
+  jargon?: [short: string, name: string][];
   paragraphs: (Paragraph & {
     /** Tells how things stood before, so it may explain the news but is never drilled. */
     isBackground?: boolean;

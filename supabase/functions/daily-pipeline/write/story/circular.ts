@@ -1,9 +1,10 @@
+import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { isEnglishWord } from '../text/dictionary.ts';
 import { FULL_DATE, inHouseStyle, MONTH } from '../text/house-style.ts';
 import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
-import { decapitalise } from '../text/words.ts';
 import type { Account } from './account.ts';
 import { plainTitle } from './title.ts';
 
@@ -17,7 +18,11 @@ const DIRECTIONS_TITLE =
 const SIGNATURE = /^Yours (?:faithfully|sincerely)|^\(?(?:Chief |Deputy )?General Manager/im;
 const DECISION =
   /\b(?:has been|is|was) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
-const TAKES_EFFECT = pattern()`\b(?:come|be) (?:in ?to (?:force|effect)|effective|applicable) (?:with effect )?(?:(?:from|on) (${FULL_DATE})|with immediate effect|immediately)`;
+const OPENS_OLD_WORDING =
+  /\b(?:deleted|omitted|repealed|withdrawn|reads? as (?:under|follows))\W*:$/;
+const TAKES_EFFECT = pattern(
+  'g',
+)`(?<=(?:[Cc]ircular|[Dd]irections?|[Aa]mendments?|provisions|instructions|[Gg]uidelines) (?:shall|will|would) )\b(?:come|be) (?:in ?to (?:force|effect)|effective|applicable) (?:with effect )?(?:(?:from|on) (${FULL_DATE})|with immediate effect|immediately)`;
 const LEGAL_BASIS =
   /exercise of (?:the )?powers.{0,40}?\b[Ss]ection(s? \d[\w()]*(?: ?\(\w+\))*(?:(?:,| and|, and) \d[\w()]*)*) of (?:Chapter \w+ of )?(?:the )?([A-Z][\w ()]+? Act,? \d{4})/;
 
@@ -26,7 +31,7 @@ const FORMALITY =
   wordsLike(`please refer, (?:attention|reference) (?:.* )?is (?:\\w+ )?(?:invited|drawn), exercise of (?:the )?powers, shall be called, without prejudice,
   bring .* to the notice, bye-laws, disseminate the (?:same|contents), (?:necessary|appropriate) (?:steps|systems), need to (?:further )?amend, remains? unchanged,
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
-  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
+  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, here ?under, explanation, illustration, (?:shall )?means?, websites?, representations?, requested, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
 
 /** A footnote runs from its number, alone on a line, to the foot of the page. */
 const FOOTNOTES = /^\d\n(?:.+\n){1,8}?(?=Page \d+ of \d+$)/gm;
@@ -37,45 +42,83 @@ const FOOTNOTE_MARK = pattern(
 const inThirdPerson = (regulator: string): Rewrite[] => [
   [/\b[Ii]t (?:has (?:now )?been|is) decided\b/g, `${regulator} has decided`],
   [/\b[Ii]t is (?:hereby )?(?:advised|clarified|informed|specified|reiterated) that,? /g, ''],
-  [
-    pattern(
-      'g',
-    )`,? vide (?:\w+ ){0,2}(?:[Cc]ircular|[Nn]otification|letter) (?:[Nn]o\.? ?)?(?:\S*[/.]\S* ){0,3}dated (${FULL_DATE}),?`,
-    ' on $1',
-  ],
   [/\b([Tt])(?:his|hese) (?:Amendment )?[Dd]irections\b/g, '$1he directions'],
   [/\b([Tt])his [Cc]ircular\b/g, '$1he circular'],
   [/^[“"](?!.{0,60}[”"])|(?<=\.)[”"]\.?$/g, ''],
 ];
 
+/** Short forms that regulators use without spelling them out. */
+const JARGON =
+  `AD: Authorised Dealer; AIF: Alternative Investment Fund; AIFI: All India Financial Institution; AMC: Asset Management Company;
+  ARC: Asset Reconstruction Company; CI: credit institution; CIC: credit information company; CRAR: capital to risk-weighted assets ratio;
+  CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank;
+  NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio;
+  StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`
+    .split(/;\s+/)
+    .map((entry) => entry.split(': '))
+    .flatMap(([short = '', name = '']): [string, string][] => [
+      [short, name],
+      [`${short}s`, `${name.replace(/y$/, 'ie')}s`],
+    ]);
+
+const EASE_OF_DOING =
+  /^(?:Measures? for )?Ease of Doing \w+(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i;
+const LONGEST_LABEL_WORDS = 9;
+
+const lowered = (words: string): string =>
+  words.replace(/\b[A-Z][a-z]+\b/g, (word) =>
+    isEnglishWord(word) && word !== 'India' ? word.toLowerCase() : word,
+  );
+
 function openingOf(release: Release, regulator: string, prose: string) {
-  const date = spellDay(release.publishedAt.slice(0, 10));
+  const [year, date] = [
+    release.publishedAt.slice(0, 4),
+    spellDay(release.publishedAt.slice(0, 10)),
+  ];
   const { lenders, matter, amends } =
     DIRECTIONS_TITLE.exec(inHouseStyle(release.title))?.groups ?? {};
   const name = release.source.toUpperCase();
   if (!matter) {
     const subject = plainTitle(
-      release.title.replace(
-        /^(?:Measures? for )?Ease of Doing \w+ ?[–:-] | [–-] Ease of Doing \w+$/i,
-        '',
-      ),
+      release.title.replace(EASE_OF_DOING, '').replace(/ (?:dated|read with) .*|[“”]/g, ''),
       prose,
     );
+    const [topic = ''] = subject.split(/ [–-] |: /);
     return {
-      title: subject.includes(name) ? subject : `${name}: ${subject}`,
+      title: subject.startsWith(name) ? subject : `${name}: ${subject}`,
       lead: `On ${date}, ${regulator} issued a circular on “${subject}”.`,
-      rules: `${regulator}’s circular on ${decapitalise(subject)}`,
+      label: `${countWords(topic) <= LONGEST_LABEL_WORDS ? `${topic} (${name}, ${year})` : `${name} circular of ${date}`}`,
+      rule: 'The circular',
     };
   }
-  const lowered = (words: string) =>
-    words.replace(/\b[A-Z](?=[a-z])(?!ndia|asel|isan)/g, (letter) => letter.toLowerCase());
-  const subject = `${lowered(matter.replace(/^(.+?) ?: ?(.+)/, '$1 ($2)'))}${lenders ? ` for ${lowered(lenders)}` : ''}`;
+  const subject = lowered(
+    matter.replace(/^(.+?) ?: ?(.+)/, '$2 in $1').replace(/^Miscellaneous$/, '$& matters'),
+  );
+  const scope = lenders ? ` for ${lowered(lenders)}` : '';
   return {
-    title: `${name} ${amends ? 'amends' : 'issues'} rules on ${subject}`,
-    lead: `On ${date}, ${regulator} ${amends ? 'amended its' : 'issued'} directions on ${subject}.`,
-    rules: `${regulator}’s ${amends ? 'amendment' : 'rulebook'} on ${subject}`,
-    label: `${name} rules on ${subject}`,
+    title: `${name} ${amends ? 'amends' : 'issues'} rules${scope} on ${subject}`,
+    lead: `On ${date}, ${regulator} ${amends ? 'amended its' : 'issued'} directions${scope} on ${subject}.`,
+    label: `${subject}${scope.replace(' for', ',')} (${name}, ${year})`,
+    rule: amends ? 'The change' : 'The rulebook',
   };
+}
+
+/** When the rule starts and which law it rests on, in plain words. */
+function particularsOf(text: string, rule: string, regulator: string): string[] {
+  const starts = [...text.matchAll(TAKES_EFFECT)].map(([, date]) =>
+    date ? `takes effect on ${date}` : 'took effect at once',
+  );
+  // A rule that starts in stages has no one starting date.
+  const [start, ...laterStages] = new Set(starts);
+  const [, sections, act] = LEGAL_BASIS.exec(text) ?? [];
+  return [
+    ...(start && laterStages.length === 0 ? [`${rule} ${start}.`] : []),
+    ...(act
+      ? [
+          `${regulator} acted under Section${/,|and/.test(sections ?? '') ? 's' : ''} ${sections} of the ${act}.`,
+        ]
+      : []),
+  ];
 }
 
 /** A regulator's circular: what it decides, from when, and under which law. */
@@ -86,30 +129,23 @@ export function circularAccount(release: Release): Account {
     .replace(FOOTNOTE_MARK, '')
     .split(SIGNATURE);
   const paragraphs = paragraphsOf(body);
-  const prose = proseOf(paragraphs);
-  const { rules, ...opening } = openingOf(release, regulator, prose);
-  const whole = paragraphs.map(({ text }) => text).join('\n');
-
-  // A rule that starts in stages has no one starting date.
-  const [start, ...otherStarts] = new Set(
-    [...whole.matchAll(pattern('g')`${TAKES_EFFECT}`)].map(([, date]) =>
-      date
-        ? `takes effect on ${date}`
-        : `took effect at once, on ${spellDay(release.publishedAt.slice(0, 10))}`,
-    ),
-  );
-  const [, sections, act] = LEGAL_BASIS.exec(whole) ?? [];
-  const particulars = [
-    start && otherStarts.length === 0 && `${rules} ${start}.`,
-    act && `${rules} draws on its powers under Section${sections} of the ${act}.`,
-  ].flatMap((text) => (text ? [{ text, isListItem: false }] : []));
-
+  const { rule, ...opening } = openingOf(release, regulator, proseOf(paragraphs));
   const decidedAt = paragraphs.findIndex(({ text }) => DECISION.test(text));
   const voice = inThirdPerson(regulator);
-  const provisions = paragraphs.map((paragraph, at) => ({
-    ...paragraph,
-    text: rewrite(paragraph.text, voice),
-    isBackground: at < decidedAt,
-  }));
-  return { ...opening, paragraphs: [...provisions, ...particulars], skip: FORMALITY };
+  const provisions = paragraphs
+    .map(({ text, isListItem }, at) => ({
+      text: rewrite(text, voice),
+      isListItem,
+      isBackground: at < decidedAt,
+    }))
+    .filter((_, at) => !OPENS_OLD_WORDING.test(paragraphs[at - 1]?.text ?? ''));
+  const particulars = particularsOf(paragraphs.map(({ text }) => text).join('\n'), rule, regulator);
+  return {
+    ...opening,
+    paragraphs: [...provisions, ...particulars.map((text) => ({ text, isListItem: false }))],
+    skip: FORMALITY,
+    jargon: JARGON.filter(
+      ([short]) => !short.startsWith('CI') || /credit information/i.test(release.title),
+    ),
+  };
 }

@@ -17,19 +17,20 @@ export const isJudgmentSummary = ({ text }: Release): boolean =>
 
 /** One judge's opinion may be a dissent, and an argument or a lower court's view is not the law. */
 const NOT_THE_COURTS_VIEW = wordsLike(
-  `Justices? [A-Z]\\w*, authored, dissent(?:ing|ed), minority (?:opinion|view|judge?ment), argued, contended, submitted that`,
+  `Justices? [A-Z]\\w*, authored, dissent(?:ing|ed), minority (?:opinion|view|judge?ment), argued, contended, prayed, claimed, alleged, (?:High|[Tt]rial) Court (?:had )?(?:held|found|ruled|observed), submitted that`,
   '',
 );
 const SEPARATE_OPINION =
   /\b(?:dissent(?:ing|ed)|(?:his|her|the|in) dissent|minority (?:opinion|view|judge?ment)|(?:separate|concurring) opinion)|Opinion (?:of|by) Justice/i;
 
 const RUN_IN_HEADING =
-  /(?<=[a-z)’”?\d]|[A-Z]{3})(?=(?:The|In|A|It|While|Under|Justice|Chief Justice) [A-Za-z])/g;
+  /(?<=[a-z)’”?\d]|[A-Z]{3})(?=(?:The|In|(?<![\dA-Z])A|It|While|Under|Justice|Chief Justice) [A-Za-z])/g;
 const PLAIN_COURT: Rewrite[] = [
   [
-    /\b(?:The|A|This) (?:[\w-]+ ){1,3}[Bb]ench (?:\([\w -]+\) )?(?:of the Supreme Court ?)?(?=[a-z,])(?!of)/g,
+    /^(?:The|A|This) (?:Division|Constitution|\w+[ -]Judges?(?: Constitution)?) Bench (?:\([\w -]+\) )?(?:of the Supreme Court ?)?(?!of)/i,
     'The Court ',
   ],
+  [/(?<=Court) (?:accordingly|further|therefore|thus|then)\b/g, ''],
   [/\b([Tt])he Supreme Court(?! of| Rules)/g, '$1he Court'],
   [/ ?\(\d{4} INSC \d+\)| of India(?<=Constitution of India)/g, ''],
   [/ ,/g, ','],

@@ -1,6 +1,6 @@
 import { abbreviate, type Abbreviations } from '../text/abbreviations.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
-import { isFunctionWord } from '../text/words.ts';
+import { isFunctionWord, keywords, shareIn } from '../text/words.ts';
 
 /** Releases use the words of a group for one another: a Yojana is later "the scheme". */
 const KINDS = [
@@ -13,6 +13,10 @@ const KINDS = [
   'Portal, Platform',
   'Survey',
   'Index',
+  'Session',
+  'Committee',
+  'Summit',
+  'Project',
 ].map((group) => group.split(', '));
 
 export const KIND_WORD = anyOf(KINDS.flat().join(', '));
@@ -30,9 +34,14 @@ export interface Name {
 const NAME_WORD = /(?:e-)?[A-Z][\w’-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(
   'g',
-)`(?:${NAME_WORD} (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5})?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z])`;
+)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy|Committee) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
+const QUOTED_SCHEME =
+  /(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model|Draft|New) )*\w+(?:,? \d+)?$/;
+
+const BODY =
+  /^(?:Ministry|Department|Survey of)|(?:Committee|Council|Authority|Board|Institute|Unit|Monetary Fund|Mutual Fund|Investment Fund|of India|Organi[sz]ation|Managers?)$/;
 
 function shortNamesIn(text: string, abbreviations: Abbreviations): Name[] {
   return [...abbreviations].flatMap(([short, full]) => {
@@ -40,7 +49,7 @@ function shortNamesIn(text: string, abbreviations: Abbreviations): Name[] {
     const isMentioned =
       text.includes(full) ||
       (text.includes(short) && pattern()`(?<![\w-])${short}(?![\w-])`.test(text));
-    return kind && isMentioned && !NOT_A_NAME.test(full)
+    return kind && isMentioned && !NOT_A_NAME.test(full) && !BODY.test(full)
       ? [{ kind, text: kind === 'Scheme' ? short : `the ${short}` }]
       : [];
   });
@@ -61,5 +70,22 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
       return kind && !isAlias && !NOT_A_NAME.test(name) ? [{ kind, text: `the ${name}` }] : [];
     },
   );
-  return [...short, ...full];
+  const known = [...short, ...full];
+  const quoted = known.length > 0 ? [] : (text.match(QUOTED_SCHEME) ?? []);
+  return [...known, ...quoted.map((name) => ({ kind: 'Scheme', text: `the ${name} scheme` }))];
+}
+
+const editionOf = ({ text }: Name) => /(?:\d[\d.]*|\b[IVX]+)$/.exec(text)?.[0];
+
+/** Spellings vary, but a later phase of a scheme, or a law of another year, is another thing. */
+export function isSameName(a: Name, b: Name): boolean {
+  const [first, second] = [keywords(a.text), keywords(b.text)];
+  const isSameEdition =
+    editionOf(a) === editionOf(b) || (a.kind !== 'Scheme' && !(editionOf(a) && editionOf(b)));
+  return (
+    a.text === b.text ||
+    (isSameEdition &&
+      a.text.includes(' ') &&
+      Math.min(shareIn(first, second), shareIn(second, first)) >= 0.6)
+  );
 }

@@ -1,9 +1,9 @@
 import { anyOf, pattern } from '../text/patterns.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
-import { KIND_WORD, kindOf, type Name } from './names.ts';
+import { STATES } from '../text/places.ts';
+import { KIND_WORD, kindOf } from './names.ts';
 
-const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?, [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both, Other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
-  Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, Of which, Out of, First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
+const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both, Other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
+  Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
   As a result(?! of), For (?:example|instance|other), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
 const POINTS_BACK = pattern(
   'i',
@@ -18,52 +18,18 @@ export const leansOnPrevious = (sentence: string): boolean =>
 const UNNAMED = pattern(
   'gi',
 )`\bthe (?:proposed |new |revised |amended )?(${KIND_WORD}|${anyOf(`projects?, schemes, committee, commission, council, board, authority, study, report, system, facility, plant, event, meeting, conference, summit, workshop, session,
-  exercise, MoU, framework, guidelines, amendments?, state, district, region, city, sector, company, institute, app, technology, ship, partnership, collaboration, component`)})\b(?! of\b| on\b| \(|-)`;
+  exercise, MoU, framework, guidelines, amendments?, state, district, region, city, sector, company, institute, app, technology, ship, partnership, collaboration, component`)})\b(?! (?:of|on|in|that|which)\b| \w+ed (?:by|under|in)\b| \(|-)`;
 const CONTINUES_AS_NAME = /^ (?:for )?[A-Z\d]/;
 
 /** The things that a sentence speaks of without naming them, as in "the project". */
 export function unnamedIn(sentence: string): string[] {
   return [...sentence.matchAll(UNNAMED)].flatMap(({ 0: phrase, 1: noun = '', index }) => {
     const earlier = sentence.slice(0, index).toLowerCase().match(/\w+/g) ?? [];
-    const isIntroduced = earlier.some(
-      (word) => (kindOf(word) ?? word) === (kindOf(noun) ?? noun.toLowerCase()),
-    );
+    const isIntroduced =
+      (noun.toLowerCase() === 'state' && STATES.some((state) => sentence.includes(state))) ||
+      earlier.some((word) => (kindOf(word) ?? word) === (kindOf(noun) ?? noun.toLowerCase()));
     return isIntroduced || CONTINUES_AS_NAME.test(sentence.slice(index + phrase.length))
       ? []
       : [noun.toLowerCase()];
   });
-}
-
-export function isSameName(a: Name, b: Name): boolean {
-  const [first, second] = [keywords(a.text), keywords(b.text)];
-  const [one, other] = [a, b].map(({ text }) => /\d[\d.]*$/.exec(text)?.[0]);
-  return (
-    a.text === b.text ||
-    ((one === other || (a.kind !== 'Scheme' && !(one && other))) &&
-      Math.min(shareIn(first, second), shareIn(second, first)) >= 0.6)
-  );
-}
-
-const REFERENCE = pattern(
-  'i',
-)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! of\b| on\b| for\b| \(|-|['’]| period| guidelines)`;
-
-/**
- * Puts a name in place of "the scheme", when only one scheme can be meant.
- * `inView` holds the release's own subject and the names of the text just before.
- */
-export function withNames(sentence: string, own: Name[], inView: Name[]): string {
-  return capitalise(
-    sentence.replace(REFERENCE, (phrase, word: string, index: number) => {
-      const kind = kindOf(word);
-      const [name, ...rivals] = inView.filter((candidate) => candidate.kind === kind);
-      const isClear =
-        name &&
-        rivals.every((rival) => isSameName(rival, name)) &&
-        !own.some((other) => other.kind === kind);
-      return isClear && !CONTINUES_AS_NAME.test(sentence.slice(index + phrase.length))
-        ? name.text
-        : phrase;
-    }),
-  );
 }

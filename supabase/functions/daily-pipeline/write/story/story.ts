@@ -4,17 +4,18 @@ import { figuresMissingFrom } from '../../check/figures.ts';
 import type { Release } from '../../types.ts';
 import { type Abbreviations, abbreviationsIn } from '../text/abbreviations.ts';
 import { spellNumericDates } from '../text/house-style.ts';
-import { isHeading } from '../text/paragraphs.ts';
+import { headingOf } from '../text/paragraphs.ts';
 import { inPlainVoice, reportedClaim, withRealDates } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/sentences.ts';
 import { isUsable } from '../text/unusable.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import type { Account } from './account.ts';
 import { circularAccount, isCircular } from './circular.ts';
+import { borrowsScope, type Context, nameInView, withNames } from './context.ts';
 import { isJudgmentSummary, judgmentAccount } from './judgment.ts';
 import { type Name, namesIn } from './names.ts';
 import { pressReleaseAccount } from './press-release.ts';
-import { isSameName, leansOnPrevious, unnamedIn, withNames } from './references.ts';
+import { leansOnPrevious } from './references.ts';
 
 export interface Sentence {
   /** As it reads straight after the sentence before it. */
@@ -24,10 +25,10 @@ export interface Sentence {
   /** Its place among all the release's sentences, usable or not. */
   place: number;
   leansOnPrevious: boolean;
-  unnamed: string[];
-  /** The scheme or law under discussion. Null when it could be one of several. */
-  about: Name | null | undefined;
+  /** The scheme of its paragraph, or else of the title. Null when it could be one of several. */
+  scheme: Name | null | undefined;
   opensParagraph: boolean;
+  /** In a list or under a heading, either of which may limit what it applies to. */
   isListItem: boolean;
   isBackground: boolean;
   /** From a speech, where most sentences are opinion. */
@@ -37,84 +38,100 @@ export interface Sentence {
 /** A release as the plain sentences that the layers are written from. */
 export interface Story extends Pick<Account, 'title' | 'lead' | 'label'> {
   release: Release;
+  /** The day of the release in words, and its month with the year. */
   date: string;
+  month: string;
   abbreviations: Abbreviations;
   sentences: Sentence[];
 }
-
-const RUN_IN_HEADING = /^[^:.]{3,110}: (?=[A-Z])/;
 
 function accountOf(release: Release): Account {
   if (isJudgmentSummary(release)) return judgmentAccount(release);
   return isCircular(release) ? circularAccount(release) : pressReleaseAccount(release);
 }
 
-function onlyOne(names: Name[]): Name | null | undefined {
-  const [first, ...others] = names.filter(({ kind }) => kind === 'Scheme' || kind === 'Bill');
-  return first && (others.every((other) => isSameName(other, first)) ? first : null);
+function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
+  const isInTitle = (name = '') => shareIn(keywords(name), keywords(title)) >= 0.6;
+  return paragraphs
+    .filter(({ text }) => /[.:]$/.test(text))
+    .slice(0, 2)
+    .flatMap(({ text }) => namesIn(text, abbreviations))
+    .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)));
 }
 
-export function storyOf(release: Release): Story {
-  const { paragraphs, skip, ...account } = accountOf(release);
+function sentencesOf(account: Account, release: Release, abbreviations: Abbreviations): Sentence[] {
   const day = release.publishedAt.slice(0, 10);
-  const abbreviations = abbreviationsIn(paragraphs.map(({ text }) => text).join('\n'));
   const missingNumerals = figuresMissingFrom(`${release.title} | ${release.text} | ${day}`);
   const missingClaims = claimsMissingFrom([release]);
   const isInSource = (text: string) =>
-    missingNumerals(text).length + missingClaims(text).length === 0;
-
-  const titleWords = keywords(account.title);
-  const subjects = paragraphs
-    .filter(({ text }) => text.endsWith('.'))
-    .slice(0, 2)
-    .flatMap(({ text }) => namesIn(text, abbreviations))
-    .filter(({ text }) =>
-      [text, abbreviations.get(text) ?? ''].some(
-        (name) => shareIn(keywords(name), titleWords) >= 0.6,
-      ),
-    );
-
+    [...missingNumerals(text), ...missingClaims(text)].length === 0;
+  const context: Context = {
+    subjects: subjectsOf(account, abbreviations),
+    recent: [],
+    before: [],
+    abbreviations,
+  };
   const sentences: Sentence[] = [];
   let place = 0;
-  let recent: Name[] = [];
-  for (const { text: paragraph, isListItem, isBackground = false } of paragraphs) {
-    let named: Name[] = [];
-    for (const [at, original] of (isHeading(paragraph)
-      ? [paragraph]
-      : splitSentences(paragraph)
-    ).entries()) {
+
+  for (const { text: paragraph, isListItem, isBackground = false } of account.paragraphs) {
+    const heading = headingOf(paragraph, release);
+    if (heading) {
+      context.before = [heading];
       place++;
-      const [heading = ''] = (at === 0 && RUN_IN_HEADING.exec(original)) || [];
-      named = [...named, ...namesIn(heading, abbreviations)];
-      const body = original.slice(heading.length);
-      const claim = reportedClaim(body);
+      if (heading === paragraph) continue;
+    }
+    let isSpoken = false;
+    for (const [at, original] of splitSentences(paragraph.slice(heading.length)).entries()) {
+      place++;
+      const claim = reportedClaim(original);
+      isSpoken ||= claim !== undefined;
       const inContext = spellNumericDates(
-        inPlainVoice(withRealDates(claim ?? body, day)),
+        inPlainVoice(withRealDates(claim ?? original, day)),
         isInSource,
       );
-      const own = namesIn(inContext, abbreviations);
-      const inView = [
-        ...named,
-        ...[...subjects, ...recent].filter(({ kind }) => !named.some((name) => name.kind === kind)),
-      ];
-      named = [...named, ...own];
-      if (!isUsable(inContext) || skip?.test(original) || !isInSource(inContext)) continue;
-
-      const text = withNames(inContext, own, inView);
-      sentences.push({
-        inContext,
-        text,
-        place,
-        leansOnPrevious: leansOnPrevious(text),
-        unnamed: unnamedIn(text),
-        about: onlyOne(inView),
-        opensParagraph: at === 0 && !heading,
-        isListItem: isListItem || heading !== '',
-        isBackground,
-        isSpoken: claim !== undefined,
-      });
+      const text = withNames(inContext, context);
+      if (isUsable(text) && !account.skip?.test(original) && isInSource(text)) {
+        sentences.push({
+          inContext,
+          text,
+          place,
+          leansOnPrevious: leansOnPrevious(text) || borrowsScope(text, context),
+          scheme: nameInView('Scheme', context) && nameInView('Scheme', { ...context, recent: [] }),
+          opensParagraph: at === 0 && !heading,
+          isListItem: isListItem || heading !== '',
+          isBackground,
+          isSpoken,
+        });
+      }
+      context.before.push(text);
     }
-    recent = [...named, ...recent.filter(({ kind }) => !named.some((name) => name.kind === kind))];
+    const named = context.before.flatMap((text) => namesIn(text, abbreviations));
+    context.recent = [
+      ...named,
+      ...context.recent.filter(({ kind }) => !named.some((name) => name.kind === kind)),
+    ];
+    context.before = [];
   }
-  return { ...account, release, date: spellDay(day), abbreviations, sentences };
+  return sentences;
+}
+
+export function storyOf(release: Release): Story {
+  const account = accountOf(release);
+  const { title, lead, label, paragraphs, jargon = [] } = account;
+  const abbreviations = new Map([
+    ...jargon,
+    ...abbreviationsIn(paragraphs.map(({ text }) => text).join('\n')),
+  ]);
+  const date = spellDay(release.publishedAt.slice(0, 10));
+  return {
+    title,
+    lead,
+    label,
+    release,
+    date,
+    month: date.replace(/^\d+ /, ''),
+    abbreviations,
+    sentences: sentencesOf(account, release, abbreviations),
+  };
 }

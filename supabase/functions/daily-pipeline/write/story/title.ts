@@ -1,3 +1,4 @@
+import { abbreviate, abbreviationsIn } from '../text/abbreviations.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
 import { hasClosedBrackets, headlineHasVerb } from '../text/grammar.ts';
 import { inHouseStyle, MONTH } from '../text/house-style.ts';
@@ -5,7 +6,7 @@ import { anyOf, countMatches, pattern, rewrite, type Rewrite } from '../text/pat
 import { withoutDignitaries, withoutPraise } from '../text/plain-voice.ts';
 import { capitalise, isFunctionWord, isTitleCased } from '../text/words.ts';
 
-const CHARACTERS = { min: 28, max: 100 };
+const CHARACTERS = { min: 28, best: 90, max: 125 };
 
 const FRAMES: Rewrite[] = [
   [
@@ -15,46 +16,54 @@ const FRAMES: Rewrite[] = [
   [/ ?\((?:updated|revised)[^()]*\)/gi, ''],
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
+  [/,? \b(?:today|tomorrow|yesterday)\b/gi, ''],
   [/[.\s]+$/, ''],
 ];
 
-const WORD = /\p{L}[\p{L}\d]*/gu;
-const ALWAYS_CAPITALISED = pattern('i')`^(?:${MONTH}|cabinet|parliament|centre|bill)$`;
+const WORD = /[\p{L}\d]+/gu;
+const ALWAYS_CAPITALISED = pattern('i')`^(?:${MONTH}|india|cabinet|parliament|centre|bills?|act)$`;
+
+const contentWords = (text: string): string[] =>
+  (text.match(WORD) ?? []).filter((word) => !isFunctionWord(word) && word !== 's');
+const keyOf = (...words: (string | undefined)[]): string =>
+  words.map((word) => word?.toLowerCase().replace(/s$/, '')).join(' ');
+const isLowerCase = (word = ''): boolean => /^[a-z]+$/.test(word);
 
 /** Lowers a headline's capitals, except where the release's own sentences show a name. */
 function inSentenceCase(headline: string, prose: string): string {
   const isShouted = !/[a-z]{3}/.test(headline);
   if (!isShouted && !isTitleCased(headline)) return headline;
-  const uses = [...prose.matchAll(WORD)].map(({ 0: word, index }) => ({
-    word,
-    key: word.toLowerCase(),
-    opensSentence: index === 0 || /[.:] $/.test(prose.slice(index - 2, index)),
-  }));
-  const keys = headline.toLowerCase().match(WORD) ?? [];
-  let place = -1;
+  const used = contentWords(prose);
+  const spellings = Map.groupBy(used, (word) => word.toLowerCase());
+  const pairs = Map.groupBy(
+    used.map((word, at) => [word, used[at + 1]]),
+    (pair) => keyOf(...pair),
+  );
+  const isName = (...pair: (string | undefined)[]) => {
+    const uses = pairs.get(keyOf(...pair)) ?? [];
+    return uses.filter((use) => !use.some(isLowerCase)).length > uses.length / 2;
+  };
+  const words = contentWords(headline.toLowerCase());
+  let at = -1;
 
-  return headline.replace(WORD, (word, offset: number) => {
-    const [before, key = '', after] = [keys[place], keys[++place], keys[place + 1]];
-    if (/\w['’]$/.test(headline.slice(0, offset))) return key;
-    if (!isShouted && /^.+[A-Z\d]|^[B-Z]$/.test(word)) return word;
-    const isBeside = (at: number, neighbour?: string) =>
-      neighbour !== undefined && !isFunctionWord(neighbour) && uses[at]?.key === neighbour;
-    const alone = uses.filter((use) => use.key === key);
-    const inPhrase = uses.filter(
-      (use, at) => use.key === key && (isBeside(at - 1, before) || isBeside(at + 1, after)),
-    );
-    const opensName = (use: (typeof uses)[number]) =>
-      /^[A-Z]/.test(uses[uses.indexOf(use) + 1]?.word ?? '');
-    const evidence = (inPhrase.length > 0 ? inPhrase : alone).filter(
-      (use) => !use.opensSentence || opensName(use) || !isEnglishWord(key),
-    );
-    if (evidence.some((use) => use.word === key) || (isFunctionWord(key) && key !== 'may'))
-      return key;
-    const spelling = (evidence.find((use) => /[a-z]/.test(use.word)) ?? evidence[0])?.word;
-    if (spelling && (inPhrase.length > 0 || !isEnglishWord(key) || /^[A-Z]+$/.test(spelling)))
-      return spelling;
-    if (isEnglishWord(key) && !ALWAYS_CAPITALISED.test(key)) return key;
-    return key.length <= 4 && !ALWAYS_CAPITALISED.test(key) ? word : capitalise(key);
+  return headline.replace(WORD, (word) => {
+    const lower = word.toLowerCase();
+    if (lower !== words[at + 1])
+      return lower === 'may' ? capitalise(lower) : word === 'IT' && !isShouted ? word : lower;
+    at++;
+    const seen = spellings.get(lower) ?? [];
+    const isShortForm = (spelling: string) => /^.+[A-Z\d]|^[A-Z]$/.test(spelling);
+    if (!isShouted && isShortForm(word)) return word;
+    if (seen[0] && seen.every(isShortForm)) return seen[0];
+    if (
+      ALWAYS_CAPITALISED.test(lower) ||
+      isName(words[at - 1], lower) ||
+      isName(lower, words[at + 1])
+    )
+      return capitalise(lower);
+    return isEnglishWord(lower) || seen.some(isLowerCase)
+      ? lower
+      : (seen[0] ?? (lower.length > 4 ? capitalise(lower) : word));
   });
 }
 
@@ -65,27 +74,43 @@ const ENDINGS = [
   pattern(
     'g',
   )` ${anyOf(`to (?:strengthen|boost|promote|enhance|support|ensure|improve|advance|accelerate|drive|enable|facilitate|provide|expand|build),
-    on the (?:occasion|sidelines), in the presence, with an? , aimed at, through, during, under, at, across, towards, amid`)} `,
-  / (?:for|in|with|by|on) /g,
+    on the (?:occasion|sidelines), in the presence, with an? , aimed at, as (?:an?|another|part), through, during, at, amid, and (?:has|is|addresses)`)} `,
 ];
 
-function shortened(title: string): string {
-  if (title.length <= CHARACTERS.max) return title;
-  const cuts = ENDINGS.flatMap((ending) =>
-    [...title.matchAll(ending)]
-      .map(({ index }) => title.slice(0, index).replace(/,$/, ''))
-      .reverse(),
-  ).filter(
-    (cut) =>
-      cut.length >= CHARACTERS.min &&
-      cut.length <= CHARACTERS.max &&
-      hasClosedBrackets(cut) &&
-      countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
-  );
-  return cuts.find((cut) => headlineHasVerb(cut) || !headlineHasVerb(title)) ?? title;
+const LAST_RESORT = / (?:under|across|towards|for|in|with|by|on|located) |, /g;
+
+function cutsOf(title: string, ending: RegExp): string[] {
+  return [...title.matchAll(ending)]
+    .map(({ index }) => title.slice(0, index).replace(/,$/, ''))
+    .filter(
+      (cut) =>
+        cut.length >= CHARACTERS.min &&
+        hasClosedBrackets(cut) &&
+        countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
+    )
+    .filter((cut) => headlineHasVerb(cut) || !headlineHasVerb(title))
+    .reverse();
 }
 
+function shortened(title: string): string {
+  const clean = [title, ...ENDINGS.flatMap((ending) => cutsOf(title, ending))];
+  const within = (limit: number, cuts: string[]) => cuts.find((cut) => cut.length <= limit);
+  return (
+    within(CHARACTERS.best, clean) ??
+    within(CHARACTERS.max, [...clean, ...cutsOf(title, LAST_RESORT)]) ??
+    title
+  );
+}
+
+const WHO_SAID_IT =
+  /^(?:Union Minister|Minister of State)(?: [A-Z][\w.]*)+ (?:highlights|outlines|underlines|says)(?: that)? |(?::|,? says) (?:Union Minister |Minister of State )?(?:Shri|Smt|Dr)\b.*$/;
+
 export function plainTitle(headline: string, prose: string): string {
-  const bare = withoutDignitaries(rewrite(inHouseStyle(headline), FRAMES));
-  return capitalise(shortened(withoutPraise(withoutDignitaries(inSentenceCase(bare, prose)))));
+  const bare = withoutDignitaries(rewrite(inHouseStyle(headline), FRAMES).replace(WHO_SAID_IT, ''));
+  const plain = withoutPraise(withoutDignitaries(inSentenceCase(bare, prose))).replace(
+    WHO_SAID_IT,
+    '',
+  );
+  const brief = plain.length > CHARACTERS.best ? abbreviate(plain, abbreviationsIn(plain)) : plain;
+  return capitalise(shortened(brief));
 }

@@ -2,14 +2,14 @@ import { anyOf, countMatches, pattern, wordsLike } from './patterns.ts';
 
 /** The verbs of official prose. A tagger would do better, but not within the function's memory. */
 const VERBS =
-  `accept account achieve acknowledge add address adopt advise affirm agree aim allocate allow amend announce
+  `accept account achieve acknowledge add address adopt advise affirm agree aim align allocate allow amend announce
   apply appoint approve arrive assess assist attract authorise bar become begin bring build call carry celebrate chair challenge
   clarify clear combine come commence commission complete comprise conclude conduct confirm connect consider consist
   constitute contain continue contribute cover create cross decide declare decline decrease define
   deliver demonstrate deploy describe develop direct disburse discover discuss dismiss emerge emphasise emphasize employ empower enable encourage
   enhance ensure enter entail envisage establish estimate examine exceed exchange exempt expand expect export extend facilitate
   fall file finalise find fix flag focus follow form generate get give govern grant grow guarantee help highlight hold host
-  identify implement impose improve inaugurate include incorporate increase indicate induct integrate intend introduce invite involve
+  identify implement import pertain reinforce relate rely vest impose improve inaugurate include incorporate increase indicate induct integrate intend introduce invite involve
   issue join keep launch lay lead let leverage lie link lower maintain make mandate mark mean measure meet monitor move need note notify
   observe offer open operate order organise organize outline overrule participate pass pay permit place plan play prescribe present prevent produce
   prohibit project promote propose protect provide publish put quash raise rank reach reaffirm reason receive recognise recognize recommend record
@@ -38,6 +38,7 @@ export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR
 
 const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
 const ACTIVE_PAST_VERB = pattern()` ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
+const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}s|, ${BASE}) (?:the|an?|its|their) `;
 const SUBORDINATE_CLAUSE = /\b(?:which|who|where|wherein|whether|that|if|when)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
@@ -50,7 +51,12 @@ export function isWholeSentence(text: string): boolean {
   if (OPENS_WITH_VERB.test(text)) return false;
   if (OPENS_WITH_PHRASE.test(text) && !MODAL.test(text)) return false;
   const mainClause = text.replace(/\([^()]*\) ?/g, '').replace(SUBORDINATE_CLAUSE, '');
-  if (PRESENT_VERB.test(mainClause) || /^(?:A|An|The|Any|Every) .* shall\b/.test(text)) return true;
+  if (
+    PRESENT_VERB.test(mainClause) ||
+    VERB_BY_ITS_OBJECT.test(mainClause) ||
+    /^(?:A|An|The|Any|Every) .* shall\b/.test(text)
+  )
+    return true;
   return ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text);
 }
 

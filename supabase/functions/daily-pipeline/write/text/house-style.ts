@@ -19,7 +19,7 @@ const SPACING: Rewrite[] = [
 ];
 
 const AMOUNTS: Rewrite[] = [
-  [/(?:\b(?:Rs|INR)\b\.?|₹\.?) ?(?=\d)/g, '₹'],
+  [/(?:\b(?:Rs|INR)\.?|₹\.?) ?(?=\d)/g, '₹'],
   [/(?<=\d) ?\/-/g, ''],
   [/(?<=\d) ?per ?cent\b/gi, '%'],
   [/(?<=\d) ?lakhs?\b/gi, ' lakh'],
@@ -30,15 +30,33 @@ const AMOUNTS: Rewrite[] = [
   [/~ ?(?=[\d₹])/g, 'about '],
 ];
 
-const ORDINAL = /(?:st|nd|rd|th)?/;
+const ORDINAL = /(?:st|nd|rd|th|TH)?/;
 const DATES: Rewrite[] = [
   [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}, ?(\d{4})`, '$2 $1 $3'],
   [pattern('g')`\b(?:the (?=\d+\w\w of))?0?(\d{1,2})${ORDINAL} ?(?:of )?(${MONTH})`, '$1 $2'],
   [pattern('g')`(${MONTH}), ?(\d{4})`, '$1 $2'],
-  [/\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? (?=\d)/g, ''],
+  [/\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? (?:the )?(?=\d)/g, ''],
 ];
 
 const OFFICIALESE: Rewrite[] = [
+  [
+    pattern(
+      'g',
+    )`,? vide (?:\w+ ){0,2}(?:[Cc]ircular|[Nn]otification|letter|[Oo]rder|judge?ment) (?:[Nn]o\.? ?)?(?:\S*[/.]\S* ){0,3}dated (${FULL_DATE}|[\d.]{8,10}\b),?`,
+    ' on $1',
+  ],
+  [
+    /(?<=(?:Ministry|Department) of [^.]{3,70}?), (?:Government|Govt\.) of India\b(?: \([^()]*\))?,?/g,
+    '',
+  ],
+  [/\b(?:aforesaid|aforementioned)\b/g, 'said'],
+  [/\b([Aa]) total (?:number |amount )?of (?=[\d₹])(?<!^A.*|\. A.*)/g, ''],
+  [/(?<![\d.,:/–-]|No\. )\b0(?=[1-9] [A-Za-z])/g, ''],
+  [
+    /\b[a-z]+(?:-[a-z]+)? \(0?(\d{1,3})\)(?<=\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w+ty) \(\d+\))/g,
+    '$1',
+  ],
+  [/(?<=[A-Za-z]) ?\/ (?=[A-Za-z])/g, '/'],
   [/,? \binter[- ]?alia\b,?/gi, ''],
   [/\bw\.e\.f\b\.?/gi, 'from'],
   [/\bw\.r\.t\b\.?/gi, 'on'],
@@ -55,11 +73,19 @@ const OFFICIALESE: Rewrite[] = [
 export const inHouseStyle = (text: string): string =>
   rewrite(text, [...SPACING, ...AMOUNTS, ...DATES, ...OFFICIALESE]).trim();
 
-/** `14.07.2026` as `14 July 2026`, where that shows no numeral that the source lacks. */
+/**
+ * `14.07.2026` as `14 July 2026`, where that shows no numeral that the source lacks.
+ * Otherwise the day of a running total gives way to its month, and any other date stays as it is.
+ */
 export function spellNumericDates(text: string, isInSource: (text: string) => boolean): string {
-  return text.replace(/\b(\d{1,2})[./-](\d{1,2})[./-](\d{4})\b/g, (numeric, day, month, year) => {
-    const name = MONTHS[Number(month) - 1];
-    const spelled = `${Number(day)} ${name} ${year}`;
-    return name && isInSource(spelled) ? spelled : numeric;
-  });
+  return text.replace(
+    /\b([Aa]s o[nf] )?(\d{1,2})[./-](\d{1,2})[./-](\d{4})\b/g,
+    (numeric, asOn = '', day, month, year) => {
+      const name = MONTHS[Number(month) - 1];
+      if (!name) return numeric;
+      const spelled = `${Number(day)} ${name} ${year}`;
+      if (isInSource(spelled)) return asOn + spelled;
+      return asOn ? `${asOn.replace('on', 'of')}${name} ${year}` : numeric;
+    },
+  );
 }

@@ -1,4 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
+import type { Release } from '../../types.ts';
 import { inHouseStyle } from './house-style.ts';
 import { pattern } from './patterns.ts';
 import { unglue } from './unglue.ts';
@@ -10,7 +11,7 @@ export interface Paragraph {
   isListItem: boolean;
 }
 
-const BULLET = /[•·●▪◦➢✓❖\uf0a7\uf0b7\uf0d8]/;
+const BULLET = /[Ø•·●▪◦➢✓❖\uf0a7\uf0b7\uf0d8]/;
 const ITEM_LETTER =
   /\(?(?:[a-z]|[ivx]{1,5}[a-z]?)[.)](?![a-z]\.)|\(\d{1,2}[A-Za-z]?\)|\d{1,2}\)|[o*–-](?= )/;
 const PARAGRAPH_NUMBER =
@@ -32,7 +33,10 @@ function continues(previous: string, line: string, isWrapped: boolean): boolean 
   const lastWord = previous.split(' ').at(-1) ?? '';
   if (isFunctionWord(lastWord) || /[,.(&“‘₹–-]$|^Shri$/.test(lastWord)) return true;
   return (
-    /^[a-z]/.test(lastWord) && !isFunctionWord(line.split(' ')[0] ?? '') && !SENTENCE_END.test(line)
+    /^[a-z]/.test(lastWord) &&
+    countWords(line) < 12 &&
+    !isFunctionWord(line.split(' ')[0] ?? '') &&
+    !SENTENCE_END.test(line)
   );
 }
 
@@ -51,8 +55,19 @@ function joinLines(text: string): string[] {
   return joined;
 }
 
-export const isHeading = (text: string): boolean =>
-  countWords(text) <= 14 && !/[.;,]$/.test(text) && (isTitleCased(text) || !text.endsWith(':'));
+/** The heading that a paragraph starts with, or consists of. Empty when it has none. */
+export function headingOf(
+  paragraph: string,
+  { title, text }: Pick<Release, 'title' | 'text'>,
+): string {
+  if (countWords(paragraph) <= 14 && !/[.;,][”"’]?$/.test(paragraph)) return paragraph;
+  const [heading = '', lastWord, next = ''] =
+    /^[^:.]{0,110}?(\S+): (?=([A-Z]\w*))/.exec(paragraph) ?? [];
+  // Some names hold a colon, and then the same words come again.
+  const isInName =
+    !isFunctionWord(next) && `${title} ${text}`.split(`${lastWord}: ${next}`).length > 2;
+  return isInName || /\([^)]*$|^Under /.test(heading) ? '' : heading;
+}
 
 export const proseOf = (paragraphs: Paragraph[]): string =>
   paragraphs

@@ -68,6 +68,13 @@ const PRAISING_WORDS: Rewrite[] = [
 export const withoutPraise = (text: string): string => rewrite(text, PRAISING_WORDS);
 
 const ORNAMENTS: Rewrite[] = [
+  [/\b(?:is|are) pleased to announce/, 'announced'],
+  [/^(?=(?:Ministry|Department) of |(?:Central )?Government (?:of India|has|is) )/, 'The '],
+  [
+    /(?<=[Tt]he Government)(?<!and the Government) of India\b(?! \(| Act| and|, (?:the )?Government)/g,
+    '',
+  ],
+  [/, (?=on \d+ \w+ \d{4}\.$)/, ' '],
   [
     pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|in\b))+`,
     '',
@@ -94,7 +101,7 @@ const SAID =
 const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker)\b|${HONORIFIC}`;
 const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:[^,.]{0,70}? that,?|,|(?= the (?!Lok|Rajya|House)(?<=said the ))|(?<=said)(?= [A-Z])) `;
 const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|the (?:Union )?Minister|${HONORIFIC}${PERSON}) (?:further )?${SAID}\.$`;
-const IN_A_REPLY = /^In (?:a |his |her )?(?:written )?reply[^,]*, /;
+const IN_A_REPLY = /^(?:In (?:a |his |her )?(?:written )?reply|Replying to)[^,]*, /;
 
 export const withoutDignitaries = (text: string): string => rewrite(text, DIGNITARIES).trim();
 
@@ -111,11 +118,16 @@ const NOWADAYS =
   /^Today,? (?=.*\b(?:is|are|has|have|stands?)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|ha(?:s|ve) (?!\w+ed\b)))/;
 const RELATIVE_DAY =
   /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
+const UP_TO_NOW =
+  /\b(?:(?<!in )so far(?! as)|till (?:date|now)|as o[nf] (?:date|now)|(?<!up[ -])to date)\b/i;
 const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
 
 /** "Today" becomes a date where it dates an event, and goes where it only means "nowadays". */
 export function withRealDates(sentence: string, publishedOn: Day): string {
-  const text = sentence.replace(NOWADAYS, '');
+  const month = spellDay(publishedOn).replace(/^\d+ /, '');
+  const text = sentence
+    .replace(NOWADAYS, '')
+    .replace(UP_TO_NOW, /\b20\d\d\b/.test(sentence) ? '$&' : `as of ${month}`);
   const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
   if (!phrase) return text;
   const date = spellDay(shiftDay(publishedOn, DAYS_AWAY[word.toLowerCase()] ?? 0));

@@ -17,7 +17,8 @@ const OPTIONS = {
 // The splitter never ends a sentence inside quotes or brackets, and releases often leave them open.
 const PAIRED_MARK = /["“”‘’'()[\]]/g;
 const STOP_INSIDE_QUOTE = /\.["”’](?= [A-Z])/g;
-const INITIAL = /(?<=\b[A-Z])\./g;
+const INITIAL =
+  /(?<=(?<![\w-]|(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule) )[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])/g;
 
 export function splitSentences(paragraph: string): string[] {
   const masked = paragraph

@@ -1,0 +1,20 @@
+import { kindOf, namesIn } from '../story/names.ts';
+import { unnamedIn } from '../story/references.ts';
+import type { Sentence, Story } from '../story/story.ts';
+
+/** Returns a test of whether a reader who has seen only some text would take the sentence as meant. */
+export function clarityOf(sentence: Sentence, { abbreviations }: Story): (seen: string) => boolean {
+  const { text, scheme, leansOnPrevious } = sentence;
+  const unnamed = unnamedIn(text);
+  const isUnderScheme = scheme !== undefined && namesIn(text, abbreviations).length === 0;
+  // A figure from a paragraph on one scheme must not be read as another's.
+  const needsScheme =
+    isUnderScheme && (/\d/.test(text) || unnamed.some((noun) => kindOf(noun) === 'Scheme'));
+  if (leansOnPrevious || (needsScheme && !scheme)) return () => false;
+
+  const needed = [
+    ...unnamed.map((noun) => noun.replace(/s$/, '')),
+    ...(needsScheme && scheme ? [scheme.text.replace(/^the /, '').toLowerCase()] : []),
+  ];
+  return (seen) => needed.every((word) => seen.toLowerCase().includes(word));
+}

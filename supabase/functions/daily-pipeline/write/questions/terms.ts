@@ -1,0 +1,113 @@
+import { GLOSSARY, type GlossaryEntry } from '../glossary/glossary.ts';
+import { isSmallWord, keywords, shareIn } from '../text/words.ts';
+import type { Blank } from './blanks.ts';
+import type { Chance } from './chance.ts';
+
+const NEAREST_TERMS = 6;
+const SORTS = [
+  /\b(?:Act|Code|Sanhita|Adhiniyam|Rules|Regulations)\b/,
+  /\b(?:Yojana|Mission|Scheme|Programme|Abhiyan)\b|^PM\b/,
+  /^[a-z]/,
+  /\b(?:Commission|Council|Board|Authority|Committee|Tribunal|Bank|Corporation|Organi[sz]ation|Agency|Academy|Bureau)\b/,
+];
+
+const sortOf = (name: string) => SORTS.find((sort) => sort.test(name));
+const usualName = ({ names }: GlossaryEntry): string => names[0] ?? '';
+
+/** Three glossary names of the answer's sort and field, none of which `known` speaks of. */
+function rivalsOf(answer: string, fact: string, known: string, chance: Chance): string[] {
+  const [sort, words, seen] = [sortOf(answer), keywords(fact), known.toLowerCase()];
+  const nearest = GLOSSARY.filter((entry) => sort && sortOf(usualName(entry)) === sort)
+    .filter(
+      ({ names }) =>
+        !names.some(
+          (name) =>
+            seen.includes(name.toLowerCase()) || shareIn(keywords(name), keywords(answer)) > 0.7,
+        ),
+    )
+    .map((entry) => ({ name: usualName(entry), nearness: shareIn(words, keywords(entry.what)) }))
+    .sort((a, b) => b.nearness - a.nearness)
+    .slice(0, NEAREST_TERMS);
+  return chance
+    .shuffled(nearest)
+    .slice(0, 3)
+    .map(({ name }) => name);
+}
+
+/** A blank for a name, unless the rest of the sentence echoes it. */
+function nameBlank(
+  answer: string,
+  sentence: string,
+  known: string,
+  chance: Chance,
+): Blank | undefined {
+  const index = sentence.indexOf(answer);
+  if (index < 0) return undefined;
+  const [before, after] = [
+    sentence.slice(0, index),
+    sentence.slice(index + answer.length).replace(/^ \([^()]*\)/, ''),
+  ];
+  const echo = shareIn(keywords(answer), keywords(before + after));
+  if (
+    echo > 0.34 ||
+    /\b(?!The|Under)[A-Z]\S* $|-$/.test(before) ||
+    /^(?:[\w:–-]|,? [A-Z\d–-])/.test(after)
+  )
+    return undefined;
+  const fact = before + answer + after;
+  return { fact, index, answer, kind: 'name', wrongOptions: rivalsOf(answer, fact, known, chance) };
+}
+
+/** Asks which term a glossary definition describes. */
+export const definitionBlank = (entry: GlossaryEntry, chance: Chance): Blank | undefined =>
+  entry.what.indexOf(usualName(entry)) <= 'The '.length
+    ? nameBlank(usualName(entry), entry.what, entry.what, chance)
+    : undefined;
+
+const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
+
+/** Asks for a scheme, law or body that a fact names. */
+export const properNameBlanks = (
+  fact: string,
+  source: string,
+  chance: Chance,
+): (Blank | undefined)[] =>
+  (fact.match(PROPER_NAME) ?? [])
+    .filter((name) => sortOf(name) && !/^(?:Central(?:ly)? S|Ministry|Department)/.test(name))
+    .map((name) => nameBlank(name, fact, source, chance));
+
+const NAME_WORDS = [
+  `Accelerated Advanced Agricultural Annual Automated Central Certified Commercial Comprehensive Corporate Decentralised Digital Direct Domestic Dynamic
+    Economic Electronic Environmental Essential External Federal Financial Fiscal Foreign Formal Independent Industrial Institutional Integrated International
+    Managed Marginal Modified Monetary Municipal Periodic Preferential Primary Provisional Public Regional Regulatory Renewable Revised Rural
+    Social Special Statutory Strategic Sustainable Targeted Technical Territorial Transitional Tribal Unified Uniform Unique Universal Urban`,
+  `Access Administration Allocation Assessment Assistance Capacity Certification Compliance Cooperation Credit Delivery Deposit Development Disclosure Distribution
+    Employment Empowerment Enterprise Evaluation Export Facilitation Farming Finance Formalisation Funding Incentive Information Infrastructure Innovation Insurance Investment
+    Management Manufacturing Marketing Modernisation Monitoring Partnership Payment Processing Procurement Production Promotion Protection
+    Recovery Registration Reporting Research Resolution Resource Security Settlement Subsidy Supply Support Technology Trade Training Transfer Transport`,
+].map((words) => words.split(/\s+/));
+
+/** Asks for one word of the name behind a short form, among words with the same initial. */
+export function fullFormBlank(short: string, name: string, chance: Chance): Blank | undefined {
+  const fact = `${short} stands for ${name}.`;
+  const [blank] = chance
+    .shuffled(name.split(' ').filter((word) => !isSmallWord(word)))
+    .flatMap((answer) => {
+      const others =
+        NAME_WORDS.find((words) => words.includes(answer))?.filter(
+          (word) => word[0] === answer[0] && !name.includes(word),
+        ) ?? [];
+      return others.length < 3
+        ? []
+        : [
+            {
+              fact,
+              index: fact.lastIndexOf(answer),
+              answer,
+              kind: 'word',
+              wrongOptions: chance.shuffled(others).slice(0, 3),
+            },
+          ];
+    });
+  return blank;
+}

@@ -1,0 +1,89 @@
+import type { Abbreviations } from '../text/abbreviations.ts';
+import { anyOf, pattern } from '../text/patterns.ts';
+import { STATES } from '../text/places.ts';
+import { capitalise } from '../text/words.ts';
+import { isSameName, KIND_WORD, kindOf, type Name, namesIn } from './names.ts';
+
+/** What a reader has in mind on reaching a sentence. */
+export interface Context {
+  /** The names in the release's title. */
+  subjects: Name[];
+  /** The last names of each kind in the paragraphs before. */
+  recent: Name[];
+  /** The paragraph so far, with its heading. */
+  before: string[];
+  abbreviations: Abbreviations;
+}
+
+/** The one name of a kind that can be meant. Null when there are rivals. */
+export function nameInView(
+  kind: string | undefined,
+  { subjects, recent, before, abbreviations }: Context,
+): Name | null | undefined {
+  const ofKind = (names: Name[]) => names.filter((name) => name.kind === kind);
+  const near = ofKind(before.flatMap((text) => namesIn(text, abbreviations)));
+  const [name, ...rivals] = near.length > 0 ? near : ofKind([...subjects, ...recent]);
+  return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
+}
+
+const REFERENCE = pattern(
+  'i',
+)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented)\b| [(\d]|[-'’])`;
+/** Anything at all may be called an initiative or a platform. */
+const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
+const NAMED_SUBJECT =
+  /^((?:The )?(?:[A-Z(][\w()’-]*,? |(?:of|for|and|on|\d{4}|\d\.0) ){1,12}?)(?:is|was|has|will|aims|seeks|provides|covers)\b/;
+const DOER =
+  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She)\b|^(?:The )?[A-Z][a-z]+ $/;
+
+function withoutIt(sentence: string, previous = ''): string {
+  const [, subject] = NAMED_SUBJECT.exec(previous) ?? [];
+  const isSure =
+    subject &&
+    !DOER.test(subject) &&
+    !/\b(?:launched|developed|introduced|established|set up|issued) (?:an?|the) /.test(previous);
+  return isSure
+    ? sentence.replace(/^It (?!(?:is|was|has been) (?:\w+ ){1,2}that)/, subject)
+    : sentence;
+}
+
+/** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */
+export function withNames(sentence: string, context: Context): string {
+  const named = sentence.replace(REFERENCE, (phrase, word: string, index: number) => {
+    const name = nameInView(kindOf(word), context);
+    if (!name || /^ [A-Z]/.test(sentence.slice(index + phrase.length))) return phrase;
+    const fullName = context.abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
+    const fits =
+      !LOOSE_WORD.test(word) ||
+      fullName.includes(capitalise(word)) ||
+      context.subjects.some((subject) => isSameName(subject, name));
+    return fits && !namesIn(sentence, context.abbreviations).some(({ kind }) => kind === name.kind)
+      ? name.text
+      : phrase;
+  });
+  return capitalise(withoutIt(named, context.before.at(-1)));
+}
+
+const STATE = pattern('g')`\b${anyOf(STATES.join(', '))}\b`;
+const WHOLE_COUNTRY = /\b(?:India|country|national(?:ly)?|nationwide|States)\b/;
+const STATISTIC =
+  /\b(?:stood|was|were|rose|grew|fell|increased|declined|recorded|registered|reached)\b.*\d/;
+const PERIOD = /\b(?:19|20)\d\d\b|\bFY ?\d\d|\bha(?:s|ve)\b/;
+
+/** Whether a sentence's figures hold only for a State or a period that was named before it. */
+export function borrowsScope(sentence: string, { before }: Context): boolean {
+  const earlier = before.join(' ');
+  const states = new Set(earlier.match(STATE)).size;
+  const borrowsPlace =
+    states > 0 &&
+    states <= 3 &&
+    /\d/.test(sentence) &&
+    !sentence.match(STATE) &&
+    !WHOLE_COUNTRY.test(sentence);
+  return (
+    borrowsPlace ||
+    (STATISTIC.test(sentence) &&
+      !PERIOD.test(sentence) &&
+      /\b(?:[Ii]n|[Dd]uring|for) (?:\S+ ){0,3}20\d\d/.test(earlier))
+  );
+}
