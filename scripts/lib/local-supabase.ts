@@ -75,11 +75,14 @@ export function describeLocalSupabase(port: number): LocalSupabase {
 export async function startLocalSupabase(port: number, { wipe = false } = {}) {
   ensureSchedulerSecret();
   const output = runSupabase(port, 'start');
-  runSupabase(port, ...(wipe ? ['db', 'reset'] : ['migration', 'up']));
   const stack: LocalSupabase = {
     ...describeLocalSupabase(port),
     mailLog: /^Log\b.*: (.+)$/m.exec(output)?.[1],
   };
+  if (new URL(stack.apiUrl).port !== String(port)) {
+    throw new Error(`The emulator is at ${stack.apiUrl}, not on port ${port}. It was left alone.`);
+  }
+  runSupabase(port, ...(wipe ? ['db', 'reset'] : ['migration', 'up']));
   await waitFor('the Edge Functions', async () => {
     return (await fetch(`${stack.apiUrl}/functions/v1/sync`, { method: 'OPTIONS' })).ok;
   });

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { Day } from './days.ts';
 import { EXAM_IDS } from './exams.ts';
 
 export const MAX_WINDOWS = 4;
@@ -46,3 +47,10 @@ export const settingsSchema = z.object({
 
 export type StudyWindow = z.infer<typeof windowSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Checked when a date is chosen and not when it syncs, which may be after the day has passed. */
+export function examDateProblem(examDate: string | null, today: Day): string | null {
+  if (examDate === null) return null;
+  if (!daySchema.safeParse(examDate).success) return 'Enter the whole date, or leave it empty.';
+  return examDate > today ? null : 'Choose a date in the future.';
+}

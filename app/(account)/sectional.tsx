@@ -1,0 +1,1 @@
+export { SectionalScreen as default } from '@/components/tests/SectionalScreen';

@@ -1,0 +1,1 @@
+export { TopicReviewScreen as default } from '@/components/review-desk/TopicReviewScreen';

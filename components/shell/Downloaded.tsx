@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useAccountState } from '@/lib/account/use-account';
+import { selectLacksDownload } from '@/store/account-state';
+import { SyncNotice } from './SyncNotice';
+
+/** Shows what the device holds. An empty state waits until a download has shown it to be true. */
+export function Downloaded({ hasContent, children }: { hasContent: boolean; children: ReactNode }) {
+  const lacksDownload = useAccountState(selectLacksDownload);
+  const hasFailed = useAccountState(({ problem }) => !!problem);
+  return (
+    <>
+      <SyncNotice
+        offlineMessage={
+          lacksDownload
+            ? 'You’re offline. This exam’s topics will arrive when you have signal.'
+            : undefined
+        }
+      />
+      {hasContent || !lacksDownload ? children : !hasFailed && <Skeleton shape="heroAndRows" />}
+    </>
+  );
+}

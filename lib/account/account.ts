@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+import { createQueryClient, keepQueries } from '@/lib/queries';
+import { openConnection } from '@/lib/server/connection';
+import { openDeviceStore } from '@/lib/storage/device-store';
+import { loadState } from '@/lib/storage/load-state';
+import { RECORDS } from '@/lib/storage/records';
+import { createSyncLoop } from '@/lib/sync/sync-loop';
+import { giveUpTexts } from '@/lib/topics/stored-texts';
+import { addUnsent, type NewEntry } from '@/store/outbox';
+import type { User } from './sign-in';
+import type { Host, Workspace } from './workspace';
+
+export interface Account extends Workspace {
+  user: User;
+  /** Resolves once the entry is safe on the device. It is sent afterwards. */
+  save(entry: NewEntry): Promise<void>;
+  /** Sends the outbox and fetches what changed. A failure becomes the state's `problem`. */
+  refresh(): Promise<void>;
+  /** Shows a failure that no screen is waiting on. */
+  report(problem: Error): void;
+  stopSyncing(): void;
+  /** Erases the account from the device, but for its unsent work if that is to be kept. */
+  close(options: { keepUnsent: boolean }): Promise<void>;
+}
+
+/** Opens an account from the device alone: nothing here waits for the network. */
+export async function openAccount(
+  host: Host,
+  user: User,
+  onSignedOut: () => void,
+): Promise<Account> {
+  const device = openDeviceStore(host, user.id, () => giveUpTexts(workspace));
+  const state = await loadState(device, host.now());
+  const workspace: Workspace = {
+    host,
+    device,
+    store: createStore(() => state),
+    server: openConnection(host, device),
+    queries: createQueryClient(),
+    billing: host.openBilling(device),
+  };
+  const report = (problem: Error) => workspace.store.setState({ problem });
+  await keepQueries(workspace.queries, device, report);
+  const loop = createSyncLoop(workspace, onSignedOut);
+
+  return {
+    ...workspace,
+    user,
+    report,
+    refresh: loop.refresh,
+    stopSyncing: loop.stop,
+    async save(entry) {
+      await addUnsent(workspace, entry);
+      if (entry.kind === 'settings') void loop.refresh();
+      else loop.sendSoon();
+    },
+    async close({ keepUnsent }) {
+      loop.stop();
+      await device.close((key) => keepUnsent && RECORDS.outbox.owns(key));
+      workspace.server.revoke().catch((error: unknown) => {
+        console.warn('The server was not told of the sign-out.', error);
+      });
+    },
+  };
+}

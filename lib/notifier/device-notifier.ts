@@ -1,0 +1,3 @@
+import { createPhoneNotifier } from './phone-notifier';
+
+export const notifier = createPhoneNotifier();

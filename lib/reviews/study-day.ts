@@ -1,0 +1,106 @@
+import type { Day } from '@study/days';
+import type { ReviewEvent } from '@study/entries';
+import type { ExamId } from '@study/exams';
+import { foldEvents, type QueueItem, toQueueItem, type TopicHistory } from '@study/history';
+import { planDay } from '@study/plan';
+import memoizeOne from 'memoize-one';
+import { recentTopics } from '@/lib/topics/editions';
+import { placementIn } from '@/lib/topics/topic';
+import {
+  type AccountState,
+  selectHasFullAccess,
+  selectSettings,
+  selectToday,
+} from '@/store/account-state';
+
+const EARLIER_TOPICS_SHOWN = 3;
+
+interface Fold {
+  today: Day;
+  history: TopicHistory | null;
+  item: QueueItem | null;
+}
+
+// A rating replaces one topic's events, so only that topic is folded again.
+const folds = new WeakMap<readonly ReviewEvent[], Fold>();
+
+function foldOf(topicId: string, events: readonly ReviewEvent[], today: Day): Fold {
+  let fold = folds.get(events);
+  if (fold?.today !== today) {
+    const history = foldEvents(events, today);
+    fold = { today, history, item: history && toQueueItem(topicId, history, today) };
+    folds.set(events, fold);
+  }
+  return fold;
+}
+
+export function selectHistory(state: AccountState, topicId: string): TopicHistory | null {
+  const events = state.events.get(topicId);
+  return events ? foldOf(topicId, events, selectToday(state)).history : null;
+}
+
+const recentTopicsOf = memoizeOne(recentTopics);
+
+const studyDayOf = memoizeOne(
+  (
+    events: AccountState['events'],
+    headings: AccountState['headings'],
+    examId: ExamId | null,
+    examDate: Day | null,
+    today: Day,
+    hasFullAccess: boolean,
+  ) => {
+    // Topics that this exam does not share are parked: their events stay, outside the queue.
+    const queue: QueueItem[] = [];
+    for (const [topicId, ofTopic] of events) {
+      const item =
+        placementIn(headings.get(topicId), examId) && foldOf(topicId, ofTopic, today).item;
+      if (item) queue.push(item);
+    }
+    const queued = new Set(queue.map(({ topicId }) => topicId));
+    const recent = recentTopicsOf(headings, examId);
+    const unread = recent.filter(({ heading }) => !queued.has(heading.id));
+    const editionOn = recent[0]?.publishedOn ?? null;
+    return {
+      today,
+      plan: planDay({ queue, today, examDate, hasFullAccess }),
+      queued,
+      resting: queue.filter(({ now }) => !now).map(({ topicId }) => topicId),
+      recent: recent.map(({ heading }) => heading.id),
+      unread: unread.map(({ heading }) => heading.id),
+      editionOn,
+      edition: recent.filter(({ publishedOn }) => publishedOn === editionOn),
+      earlierImportant: unread
+        .filter(({ publishedOn, importance }) => publishedOn !== editionOn && importance === 3)
+        .slice(0, EARLIER_TOPICS_SHOWN),
+    };
+  },
+);
+
+export type StudyDay = ReturnType<typeof studyDayOf>;
+
+/** The day's topics and plan, worked out once for Today, Revise and the sessions. */
+export function selectStudyDay(state: AccountState): StudyDay {
+  const { examId, examDate } = selectSettings(state);
+  const { events, headings } = state;
+  return studyDayOf(
+    events,
+    headings,
+    examId,
+    examDate,
+    selectToday(state),
+    selectHasFullAccess(state),
+  );
+}
+
+export type QueuePlace =
+  { state: 'unread' | 'due' | 'resting' | 'if time allows' } | { state: 'upcoming'; day: Day };
+
+/** Where the plan has a topic, so that the reader gives the same date as Revise. */
+export function placeInQueue({ plan, queued, resting }: StudyDay, topicId: string): QueuePlace {
+  if (!queued.has(topicId)) return { state: 'unread' };
+  if (resting.includes(topicId)) return { state: 'resting' };
+  if (plan.ifTimeAllows.includes(topicId)) return { state: 'if time allows' };
+  const day = plan.upcoming.find(({ topicIds }) => topicIds.includes(topicId))?.day;
+  return day ? { state: 'upcoming', day } : { state: 'due' };
+}

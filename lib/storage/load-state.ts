@@ -1,0 +1,66 @@
+import { isReviewEvent, oldestFirst } from '@study/entries';
+import { type AccountState, withEvents } from '@/store/account-state';
+import type { DeviceStore } from './device-store';
+import { fromEventRow, type recordKind, RECORDS } from './records';
+import { parseTextKey, textKey } from './text-keys';
+
+/** Reads all but the texts. Whatever is damaged or gone is fetched again by the next sync. */
+export async function loadState(device: DeviceStore, nowMs: number): Promise<AccountState> {
+  const keys = await device.keys();
+  const records = await device.read(keys.filter((key) => !RECORDS.text.owns(key)));
+  const damaged: string[] = [];
+
+  function all<T>(kind: ReturnType<typeof recordKind<T>>): Map<string, T> {
+    const values = new Map<string, T>();
+    for (const [key, stored] of records) {
+      if (!kind.owns(key)) continue;
+      const value = kind.decode(stored);
+      if (value === undefined) damaged.push(key);
+      else values.set(key.slice(kind.name.length + 1), value);
+    }
+    return values;
+  }
+
+  const outbox = [...all(RECORDS.outbox).values()].sort((a, b) => oldestFirst(a.entry, b.entry));
+  const events = new Map(
+    [...all(RECORDS.events)].map(([id, rows]) => [id, rows.map((row) => fromEventRow(id, row))]),
+  );
+  const headings = new Map(
+    [...all(RECORDS.headings).values()]
+      .flat()
+      .map((heading) => (typeof heading === 'string' ? [heading, null] : [heading.id, heading])),
+  );
+  const attempts = all(RECORDS.attempt);
+  const session = all(RECORDS.session).get('') ?? null;
+  const sync = all(RECORDS.sync).get('');
+  const download = all(RECORDS.download).get('');
+
+  const textKeys = keys.filter(RECORDS.text.owns);
+  const texts = new Map(textKeys.map(parseTextKey).map((text) => [text.topicId, text]));
+  if (texts.size < textKeys.length) {
+    // The app was stopped between storing a new version of a text and removing the old one.
+    const current = new Set([...texts.values()].map(textKey));
+    await device.remove(textKeys.filter((key) => !current.has(key)));
+  }
+
+  const damagedCache = damaged.filter((key) => !RECORDS.outbox.owns(key));
+  const isWhole =
+    damagedCache.length === 0 &&
+    events.size >= (sync?.topicCount ?? 0) &&
+    headings.size >= (download?.headingCount ?? 0);
+
+  return {
+    nowMs,
+    profile: sync?.profile ?? null,
+    cursor: (isWhole && sync?.cursor) || 0,
+    download: (isWhole && download) || null,
+    outbox,
+    events: withEvents(events, outbox.map(({ entry }) => entry).filter(isReviewEvent)),
+    attempts,
+    headings,
+    texts,
+    session,
+    isSyncing: false,
+    problem: null,
+  };
+}

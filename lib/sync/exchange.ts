@@ -1,0 +1,83 @@
+import { isReviewEvent, SYNC_BATCH_LIMIT, type SyncEntry } from '@study/entries';
+import { type SyncReply, syncReplySchema } from '@study/sync-messages';
+import * as z from 'zod/mini';
+import type { Workspace } from '@/lib/account/workspace';
+import { chunksOf } from '@/lib/chunks';
+import { ServerError } from '@/lib/errors';
+import { RECORDS, toEventRow } from '@/lib/storage/records';
+import { withEvents } from '@/store/account-state';
+import { acceptedIds, settleUnsent } from '@/store/outbox';
+
+/** The statuses by which `flag-topic` refuses the report itself. */
+const FLAG_REFUSALS = [400, 404, 413];
+
+/** Stores the events, then the cursor, and only then empties the outbox, so a crash loses nothing. */
+async function storeReply(workspace: Workspace, sent: SyncEntry[], reply: SyncReply) {
+  const { device, store } = workspace;
+  const before = store.getState();
+  const accepted = acceptedIds(reply.results);
+  const unsent = new Set(
+    before.outbox.map(({ entry }) => entry.id).filter((id) => !accepted.has(id)),
+  );
+  reply.events.forEach(({ id }) => unsent.delete(id));
+  const isConfirmed = ({ id }: { id: string }) => !unsent.has(id);
+
+  const events = withEvents(before.events, reply.events);
+  const confirmed = [...sent.filter(isReviewEvent).filter(isConfirmed), ...reply.events];
+  await device.write([
+    ...[...new Set(confirmed.map(({ topicId }) => topicId))].map((topicId) =>
+      RECORDS.events.encode(
+        events.get(topicId)?.filter(isConfirmed).map(toEventRow) ?? [],
+        topicId,
+      ),
+    ),
+    ...reply.attempts.map((attempt) => RECORDS.attempt.encode(attempt, attempt.testSetId)),
+  ]);
+
+  const { cursor, profile = before.profile } = reply;
+  if (profile && (cursor !== before.cursor || profile !== before.profile)) {
+    const topicCount = [...events.values()].filter((ofTopic) => ofTopic.some(isConfirmed)).length;
+    await device.write([RECORDS.sync.encode({ cursor, profile, topicCount })]);
+  }
+
+  // The user may have rated during those writes, so the merge starts from the newest state.
+  store.setState((state) => ({
+    cursor,
+    profile,
+    events: withEvents(state.events, reply.events),
+    attempts: new Map([
+      ...state.attempts,
+      ...reply.attempts.map((attempt) => [attempt.testSetId, attempt] as const),
+    ]),
+  }));
+  await settleUnsent(workspace, reply.results);
+}
+
+const unsentEntries = ({ store }: Workspace) => store.getState().outbox.map(({ entry }) => entry);
+
+/** Sends each waiting entry once, and takes in what other devices have done. */
+export async function exchangeEntries(workspace: Workspace): Promise<void> {
+  const waiting = unsentEntries(workspace).filter((entry) => entry.kind !== 'flag');
+  const batches = chunksOf(waiting, SYNC_BATCH_LIMIT);
+  for (let hasMore = true; hasMore || batches.length > 0;) {
+    const entries = batches.shift() ?? [];
+    const { cursor, profile } = workspace.store.getState();
+    const request = { entries, cursor, profileTag: profile?.tag };
+    const reply = await workspace.server.invoke('sync', request, syncReplySchema);
+    await storeReply(workspace, entries, reply);
+    hasMore = reply.hasMore;
+  }
+}
+
+export async function sendFlags(workspace: Workspace): Promise<void> {
+  for (const flag of unsentEntries(workspace).filter((entry) => entry.kind === 'flag')) {
+    let refusal: string | undefined;
+    try {
+      await workspace.server.invoke('flag-topic', flag, z.object({ id: z.string() }));
+    } catch (error) {
+      if (!(error instanceof ServerError && FLAG_REFUSALS.includes(error.status))) throw error;
+      refusal = error.message;
+    }
+    await settleUnsent(workspace, [{ id: flag.id, refusal }]);
+  }
+}

@@ -1,0 +1,77 @@
+/** A run of text. A blank stands for something hidden, and holds none of it. */
+export type Span = { kind: 'plain' | 'figure'; text: string } | { kind: 'blank' };
+
+const any = (...patterns: string[]) => `(?:${patterns.join('|')})`;
+const { raw } = String;
+
+const MONTH = raw`\b(?:Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)\b`;
+const DAY = raw`\d{1,2}(?:st|nd|rd|th)?\b`;
+const YEAR = raw`,?\s\d{4}\b`;
+const DATE = any(
+  raw`\b${DAY}\s${MONTH}(?:${YEAR})?`,
+  raw`${MONTH}\s${DAY}(?:${YEAR})?`,
+  MONTH + YEAR,
+);
+
+const DIGITS = raw`\d+(?:[,.]\d+)*`;
+const NUMBER = raw`${DIGITS}(?:[-–/:]${DIGITS})*(?:(?:st|nd|rd|th)\b)?`;
+// "One" alone is too often a pronoun.
+const NUMBER_WORD = raw`\b(?:one(?=[- ](?:third|fourth|fifth|half|day|month|year|lakh|crore|per ?cent))|[Tt]wo|[Tt]hree|[Ff]our|[Ff]ive|[Ss]ix|[Ss]even|[Ee]ight|[Nn]ine|[Tt]en|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)(?:-(?:one|two|three|four|five|six|seven|eight|nine|thirds?|fourths?|fifths?|half))?\b`;
+const CURRENCY = raw`(?:₹|\bRs\.?|\bINR|\bUSD|\bUS\s?\$|[$€£]|\bFY)\s?`;
+const PROVISION = raw`\b(?:[Aa]rticle|[Ss]ection|[Rr]ule|[Rr]egulation|[Cc]lause|Schedule|Entry)s?\s`;
+const UNIT = raw`(?:\s?%|\s?(?:per\s?cent|percentage points?|basis points?|bps|[Ll]akhs?|[Cc]rores?|[Mm]illion|[Bb]illion|[Tt]rillion|thousand|[GMk]Wh?|LMT|MMT|MT|km|kg|tonnes?|hectares?|(?:working |calendar )?(?:hour|day|week|month|year)s?)\b)*`;
+
+// Each way of writing a figure captures what leads it, its value, and what follows it.
+const FIGURE = new RegExp(
+  any(
+    raw`(${PROVISION})(\d+(?:\.\d+)*(?:-?[A-Z]{1,3}\b)?(?:\s?\(\w{1,4}\))*)()`,
+    raw`()(${DATE})()`,
+    // A number inside a name, as in G20 or COVID-19, is no figure.
+    raw`(${CURRENCY}|(?<![A-Za-z\d]|[A-Z]-|\d[.,]))(${NUMBER}|${NUMBER_WORD})(${UNIT})`,
+  ),
+  'g',
+);
+
+type Figure = { lead: string; value: string; unit: string };
+
+function spansOf(text: string, render: (figure: Figure) => Span[]): Span[] {
+  const spans: Span[] = [];
+  let end = 0;
+  for (const match of text.matchAll(FIGURE)) {
+    const [lead = '', value = '', unit = ''] = match
+      .slice(1)
+      .filter((group) => group !== undefined);
+    spans.push(
+      { kind: 'plain', text: text.slice(end, match.index) },
+      ...render({ lead, value, unit }),
+    );
+    end = match.index + match[0].length;
+  }
+  spans.push({ kind: 'plain', text: text.slice(end) });
+  return spans.filter((span) => span.kind === 'blank' || span.text);
+}
+
+const shown = ({ lead, value, unit }: Figure): Span[] => [
+  { kind: 'figure', text: lead + value + unit },
+];
+
+// The currency and the unit stay, to say what kind of answer is wanted.
+const hidden = ({ lead, unit }: Figure): Span[] => [
+  { kind: 'plain', text: lead },
+  { kind: 'blank' },
+  { kind: 'plain', text: unit },
+];
+
+export const emphasiseFigures = (text: string): Span[] => spansOf(text, shown);
+
+/** A sentence with no figure loses its last words instead, so that there is something to recall. */
+export function hideFigures(text: string): Span[] {
+  const spans = spansOf(text, hidden);
+  if (spans.some(({ kind }) => kind === 'blank')) return spans;
+  const words = text.split(' ');
+  const kept = words.slice(0, -Math.min(4, Math.ceil(words.length / 4)));
+  return [{ kind: 'plain', text: `${kept.join(' ')} ` }, { kind: 'blank' }];
+}
+
+/** Hides every figure, since a headline may give one in other words: 1 lakh for 1,00,000. */
+export const hideHeadlineFigures = (headline: string): Span[] => spansOf(headline, hidden);

@@ -1,0 +1,4 @@
+import { main } from './lib/main';
+import { buildWeb } from './lib/web-build';
+
+main(() => buildWeb('dist', {}));

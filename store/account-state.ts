@@ -1,0 +1,100 @@
+import { hasFullAccess, statusAt } from '@study/entitlement';
+import type { Attempt, ReviewEvent } from '@study/entries';
+import type { ExamId } from '@study/exams';
+import type { Settings } from '@study/settings';
+import type { Profile } from '@study/sync-messages';
+import { openingsFrom } from '@study/windows';
+import memoizeOne from 'memoize-one';
+import type { Download, StudySession, Unsent } from '@/lib/storage/records';
+import type { StoredText } from '@/lib/storage/text-keys';
+import type { Heading } from '@/lib/topics/topic';
+import { describeOpening, localDay } from '@/lib/wording';
+
+/** Everything that the screens derive from, for the account that is signed in. */
+export interface AccountState {
+  /** Moves with each minute and each action. */
+  nowMs: number;
+  /** Null until this device's first sync. */
+  profile: Profile | null;
+  cursor: number;
+  download: Download | null;
+  /** Oldest first. */
+  outbox: readonly Unsent[];
+  /** By topic, whether sent or not. */
+  events: ReadonlyMap<string, readonly ReviewEvent[]>;
+  /** By test set, as the server holds them. */
+  attempts: ReadonlyMap<string, Attempt>;
+  /** Null marks an unpublished topic. */
+  headings: ReadonlyMap<string, Heading | null>;
+  texts: ReadonlyMap<string, StoredText>;
+  session: StudySession | null;
+  isSyncing: boolean;
+  /** Why the last sync or save failed. */
+  problem: Error | null;
+}
+
+/** An event replaces one with the same id. Untouched topics keep their arrays, and so their folds. */
+export function withEvents(events: AccountState['events'], added: readonly ReviewEvent[]) {
+  if (added.length === 0) return events;
+  const merged = new Map(events);
+  for (const event of added) {
+    const others = merged.get(event.topicId)?.filter(({ id }) => id !== event.id) ?? [];
+    merged.set(event.topicId, [...others, event]);
+  }
+  return merged;
+}
+
+const NO_SETTINGS: Settings = { examId: null, examDate: null, timezone: 'UTC', windows: [] };
+
+const dayOf = memoizeOne(localDay);
+const settingsOf = memoizeOne((saved: Settings, outbox: AccountState['outbox']) =>
+  outbox.reduce(
+    (settings, { entry }) =>
+      entry.kind === 'settings' ? { ...settings, ...entry.changes } : settings,
+    saved,
+  ),
+);
+
+export const selectToday = (state: AccountState) => dayOf(state.nowMs);
+
+export const selectSettings = ({ profile, outbox }: AccountState) =>
+  settingsOf(profile?.settings ?? NO_SETTINGS, outbox);
+
+/** For what comes after onboarding. */
+export function selectExamId(state: AccountState): ExamId {
+  const { examId } = selectSettings(state);
+  if (!examId) throw new Error('No exam has been chosen yet.');
+  return examId;
+}
+
+export const selectStatus = ({ profile, nowMs }: AccountState) =>
+  profile ? statusAt(profile.entitlement, nowMs) : 'free';
+
+export const selectHasFullAccess = (state: AccountState) => hasFullAccess(selectStatus(state));
+
+export function selectOpening(state: AccountState, { skipsOpen = false } = {}) {
+  const now = new Date(state.nowMs);
+  const minuteOfDay = now.getHours() * 60 + now.getMinutes();
+  const openings = openingsFrom(selectSettings(state).windows, {
+    weekday: now.getDay(),
+    minuteOfDay,
+  });
+  return openings.find(({ isOpen }) => !(skipsOpen && isOpen));
+}
+
+export function selectOpeningLine(state: AccountState, options?: { skipsOpen: boolean }) {
+  const opening = selectOpening(state, options);
+  return opening && describeOpening(opening, state.nowMs);
+}
+
+/** True until this exam's topics have been downloaded once. */
+export const selectLacksDownload = (state: AccountState) =>
+  state.download?.examId !== selectSettings(state).examId;
+
+export function selectAttempt(state: AccountState, testSetId: string): Attempt | undefined {
+  let attempt = state.attempts.get(testSetId);
+  for (const { entry } of state.outbox) {
+    if (entry.kind === 'attempt' && entry.testSetId === testSetId) attempt = entry;
+  }
+  return attempt;
+}

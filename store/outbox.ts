@@ -1,0 +1,77 @@
+import { type Entry, entrySchema, isReviewEvent } from '@study/entries';
+import type { EntryResult } from '@study/sync-messages';
+import type { Workspace } from '@/lib/account/workspace';
+import { RECORDS } from '@/lib/storage/records';
+import { type AccountState, withEvents } from './account-state';
+
+type Unstamped<T> = T extends Entry ? Omit<T, 'id' | 'at'> : never;
+export type NewEntry = Unstamped<Entry>;
+
+/** What the user does now comes after all that they could see, even if a clock was put back. */
+function stampAfterKnown({ outbox, events }: AccountState, draft: NewEntry, nowMs: number): number {
+  const known = ('topicId' in draft && events.get(draft.topicId)) || [];
+  return Math.max(nowMs, (outbox.at(-1)?.entry.at ?? 0) + 1, ...known.map(({ at }) => at + 1));
+}
+
+export async function removeUnsent({ device, store }: Workspace, ids: Set<string | null>) {
+  const leaving = store.getState().outbox.filter(({ entry }) => ids.has(entry.id));
+  if (leaving.length === 0) return;
+  await device.remove(leaving.map(({ entry }) => RECORDS.outbox.keyOf(entry.id)));
+  store.setState(({ outbox }) => ({ outbox: outbox.filter(({ entry }) => !ids.has(entry.id)) }));
+}
+
+/** Saves the entry on the device, and only then shows it. */
+export async function addUnsent(workspace: Workspace, draft: NewEntry): Promise<void> {
+  const { host, device, store } = workspace;
+  const nowMs = host.now();
+  const before = store.getState();
+  const entry = entrySchema.parse({
+    ...draft,
+    id: host.newId(),
+    at: stampAfterKnown(before, draft, nowMs),
+  });
+
+  await device.write([RECORDS.outbox.encode({ entry }, entry.id)]);
+  store.setState(({ outbox, events }) => ({
+    nowMs,
+    outbox: [...outbox, { entry }],
+    events: withEvents(events, isReviewEvent(entry) ? [entry] : []),
+  }));
+
+  if (entry.kind !== 'attempt') return;
+  // An attempt holds all its answers so far, so it replaces the earlier ones.
+  const replaced = before.outbox.flatMap(({ entry: earlier }) =>
+    earlier.kind === 'attempt' && earlier.testSetId === entry.testSetId ? earlier.id : [],
+  );
+  await removeUnsent(workspace, new Set(replaced));
+}
+
+export const acceptedIds = (results: EntryResult[]) =>
+  new Set(results.flatMap(({ id, refusal }) => (refusal ? [] : id)));
+
+/** Accepted entries leave the outbox. Refused ones stay, with the reason. */
+export async function settleUnsent(workspace: Workspace, results: EntryResult[]): Promise<void> {
+  const { device, store } = workspace;
+  await removeUnsent(workspace, acceptedIds(results));
+  for (const { id, refusal } of results.filter((result) => result.refusal)) {
+    const unsent = store.getState().outbox.find(({ entry }) => entry.id === id);
+    if (!unsent || unsent.refusal === refusal) continue;
+    const refused = { ...unsent, refusal };
+    await device.write([RECORDS.outbox.encode(refused, unsent.entry.id)]);
+    store.setState(({ outbox }) => ({
+      outbox: outbox.map((held) => (held === unsent ? refused : held)),
+    }));
+  }
+}
+
+export async function discardRefused(workspace: Workspace): Promise<void> {
+  const refused = workspace.store
+    .getState()
+    .outbox.flatMap(({ entry, refusal }) => (refusal ? entry : []));
+  await removeUnsent(workspace, new Set(refused.map(({ id }) => id)));
+  const events = new Map(workspace.store.getState().events);
+  for (const { id, topicId } of refused.filter(isReviewEvent)) {
+    events.set(topicId, events.get(topicId)?.filter((event) => event.id !== id) ?? []);
+  }
+  workspace.store.setState({ events });
+}
