@@ -1,19 +1,21 @@
-import { REMEMBER_FACTS } from '../../_shared/study/layers.ts';
+import type { ExamId } from '../../_shared/study/exams.ts';
+import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
-import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
+import type { Placement, Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { writeRead } from './layers/read.ts';
-import { isShortEnough, writeRemember } from './layers/remember.ts';
+import { FACT_WORDS, writeRemember } from './layers/remember.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf } from './story/story.ts';
 import { keywords, shareIn } from './text/words.ts';
 
+const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 const MOST_RETELLINGS = 2;
 
-/** The glossary's entries for what the topic says, then for the rest of its release. */
+/** The glossary's entries for what the topic says, or else for the rest of its release. */
 function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] {
   const missingClaims = claimsMissingFrom([release]);
   const central = findGlossaryEntries(title, topicText);
@@ -24,21 +26,31 @@ function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] 
   );
 }
 
+/** Any other event has stand-ins, so it is dropped rather than written with few figures. */
+const isHardToReplace = ({ examId, importance }: Placement): boolean =>
+  importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId);
+
 function draftFrom(release: Release, { placements, attempt }: WritingBrief): TopicDraft {
+  const isLastChance = attempt === 'retry' && placements.some(isHardToReplace);
+  const mostWithoutFigure = isLastChance ? REMEMBER_FACTS.min : Number(attempt === 'retry');
   const story = storyOf(release);
   const read = writeRead(story);
-  const facts = writeRemember(story, read);
+  const facts = writeRemember(story, read, mostWithoutFigure);
   const terms = termsOf(story, [read.text, ...facts].join(' '));
   const { questions, sampleFor } = writeQuestions(facts, terms, story, attempt);
-  const isOneShort = attempt === 'retry' && facts.length === REMEMBER_FACTS.min - 1;
-  const definition = isOneShort ? terms.map(({ what }) => what).find(isShortEnough) : undefined;
+  const mayAddDefinitions = isLastChance && facts.length >= REMEMBER_FACTS.min / 2;
+  const definitions = terms
+    .filter(
+      ({ generic, what }) => mayAddDefinitions && !generic && countWords(what) <= FACT_WORDS.max,
+    )
+    .slice(0, Math.max(0, REMEMBER_FACTS.min - facts.length));
 
   return {
     title: story.title,
     eventDate: release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText: writeUnderstand(story, read, terms),
-    rememberFacts: definition ? [...facts, definition] : facts,
+    rememberFacts: [...facts, ...definitions.map(({ what }) => what)],
     questions,
     angles: placements.flatMap((placement) => {
       const { examId } = placement;
@@ -55,7 +67,7 @@ function retells(other: Release, main: Release): boolean {
   return Math.max(shareIn(a, b), shareIn(b, a)) >= 0.6;
 }
 
-/** A retry turns to the event's other releases, and may take one fact from the glossary. */
+/** A retry turns to the event's other releases, and to facts that hold no figure. */
 function writeTopic(brief: WritingBrief): TopicDraft {
   const [main, ...others] = brief.event.releases;
   const retellings =

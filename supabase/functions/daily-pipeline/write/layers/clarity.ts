@@ -13,7 +13,9 @@ export function clarityOf(sentence: Sentence, { abbreviations }: Story): (seen: 
   if (leansOnPrevious || (needsScheme && !scheme)) return () => false;
 
   const needed = [
-    ...unnamed.map((noun) => noun.replace(/s$/, '')),
+    ...unnamed.map((noun) =>
+      /^(?:sides|countries)$/.test(noun) ? 'india' : noun.replace(/s$/, ''),
+    ),
     ...(needsScheme && scheme ? [scheme.text.replace(/^the /, '').toLowerCase()] : []),
   ];
   return (seen) => needed.every((word) => seen.toLowerCase().includes(word));

@@ -1,15 +1,20 @@
+import { DAY_MS } from '../../../_shared/study/days.ts';
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
 import { attributed } from '../story/press-release.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
+import { FULL_DATE } from '../text/house-style.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import { clarityOf } from './clarity.ts';
-import { type Gist, gistOf, PUFFERY, repeats, worthOf } from './worth.ts';
+import { type Gist, gistOf, repeats } from './gist.ts';
+import { worthOf } from './worth.ts';
 
-const WORDS = { least: 70, best: 80, longestLead: 58, longestSentence: 48 };
+const WORDS = { least: 70, best: 80, longestLead: 62, longestSentence: 48 };
+const DAYS_STILL_NEWS = 7;
 const LEAD_CANDIDATES = 6;
+const LEAST_WORTH = -1;
 const BODY_CANDIDATES = 24;
 
 export interface Read {
@@ -22,6 +27,14 @@ interface Summary extends Read {
   worth: number;
 }
 
+function hasDateOfTheNews(text: string, { date }: Story): boolean {
+  const [stated = ''] = FULL_DATE.exec(text) ?? [];
+  return (
+    text.includes(date) ||
+    Math.abs(Date.parse(stated) - Date.parse(date)) <= DAYS_STILL_NEWS * DAY_MS
+  );
+}
+
 /** The dated opening sentences that a summary could start with, the best first. */
 function openings(story: Story): Summary[] {
   if (story.lead) return [{ text: story.lead, used: [], gists: [], worth: 0 }];
@@ -31,7 +44,7 @@ function openings(story: Story): Summary[] {
     .filter((sentence) => !sentence.leansOnPrevious)
     .flatMap((sentence, at) =>
       shorterForms(sentence.text).map((form) => {
-        const isDated = form.includes(story.date);
+        const isDated = hasDateOfTheNews(form, story);
         const text = introduce(
           isDated ? form : attributed(form, story.release),
           story.abbreviations,
@@ -39,10 +52,12 @@ function openings(story: Story): Summary[] {
         const worth =
           worthOf(form, sentence, story) +
           2 * shareIn(titleWords, keywords(text)) +
-          (isDated ? 1.5 : 0) +
-          (at === 0 && !PUFFERY.test(form) ? 1 : 0) -
+          (isDated && sentence.opensParagraph && !/^As o[nf]/.test(form) ? 2 : 0) +
+          (at === 0 && sentence.opensParagraph ? 2.2 : 0) -
+          (sentence.place > 1 && /^The [a-z]/.test(form) ? 1 : 0) -
           (sentence.opensParagraph ? 0 : 1) -
-          2 * unnamedIn(form).length -
+          0.04 * Math.min(sentence.place, 40) -
+          (sentence.place > 1 ? 2 * unnamedIn(form).length : 0) -
           0.08 * Math.max(0, countWords(text) - 42);
         return { text, used: [sentence], gists: [gistOf(form)], worth };
       }),
@@ -58,6 +73,7 @@ function summariesFrom(opening: Summary, story: Story): Summary[] {
   const candidates = story.sentences
     .filter((sentence) => !opening.used.includes(sentence))
     .map((sentence) => ({ sentence, worth: worthOf(sentence.text, sentence, story) }))
+    .filter(({ worth }) => worth > LEAST_WORTH)
     .sort((a, b) => b.worth - a.worth)
     .slice(0, BODY_CANDIDATES)
     .map(({ sentence }) => sentence)

@@ -5,15 +5,19 @@ import { introduce } from '../text/abbreviations.ts';
 import { countMatches, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { clarityOf } from './clarity.ts';
+import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
-import { figuresIn, gistOf, PUFFERY, repeats, worthOf } from './worth.ts';
+import { figuresIn, isOnSubject, PUFFERY, waffleIn, worthOf } from './worth.ts';
 
-const WORDS = { least: 45, fromRelease: 60, longestSentence: 45, most: 125 };
+const WORDS = { least: 42, fromRelease: 62, most: 110 };
+const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 
-const EXPLAINS =
-  wordsLike(`aims?, aimed, objectives?, purpose, seeks?, intended, designed to, expected to, in order to, with a view to, because, matters, so that, means, refers to,
-  (?:is|are) (?:an?|the), will (?:help|enable|reduce|improve|benefit|allow), helps?, enables?, allows?, address(?:es)?, due to, reasoned, was (?:set up|established|launched|enacted)`);
+const EXPLAINS = wordsLike(
+  `aims?, aimed, objectives?, purpose, seeks?, intended, designed to, expected to, in order to, with a view to, because, matters, so that,
+  refers to, (?<!there )(?:is|are) (?:an?|the), will (?:help|enable|reduce|improve|benefit|allow), helps?, enables?, allows?, reasoned, observed that`,
+  'gi',
+);
 
 const phrasesOf = (text: string): string[] =>
   text
@@ -23,55 +27,69 @@ const phrasesOf = (text: string): string[] =>
     .slice(0, -4);
 
 /** The release's own sentences on purpose and background that Read left out, the best first. */
-function explanations(story: Story, read: Read) {
+function explanationsIn(story: Story, read: Read) {
   const told = new Set(phrasesOf(read.text));
-  const isFresh = (form: string) =>
+  const suits = (form: string) =>
+    countWords(form) <= SENTENCE_WORDS.max &&
+    !PUFFERY.test(form) &&
+    waffleIn(form) <= 1.3 &&
     phrasesOf(form).filter((phrase) => told.has(phrase)).length <=
-    MOST_SHARED_WITH_READ * (countWords(form) - 4);
+      MOST_SHARED_WITH_READ * (countWords(form) - 4);
 
   return story.sentences
-    .filter(
-      (sentence) =>
-        !read.used.includes(sentence) && clarityOf(sentence, story)(`${story.title} ${read.text}`),
-    )
+    .filter((sentence) => !read.used.includes(sentence))
     .flatMap((sentence) => {
       const text = shorterForms(introduce(sentence.text, story.abbreviations, read.text)).find(
-        (form) => countWords(form) <= WORDS.longestSentence && !PUFFERY.test(form) && isFresh(form),
+        suits,
       );
-      if (!text) return [];
-      const explains = Math.min(2, countMatches(text, EXPLAINS));
+      if (!text || countWords(text) < SENTENCE_WORDS.min) return [];
+      const explains =
+        isOnSubject(text, story) && figuresIn(text) < 1
+          ? Math.min(2, countMatches(text, EXPLAINS))
+          : 0;
       const worth =
         worthOf(text, sentence, story) / 2 +
         1.5 * explains -
-        figuresIn(text) -
+        1.5 * figuresIn(text) -
         Number(sentence.isListItem);
-      return [{ text, place: sentence.place, gist: gistOf(text), worth, explains }];
+      const isClear = clarityOf(sentence, story)(`${story.title} ${read.text}`);
+      return [
+        {
+          text,
+          place: sentence.place,
+          gist: gistOf(text),
+          isClear,
+          isGood: explains > 0 && worth >= 1.9,
+          worth,
+        },
+      ];
     })
-    .sort((a, b) => b.worth - a.worth);
+    .sort((a, b) => Number(b.isClear) - Number(a.isClear) || b.worth - a.worth);
 }
 
-/** What the subject is, why this was done, and why it matters. */
+/** What the subject is and why it matters, from the glossary; then why this was done, from the release. */
 export function writeUnderstand(story: Story, read: Read, [main, second]: GlossaryEntry[]): string {
-  const terms = main ? [`${main.what} ${main.why}`] : [];
-  const said = [...read.used.map(({ text }) => text), main?.what ?? '', main?.why ?? ''].map(
-    gistOf,
-  );
-  const chosen: ReturnType<typeof explanations> = [];
-  const lengthOf = (...texts: string[]) =>
+  const standing = main ? [main.what, main.why] : [];
+  const said = [...read.used.map(({ text }) => text), ...standing].map(gistOf);
+  const explanations = explanationsIn(story, read);
+  const chosen: typeof explanations = [];
+  const lengthWith = (...texts: string[]) =>
     countWords([...texts, ...chosen.map(({ text }) => text)].join(' '));
+  const take = (isWanted: (sentence: (typeof chosen)[number]) => boolean) => {
+    for (const sentence of explanations) {
+      const readsWell =
+        sentence.isClear || chosen.some(({ place }) => place === sentence.place - 1);
+      if (!readsWell || !isWanted(sentence) || said.some((gist) => repeats(sentence.gist, gist)))
+        continue;
+      chosen.push(sentence);
+      said.push(sentence.gist);
+    }
+  };
 
-  for (const sentence of explanations(story, read)) {
-    const isWanted =
-      sentence.explains > 0 &&
-      sentence.worth >= 1.5 &&
-      lengthOf(sentence.text) <= WORDS.fromRelease;
-    const isNeeded = lengthOf(...terms) < WORDS.least;
-    if (!(isWanted || isNeeded) || said.some((gist) => repeats(sentence.gist, gist))) continue;
-    chosen.push(sentence);
-    said.push(sentence.gist);
-  }
-  if (second && !second.generic && lengthOf(...terms, second.what) <= WORDS.most)
-    terms.push(second.what);
+  take(({ isGood, text }) => isGood && lengthWith(text) <= WORDS.fromRelease);
+  if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
+    standing.push(second.what);
+  take(() => lengthWith(...standing) < WORDS.least);
 
   const context = chosen
     .sort((a, b) => a.place - b.place)
@@ -79,5 +97,5 @@ export function writeUnderstand(story: Story, read: Read, [main, second]: Glossa
       (before, { text }) => `${before} ${introduce(text, story.abbreviations, read.text + before)}`,
       '',
     );
-  return [terms.join(' '), context.trim()].filter(Boolean).join('\n\n');
+  return [standing.join(' '), context.trim()].filter(Boolean).join('\n\n');
 }

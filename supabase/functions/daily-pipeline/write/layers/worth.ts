@@ -1,64 +1,79 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Sentence, Story } from '../story/story.ts';
-import { FULL_DATE } from '../text/house-style.ts';
-import { countMatches, wordsLike } from '../text/patterns.ts';
+import { FULL_DATE, MONTH } from '../text/house-style.ts';
+import { countMatches, pattern, wordsLike } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
 
-export const AMOUNT =
-  /[₹$]\d|\d(?:%| (?:lakh|crore|million|billion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)(?<![₹$][\d,.]+ \w+)/;
-export const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/;
-const COUNT = /\b(?!(?:19|20)\d\d\b)\d[\d,]* [A-Za-z]/;
+const AMOUNT =
+  /[₹$][\d,.]+(?: [a-z]+)?|\d(?:%|:\d| (?:lakh|crore|[mb]illion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)/g;
+const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/g;
+const COUNT = pattern()`(?<![\w.,–-])(?!(?:19|20)\d\d\b)\d[\d,.]*(?<!\.0)(?: (?!${MONTH})[A-Za-z]|(?<=\d{3})\.$)`;
+const COUNT_IN_WORDS =
+  /(?<!the )\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|hundred|one(?= (?:year|month)))[ -]/i;
+const YEAR_OR_RANK = pattern()`(?:\b(?:in|[Ii]n \w+|[Ss]ince|by|from|year|till|Act,?|Bill,?|Rules,?|Regulations,?) |\(|\d\.\d\d\.)(?:19|20)\d\d\b|\b\d+ ${MONTH}\b(?! \d)|\brank\w* \d`;
 
-const SUBSTANCE =
-  wordsLike(`approved, recommends, recommended, launched, notified, signed, passed, decided, held that, struck down, overruled, overturned, upheld, quashed, unconstitutional,
-  outlay, target, takes effect, took effect, into force, eligible, mandatory, limit, minimum, maximum, at least, ranks?, ranked, first, largest, highest, repo rate, projected, nodal`);
+/** Words that state a decision, a rule or a record. */
+const SUBSTANCE = wordsLike(
+  `approved, launch(?:ed)?, notified, signed, passed, decided, amended, introduced, recommend(?:s|ed), voted,
+  held that, ruled, struck down, overruled, overturned, upheld, quashed, set aside, declared, directed, unconstitutional,
+  outlay, target, (?:takes|took) effect, into force, eligib\\w+, mandat\\w+, limit(?:ed)?, minimum, maximum, at least, within \\d+, penalty,
+  shall, must, provides? for, proposes, empowers, prohibits, guarantees, repeals?, replaces?, exempt\\w*, comprises?,
+  ranks?, ranked, first, largest, highest, repo rate, projected, nodal, (?:developed|designed|implemented|funded|regulated) by`,
+  'gi',
+);
 export const PUFFERY =
-  wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*, underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed,
-  urged, called upon, appreciat\\w*, welcomed, holistic, robust, seamless\\w*, vibrant, unprecedented, journey, spirit, leadership, dream, resolve, new era, world-class, cornerstone, game.changer,
-  (?:significant|major|important) (?:step|boost|push), (?:several|various|number of|series of) (?:\\w+ )?(?:steps|measures|initiatives), Modi, from time to time`);
+  wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*,
+  underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed, urged, called upon, appreciat\\w*, welcomed, holistic, robust, seamless\\w*,
+  vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, resolve, new era, world-class, cornerstone, backbone,
+  game.changer, (?:significant|major|important) (?:step|boost|push), (?:several|various|number of|series of) (?:\\w+ )?(?:steps|measures|initiatives|schemes),
+  Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready`);
+const VAGUENESS = wordsLike(
+  `significant\\w*, strong\\w*, key, growing, potential, momentum, ecosystem, strengthen\\w*, foster\\w*, comprehensive\\w*, crucial, vital,
+  pivotal, central to, essential, steady, efforts?, empower(?:ing|ment), inclusive, resilien\\w+, reflect\\w*, achievements?, opportunit\\w+, evolving,
+  effective\\w*(?! from), various, overall(?! \\w+ [A-Z]), logical, careful, mutual (?!fund)\\w+, encouraged, acknowledged, enhanc(?:e|ing), expertise, greater, continues? to`,
+  'gi',
+);
 const PROCEEDINGS = wordsLike(
-  `Secretary, Minister of State, Union Minister, senior offic\\w+, addressed, addressing, participants, delegation, deliberat\\w+, discussions?, interacted, presence, occasion, representations, feedback`,
+  `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
+  interact\\w+, presence, occasion, feedback, consultations?, stakeholders, review(?:ed| meeting), took note, met on, celebrated, press release, response rate,
+  will be released on, compiled, details, his, her`,
+  'gi',
 );
 
+/** How much a text holds that can be learnt by heart. An amount counts as 1. */
 export const figuresIn = (text: string): number =>
   countMatches(text, AMOUNT) +
   countMatches(text, PROVISION) +
-  0.5 * Number(COUNT.test(text.replace(FULL_DATE, ''))) +
-  0.5 * Number(FULL_DATE.test(text));
+  0.5 *
+    [COUNT, COUNT_IN_WORDS, FULL_DATE, YEAR_OR_RANK].filter((detail) => detail.test(text)).length;
+
+/** How much of a text is praise, generality or the business of a meeting. */
+export const waffleIn = (text: string): number =>
+  1.2 * countMatches(text, PUFFERY) +
+  0.4 * countMatches(text, VAGUENESS) +
+  0.7 * countMatches(text, PROCEEDINGS);
+
+export const substanceIn = (text: string): number => Math.min(2, countMatches(text, SUBSTANCE));
+
+export const isOnSubject = (text: string, { subjectWords }: Story): boolean =>
+  shareIn(keywords(text), subjectWords) > 0;
 
 /** How much an examiner would care for a sentence, or for a shorter form of it. Around 1 to 6. */
 export function worthOf(form: string, sentence: Sentence, story: Story): number {
   const figures = figuresIn(form);
   const earliness = 1 / (1 + story.sentences.indexOf(sentence) / 6);
-  const commasPerWord = countMatches(form, /[,;] /) / countWords(form);
-  return (
-    0.5 +
+  const isLongList = countMatches(form, /[,;] /g) / countWords(form) > 0.18;
+  const merits =
     2 * earliness +
     1.5 * shareIn(keywords(story.title), keywords(form)) +
-    Math.min(figures, 1.5) -
+    0.7 * Number(isOnSubject(form, story)) +
+    Math.min(figures, 1.5) +
+    0.7 * substanceIn(form);
+  const faults =
+    waffleIn(form) +
     0.4 * Math.max(0, figures - 5) +
-    0.6 * Math.min(2, countMatches(form, SUBSTANCE)) -
-    1.2 * countMatches(form, PUFFERY) -
-    0.8 * countMatches(form, PROCEEDINGS) -
-    (commasPerWord > 0.18 ? 0.8 : 0) -
-    (sentence.isListItem ? 0.4 : 0) -
-    (sentence.isSpoken && figures === 0 ? 1 : 0)
-  );
-}
-
-const numbersIn = (text: string) =>
-  new Set(text.replace(/\b(?:19|20)\d\d(?:[–-]\d+)?\b/g, '').match(/\d+(?:[.,]\d+)*/g));
-
-/** What a sentence says, reduced so that repeats can be found. */
-export const gistOf = (text: string) => ({ words: keywords(text), numbers: numbersIn(text) });
-export type Gist = ReturnType<typeof gistOf>;
-
-/** Releases often say a thing twice, in the summary and in the body. */
-export function repeats(later: Gist, earlier: Gist): boolean {
-  const sameWords = Math.max(
-    shareIn(later.words, earlier.words),
-    shareIn(earlier.words, later.words) - 0.15,
-  );
-  if (later.numbers.size === 0) return sameWords >= 0.65;
-  return shareIn(later.numbers, earlier.numbers) >= 0.5 && sameWords >= 0.35;
+    0.8 * Number(isLongList) +
+    0.3 * Number(sentence.isListItem) +
+    Number(figures === 0 && (sentence.isSpoken || countWords(form) < 10));
+  return merits - faults;
 }

@@ -78,7 +78,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
     'date',
     pattern(
       'g',
-    )`${START}(?<!\d (?:and )?|(?:[Aa]s o[nf]|till|up to|reported in) )((?:\d{1,2} )?${MONTH} \d{4})${END}`,
+    )`${START}(?<!\d (?:and )?|(?:[Aa]s o[nf]|till|up to|reported) )((?:\d{1,2} )?${MONTH} \d{4})${END}`,
     onDates,
   ],
   [

@@ -24,6 +24,11 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
     list('European Union; United Arab Emirates; United Kingdom; United States; Russian Federation'),
     list('Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia'),
   ],
+  frequency: [
+    list(
+      'daily basis; weekly basis; fortnightly basis; monthly basis; quarterly basis; half-yearly basis',
+    ),
+  ],
   body: [
     list('NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI'),
     list('ISRO; DRDO; CSIR; ICAR; ICMR; BARC'),

@@ -8,7 +8,7 @@ import { type Blank, blanksIn, filledWith } from './blanks.ts';
 import { type Chance, chanceFrom } from './chance.ts';
 import { gapQuestion, statementsQuestion } from './formats.ts';
 import { reversalIn } from './reversals.ts';
-import { definitionBlank, fullFormBlank, properNameBlanks } from './terms.ts';
+import { definitionBlank, fullFormBlank, meaningBlank, properNameBlanks } from './terms.ts';
 
 const QUESTIONS = { least: 2, enough: 4, most: 5 };
 
@@ -49,14 +49,15 @@ function gapQuestions(
     }
   };
   const blanks = [...facts, lead].map((fact) => askable(fact, story, chance));
+  const specific = terms.filter(({ generic }) => !generic).slice(0, 2);
+  const definitions = specific.map((term) => definitionBlank(term, chance));
+  const basics = specific.filter((_, at) => !isFair(definitions[at]));
   const shortForms = [...abbreviations].filter(([short]) =>
     facts.some((fact) => fact.includes(short)),
   );
 
   ask(QUESTIONS.most, () => blanks.map(([best]) => best), story);
-  ask(QUESTIONS.enough, () =>
-    terms.slice(0, 2).map((term) => (term.generic ? undefined : definitionBlank(term, chance))),
-  );
+  ask(QUESTIONS.enough, () => definitions);
   ask(
     QUESTIONS.enough - 1,
     () =>
@@ -69,6 +70,7 @@ function gapQuestions(
     shortForms.map(([short, name]) => fullFormBlank(short, name, chance)),
   );
   ask(QUESTIONS.least, () => blanks.flat(), story);
+  ask(QUESTIONS.least, () => basics.map((term) => meaningBlank(term, chance)));
   return [...asked.values()];
 }
 

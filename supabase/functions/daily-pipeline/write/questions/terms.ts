@@ -14,24 +14,27 @@ const SORTS = [
 const sortOf = (name: string) => SORTS.find((sort) => sort.test(name));
 const usualName = ({ names }: GlossaryEntry): string => names[0] ?? '';
 
-/** Three glossary names of the answer's sort and field, none of which `known` speaks of. */
-function rivalsOf(answer: string, fact: string, known: string, chance: Chance): string[] {
-  const [sort, words, seen] = [sortOf(answer), keywords(fact), known.toLowerCase()];
-  const nearest = GLOSSARY.filter((entry) => sort && sortOf(usualName(entry)) === sort)
-    .filter(
-      ({ names }) =>
-        !names.some(
-          (name) =>
-            seen.includes(name.toLowerCase()) || shareIn(keywords(name), keywords(answer)) > 0.7,
-        ),
-    )
-    .map((entry) => ({ name: usualName(entry), nearness: shareIn(words, keywords(entry.what)) }))
-    .sort((a, b) => b.nearness - a.nearness)
-    .slice(0, NEAREST_TERMS);
+/** Three of the entries that are closest in meaning to a text. */
+function nearest(entries: GlossaryEntry[], text: string, chance: Chance): GlossaryEntry[] {
+  const words = keywords(text);
+  const ranked = entries
+    .map((entry) => ({ entry, nearness: shareIn(words, keywords(entry.what)) }))
+    .sort((a, b) => b.nearness - a.nearness);
   return chance
-    .shuffled(nearest)
+    .shuffled(ranked.slice(0, NEAREST_TERMS))
     .slice(0, 3)
-    .map(({ name }) => name);
+    .map(({ entry }) => entry);
+}
+
+/** Names of the answer's sort and field, none of which `known` speaks of. */
+function rivalsOf(answer: string, fact: string, known: string, chance: Chance): string[] {
+  const [sort, seen] = [sortOf(answer), known.toLowerCase()];
+  const mayBeRight = (name: string) =>
+    seen.includes(name.toLowerCase()) || shareIn(keywords(name), keywords(answer)) > 0.7;
+  const rivals = GLOSSARY.filter(
+    (entry) => sort && sortOf(usualName(entry)) === sort && !entry.names.some(mayBeRight),
+  );
+  return nearest(rivals, fact, chance).map(usualName);
 }
 
 /** A blank for a name, unless the rest of the sentence echoes it. */
@@ -63,6 +66,28 @@ export const definitionBlank = (entry: GlossaryEntry, chance: Chance): Blank | u
   entry.what.indexOf(usualName(entry)) <= 'The '.length
     ? nameBlank(usualName(entry), entry.what, entry.what, chance)
     : undefined;
+
+const DEFINITION = /^(.{3,90}?) is (the .+)\.$/;
+
+/** Asks what a term is, among the definitions of its nearest neighbours. */
+export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | undefined {
+  const meaningOf = ({ what }: GlossaryEntry) =>
+    DEFINITION.exec(what)?.[2]?.replace(/, (?:and|which|with|so) .*/, '');
+  const [, subject] = DEFINITION.exec(entry.what) ?? [];
+  const answer = meaningOf(entry);
+  if (!subject || !answer || shareIn(keywords(subject), keywords(answer)) > 0.34) return undefined;
+  const others = GLOSSARY.filter((other) => other !== entry && meaningOf(other));
+  const wrongOptions = nearest(others, entry.what, chance).flatMap(
+    (other) => meaningOf(other) ?? [],
+  );
+  return {
+    fact: `${subject} is ${answer}.`,
+    index: `${subject} is `.length,
+    answer,
+    kind: 'description',
+    wrongOptions,
+  };
+}
 
 const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
 

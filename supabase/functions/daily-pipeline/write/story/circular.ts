@@ -5,6 +5,7 @@ import { isEnglishWord } from '../text/dictionary.ts';
 import { FULL_DATE, inHouseStyle, MONTH } from '../text/house-style.ts';
 import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
+import { splitSentences } from '../text/sentences.ts';
 import type { Account } from './account.ts';
 import { plainTitle } from './title.ts';
 
@@ -17,14 +18,21 @@ const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks|Companies|Institutions|Dealers)) ?[–-] ?)?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?Amendment\)? )?(?:Directions|Guidelines)/;
 const SIGNATURE = /^Yours (?:faithfully|sincerely)|^\(?(?:Chief |Deputy )?General Manager/im;
 const DECISION =
-  /\b(?:has been|is|was) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
+  /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
 const OPENS_OLD_WORDING =
   /\b(?:deleted|omitted|repealed|withdrawn|reads? as (?:under|follows))\W*:$/;
+const OLD_RULE = wordsLike(
+  '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing',
+);
 const TAKES_EFFECT = pattern(
   'g',
 )`(?<=(?:[Cc]ircular|[Dd]irections?|[Aa]mendments?|provisions|instructions|[Gg]uidelines) (?:shall|will|would) )\b(?:come|be) (?:in ?to (?:force|effect)|effective|applicable) (?:with effect )?(?:(?:from|on) (${FULL_DATE})|with immediate effect|immediately)`;
 const LEGAL_BASIS =
-  /exercise of (?:the )?powers.{0,40}?\b[Ss]ection(s? \d[\w()]*(?: ?\(\w+\))*(?:(?:,| and|, and) \d[\w()]*)*) of (?:Chapter \w+ of )?(?:the )?([A-Z][\w ()]+? Act,? \d{4})/;
+  /(?:exercise of (?:the )?powers|issued under).{0,40}?\b[Ss]ections? (\d+[A-Z]*(?: ?\(\w+\))*(?:(?:,| and|, and) \d[\w()]*)*)(?: read with [^,]{1,30}?)? of (?:Chapter \w+ of )?(?:the )?([A-Z][\w ()]{1,60}? Act,? \d{4})/;
+/** A circular recites the old rule in the present or past tense, and gives the new one as an order. */
+const ORDERS = wordsLike(
+  'shall, will, must, may, should, decided, stands?, now, henceforth, (?:is|are) (?:being|advised|permitted|directed), has (?:issued|notified|approved)',
+);
 
 /** Legal form, and edits that mean nothing without the text that they edit. */
 const FORMALITY =
@@ -130,15 +138,25 @@ export function circularAccount(release: Release): Account {
     .split(SIGNATURE);
   const paragraphs = paragraphsOf(body);
   const { rule, ...opening } = openingOf(release, regulator, proseOf(paragraphs));
-  const decidedAt = paragraphs.findIndex(({ text }) => DECISION.test(text));
+  const sentences = paragraphs
+    .filter((_, at) => !OPENS_OLD_WORDING.test(paragraphs[at - 1]?.text ?? ''))
+    .flatMap(({ text, isListItem }) =>
+      splitSentences(text).map((sentence, at) => ({
+        text: sentence,
+        isListItem: isListItem || at > 0,
+      })),
+    );
+  const decidedAt = sentences.findIndex(({ text }) => DECISION.test(text));
   const voice = inThirdPerson(regulator);
-  const provisions = paragraphs
-    .map(({ text, isListItem }, at) => ({
-      text: rewrite(text, voice),
+  const provisions = sentences.map(({ text, isListItem }, at) => {
+    const isBackground = at < decidedAt || !ORDERS.test(text);
+    // The old rule is left out, but holds its place so that nothing seems to follow from the wrong sentence.
+    return {
+      text: isBackground && OLD_RULE.test(text) ? '…' : rewrite(text, voice),
       isListItem,
-      isBackground: at < decidedAt,
-    }))
-    .filter((_, at) => !OPENS_OLD_WORDING.test(paragraphs[at - 1]?.text ?? ''));
+      isBackground,
+    };
+  });
   const particulars = particularsOf(paragraphs.map(({ text }) => text).join('\n'), rule, regulator);
   return {
     ...opening,

@@ -37,6 +37,7 @@ const FULL_NAME = pattern(
 )`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy|Committee) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
   /(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
+const BRANDED_SCHEME = /\bPM[ -]?[A-Z]{2}[\w-]+(?: \d\.0)?/g;
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model|Draft|New) )*\w+(?:,? \d+)?$/;
 
@@ -71,8 +72,12 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
     },
   );
   const known = [...short, ...full];
-  const quoted = known.length > 0 ? [] : (text.match(QUOTED_SCHEME) ?? []);
-  return [...known, ...quoted.map((name) => ({ kind: 'Scheme', text: `the ${name} scheme` }))];
+  if (known.length > 0) return known;
+  const quoted = text.match(QUOTED_SCHEME)?.map((name) => `the ${name} scheme`);
+  return (quoted ?? text.match(BRANDED_SCHEME) ?? []).map((name) => ({
+    kind: 'Scheme',
+    text: name,
+  }));
 }
 
 const editionOf = ({ text }: Name) => /(?:\d[\d.]*|\b[IVX]+)$/.exec(text)?.[0];

@@ -1,7 +1,8 @@
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
 import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
-import { keywords, shareIn } from '../text/words.ts';
+import { countMatches } from '../text/patterns.ts';
+import { capitalise, keywords, shareIn } from '../text/words.ts';
 import type { Account } from './account.ts';
 import { plainTitle } from './title.ts';
 
@@ -10,10 +11,23 @@ const SIGN_OFF =
 const NAMED_ISSUER =
   /^(?:Ministry|Department) of |Commission\b|^Reserve Bank|Board of India$|^Supreme Court/;
 
+const HEADER_ROW = /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/.-]*|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
+const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
+
+/** A table run into one line can't be read safely: its columns may set the old rule beside the new. */
+const isFlattenedTable = (paragraph: string): boolean =>
+  HEADER_ROW.test(paragraph) ||
+  countMatches(paragraph, CELL_JOINT) > 1 ||
+  /\b(?:Earlier|Before|Existing|Old)\b[^.]{0,40}\b(?:Now|After|Revised|Proposed|New)\b/.test(
+    paragraph.slice(0, 150),
+  );
+
 export function pressReleaseAccount({ title, text, issuer }: Release): Account {
   const all = paragraphsOf(text);
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
-  const paragraphs = end < 0 ? all : all.slice(0, end);
+  const paragraphs = all
+    .slice(0, end < 0 ? undefined : end)
+    .filter((paragraph) => !isFlattenedTable(paragraph.text));
   const plain = plainTitle(title, proseOf(paragraphs));
   // A title may be nothing but a short form.
   return { title: /[a-z]/.test(plain) ? plain : `${issuer}: ${plain}`, paragraphs };
@@ -22,14 +36,14 @@ export function pressReleaseAccount({ title, text, issuer }: Release): Account {
 /** Dates a sentence by when it was said, since the thing that it tells of may be much older. */
 export function attributed(sentence: string, { issuer, text, publishedAt }: Release): string {
   // Releases are sometimes filed under the wrong ministry.
+  const isVouchedFor = NAMED_ISSUER.test(issuer) && shareIn(keywords(issuer), keywords(text)) > 0.5;
   const speaker =
-    NAMED_ISSUER.test(issuer) && shareIn(keywords(issuer), keywords(text)) > 0.5
-      ? issuer.replace('&', 'and').replace(/,(?! )/g, ', ')
-      : 'government';
+    isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence)
+      ? `the ${issuer.replace('&', 'and').replace(/,(?! )/g, ', ')}`
+      : undefined;
   const house = /\brepl(?:y|ying)\b[^.]{0,60}?\b(Lok|Rajya) ?Sabha/i.exec(text)?.[1];
-  const said = house ? `told the ${house} Sabha` : 'said';
-  return sentence.replace(
-    /\.([”"’]?)$/,
-    `$1, the ${speaker} ${said} on ${spellDay(publishedAt.slice(0, 10))}.`,
-  );
+  const said = house
+    ? `${speaker ?? 'a minister'} told the ${capitalise(house.toLowerCase())} Sabha`
+    : `${speaker ?? 'an official release'} said`;
+  return sentence.replace(/\.([”"’]?)$/, `$1, ${said} on ${spellDay(publishedAt.slice(0, 10))}.`);
 }

@@ -1,24 +1,35 @@
-import { anyOf, pattern } from '../text/patterns.ts';
+import { MONTH } from '../text/house-style.ts';
+import { anyOf, pattern, wordsLike } from '../text/patterns.ts';
 import { STATES } from '../text/places.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import { KIND_WORD, kindOf } from './names.ts';
 
-const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both, Other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
-  Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
-  As a result(?! of), For (?:example|instance|other), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
-const POINTS_BACK = pattern(
-  'i',
-)`\b${anyOf(`this, these, such(?! as| that), (?:among|of|for|to) them, since then, the (?:same(?! (?:period|month|quarter) (?:of|in|last))|said|latter|former|remaining|rest|balance(?! of| sheet)),
-  (?:during|in|over|for) the (?:corresponding |reporting )?(?:period|year|month|quarter|visit)(?! (?:of|from|to|between|end|last|FY|\\d|[A-Z]))(?= ?[a-z,.]), that (?:year|period|date|day|right|case),
-  both (?:sides|countries|leaders|nations), the two (?:sides|countries|leaders|nations)`)}\b`;
+const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both(?! sides| countries), Other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
+  Corresponding, Beyond, In reality, Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
+  For (?:example|instance|other), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
+const POINTS_BACK =
+  wordsLike(`(?:among|of|for|to) them, since then, that (?:year|period|date|day|right|case),
+  the (?:same(?! (?:period|month|quarter) (?:of|in|last))|said|latter|former|remaining|rest|balance(?! of| sheet)|present case),
+  (?:during|in|over|for) the (?:corresponding |reporting )?(?:period|year|month|quarter|visit)(?! (?:of|from|to|between|end|last|FY|\\d|${MONTH}))`);
+const DEMONSTRATIVE =
+  /\b(?:this(?! year| regard)|these|such(?! as| that| of| \w+ as))\b(?= ?(\S* ?\S*))/gi;
 
 /** Whether a sentence makes sense only straight after the one before it. */
-export const leansOnPrevious = (sentence: string): boolean =>
-  OPENS_BY_POINTING.test(sentence) || POINTS_BACK.test(sentence);
+export function leansOnPrevious(sentence: string): boolean {
+  const pointsOutside = [...sentence.matchAll(DEMONSTRATIVE)].some(
+    ({ 1: thing = '', index }) =>
+      shareIn(keywords(thing), keywords(sentence.slice(0, index))) === 0,
+  );
+  return pointsOutside || OPENS_BY_POINTING.test(sentence) || POINTS_BACK.test(sentence);
+}
 
+const THING =
+  anyOf(`projects, schemes, commission, council, board, body, authority, study, report, system, facility, plant, event, meeting,
+  conference, workshop, exercise, MoU, framework, guidelines, amendments?, state, district, region, city, sector, company,
+  institute, app, dashboard, cluster, technology, process, ship, partnership, collaboration, component, sides, leaders, countries`);
 const UNNAMED = pattern(
   'gi',
-)`\bthe (?:proposed |new |revised |amended )?(${KIND_WORD}|${anyOf(`projects?, schemes, committee, commission, council, board, authority, study, report, system, facility, plant, event, meeting, conference, summit, workshop, session,
-  exercise, MoU, framework, guidelines, amendments?, state, district, region, city, sector, company, institute, app, technology, ship, partnership, collaboration, component`)})\b(?! (?:of|on|in|that|which)\b| \w+ed (?:by|under|in)\b| \(|-)`;
+)`\b(?:the|both) (?:(?:proposed|new|revised|amended|approved|pilot|two|\w+-(?:day|month|year)) )?(${KIND_WORD}|${THING})\b(?! (?:of|on|in|that|which)\b| \w+ed (?:by|under|in)\b| \(| [Gg]overnments|[/-])`;
 const CONTINUES_AS_NAME = /^ (?:for )?[A-Z\d]/;
 
 /** The things that a sentence speaks of without naming them, as in "the project". */

@@ -5,6 +5,7 @@ import type { Release } from '../../types.ts';
 import { type Abbreviations, abbreviationsIn } from '../text/abbreviations.ts';
 import { spellNumericDates } from '../text/house-style.ts';
 import { headingOf } from '../text/paragraphs.ts';
+import { mentions } from '../text/patterns.ts';
 import { inPlainVoice, reportedClaim, withRealDates } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/sentences.ts';
 import { isUsable } from '../text/unusable.ts';
@@ -42,6 +43,8 @@ export interface Story extends Pick<Account, 'title' | 'lead' | 'label'> {
   date: string;
   month: string;
   abbreviations: Abbreviations;
+  /** The keywords of the title, with those of its short and full forms. */
+  subjectWords: Set<string>;
   sentences: Sentence[];
 }
 
@@ -96,7 +99,7 @@ function sentencesOf(account: Account, release: Release, abbreviations: Abbrevia
           inContext,
           text,
           place,
-          leansOnPrevious: leansOnPrevious(text) || borrowsScope(text, context),
+          leansOnPrevious: (place > 1 && leansOnPrevious(text)) || borrowsScope(text, context),
           scheme: nameInView('Scheme', context) && nameInView('Scheme', { ...context, recent: [] }),
           opensParagraph: at === 0 && !heading,
           isListItem: isListItem || heading !== '',
@@ -123,6 +126,8 @@ export function storyOf(release: Release): Story {
     ...jargon,
     ...abbreviationsIn(paragraphs.map(({ text }) => text).join('\n')),
   ]);
+  const aliases = [...abbreviations].filter((forms) => forms.some((form) => mentions(title, form)));
+  const subjectWords = keywords([title, ...aliases.flat()].join(' '));
   const date = spellDay(release.publishedAt.slice(0, 10));
   return {
     title,
@@ -132,6 +137,7 @@ export function storyOf(release: Release): Story {
     date,
     month: date.replace(/^\d+ /, ''),
     abbreviations,
+    subjectWords,
     sentences: sentencesOf(account, release, abbreviations),
   };
 }

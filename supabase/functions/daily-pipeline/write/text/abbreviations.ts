@@ -54,7 +54,10 @@ export function abbreviationsIn(text: string): Abbreviations {
 /** "Long Name (LN)" as "LN". */
 export function abbreviate(text: string, abbreviations: Abbreviations): string {
   return [...abbreviations].reduce(
-    (result, [short, name]) => result.replace(`${name} (${short})`, short),
+    (result, [short, name]) =>
+      result.replace(`${name} (${short})`, (definition, at) =>
+        /(?<!^|: )\b[A-Z]\w* $/.test(result.slice(0, at)) ? definition : short,
+      ),
     text,
   );
 }

@@ -62,7 +62,9 @@ export function isWholeSentence(text: string): boolean {
 
 /** Headlines capitalise their verbs and may drop the auxiliary. */
 export const headlineHasVerb = (headline: string): boolean =>
-  pattern()`${PRESENT_VERB} | ${PAST_VERB}| to ${BASE}\b`.test(headline.toLowerCase());
+  pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`.test(
+    headline.toLowerCase(),
+  );
 
 export const hasClosedBrackets = (text: string): boolean =>
   countMatches(text, /[([]/) === countMatches(text, /[)\]]/) &&

@@ -19,6 +19,9 @@ const SPACING: Rewrite[] = [
 ];
 
 const AMOUNTS: Rewrite[] = [
+  [/\b(20\d\d) ?([–-]) ?(\d\d)\b(?![,.]\d| [A-Z][a-z]+ 20)/g, '$1$2$3'],
+  [/(?:at )?@ ?(?=[\d₹])/g, 'at '],
+  [/%\(/g, '% ('],
   [/(?:\b(?:Rs|INR)\.?|₹\.?) ?(?=\d)/g, '₹'],
   [/(?<=\d) ?\/-/g, ''],
   [/(?<=\d) ?per ?cent\b/gi, '%'],
@@ -32,7 +35,11 @@ const AMOUNTS: Rewrite[] = [
 
 const ORDINAL = /(?:st|nd|rd|th|TH)?/;
 const DATES: Rewrite[] = [
-  [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}, ?(\d{4})`, '$2 $1 $3'],
+  ...MONTHS.map((name): Rewrite => [
+    pattern('g')`(?<=\d${ORDINAL} )${name.slice(0, 3)},? (?:20)?(?=\d\d\b)`,
+    `${name} 20`,
+  ]),
+  [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}(?:, ?| )(\d{4})`, '$2 $1 $3'],
   [pattern('g')`\b(?:the (?=\d+\w\w of))?0?(\d{1,2})${ORDINAL} ?(?:of )?(${MONTH})`, '$1 $2'],
   [pattern('g')`(${MONTH}), ?(\d{4})`, '$1 $2'],
   [/\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? (?:the )?(?=\d)/g, ''],
@@ -49,6 +56,11 @@ const OFFICIALESE: Rewrite[] = [
     /(?<=(?:Ministry|Department) of [^.]{3,70}?), (?:Government|Govt\.) of India\b(?: \([^()]*\))?,?/g,
     '',
   ],
+  [
+    /(?<=Department of (?:[A-Z]\w+ |and |& ){0,5}[A-Z]\w+(?: \(\w+\))?), Ministry of (?:[A-Z][\w’']+,? |and |& ){1,8}(?=(?:has|is|had|was|will|[a-z]+ed)\b)/g,
+    ' ',
+  ],
+  [/ ?[([](?:https?:\/\/)?[\w.]+\.(?:gov|nic|org)\.in\S*?[)\]]/g, ''],
   [/\b(?:aforesaid|aforementioned)\b/g, 'said'],
   [/\b([Aa]) total (?:number |amount )?of (?=[\d₹])(?<!^A.*|\. A.*)/g, ''],
   [/(?<![\d.,:/–-]|No\. )\b0(?=[1-9] [A-Za-z])/g, ''],

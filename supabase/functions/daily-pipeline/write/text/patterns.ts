@@ -23,7 +23,7 @@ export const rewrite = (text: string, rules: readonly Rewrite[]): string =>
   rules.reduce((result, [from, to]) => result.replace(from, to), text);
 
 export const countMatches = (text: string, target: RegExp): number =>
-  text.match(new RegExp(target, `${target.flags.replace('g', '')}g`))?.length ?? 0;
+  text.match(target.global ? target : new RegExp(target, `${target.flags}g`))?.length ?? 0;
 
 /** Whether a text holds a phrase, and not just as part of a longer word or number. */
 export function mentions(text: string, phrase: string): boolean {

@@ -17,7 +17,7 @@ const DIGNITARIES: Rewrite[] = [
   [
     pattern(
       'g',
-    )`,? ?\b(?:[Uu]nder|[Ii]n line with|[Gg]uided by|[Ii]nspired by) the (?:\w+ )?(?:leadership|guidance|vision) of ${PRIME_MINISTER}(?! and),?`,
+    )`,? ?\b(?:[Uu]nder|[Ii]n line with|[Gg]uided by|[Ii]nspired by) the (?:\w+ )?(?:leadership|guidance|vision) of ${PRIME_MINISTER}(?![a-z]| [A-Z])(?: and (?:the )?(?:\w+ )?guidance of [^,]{0,60}?${HONORIFIC}${PERSON}(?![a-z]))?(?! and),?`,
     '',
   ],
   [
@@ -29,7 +29,7 @@ const DIGNITARIES: Rewrite[] = [
   [
     pattern(
       'g',
-    )`(?:[Tt]he )?Union (?:Home )?Minister ${PORTFOLIOS}{1,25}?${HONORIFIC}(${PERSON}),?`,
+    )`(?:[Tt]he )?Union (?:\w+ (?:(?:and|&) \w+ )?)?Minister,? ${PORTFOLIOS}{0,25}?${HONORIFIC}(${PERSON}),?`,
     'Union Minister $1',
   ],
   [
@@ -40,18 +40,18 @@ const DIGNITARIES: Rewrite[] = [
   ],
   // "PM SHRI" is a scheme, and "Dr. Ambedkar" is part of many names.
   [pattern('g')`${HONORIFIC}(?! ?(?:B\. ?R\. )?Ambedkar)(?=[A-Z])`, ''],
-  [/ [Jj]i\b/g, ''],
+  [/ [Jj]i\b| alias (?:[A-Z]\w+ ?){1,3}(?<! ),?/g, ''],
 ];
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
+  Yes, In fact, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
-  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, massive, whopping`,
+  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, stellar, robust, visionary, massive, whopping`,
 );
 const FLOURISH = anyOf(
-  `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving`,
+  `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving, setting the stage`,
 );
 
 const PRAISING_WORDS: Rewrite[] = [
@@ -76,7 +76,7 @@ const ORNAMENTS: Rewrite[] = [
   ],
   [/, (?=on \d+ \w+ \d{4}\.$)/, ' '],
   [
-    pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|in\b))+`,
+    pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|[io]n\b))+`,
     '',
   ],
   [
@@ -84,7 +84,7 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [
-    /^It (?:is|may be) (?:\w+ )?(?:noted|informed|stated|mentioned|submitted|noteworthy|to (?:note|mention)) that,? /i,
+    /^It (?:is|was|may be) (?:\w+ )?(?:noted|informed|stated|mentioned|submitted|noteworthy|to (?:note|mention)) that,? /i,
     '',
   ],
   [pattern()`, (?:thereby |further )?${FLOURISH} \D*$`, '.'],
@@ -92,23 +92,25 @@ const ORNAMENTS: Rewrite[] = [
   [/(?<!but|as|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
   [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
+  [/\s+/g, ' '],
+  [/(?<=[a-z)]), (?=(?:was|were|has|have) \w+ed\b)(?<!,.*,.*)/, ' '],
   [/ hereby\b/g, ''],
 ];
 
 const SAID =
   anyOf(`said, stated, informed, noted, added, highlighted, emphasi[sz]ed, underlined, underscored, observed, mentioned,
-  pointed out, remarked, stressed, reiterated, explained, asserted, told, shared, recalled, announced`);
-const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker)\b|${HONORIFIC}`;
-const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:[^,.]{0,70}? that,?|,|(?= the (?!Lok|Rajya|House)(?<=said the ))|(?<=said)(?= [A-Z])) `;
-const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|the (?:Union )?Minister|${HONORIFIC}${PERSON}) (?:further )?${SAID}\.$`;
+  pointed out, remarked, stressed, reiterated, explained, asserted, told, laid a statement, shared, recalled, announced`);
+const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker|Sabha|House)\b|^The Government (?:has )?(?:further |also )?(?:stated|informed)|${HONORIFIC}`;
+const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:(?:[^,.]|,(?= in (?:the )?(?:Lok|Rajya))){0,70}? that,?|,|(?<=(?<!the )said)(?! (?:in|on|at|to|while|here|today|during)\b)) `;
+const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|(?:the )?(?:Union )?Minister\b.{0,330}?|${HONORIFIC}${PERSON}) (?:further )?${SAID}(?: (?:in|here|today)\b.{0,70})?\.$`;
 const IN_A_REPLY = /^(?:In (?:a |his |her )?(?:written )?reply|Replying to)[^,]*, /;
 
 export const withoutDignitaries = (text: string): string => rewrite(text, DIGNITARIES).trim();
 
 /** "The Minister said that X" as "X". Courts, committees and studies keep their attribution. */
 export function reportedClaim(sentence: string): string | undefined {
-  const [attribution, speaker = ''] = ATTRIBUTION.exec(sentence) ?? [];
-  if (attribution && SPEAKER.test(speaker)) return sentence.slice(attribution.length);
+  const [attribution] = ATTRIBUTION.exec(sentence) ?? [];
+  if (attribution && SPEAKER.test(attribution)) return sentence.slice(attribution.length);
   return TRAILING_ATTRIBUTION.test(sentence)
     ? sentence.replace(TRAILING_ATTRIBUTION, '.')
     : undefined;

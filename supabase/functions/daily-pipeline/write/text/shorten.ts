@@ -10,13 +10,13 @@ const AFTERTHOUGHT =
   including, covering, comprising, ensuring, enabling, providing, making, bringing, taking, benefit+ing, strengthening,
   promoting, supporting, creating, contributing, registering, indicating, representing, reducing, improving, enhancing,
   offering, helping, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
-  namely, (?:out )?of which, which, followed by, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
+  namely, (?:out )?of which, which, followed by, towards, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
 const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
   accelerate, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
 const SETTING =
-  anyOf(`in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at,
-  with (?:a|an|the) (?:view|aim|objective) (?:to|of), to ${PURPOSE}, for (?:addressing|promoting|strengthening|ensuring|enhancing)`);
+  anyOf(`in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+,
+  with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of), to ${PURPOSE}, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
 const AFTER_THE_EVENT =
   /(?<=\b(?:approved|launched|notified|signed)\b.{0,200}(?:\d{4}|\d{4}-\d\d)),? for (?!(?:the |a )?(?:period|year|first))| in the States(?:\/UTs?)? of (?:[^,]+, ){3}/;
@@ -29,7 +29,7 @@ const ASIDE =
 
 const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|informed) by, As per (?:the )?(?:information|data)`)} [^,]{12}.*?, (?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|informed) by, As per (?:the )?(?:information|data)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
 
 const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',
@@ -55,8 +55,11 @@ function canEndAt(text: string, index: number): boolean {
   // Money given for one purpose must not pass for the whole.
   const losesPurpose =
     /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !/\boutlay\b/.test(kept);
+  const losesScheme =
+    /\d/.test(kept) && /\bunder (?:the )?(?:[A-Z]|scheme)/.test(cut) && !/\b[Uu]nder\b/.test(kept);
   return !(
     losesPeriod ||
+    losesScheme ||
     losesPurpose ||
     isComplement ||
     CONDITION.test(cut) ||

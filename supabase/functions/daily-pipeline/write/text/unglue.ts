@@ -4,9 +4,11 @@ import { isFunctionWord } from './words.ts';
 
 const LONGEST_GLUED_PAIR = 32;
 const SUFFIX =
-  /^(?:less|fully|down|ability|able|ness|ships?|hood|wise|wide|ions?|ally|ants?|led|red|ted|[spt]ing|holders?|lines?|sheets?|works?)$/;
+  /^(?:less|fully|down|ability|able|ness|ships?|hood|wise|wide|ions?|ally|ants?|led|red|ted|[spt]ing|hold(?:er)?s?|lines?|sheets?|works?)$/;
 const PREFIX =
   /^(?:under|over|inter|micro|multi|non|sub|out|pro|con|dis|mis|per|agro|bio|eco|geo)$/i;
+const NEVER_IN_A_WORD =
+  /^(?:the|has|have|been|from|were|[Cc]rores?|[Ll]akhs?) | (?:the|of|has|have|been|from|with|were|that|which)$/;
 
 const SPACE_AT_PUNCTUATION: Rewrite[] = [
   [/(?<=[a-z]{3}|[\d)%”]|[A-Z]{3}s?)([.?])(?=[A-Z][a-z]|A |[A-Z]{3})/g, '$1 '],
@@ -38,7 +40,12 @@ function splitPair(token: string, uses: Uses): string {
   };
   const pairs = [...token]
     .map((_, at) => [token.slice(0, at), token.slice(at)])
-    .filter((pair) => pair.every(isPart) && pair[1] !== 'a' && isLikely(pair));
+    .filter(
+      (pair) =>
+        pair.every(isPart) &&
+        (pair[1] !== 'a' || (/(?:ing|ed|s)a$/.test(token) && !isName)) &&
+        isLikely(pair),
+    );
   return (pairs.find((pair) => pair.some(isFunctionWord)) ?? pairs.at(-1))?.join(' ') ?? token;
 }
 
@@ -69,9 +76,11 @@ export function unglue(text: string): string {
   const uses: Uses = new Map();
   for (const word of text.match(/[A-Za-z]+/g) ?? []) uses.set(word, (uses.get(word) ?? 0) + 1);
   const spaced = splitAtCaseOrDigit(rewrite(text, SPACE_AT_PUNCTUATION), uses);
+  const faults = spaced.length - text.length;
   return spaced.replace(/\b[A-Za-z][a-z]{2,}\b/g, (token) => {
     const split = splitPair(token, uses);
-    // A rare word can look like two common ones, so the text itself must show the fault or both words.
-    return spaced !== text || split.split(' ').every((word) => uses.has(word)) ? split : token;
+    // A rare word can look like two common ones, so the text must show the fault elsewhere.
+    const isSure = NEVER_IN_A_WORD.test(split) || faults > (/^[A-Z]/.test(token) ? 4 : 0);
+    return isSure ? split : token;
   });
 }

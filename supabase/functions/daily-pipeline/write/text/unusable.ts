@@ -10,17 +10,19 @@ const NOT_FOR_STUDY = {
   quotation: /^[“"”][^”"]{60}|[“"][^”"]{160}/,
   firstPerson:
     /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|have|would|will|[a-z]+ed)\b/,
+  speech:
+    /\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
   politics:
     /\bModi [Gg]overnment|\b(?:previous|earlier|past) governments?\b|\b[Oo]pposition\b|\bBJP\b/,
-  signOff: /^This (?:[Ii]nformation )?was (?:given|stated|informed|submitted)/,
-  // A digit cut off from its number, or an area that has lost its superscript.
+  signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
+  // A digit or letter cut off from the rest, or an area that has lost its superscript.
   damagedFigure:
-    /(?<![\w.,-])\d \d(?!\d{3})|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
+    /(?<![\w.,-])\d \d(?!\d{3})|\d, 0\d\d|\b[b-z] [a-z]{3,}\b(?<!['’.-]\w \w+| [vx] \w+)|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
   otherScript: /[\u0900-\u0dff]|\p{Extended_Pictographic}/u,
   tableRow:
     /\||(?:(?<!\S)-?\d[\d.,]*%?(?<!,) ){3}|\bS[lr]?\. ?No\b|^(?:Table|Fig(?:ure)?|Note|Source)\b/,
   runOn:
-    /[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
+    /^[^:]{0,45}\b[a-z]+: [A-Z]|[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
   brokenList:
     /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^(]*:[^(]*:(?!\d)/,
   pointsElsewhere:

@@ -47,9 +47,9 @@ export function shareIn(part: Set<string>, whole: Set<string>): number {
   return part.size === 0 ? 0 : [...part].filter((item) => whole.has(item)).length / part.size;
 }
 
-export function isTitleCased(text: string): boolean {
+export function isTitleCased(text: string, leastShare = 0.8): boolean {
   const words = (text.match(/\p{L}[\p{L}'’-]*/gu) ?? []).filter((word) => !isFunctionWord(word));
-  return words.filter((word) => /\p{Lu}/u.test(word)).length >= words.length * 0.8;
+  return words.filter((word) => /\p{Lu}/u.test(word)).length >= words.length * leastShare;
 }
 
 export const listOf = (items: string[]): string =>

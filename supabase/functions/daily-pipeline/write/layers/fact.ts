@@ -1,0 +1,75 @@
+import { countWords } from '../../../_shared/study/layers.ts';
+import { kindOf, namesIn } from '../story/names.ts';
+import { leansOnPrevious, unnamedIn } from '../story/references.ts';
+import type { Sentence, Story } from '../story/story.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
+import { mentions, wordsLike } from '../text/patterns.ts';
+import { capitalise, keywords, shareIn } from '../text/words.ts';
+
+/** True on the day, but a fact is drilled for months. */
+const GOES_STALE = wordsLike(
+  '(?:this|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon',
+);
+const RUNNING_TOTAL =
+  /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*%)|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
+const EVENT =
+  /\bha(?:s|ve) (?:been )?(?:launched|approved|signed|notified|introduced|constituted|established|issued|amended|decided|set up)\b/;
+const HEADLINE_FRAME =
+  /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|and) )+of|.* under) (?:the )?/i;
+export const PROPER_NAME =
+  /(?<!^)\b(?!Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
+
+/** What a title is about, in a few words: all of a short title, or the name that a headline starts with. */
+function matterOf(title: string): string | undefined {
+  const [matter = ''] = title.replace(HEADLINE_FRAME, '').split(/: (?=[a-z])/);
+  if (countWords(matter) <= 8 && !headlineHasVerb(matter)) return matter;
+  return /^(?!Union|Prime|PM [a-z]|Minist|Department|Vice|President)(?:[A-Z]\S* ){2,5}(?=[a-z]+s |to )/
+    .exec(matter)?.[0]
+    .trim();
+}
+
+/** What to put before a sentence so that it names its subject: nothing, a name, or null if unsure. */
+function labelFor(
+  form: string,
+  { scheme, opensParagraph, isListItem }: Sentence,
+  story: Story,
+): string | null {
+  const subject = keywords(story.label ?? story.title);
+  const shared = shareIn(subject, keywords(form)) * subject.size;
+  if (story.label) return shared >= subject.size * 0.75 ? '' : story.label;
+
+  const unnamed = unnamedIn(form);
+  const isComplete = unnamed.length === 0;
+  if (isComplete && (namesIn(form, story.abbreviations).length > 0 || /^India\b/.test(form)))
+    return '';
+  if (scheme === null)
+    return isComplete && shared + Number(/\b20\d\d\b/.test(form)) >= 2 ? '' : null;
+  if (scheme)
+    return unnamed.every((noun) => kindOf(noun) === 'Scheme')
+      ? scheme.text.replace(/^the /, '')
+      : null;
+
+  const anchors =
+    shared + Number(PROPER_NAME.test(form) || form.includes('India')) - Number(isListItem);
+  if (isComplete && anchors >= (opensParagraph ? 1 : 2)) return '';
+  // "The platform" is the release's own subject when its title or first sentence speaks of one.
+  const opening = `${story.title} ${story.sentences[0]?.text}`;
+  const isAboutTitle = isComplete
+    ? !isListItem || anchors > 0
+    : !isListItem && unnamed.every((noun) => mentions(opening, noun));
+  return isAboutTitle ? (matterOf(story.title) ?? (anchors > 0 ? '' : null)) : null;
+}
+
+/** A sentence with the subject and the date that it needs to be true by itself, months later. */
+export function asFact(form: string, sentence: Sentence, story: Story): string | undefined {
+  const leaningWasCut = leansOnPrevious(sentence.text) && !leansOnPrevious(form);
+  if ((sentence.leansOnPrevious && !leaningWasCut) || GOES_STALE.test(form)) return undefined;
+  const label = labelFor(form, sentence, story);
+  if (label === null) return undefined;
+  const isUndated =
+    (RUNNING_TOTAL.test(form) || EVENT.test(form)) &&
+    !/\b(?:19|20)\d\d\b/.test(form) &&
+    !story.lead;
+  const dated = isUndated ? form.replace(/\.$/, ` (reported ${story.month}).`) : form;
+  return label && !mentions(form, label) ? `${capitalise(label)}: ${dated}` : dated;
+}

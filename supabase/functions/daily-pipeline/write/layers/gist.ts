@@ -1,0 +1,28 @@
+import { keywords, shareIn } from '../text/words.ts';
+
+const YEAR = /\b(?:19|20)\d\d(?:[–-]\d+)?\b/g;
+
+/** What a sentence says, reduced so that repeats can be found. */
+export const gistOf = (text: string) => ({
+  words: keywords(text),
+  numbers: new Set(
+    text
+      .replace(YEAR, '')
+      .match(/\d+(?:[.,]\d+)*/g)
+      ?.map((digits) => String(Number(digits.replaceAll(',', '')))),
+  ),
+});
+export type Gist = ReturnType<typeof gistOf>;
+
+/** Releases often say a thing twice, in the summary and in the body, and may round it differently. */
+export function repeats(later: Gist, earlier: Gist): boolean {
+  const sameWords = Math.max(
+    shareIn(later.words, earlier.words),
+    shareIn(earlier.words, later.words) - 0.1,
+  );
+  if (later.numbers.size === 0) return sameWords >= 0.6;
+  return (
+    shareIn(later.words, earlier.words) >= 0.88 ||
+    (shareIn(later.numbers, earlier.numbers) >= 0.5 && sameWords >= 0.35)
+  );
+}
