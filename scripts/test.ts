@@ -15,7 +15,10 @@ const FUNCTIONS = readdirSync('supabase/functions')
   .filter((name) => /^[a-z-]+$/.test(name))
   .map((name) => `supabase/functions/${name}`);
 // supabase-js needs a WebSocket class, which Node 20 has only behind a flag.
-const WITH_WEBSOCKET = { NODE_OPTIONS: '--experimental-websocket --no-warnings' };
+const AS_A_PHONE_IN_INDIA = {
+  NODE_OPTIONS: '--experimental-websocket --no-warnings',
+  TZ: 'Asia/Kolkata',
+};
 
 /** Each step that needs the database starts it empty. Further arguments go to the step's tool. */
 const STEPS: Record<string, (args: string[]) => Promise<unknown>> = {
@@ -58,7 +61,7 @@ const STEPS: Record<string, (args: string[]) => Promise<unknown>> = {
 
   async server(args) {
     await startTestStack();
-    await run(['jest', ...args, '--runInBand', '--selectProjects', 'server'], WITH_WEBSOCKET);
+    await run(['jest', ...args, '--runInBand', '--selectProjects', 'server'], AS_A_PHONE_IN_INDIA);
   },
 
   async browser(args) {
@@ -70,7 +73,7 @@ const STEPS: Record<string, (args: string[]) => Promise<unknown>> = {
     ]);
     checkBundles(WEB_BUILD, stack);
     const { url, stop } = await serveWeb(WEB_BUILD);
-    await run(['playwright', 'test', ...args], { ...WITH_WEBSOCKET, APP_URL: url }).finally(stop);
+    await run(['playwright', 'test', ...args], { APP_URL: url }).finally(stop);
   },
 
   async bundles() {
