@@ -1,9 +1,11 @@
 import { EXAM_IDS } from '../../../supabase/functions/_shared/study/exams.ts';
+import { describe } from '../../../supabase/functions/daily-pipeline/rank/features.ts';
 import {
-  type Features,
-  featuresOf,
-} from '../../../supabase/functions/daily-pipeline/rank/features.ts';
-import { type Model, rarityFrom } from '../../../supabase/functions/daily-pipeline/rank/model.ts';
+  expectedGrade,
+  type Model,
+  perExam,
+  rarityFrom,
+} from '../../../supabase/functions/daily-pipeline/rank/model.ts';
 import { themesOf } from '../../../supabase/functions/daily-pipeline/rank/themes.ts';
 import type { Release } from '../../../supabase/functions/daily-pipeline/types.ts';
 import {
@@ -13,70 +15,96 @@ import {
 } from '../../../supabase/functions/daily-pipeline/words.ts';
 import type { GradedRelease } from './graded.ts';
 
-export const FIT = { penalty: 1, passes: 40 };
+const PENALTY = { shared: 1, own: 0.5 };
+const PASSES = 120;
+const MOMENTUM = 0.9;
 const MIN_RELEASES_PER_WORD = 5;
-const MIN_EXAMPLES_PER_FEATURE = 3;
+const MIN_EXAMPLES_PER_WORD = 6;
 
-/** Ridge regression by coordinate ascent on its dual, which suits few examples with many features. */
-function ridge(examples: { features: Features; target: number }[]): Map<string, number> {
-  const weights = new Map<string, number>();
-  const rows = examples.map((example) => ({
-    ...example,
-    dual: 0,
-    squaredLength: example.features.reduce((sum, [, value]) => sum + value * value, 0),
-  }));
-  for (let pass = 0; pass < FIT.passes; pass++) {
-    // A new order on each pass, since neighbouring releases are alike and would stall the ascent.
-    const order = rows
-      .map((row, at) => ({ row, key: Math.sin((at + 1) * (pass + 1) * 12.9898) }))
-      .sort((a, b) => a.key - b.key);
-    for (const { row } of order) {
-      const estimate = row.features.reduce(
-        (sum, [name, value]) => sum + value * (weights.get(name) ?? 0),
-        0,
-      );
-      const change =
-        (row.target - estimate - FIT.penalty * row.dual) / (row.squaredLength + FIT.penalty);
-      row.dual += change;
-      for (const [name, value] of row.features)
-        weights.set(name, (weights.get(name) ?? 0) + change * value);
-    }
+/** One number under gradient descent, with a step that shrinks as its gradients add up (AdaGrad). */
+class Parameter {
+  value = 0;
+  gradient = 0;
+  #velocity = 0;
+  #squares = 1e-9;
+
+  step(penalty: number): void {
+    const gradient = this.gradient + penalty * this.value;
+    this.#squares += gradient ** 2;
+    this.#velocity = MOMENTUM * this.#velocity + (1 - MOMENTUM) * gradient;
+    this.value -= this.#velocity / Math.sqrt(this.#squares);
+    this.gradient = 0;
   }
-  return weights;
 }
 
-/** Fits the ranker to the grades. The corpus needs no grades: it only shows which words are rare. */
-export function fitModel(graded: GradedRelease[], corpus: Release[]): Model {
+function vocabularyOf(corpus: Release[]) {
   const words = corpus.flatMap(({ title, text }) => [
-    ...new Set(wordsOf(title + ' ' + text.slice(0, 3000))),
+    ...new Set(wordsOf(`${title} ${text.slice(0, 3000)}`)),
   ]);
-  const vocabulary = {
+  const counts = [...tally(words.filter(carriesMeaning))];
+  return {
     releasesCounted: corpus.length,
-    wordCounts: [...tally(words.filter(carriesMeaning))]
-      .filter(([, count]) => count >= MIN_RELEASES_PER_WORD)
-      .sort(),
+    wordCounts: counts.filter(([, count]) => count >= MIN_RELEASES_PER_WORD).sort(),
   };
-  const rarity = rarityFrom(vocabulary);
+}
 
+/**
+ * Fits the ranker to the grades. The corpus needs none: it only shows which words are rare.
+ * A weight is a part that all exams share plus the exam's own, so a thin exam learns from the rest.
+ */
+export function fitModel(graded: GradedRelease[], corpus: Release[]): Model {
+  const vocabulary = vocabularyOf(corpus);
+  const rarity = rarityFrom(vocabulary);
   const described = graded.map(({ release, grades }) => ({
     grades,
-    features: featuresOf(release, themesOf(release), rarity),
+    ...describe(release, themesOf(release), rarity),
   }));
-  const uses = tally(described.flatMap(({ features }) => features.map(([name]) => name)));
-  const isCommon = (name: string) => (uses.get(name) ?? 0) >= MIN_EXAMPLES_PER_FEATURE;
-  const fits = EXAM_IDS.map((examId) =>
-    ridge(
-      described.map(({ features, grades }) => ({
-        features: features.filter(([name]) => isCommon(name)),
-        target: grades[examId],
-      })),
+
+  const uses = tally(
+    described.flatMap(({ common, fit }) =>
+      [...common, ...EXAM_IDS.flatMap(fit)].map(([name]) => name),
     ),
   );
+  const kept = [...uses].filter(
+    ([name, count]) => !/words:/i.test(name) || count >= MIN_EXAMPLES_PER_WORD,
+  );
+  const weights = new Map(
+    kept
+      .sort()
+      .map(([name]) => [name, { shared: new Parameter(), own: perExam(() => new Parameter()) }]),
+  );
+
+  const examples = described.flatMap(({ grades, common, fit }) =>
+    EXAM_IDS.map((examId) => ({
+      grade: grades[examId],
+      terms: [...common, ...fit(examId)].flatMap(([name, value]) => {
+        const weight = weights.get(name);
+        return weight ? [{ value, shared: weight.shared, own: weight.own[examId] }] : [];
+      }),
+    })),
+  );
+  for (let pass = 0; pass < PASSES; pass++) {
+    for (const { grade, terms } of examples) {
+      const sum = terms.reduce(
+        (total, { value, shared, own }) => total + value * (shared.value + own.value),
+        0,
+      );
+      const error = expectedGrade(sum) - grade;
+      for (const { value, shared, own } of terms) {
+        shared.gradient += error * value;
+        own.gradient += error * value;
+      }
+    }
+    for (const { shared, own } of weights.values()) {
+      shared.step(PENALTY.shared);
+      for (const examId of EXAM_IDS) own[examId].step(PENALTY.own);
+    }
+  }
   return {
     ...vocabulary,
-    weights: [...uses.keys()]
-      .filter(isCommon)
-      .sort()
-      .map((name) => [name, fits.map((fit) => Number((fit.get(name) ?? 0).toFixed(3)))]),
+    weights: [...weights].map(([name, { shared, own }]) => [
+      name,
+      EXAM_IDS.map((examId) => Number((shared.value + own[examId].value).toFixed(2))),
+    ]),
   };
 }

@@ -38,7 +38,7 @@ async function group(batch: Release[], edition: Edition, newsroom: Newsroom) {
     return { ...heading, fingerprint: fingerprintOf(release, rarity), relevance: judge(release) };
   });
   const known = await newsroom.store.grouped(spanOf(edition, MEMORY_DAYS));
-  await newsroom.store.saveGrouping(assignStories(profiles, known));
+  await newsroom.store.saveGrouping(assignStories(profiles, known, rarity));
   return { step: 'group', releases: batch.length } as const;
 }
 

@@ -4,6 +4,7 @@ import { carriesMeaning, scaledTo, tally, wordsOf } from '../words.ts';
 import { withoutLender } from './reissues.ts';
 
 const TERMS_KEPT = 40;
+const LEADING_TERMS = 5;
 const OPENING_CHARACTERS = 3000;
 const TITLE_REPEATS = 3;
 
@@ -19,6 +20,9 @@ export function fingerprintOf({ title, text, source }: Release, rarity: Rarity):
     .map(([term, weight]) => `${term} ${Math.round(weight)}`)
     .join(' ');
 }
+
+export const leadingTerms = (fingerprint: string): string[] =>
+  fingerprint.split(' ', 2 * LEADING_TERMS).filter((_, at) => at % 2 === 0);
 
 function forEachTerm(fingerprint: string, visit: (term: string, weight: number) => void): void {
   const parts = fingerprint.split(' ');

@@ -1,6 +1,9 @@
-import { DAY_MS } from '../../_shared/study/days.ts';
+import { type Day, DAY_MS } from '../../_shared/study/days.ts';
+import type { Rarity } from '../rank/features.ts';
+import { type Landmark, landmarkOf } from '../rank/landmarks.ts';
 import type { Release } from '../types.ts';
-import { similarityTo } from './fingerprint.ts';
+import { wordsOf } from '../words.ts';
+import { leadingTerms, similarityTo } from './fingerprint.ts';
 import { reissueKey } from './reissues.ts';
 
 export interface Fingerprinted extends Pick<Release, 'url' | 'title' | 'publishedAt' | 'source'> {
@@ -12,27 +15,65 @@ export interface Grouped extends Fingerprinted {
   story: string;
 }
 
-/** How far back a release is compared with others. */
+/** How far back a release is compared with others. A monthly bulletin must not meet the last. */
 export const MEMORY_DAYS = 14;
 
 const NEWS_CYCLE_MS = 2 * DAY_MS;
 
-/** The similarity from which two releases tell one story. */
-export const SAME_STORY = { inOneNewsCycle: 0.42, later: 0.6, legalTexts: 0.7 };
+/** The cosine similarity from which two releases tell one story. */
+const SAME_STORY = {
+  oneLandmarkByName: 0.2,
+  byName: 0.34,
+  inOneNewsCycle: 0.42,
+  later: 0.6,
+  nearlyTheSameText: 0.7,
+};
 
-function similarityNeeded(a: Fingerprinted, b: Fingerprinted): number {
-  const inOneCycle =
-    Math.abs(Date.parse(a.publishedAt) - Date.parse(b.publishedAt)) <= NEWS_CYCLE_MS;
-  // Two circulars or judgments share much wording even when they decide different things.
-  if (a.source === b.source && a.source !== 'pib')
-    return inOneCycle ? SAME_STORY.later : SAME_STORY.legalTexts;
-  return inOneCycle ? SAME_STORY.inOneNewsCycle : SAME_STORY.later;
+/** A word this rare is in about one release in fifty. */
+const RARITY_OF_A_NAME = 3.9;
+
+/** What a release is about by name: rare words of its title that also lead its text. */
+function namesIn({ title, fingerprint }: Fingerprinted, rarity: Rarity): string[] {
+  const leading = leadingTerms(fingerprint);
+  return wordsOf(title).filter(
+    (word) => leading.includes(word) && rarity(word) >= RARITY_OF_A_NAME,
+  );
+}
+
+const kindOf = ({ title }: Fingerprinted) => landmarkOf({ title, text: '' });
+const dayOf = ({ publishedAt }: Fingerprinted) => publishedAt.slice(0, 10);
+
+/** Kinds whose releases follow a template, and so look alike whatever they decide. */
+const TEMPLATED: Landmark[] = ['localWorks', 'cabinetDecision', 'headlineStatistics', 'newRule'];
+
+function similarityNeeded(
+  release: Fingerprinted,
+  earlier: Fingerprinted,
+  storyDay: Day,
+  rarity: Rarity,
+): number {
+  const apartMs = Math.abs(Date.parse(release.publishedAt) - Date.parse(earlier.publishedAt));
+  const kind = kindOf(release);
+  const isSameKind = kind !== undefined && kind === kindOf(earlier);
+  const isSameRegulator = release.source === earlier.source && release.source !== 'pib';
+  if (isSameRegulator || (isSameKind && TEMPLATED.includes(kind))) {
+    return apartMs <= NEWS_CYCLE_MS ? SAME_STORY.later : SAME_STORY.nearlyTheSameText;
+  }
+  // A decision is news even if its scheme was a topic only yesterday.
+  if (kind && !isSameKind && storyDay !== dayOf(release)) return SAME_STORY.nearlyTheSameText;
+  if (apartMs > NEWS_CYCLE_MS) return SAME_STORY.later;
+
+  const names = namesIn(earlier, rarity);
+  if (!namesIn(release, rarity).some((name) => names.includes(name)))
+    return SAME_STORY.inOneNewsCycle;
+  return isSameKind ? SAME_STORY.oneLandmarkByName : SAME_STORY.byName;
 }
 
 /** Gives each new release the story of the release most like it, or a story of its own. */
 export function assignStories<T extends Fingerprinted>(
   batch: T[],
   known: Grouped[],
+  rarity: Rarity,
 ): (T & Grouped)[] {
   const similarities = similarityTo(batch.map(({ fingerprint }) => fingerprint));
   const matches = batch.map((release) => ({
@@ -42,13 +83,17 @@ export function assignStories<T extends Fingerprinted>(
     similarity: 0,
   }));
 
+  const storyDays = new Map<string, Day>();
+
   function offer(earlier: Grouped): void {
+    const storyDay = storyDays.get(earlier.story) ?? dayOf(earlier);
+    storyDays.set(earlier.story, storyDay);
     const key = reissueKey(earlier);
     const cosines = similarities(earlier.fingerprint);
     matches.forEach((match, index) => {
       const similarity = key && key === match.key ? Infinity : (cosines[index] ?? 0);
-      if (similarity < SAME_STORY.inOneNewsCycle || similarity <= match.similarity) return;
-      if (similarity < similarityNeeded(match.release, earlier)) return;
+      if (similarity < SAME_STORY.oneLandmarkByName || similarity <= match.similarity) return;
+      if (similarity < similarityNeeded(match.release, earlier, storyDay, rarity)) return;
       Object.assign(match, { story: earlier.story, similarity });
     });
   }

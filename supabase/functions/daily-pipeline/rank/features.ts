@@ -1,78 +1,113 @@
-import { EXAM_IDS } from '../../_shared/study/exams.ts';
+import type { ExamId } from '../../_shared/study/exams.ts';
 import type { Release } from '../types.ts';
 import { carriesMeaning, scaledTo, tally, wordsOf } from '../words.ts';
 import { CUES } from './cues.ts';
-import { leadingTheme, type ThemeStrengths } from './themes.ts';
+import { landmarkOf } from './landmarks.ts';
+import { coreStrength, leadingTheme, type ThemeStrengths } from './themes.ts';
 
 export type Features = [name: string, value: number][];
+
+export interface Description {
+  common: Features;
+  /** How the release meets one exam's syllabus. Every exam has the same names here. */
+  fit(examId: ExamId): Features;
+}
 
 /** Inverse document frequency: high for a word that few releases use. */
 export type Rarity = (word: string) => number;
 
-// Under one ridge penalty, a family with a larger scale is trusted on less evidence.
-export const SCALE = {
-  words: 1,
-  issuer: 0.25,
-  theme: 0.35,
-  syllabus: 0.5,
-  titleCue: 0.25,
+// Under one penalty, a family with a larger scale is trusted on less evidence.
+const SCALE = {
+  words: 1.5,
+  titleWords: 0.5,
+  issuer: 0.4,
+  theme: 0.6,
+  titleCue: 0.4,
   leadCue: 0.1,
-  shape: 0.25,
-  cross: 0.5,
+  landmark: 2,
+  shape: 0.8,
+  fit: 1.5,
 };
 
-const OPENING_CHARACTERS = 2000;
+const OPENING_CHARACTERS = 3000;
 const LEAD_CHARACTERS = 400;
-const TITLE_REPEATS = 3;
 
-const DECISIVE = [CUES.cabinet, CUES.legislation, CUES.rules, CUES.treaty, CUES.statistics];
-const INCIDENTAL = [
-  CUES.courtesy,
-  CUES.speech,
-  CUES.visit,
-  CUES.gathering,
-  CUES.preview,
-  CUES.oneState,
-];
+const INCIDENTAL = [CUES.courtesy, CUES.speech, CUES.visit, CUES.gathering, CUES.preview];
 
-export function featuresOf(release: Release, themes: ThemeStrengths, rarity: Rarity): Features {
-  const { title, text, issuer } = release;
-  const opening = text.slice(0, OPENING_CHARACTERS);
-  const words = wordsOf(`${title} `.repeat(TITLE_REPEATS) + opening).filter(carriesMeaning);
-  const wordWeights = [...tally(words.filter((word) => /^[a-z]/.test(word)))].map(
-    ([word, count]): Features[number] => [word, (1 + Math.log(count)) * rarity(word)],
+const family = (
+  name: keyof typeof SCALE,
+  values: Iterable<readonly [string, number | boolean]>,
+): Features =>
+  [...values].flatMap(([key, value]) =>
+    value ? [[`${name}:${key}`, SCALE[name] * Number(value)]] : [],
   );
 
-  const features = scaledTo(SCALE.words, wordWeights);
-  const add = (family: keyof typeof SCALE, name: string, value: number | boolean) => {
-    if (value) features.push([`${family}:${name}`, SCALE[family] * Number(value)]);
+function wordWeights(text: string, rarity: Rarity): Features {
+  const words = wordsOf(text).filter((word) => carriesMeaning(word) && /^[a-z]/.test(word));
+  return scaledTo(
+    1,
+    [...tally(words)].map(([word, count]) => [word, (1 + Math.log(count)) * rarity(word)]),
+  );
+}
+
+// What the model learned of a minister's name would be wrong after the next reshuffle.
+const withoutNames = (text: string) =>
+  text.replace(/\b(?:Shri|Smt|Dr|Prof)\b\.?(?:\s+[A-Z][\w.]*){1,3}/g, '');
+
+const cuesIn = (text: string) =>
+  Object.entries(CUES).map(([name, cue]) => [name, cue.test(text)] as const);
+
+export function describe(release: Release, themes: ThemeStrengths, rarity: Rarity): Description {
+  const { text, issuer } = release;
+  const title = withoutNames(release.title);
+  const opening = text.slice(0, OPENING_CHARACTERS);
+  const howOften = (pattern: RegExp, often: number) =>
+    Math.min(1, (opening.match(pattern)?.length ?? 0) / often);
+  const landmark = landmarkOf(release);
+  const isIncidental = !landmark && INCIDENTAL.some((cue) => cue.test(title));
+  const isReply = /written reply|(?:lok|rajya) sabha today/i.test(text);
+
+  const shape = {
+    constant: 4,
+    incidental: isIncidental,
+    reply: isReply,
+    // PIB's explainers of a policy in the news name no ministry.
+    explainer: /^(?:pib|press information bureau|$)/i.test(issuer),
+    length: Math.min(1, text.length / 4000),
+    long: Math.min(1, text.length / 12_000),
+    figures: howOften(/\d[\d,.]*/g, 40),
+    amounts: howOften(/\d\s*(?:crore|lakh|billion|million|%|per\s?cent)/gi, 10),
+    provisions: howOften(/\b(?:act|rules|code|bill),? (?:19|20)\d\d|\b(?:section|article) \d/gi, 5),
+    schemes: howOften(/\b(?:yojana|mission|scheme|abhiyaa?n)\b/gi, 8),
+    quoted: howOften(/\b(?:said|he|she)\b/gi, 8),
+    guests: howOften(/\b(?:shri|smt|dr|secretary|director)\b/gi, 10),
   };
-
-  add('issuer', wordsOf(issuer).filter(carriesMeaning).join(' '), true);
-  for (const [theme, strength] of themes) add('theme', theme, strength);
-  for (const [name, cue] of Object.entries(CUES)) {
-    add('titleCue', name, cue.test(title));
-    add('leadCue', name, cue.test(text.slice(0, LEAD_CHARACTERS)));
-  }
-
-  // A decision counts for the exams whose syllabus it touches, and a visit counts for none.
-  const isIncidental = INCIDENTAL.some((cue) => cue.test(title));
-  const isDecisive = !isIncidental && DECISIVE.some((cue) => cue.test(title));
-  for (const examId of EXAM_IDS) {
-    const { strength } = leadingTheme(examId, themes);
-    add('syllabus', examId, strength);
-  }
-  for (const [theme, strength] of themes) {
-    if (isDecisive) add('cross', `${theme} decided`, strength * 0.6);
-    if (!isIncidental) add('cross', `${theme} reported`, strength * 0.6);
-  }
-
-  add('shape', 'decisive', isDecisive);
-  add('shape', 'incidental', isIncidental);
-  add('shape', 'figures', Math.min(1, (opening.match(/\d[\d,.]*/g)?.length ?? 0) / 25));
-  add('shape', 'quoted', Math.min(1, (opening.match(/\b(?:said|he|she)\b/gi)?.length ?? 0) / 6));
-  add('shape', 'length', Math.min(1, text.length / 4000));
-  add('shape', 'reply', /written reply/i.test(text));
-  features.push(['shape:constant', 1]);
-  return features;
+  return {
+    common: [
+      ...family('words', wordWeights(`${title} ${withoutNames(opening)}`, rarity)),
+      ...family('titleWords', wordWeights(title, rarity)),
+      ...family('issuer', [[wordsOf(issuer).filter(carriesMeaning).join(' '), true]]),
+      ...family('theme', themes),
+      ...family('titleCue', cuesIn(title)),
+      ...family('leadCue', cuesIn(text.slice(0, LEAD_CHARACTERS))),
+      ...family('landmark', landmark ? [[landmark, true]] : []),
+      ...family('shape', Object.entries(shape)),
+    ],
+    fit(examId) {
+      const core = coreStrength(examId, themes);
+      const any = leadingTheme(examId, themes).strength;
+      // A decision counts for the exams whose syllabus it touches, and a visit counts for none.
+      const manner = landmark
+        ? 'landmark'
+        : isIncidental
+          ? 'incidental'
+          : isReply
+            ? 'reply'
+            : 'news';
+      return family(
+        'fit',
+        Object.entries({ core, any, [`core ${manner}`]: core, [`any ${manner}`]: any }),
+      );
+    },
+  };
 }

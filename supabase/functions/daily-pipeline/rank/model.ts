@@ -1,7 +1,7 @@
 import { EXAM_IDS, type ExamId } from '../../_shared/study/exams.ts';
-import type { Features, Rarity } from './features.ts';
+import type { Description, Rarity } from './features.ts';
 
-/** A ridge regression from a release's features to its grade in each exam. */
+/** An ordinal logistic regression from a release's features to its grade in each exam. */
 export interface Model {
   releasesCounted: number;
   /** How many of the counted releases use each word. The rarest words are left out. */
@@ -23,10 +23,21 @@ export function rarityFrom({ releasesCounted, wordCounts }: Omit<Model, 'weights
   return (word) => Math.log(1 + releasesCounted / (counts.get(word) ?? UNLISTED_WORD_COUNT));
 }
 
-export function predictorFrom(model: Model): (features: Features) => Scores {
+/** The weighted sums at which grades 1, 2 and 3 become as likely as not. */
+const GRADE_THRESHOLDS = [0, 2.8, 6];
+
+export const expectedGrade = (sum: number): number =>
+  GRADE_THRESHOLDS.reduce((grade, threshold) => grade + 1 / (1 + Math.exp(threshold - sum)), 0);
+
+export function predictorFrom(model: Model): (description: Description) => Scores {
   const weights = new Map(model.weights);
-  return (features) =>
-    perExam((_, index) =>
-      features.reduce((sum, [name, value]) => sum + value * (weights.get(name)?.[index] ?? 0), 0),
+  return ({ common, fit }) =>
+    perExam((examId, index) =>
+      expectedGrade(
+        [...common, ...fit(examId)].reduce(
+          (sum, [name, value]) => sum + value * (weights.get(name)?.[index] ?? 0),
+          0,
+        ),
+      ),
     );
 }

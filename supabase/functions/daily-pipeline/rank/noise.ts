@@ -1,25 +1,29 @@
 import type { Release } from '../types.ts';
 import { anyOf } from './cues.ts';
 
-const ENFORCEMENT =
-  anyOf(`in the matter of, (?:adjudication|settlement|interim|final|release|remittance) order,
-  order (?:against|in respect of), recovery (?:certificate|proceedings), notices? of (?:demand|attachment),
-  attachment (?:order|of), show.cause, defaulter, appeal no, (?:imposes|levies) .*(?:penalty|penalties|fine),
-  penalty (?:of .* )?imposed, cancels .*(?:licen[cs]e|registration), surrender .*registration, debars?,
-  directions? under section 35 ?a, arrests, arrested, nabs, busts?, seizes, raids?, charge.?sheets?,
-  sentences .*(?:years?|imprisonment), suo motu cogni[sz]ance, sanctions list, designation of .*individuals`);
+const ENFORCEMENT = anyOf(`in the matter of, order (?:against|in respect of), appeal no, show.cause,
+  (?:adjudication|settlement|interim|final|release|remittance) order, defaulter, debars?,
+  recovery (?:certificate|proceedings), notices? of (?:demand|attachment), attachment (?:order|of),
+  (?:imposes|levies) .*(?:penalty|penalties|fine), penalty (?:of .* )?imposed, penali[sz]es, fines,
+  cancels .*(?:licen[cs]e|registration), surrender .*registration, issues .*notices? to, suo motu,
+  directions? under section 35 ?a, supersession of, (?:initiates|takes) .*action against,
+  (?<!digital )arrests, arrested, nabs, apprehends, busts?, seizes, raids?, charge.?sheets?,
+  unearths, dismantles, thwarts, (?:dri|dggi|cbi|ncb) uncovers, sentences .*(?:years?|imprisonment),
+  sanctions list, (?:designation of|designates|declare[sd]) .*individuals`);
 
 const TAX_ID = /\b[A-Z]{3}[PCHF][A-Z]\d{4}[A-Z]\b/;
 
 const MARKET_ROUTINE = anyOf(`auctions?, money market operations, weekly statistical supplement,
-  reserve money for, money supply for, statement of position, premature redemption, lead bank responsibility,
-  (?:inclusion|exclusion|alteration) .*second schedule`);
+  reserve money, money supply for, statement of position, (?:premature|final) redemption, buyback,
+  repayment of .?\\d+, conversion.switch, rate of interest on .*bonds?, citizen.s charter,
+  lead bank responsibility, (?:inclusion|exclusion|alteration) .*second schedule`);
 
 const CEREMONY =
   anyOf(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
   subhashitam, shares (?:an? article|glimpses), (?:text|rendering) of .*(?:address|speech|remarks|statement),
   cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the,
-  (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?`);
+  (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?,
+  direct recruitment, examination.{1,2}20\\d\\d$`);
 
 type Heading = Pick<Release, 'title' | 'source'>;
 

@@ -1,7 +1,7 @@
 import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords } from '../../_shared/study/layers.ts';
 import type { Release } from '../types.ts';
-import { featuresOf, type Rarity } from './features.ts';
+import { describe, type Rarity } from './features.ts';
 import { type Model, perExam, predictorFrom, rarityFrom, type Scores } from './model.ts';
 import { noiseReason } from './noise.ts';
 import { judgeByRule } from './regulators.ts';
@@ -27,7 +27,7 @@ export function createRanker(model: Model): Ranker {
 
   function judgeByModel(release: Release) {
     const themes = themesOf(release);
-    return { themes, scores: predict(featuresOf(release, themes, rarity)) };
+    return { themes, scores: predict(describe(release, themes, rarity)) };
   }
 
   return {

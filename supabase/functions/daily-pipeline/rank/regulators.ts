@@ -11,6 +11,7 @@ const MAJOR = 2;
 const USEFUL = 1.5;
 const MARGINAL = 0.9;
 const TECHNICAL = 0.6;
+const BACKGROUND = 0.35;
 
 const POLICY_DECISION =
   anyOf(`monetary policy (?:statement|committee), governor.s statement, repo rate, mpc,
@@ -19,7 +20,7 @@ const POLICY_DECISION =
 const NEW_RULE = anyOf(`framework, scheme, regulations, master direction, (?<!amendment )directions,
   guidelines, introduc\\w+, index, balance of payments`);
 const HOUSEKEEPING =
-  anyOf(`repeal, corrigendum, withdrawal of, extension of, deferment, clarification,
+  anyOf(`repeal, corrigendum, withdrawal of, extension (?:of|towards), deferment, faqs, forms for, schedule of, clarification,
   reporting (?:under|instructions), returns?, formats?, miscellaneous, master circular, survey, speech, address`);
 const PUBLIC_INTEREST =
   anyOf(`upi, digital (?:rupee|payments?), financial inclusion, priority sector,
@@ -28,11 +29,18 @@ const PUBLIC_INTEREST =
 type Strength = (...names: ThemeName[]) => number;
 
 function weightOf({ title, text }: Release): number {
-  if (POLICY_DECISION.test(title)) return MUST_KNOW;
   if (HOUSEKEEPING.test(title)) return MARGINAL;
+  if (POLICY_DECISION.test(title)) return MUST_KNOW;
   // A short amendment only points at a paragraph of some other rule.
   if (/amendment directions/i.test(title) && text.length < 2500) return TECHNICAL;
   return NEW_RULE.test(title) ? MAJOR : USEFUL;
+}
+
+/** A summary also cites other benches, so its own list of judges counts where it has one. */
+function isConstitutionBench({ text }: Release): boolean {
+  const judges = /Justices:([^]{0,600}?)Question/.exec(text)?.[1];
+  if (judges) return judges.split('Justice').length > 5;
+  return /constitution bench|(?:five|seven|nine)[- ]judge/i.test(text);
 }
 
 const when = (holds: boolean, score: number) => (holds ? score : 0);
@@ -42,11 +50,15 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
     const weight = weightOf(release);
     if (weight === MUST_KNOW)
       return { RBI_B: weight, SEBI_A: MAJOR, NABARD_AB: MAJOR, UPSC_CSE: MAJOR };
-    const awareness = when(weight >= USEFUL, TECHNICAL);
+    // SEBI's paper has a section on finance, in which any banking rule is fair game.
+    const inFinance = weight >= MAJOR ? TECHNICAL : when(weight >= USEFUL, BACKGROUND);
     return {
       RBI_B: weight,
-      SEBI_A: about('securities', 'companies') >= 0.55 ? Math.min(weight, USEFUL) : awareness,
-      NABARD_AB: about('ruralFinance', 'farming', 'ruralDevelopment') >= 0.55 ? weight : awareness,
+      SEBI_A: about('securities', 'companies') >= 0.55 ? Math.min(weight, USEFUL) : inFinance,
+      NABARD_AB:
+        about('ruralFinance', 'farming', 'ruralDevelopment') >= 0.55
+          ? weight
+          : when(weight >= MAJOR, BACKGROUND),
       UPSC_CSE: when(PUBLIC_INTEREST.test(release.title), Math.min(weight, USEFUL)),
     };
   },
@@ -54,7 +66,7 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
     const weight = weightOf(release);
     return {
       SEBI_A: weight + 0.3,
-      RBI_B: when(weight >= USEFUL, weight - 0.8),
+      RBI_B: when(weight >= USEFUL, weight - 1),
       UPSC_CSE: when(weight === MUST_KNOW, USEFUL),
     };
   },
@@ -63,7 +75,7 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
     return { NABARD_AB: weight, RBI_B: when(weight >= MAJOR, MARGINAL) };
   },
   sci(release, about) {
-    const isLargeBench = /constitution bench|(?:five|seven|nine)[- ]judge/i.test(release.text);
+    const isLargeBench = isConstitutionBench(release);
     return {
       CLAT_PG: isLargeBench ? MUST_KNOW : MAJOR,
       UPSC_CSE: when(about('constitution', 'environment') >= 0.4, isLargeBench ? MAJOR : USEFUL),
@@ -73,30 +85,47 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
   },
 };
 
-/** The theme that a source is about unless a release shows another. */
-const HOME_THEMES = new Map<string, ThemeName>([
-  ['rbi', 'banking'],
-  ['sebi', 'securities'],
-  ['nabard', 'ruralFinance'],
-  ['sci', 'judiciary'],
+/** What a source can be about. The first theme holds unless a release shows another. */
+const SOURCE_THEMES = new Map<string, [ThemeName, ...ThemeName[]]>([
+  ['rbi', ['banking', 'monetaryPolicy', 'securities', 'trade', 'growth', 'ruralFinance']],
+  ['sebi', ['securities', 'companies']],
+  ['nabard', ['ruralFinance', 'farming', 'alliedSectors']],
+  [
+    'sci',
+    [
+      'judiciary',
+      'constitution',
+      'administration',
+      'criminalLaw',
+      'commercialLaw',
+      'familyLaw',
+      'labourLaw',
+      'environment',
+      'securities',
+      'companies',
+      'tax',
+      'banking',
+    ],
+  ],
 ]);
 
 /** Scores a release of RBI, SEBI, NABARD or the Supreme Court. Undefined for any other source. */
 export function judgeByRule(
   release: Release,
 ): { scores: Partial<Scores>; themes: ThemeStrengths } | undefined {
-  const home = HOME_THEMES.get(release.source);
+  const possible = SOURCE_THEMES.get(release.source);
   const rule = RULES[release.source];
-  if (!home || !rule) return undefined;
+  if (!possible || !rule) return undefined;
   // A rule for every lender is not rural news in its copy for rural banks.
   const themes = themesOf({
     title: withoutLender(release.title),
+    issuer: '',
     text: withoutLender(release.text),
   });
   const scores = rule(release, (...names) =>
     Math.max(...names.map((name) => themes.get(name) ?? 0)),
   );
   // Every judgment says "court" and every circular says "bank", which tells nothing of its subject.
-  themes.set(home, release.source === 'sci' ? 0.35 : 0.55);
-  return { scores, themes };
+  themes.set(possible[0], release.source === 'sci' ? 0.35 : 0.55);
+  return { scores, themes: new Map([...themes].filter(([name]) => possible.includes(name))) };
 }

@@ -32,14 +32,13 @@ export interface Shortlist {
   saw: { releases: number; newReleases: number; stories: number; noise: Record<string, number> };
 }
 
-// A regression pulls its estimates towards the mean, so the bars sit below the grades they stand for.
+// Scores are expected grades, which doubt pulls down, so each bar is below the grade it stands for.
 export const BAR = {
-  filler: 0.55,
-  place: 0.85,
+  filler: 0.3,
+  place: 0.6,
   importance2: 1.45,
   importance3: 2.1,
-  carried: 1.2,
-  lossPerDay: 0.05,
+  lossPerDay: 0.2,
 };
 const CANDIDATES_PER_EXAM = 40;
 const SOURCES_PER_TOPIC = 6;
@@ -60,6 +59,10 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
   const merit = Math.max(...tellings.map(({ relevance }) => relevance.scores[examId]));
   if (merit < BAR.filler) return [];
   const isFresh = daysLate === 0;
+  // An earlier day's story never displaces a fresh one of importance.
+  const score = isFresh
+    ? merit
+    : Math.min(merit, BAR.importance2) * (1 - BAR.lossPerDay) ** daysLate;
   const importance: Importance =
     !isFresh || merit < BAR.importance2 ? 1 : merit < BAR.importance3 ? 2 : 3;
   return [
@@ -73,10 +76,8 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
           : tellings.slice(0, SOURCES_PER_TOPIC).map(({ url }) => url),
       subject: main.relevance.subjects[examId],
       importance,
-      score: Number(
-        (isFresh ? merit : Math.min(merit, BAR.importance2) - daysLate * BAR.lossPerDay).toFixed(2),
-      ),
-      isFiller: merit < (isFresh ? BAR.place : BAR.carried),
+      score,
+      isFiller: score < BAR.place,
     },
   ];
 }
@@ -96,7 +97,7 @@ export function shortlistOf(releases: JudgedRelease[], newsDay?: Day): Shortlist
     candidates: perExam((examId) =>
       stories
         .flatMap((story) => candidateFor(examId, story.tellings, story.daysLate))
-        .sort((a, b) => Number(a.isFiller) - Number(b.isFiller) || b.score - a.score)
+        .sort((a, b) => b.score - a.score)
         .slice(0, CANDIDATES_PER_EXAM),
     ),
     saw: {

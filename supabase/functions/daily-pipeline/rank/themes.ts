@@ -36,9 +36,13 @@ function evidenceIn(text: string): [ThemeName, number][] {
   });
 }
 
-export function themesOf({ title, text }: Pick<Release, 'title' | 'text'>): ThemeStrengths {
+export function themesOf({
+  title,
+  issuer,
+  text,
+}: Pick<Release, 'title' | 'issuer' | 'text'>): ThemeStrengths {
   const strengths: ThemeStrengths = new Map();
-  for (const [theme, evidence] of evidenceIn(text.slice(0, OPENING_CHARACTERS))) {
+  for (const [theme, evidence] of evidenceIn(`${issuer} ${text.slice(0, OPENING_CHARACTERS)}`)) {
     strengths.set(theme, evidence / (evidence + 6));
   }
   for (const [theme, evidence] of evidenceIn(title)) {
@@ -59,6 +63,15 @@ export function leadingTheme(examId: ExamId, themes: ThemeStrengths) {
     if (subject && strength > leading.strength) leading = { subject, strength };
   }
   return leading;
+}
+
+/** How much a release is about the exam's main subjects. */
+export function coreStrength(examId: ExamId, themes: ThemeStrengths): number {
+  const isCore = ({ coreOf }: Theme) => coreOf.includes(examId);
+  return Math.max(
+    0,
+    ...[...themes].map(([name, strength]) => (isCore(THEMES[name]) ? strength : 0)),
+  );
 }
 
 export function subjectFor(examId: ExamId, themes: ThemeStrengths): string {
