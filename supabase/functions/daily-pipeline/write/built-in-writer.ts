@@ -13,6 +13,7 @@ import { type Story, storyOf } from './story/story.ts';
 import { keywords, shareIn } from './text/words.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
+const MOST_SPARE_FACTS = 2;
 const MOST_RETELLINGS = 2;
 
 /** The glossary's entries for what the topic says, or else for the rest of its release. */
@@ -37,20 +38,18 @@ function draftFrom(release: Release, { placements, attempt }: WritingBrief): Top
   const read = writeRead(story);
   const facts = writeRemember(story, read, mostWithoutFigure);
   const terms = termsOf(story, [read.text, ...facts].join(' '));
-  const { questions, sampleFor } = writeQuestions(facts, terms, story, attempt);
-  const mayAddDefinitions = isLastChance && facts.length >= REMEMBER_FACTS.min / 2;
-  const definitions = terms
-    .filter(
-      ({ generic, what }) => mayAddDefinitions && !generic && countWords(what) <= FACT_WORDS.max,
-    )
-    .slice(0, Math.max(0, REMEMBER_FACTS.min - facts.length));
+  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, story, attempt);
+  const spares = [story.spareFact ?? [], ...terms.map(({ generic, what }) => (generic ? [] : what))]
+    .flat()
+    .filter((fact) => isLastChance && countWords(fact) <= FACT_WORDS.max)
+    .slice(0, Math.min(MOST_SPARE_FACTS, Math.max(0, REMEMBER_FACTS.min - facts.length)));
 
   return {
     title: story.title,
     eventDate: release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText: writeUnderstand(story, read, terms),
-    rememberFacts: [...facts, ...definitions.map(({ what }) => what)],
+    rememberFacts: [...facts, ...spares],
     questions,
     angles: placements.flatMap((placement) => {
       const { examId } = placement;

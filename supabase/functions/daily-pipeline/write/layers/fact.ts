@@ -8,12 +8,13 @@ import { capitalise, keywords, shareIn } from '../text/words.ts';
 
 /** True on the day, but a fact is drilled for months. */
 const GOES_STALE = wordsLike(
-  '(?:this|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon',
+  '(?:this|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, next \\w+ days, years ago',
 );
 const RUNNING_TOTAL =
-  /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*%)|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
+  /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
 const EVENT =
   /\bha(?:s|ve) (?:been )?(?:launched|approved|signed|notified|introduced|constituted|established|issued|amended|decided|set up)\b/;
+const SELF_EXPLAINING_WORDS = 16;
 const HEADLINE_FRAME =
   /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|and) )+of|.* under) (?:the )?/i;
 export const PROPER_NAME =
@@ -23,7 +24,7 @@ export const PROPER_NAME =
 function matterOf(title: string): string | undefined {
   const [matter = ''] = title.replace(HEADLINE_FRAME, '').split(/: (?=[a-z])/);
   if (countWords(matter) <= 8 && !headlineHasVerb(matter)) return matter;
-  return /^(?!Union|Prime|PM [a-z]|Minist|Department|Vice|President)(?:[A-Z]\S* ){2,5}(?=[a-z]+s |to )/
+  return /^(?!Union|Supreme|Prime|PM [a-z]|Minist|Department|Vice|President)(?:[A-Z]\S* ){2,5}(?=[a-z]+s |to )/
     .exec(matter)?.[0]
     .trim();
 }
@@ -34,9 +35,9 @@ function labelFor(
   { scheme, opensParagraph, isListItem }: Sentence,
   story: Story,
 ): string | null {
-  const subject = keywords(story.label ?? story.title);
+  const subject = story.subjectWords;
   const shared = shareIn(subject, keywords(form)) * subject.size;
-  if (story.label) return shared >= subject.size * 0.75 ? '' : story.label;
+  if (story.label) return (shared >= 2 && story.shortLabel) || story.label;
 
   const unnamed = unnamedIn(form);
   const isComplete = unnamed.length === 0;
@@ -57,7 +58,10 @@ function labelFor(
   const isAboutTitle = isComplete
     ? !isListItem || anchors > 0
     : !isListItem && unnamed.every((noun) => mentions(opening, noun));
-  return isAboutTitle ? (matterOf(story.title) ?? (anchors > 0 ? '' : null)) : null;
+  const isClearEnough = isComplete
+    ? anchors > 0 || (countWords(form) >= SELF_EXPLAINING_WORDS && !RUNNING_TOTAL.test(form))
+    : anchors >= 2;
+  return isAboutTitle ? (matterOf(story.title) ?? (isClearEnough ? '' : null)) : null;
 }
 
 /** A sentence with the subject and the date that it needs to be true by itself, months later. */

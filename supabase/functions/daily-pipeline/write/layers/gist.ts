@@ -1,16 +1,16 @@
+import { MONTH } from '../text/house-style.ts';
+import { pattern } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
 
-const YEAR = /\b(?:19|20)\d\d(?:[–-]\d+)?\b/g;
+const DATE = pattern('g')`\b(?:19|20)\d\d(?:[–-]\d+)?\b|\d+ (?=${MONTH})`;
+const NUMBER = /\d+(?:[.,]\d+)*|\b(?:three|four|five|six|seven|eight|nine|ten)\b/g;
+
+const valueOf = (number: string): string => String(Number(number.replaceAll(',', '')) || number);
 
 /** What a sentence says, reduced so that repeats can be found. */
 export const gistOf = (text: string) => ({
   words: keywords(text),
-  numbers: new Set(
-    text
-      .replace(YEAR, '')
-      .match(/\d+(?:[.,]\d+)*/g)
-      ?.map((digits) => String(Number(digits.replaceAll(',', '')))),
-  ),
+  numbers: new Set(text.replace(DATE, '').match(NUMBER)?.map(valueOf)),
 });
 export type Gist = ReturnType<typeof gistOf>;
 
@@ -20,7 +20,7 @@ export function repeats(later: Gist, earlier: Gist): boolean {
     shareIn(later.words, earlier.words),
     shareIn(earlier.words, later.words) - 0.1,
   );
-  if (later.numbers.size === 0) return sameWords >= 0.6;
+  if (later.numbers.size === 0) return sameWords >= 0.65;
   return (
     shareIn(later.words, earlier.words) >= 0.88 ||
     (shareIn(later.numbers, earlier.numbers) >= 0.5 && sameWords >= 0.35)

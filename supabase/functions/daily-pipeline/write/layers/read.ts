@@ -13,7 +13,7 @@ import { worthOf } from './worth.ts';
 
 const WORDS = { least: 70, best: 80, longestLead: 62, longestSentence: 48 };
 const DAYS_STILL_NEWS = 7;
-const LEAD_CANDIDATES = 6;
+const LEAD_CANDIDATES = 12;
 const LEAST_WORTH = -1;
 const BODY_CANDIDATES = 24;
 
@@ -83,7 +83,7 @@ function summariesFrom(opening: Summary, story: Story): Summary[] {
   for (const sentence of candidates) {
     const [inContext = [], alone = []] = [sentence.inContext, sentence.text].map((text) =>
       shorterForms(text)
-        .filter((form) => countWords(form) <= WORDS.longestSentence)
+        .filter((form) => sentence.isKey || countWords(form) <= WORDS.longestSentence)
         .map((form) => ({
           form,
           gist: gistOf(form),

@@ -1,14 +1,14 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { abbreviate, introduce } from '../text/abbreviations.ts';
-import { shorterForms } from '../text/shorten.ts';
+import { secondClause, shorterForms } from '../text/shorten.ts';
 import { asFact, PROPER_NAME } from './fact.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { figuresIn, substanceIn, waffleIn, worthOf } from './worth.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 26, max: 35 };
-const WORTH = { least: 1.2, ofAnExtraFact: 2.6 };
+const WORTH = { least: 1.5, ofAnExtraFact: 2.6 };
 
 /** A fact needs a figure, or else a decision or rule about something with a name. */
 function isWorthDrilling(form: string, fact: string): boolean {
@@ -22,21 +22,39 @@ function isWorthDrilling(form: string, fact: string): boolean {
 function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
   // Only the opening of Read is sure to be remembered, with the short forms that it explains.
   const explained = read.text.slice(0, 200);
-  return shorterForms(sentence.text).flatMap((form) => {
-    const fact = asFact(form, sentence, story);
-    const worth = worthOf(form, sentence, story);
-    if (!fact || worth < WORTH.least || !isWorthDrilling(form, fact)) return [];
-    const brief = abbreviate(fact, story.abbreviations);
-    const text = [explained, read.text]
-      .map((before) => introduce(brief, story.abbreviations, before))
-      .find((spelled) => countWords(spelled) <= FACT_WORDS.max);
-    if (!text || countWords(text) < FACT_WORDS.min) return [];
-    const clumsiness =
-      0.2 * Number(form !== sentence.text) +
-      0.06 * Math.max(0, countWords(text) - FACT_WORDS.comfortable);
-    const hasFigure = /\d/.test(form) && figuresIn(form) > 0;
-    return [{ text, sentence, hasFigure, gist: gistOf(form), worth: worth - clumsiness }];
-  });
+  const isLong = countWords(sentence.text) > FACT_WORDS.max;
+  const parts = [sentence.text, (isLong && secondClause(sentence.text)) || []].flat();
+  return parts
+    .flatMap((part) => shorterForms(part).map((form) => ({ part, form })))
+    .flatMap(({ part, form }) => {
+      const fact = asFact(form, sentence, story);
+      const worth = worthOf(form, sentence, story);
+      if (!fact || worth < WORTH.least || !isWorthDrilling(form, fact)) return [];
+      const brief = abbreviate(fact, story.abbreviations);
+      const spellings = [
+        sentence === read.used[0] ? fact : introduce(fact, story.abbreviations, explained),
+        ...[explained, read.text].map((before) => introduce(brief, story.abbreviations, before)),
+      ];
+      const text = spellings.find(
+        (spelled, at) =>
+          countWords(spelled) <= (at === 0 ? FACT_WORDS.comfortable : FACT_WORDS.max),
+      );
+      if (!text || countWords(text) < FACT_WORDS.min) return [];
+      const clumsiness =
+        0.2 * Number(form !== sentence.text) +
+        0.06 * Math.max(0, countWords(text) - FACT_WORDS.comfortable);
+      const hasFigure = figuresIn(form) > 0 && (/\d/.test(form) || substanceIn(form) > 0);
+      return [
+        {
+          text,
+          part,
+          place: sentence.place,
+          hasFigure,
+          gist: gistOf(form),
+          worth: worth - clumsiness,
+        },
+      ];
+    });
 }
 
 /**
@@ -55,10 +73,10 @@ export function writeRemember(story: Story, read: Read, mostWithoutFigure: numbe
       fact.hasFigure || facts.filter(({ hasFigure }) => !hasFigure).length < mostWithoutFigure;
     const room =
       fact.hasFigure && fact.worth >= WORTH.ofAnExtraFact ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
-    const isNew = facts.every(
-      ({ sentence, gist }) => sentence !== fact.sentence && !repeats(fact.gist, gist),
-    );
+    const isNew = facts.every(({ part, gist }) => part !== fact.part && !repeats(fact.gist, gist));
     if (isAllowed && isNew && facts.length < room) facts.push(fact);
   }
-  return facts.sort((a, b) => a.sentence.place - b.sentence.place).map(({ text }) => text);
+  return facts
+    .sort((a, b) => a.place - b.place || b.part.length - a.part.length)
+    .map(({ text }) => text);
 }

@@ -9,7 +9,8 @@ import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { figuresIn, isOnSubject, PUFFERY, waffleIn, worthOf } from './worth.ts';
 
-const WORDS = { least: 42, fromRelease: 62, most: 110 };
+const WORDS = { least: 42, most: 95 };
+const MOST_FROM_RELEASE = 3;
 const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 
@@ -44,13 +45,13 @@ function explanationsIn(story: Story, read: Read) {
       );
       if (!text || countWords(text) < SENTENCE_WORDS.min) return [];
       const explains =
-        isOnSubject(text, story) && figuresIn(text) < 1
+        (isOnSubject(text, story) || /\b(?:matters|because)\b/.test(text)) && figuresIn(text) < 1
           ? Math.min(2, countMatches(text, EXPLAINS))
           : 0;
       const worth =
         worthOf(text, sentence, story) / 2 +
         1.5 * explains -
-        1.5 * figuresIn(text) -
+        3 * figuresIn(text) -
         Number(sentence.isListItem);
       const isClear = clarityOf(sentence, story)(`${story.title} ${read.text}`);
       return [
@@ -59,7 +60,7 @@ function explanationsIn(story: Story, read: Read) {
           place: sentence.place,
           gist: gistOf(text),
           isClear,
-          isGood: explains > 0 && worth >= 1.9,
+          isGood: explains > 0 && worth >= 1.6,
           worth,
         },
       ];
@@ -86,7 +87,10 @@ export function writeUnderstand(story: Story, read: Read, [main, second]: Glossa
     }
   };
 
-  take(({ isGood, text }) => isGood && lengthWith(text) <= WORDS.fromRelease);
+  take(
+    ({ isGood, text }) =>
+      isGood && lengthWith(...standing, text) <= WORDS.most && chosen.length < MOST_FROM_RELEASE,
+  );
   if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
     standing.push(second.what);
   take(() => lengthWith(...standing) < WORDS.least);

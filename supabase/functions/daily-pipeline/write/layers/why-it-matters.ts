@@ -19,7 +19,8 @@ const HOOKS = {
     /\b(?:subsidy|assistance|incentive|subvention|pension|cover)\b[^,]*(?:₹|\d%)/i,
   'the limits set':
     /\b(?:at least|at most|minimum|maximum|limit|ceiling|capped|threshold|not exceed\w*)\b[^,]{0,30}(?:₹|\d%)/i,
-  'the time allowed': /\bwithin \w+ (?:\w+ )?(?:hours|days|months)\b/,
+  'the time allowed':
+    /\b(?:within|later than|allows|has|given) \w+ (?:\w+ )?(?:hours|days|months)\b/,
   'the date it takes effect':
     /\b(?:takes? effect|took effect|into (?:force|effect)|effective from|with effect from)\b.*\d{4}/,
   'the inflation reading': /\binflation\b.*%/i,
@@ -35,6 +36,7 @@ const HOOKS = {
   'the coverage':
     /\d (?:lakh |crore )?(?:\w+ )?(?:States|districts|villages|cities|farmers|beneficiaries|households|families|accounts)\b/i,
   'the governing law': /\bunder (?:the )?[A-Z][\w ,()-]+ Act\b/,
+  'the latest totals': /\b[Aa]s o[nf] [\w ]+\d{4}|\d (?:lakh|crore) .*\(reported /,
   'who signed what': /\bsigned\b/,
 };
 const MOST_HOOKS = 3;
@@ -56,14 +58,16 @@ export function writeAngle(
   const hooks = Object.entries(HOOKS)
     .flatMap(([hook, cue]) => (facts.some((fact) => cue.test(fact)) ? [hook] : []))
     .slice(0, MOST_HOOKS);
-  const basics = terms.slice(0, 2).flatMap(({ names }) => names.slice(0, 1));
+  const basics = terms
+    .slice(0, 2)
+    .flatMap(({ names, generic }) => (generic ? [] : names.slice(0, 1)));
   return [
     `${EXAMS[examId].name} covers this under ${subject}. ${HABITS[examId]}`,
     hooks.length > 0
       ? `Here, expect to be asked ${listOf(hooks)}.`
       : 'Here, learn which figure goes with which name.',
     basics.length > 0 &&
-      `The news may also prompt a question on the basics, so revise: ${basics.join('; ')}.`,
+      `News like this also prompts questions on the basics: ${basics.join('; ')}.`,
   ]
     .filter(Boolean)
     .join(' ');

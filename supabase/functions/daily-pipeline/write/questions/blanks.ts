@@ -32,6 +32,7 @@ interface Found {
 
 const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
 const BENCH_SIZES = 'two three five seven nine eleven thirteen'.split(' ');
+const TIMES = ['once', 'twice', 'thrice', 'four times', 'five times', 'six times'];
 const RATIOS = '25:75 30:70 40:60 50:50 60:40 70:30 75:25 80:20 85:15 90:10 95:5'.split(' ');
 
 const START =
@@ -67,6 +68,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
   ['amount', pattern('g')`(?:₹|(?:US)?\$|USD )(${NUMBER})${SIZE}${END}`, onNumbers],
   ['figure', pattern('g')`${START}(${NUMBER})(?:%|${SIZE} ${MEASURE})${END}`, onNumbers],
   ['period', pattern('g')`${START}(?<!(?:last|past) )(${NUMBER}) ${TIME}\b`, onNumbers],
+  ['frequency', /\b(once|twice|thrice)(?= (?:a|in a|every) )/g, onLadders(TIMES)],
   ['ratio', /\b(\d\d:\d\d)\b(?! ?[AaPp]\.?[Mm]|:)/g, onLadders(RATIOS)],
   [
     'number',
@@ -122,8 +124,8 @@ function nameBlanks(fact: string, source: string, chance: Chance): Blank[] {
     if (!answer || others.length > 0 || /\b(?:including|such as|like)\b/.test(fact)) return [];
     const index = fact.indexOf(answer);
     const isPartOfName =
-      /(?:(?!The|In)\b[A-Z]\w*,? |\(|(?<!India)[–-])$/.test(fact.slice(0, index)) ||
-      /^(?:[\w–-]|(?:,| and| &)? (?!India|Joint|Free)[A-Z]| \([A-Z])/.test(
+      /(?:(?!The|In)\b[A-Z]\w*,? |\(| v State of |(?<!India)[–-])$/.test(fact.slice(0, index)) ||
+      /^(?:[\w–-]| v\b|(?:,| and| &)? (?!India|Joint|Free)[A-Z]| \([A-Z])/.test(
         fact.slice(index + answer.length),
       );
     const absent = groups
@@ -135,12 +137,12 @@ function nameBlanks(fact: string, source: string, chance: Chance): Blank[] {
   });
 }
 
-/** A holding that is labelled with its case, as in "A v B (2024): The Court held…". */
+/** A holding that is labelled with its case, as in "Sita Soren case (2024): The Court held…". */
 function caseBlanks(fact: string, source: string, chance: Chance): Blank[] {
   const [, answer] =
-    /^(.+ v .+) \(\d{4}\): The Court (?:\w+ )?(?:held|ruled|struck|upheld|declared)/.exec(fact) ??
+    /^(.+) case \(\d{4}\): The Court (?:\w+ )?(?:held|ruled|struck|upheld|declared)/.exec(fact) ??
     [];
-  const uncited = CASES.filter((name) => !source.includes(name.replace(/ v .*/, '')));
+  const uncited = CASES.filter((name) => !source.includes(name));
   return answer
     ? [{ fact, index: 0, answer, kind: 'case', wrongOptions: chance.shuffled(uncited).slice(0, 3) }]
     : [];

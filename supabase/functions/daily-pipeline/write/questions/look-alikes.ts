@@ -46,9 +46,8 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
 
 /** Judgments of the last years. */
 export const CASES =
-  list(`Anuradha Bhasin v Union of India; Joseph Shine v Union of India; Shilpa Sailesh v Varun Sreenivasan;
-  Kaushal Kishor v State of Uttar Pradesh; Janhit Abhiyan v Union of India; Anoop Baranwal v Union of India;
-  Vineeta Sharma v Rakesh Sharma; Swiss Ribbons v Union of India; Indore Development Authority v Manoharlal`);
+  list(`Anuradha Bhasin; Joseph Shine; Shilpa Sailesh; Kaushal Kishor; Janhit Abhiyan; Anoop Baranwal;
+  Vineeta Sharma; Swiss Ribbons; Indore Development Authority; Indian Young Lawyers Association`);
 
 /** Well-known Articles in order, the plain ones apart from those cited with a clause. */
 export const ARTICLES = [

@@ -1,6 +1,7 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
 import type { Question } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
+import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions, wordsLike } from '../text/patterns.ts';
@@ -9,6 +10,13 @@ import { type Chance, chanceFrom } from './chance.ts';
 import { gapQuestion, statementsQuestion } from './formats.ts';
 import { reversalIn } from './reversals.ts';
 import { definitionBlank, fullFormBlank, meaningBlank, properNameBlanks } from './terms.ts';
+
+/** A topic asks only about what it has shown. */
+interface Taught {
+  facts: string[];
+  read: Read;
+  terms: GlossaryEntry[];
+}
 
 const QUESTIONS = { least: 2, enough: 4, most: 5 };
 
@@ -34,12 +42,7 @@ const askable = (fact: string, { release, date }: Story, chance: Chance): Blank[
     .sort((a, b) => Number(comesAfter(SIDE_FIGURE, a)) - Number(comesAfter(SIDE_FIGURE, b)));
 
 /** Figures first. Names, terms and second details follow only while questions are short. */
-function gapQuestions(
-  facts: string[],
-  terms: GlossaryEntry[],
-  story: Story,
-  chance: Chance,
-): Question[] {
+function gapQuestions({ facts, read, terms }: Taught, story: Story, chance: Chance): Question[] {
   const { abbreviations, release, lead = '' } = story;
   const asked = new Map<string, Question>();
   const ask = (upTo: number, find: () => (Blank | undefined)[], about?: Story) => {
@@ -48,7 +51,16 @@ function gapQuestions(
         asked.set(blank.answer, gapQuestion(blank, chance, about));
     }
   };
-  const blanks = [...facts, lead].map((fact) => askable(fact, story, chance));
+  // Read's main sentences may be too long for facts, and still hold the figure that matters.
+  const main = read.used.filter(
+    (sentence, at) =>
+      (sentence.isKey || (at === 0 && !lead)) &&
+      !sentence.leansOnPrevious &&
+      read.text.includes(sentence.text.slice(-30, -1)),
+  );
+  const blanks = [...facts, ...main.map(({ text }) => text), lead].map((fact) =>
+    askable(fact, story, chance),
+  );
   const specific = terms.filter(({ generic }) => !generic).slice(0, 2);
   const definitions = specific.map((term) => definitionBlank(term, chance));
   const basics = specific.filter((_, at) => !isFair(definitions[at]));
@@ -75,17 +87,12 @@ function gapQuestions(
 }
 
 /** Up to five questions on a topic's facts and terms, and the one that suits each exam best. */
-export function writeQuestions(
-  facts: string[],
-  terms: GlossaryEntry[],
-  story: Story,
-  attempt: string,
-) {
+export function writeQuestions(taught: Taught, story: Story, attempt: string) {
   const chance = chanceFrom(`${story.release.url} ${attempt}`);
-  const gaps = gapQuestions(facts, terms, story, chance);
+  const gaps = gapQuestions(taught, story, chance);
 
   // The last facts, since the first have the gap questions that are kept.
-  const pair = facts
+  const pair = taught.facts
     .flatMap(
       (fact) =>
         askable(fact, story, chance).find(

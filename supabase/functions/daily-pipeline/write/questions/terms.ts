@@ -8,10 +8,10 @@ const SORTS = [
   /\b(?:Act|Code|Sanhita|Adhiniyam|Rules|Regulations)\b/,
   /\b(?:Yojana|Mission|Scheme|Programme|Abhiyan)\b|^PM\b/,
   /^[a-z]/,
-  /\b(?:Commission|Council|Board|Authority|Committee|Tribunal|Bank|Corporation|Organi[sz]ation|Agency|Academy|Bureau)\b/,
+  /\b(?:Commission|Council|Board|Authority|Committee|Tribunal|Bank|Corporation|Organi[sz]ation|Agency|Academy|Bureau)(?: of | for | on |$)/,
 ];
 
-const sortOf = (name: string) => SORTS.find((sort) => sort.test(name));
+const sortOf = (name: string) => SORTS.find((sort) => sort.test(name.replace(/ \(\w+\)$/, '')));
 const usualName = ({ names }: GlossaryEntry): string => names[0] ?? '';
 
 /** Three of the entries that are closest in meaning to a text. */
@@ -76,7 +76,12 @@ export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | unde
   const [, subject] = DEFINITION.exec(entry.what) ?? [];
   const answer = meaningOf(entry);
   if (!subject || !answer || shareIn(keywords(subject), keywords(answer)) > 0.34) return undefined;
-  const others = GLOSSARY.filter((other) => other !== entry && meaningOf(other));
+  const others = GLOSSARY.filter(
+    (other) =>
+      other !== entry &&
+      meaningOf(other) &&
+      sortOf(DEFINITION.exec(other.what)?.[1] ?? '') === sortOf(subject),
+  );
   const wrongOptions = nearest(others, entry.what, chance).flatMap(
     (other) => meaningOf(other) ?? [],
   );

@@ -7,6 +7,10 @@ export interface Account {
   lead?: string;
   /** What to call the matter in a fact that does not name it. */
   label?: string;
+  /** Enough for a fact that names the matter, but not whose rule it is. */
+  shortLabel?: string;
+  /** A true but minor fact, for a topic that is one short. */
+  spareFact?: string;
   /** The sentences of this kind of release that are not worth studying. */
   skip?: RegExp;
   /** Short forms that its readers are taken to know, with their names. */
@@ -14,5 +18,7 @@ export interface Account {
   paragraphs: (Paragraph & {
     /** Tells how things stood before, so it may explain the news but is never drilled. */
     isBackground?: boolean;
+    /** States the decision itself. */
+    isKey?: boolean;
   })[];
 }

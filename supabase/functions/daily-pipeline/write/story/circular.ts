@@ -1,7 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
-import { isEnglishWord } from '../text/dictionary.ts';
 import { FULL_DATE, inHouseStyle, MONTH } from '../text/house-style.ts';
 import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
@@ -39,7 +38,7 @@ const FORMALITY =
   wordsLike(`please refer, (?:attention|reference) (?:.* )?is (?:\\w+ )?(?:invited|drawn), exercise of (?:the )?powers, shall be called, without prejudice,
   bring .* to the notice, bye-laws, disseminate the (?:same|contents), (?:necessary|appropriate) (?:steps|systems), need to (?:further )?amend, remains? unchanged,
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
-  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, here ?under, explanation, illustration, (?:shall )?means?, websites?, representations?, requested, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
+  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration, (?:shall )?means?, websites?, representations?, requested, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
 
 /** A footnote runs from its number, alone on a line, to the foot of the page. */
 const FOOTNOTES = /^\d\n(?:.+\n){1,8}?(?=Page \d+ of \d+$)/gm;
@@ -58,7 +57,7 @@ const inThirdPerson = (regulator: string): Rewrite[] => [
 /** Short forms that regulators use without spelling them out. */
 const JARGON =
   `AD: Authorised Dealer; AIF: Alternative Investment Fund; AIFI: All India Financial Institution; AMC: Asset Management Company;
-  ARC: Asset Reconstruction Company; CI: credit institution; CIC: credit information company; CRAR: capital to risk-weighted assets ratio;
+  ANBC: Adjusted Net Bank Credit; PSL: priority sector lending; PSLC: Priority Sector Lending Certificate; ARC: Asset Reconstruction Company; CI: credit institution; CIC: credit information company; CRAR: capital to risk-weighted assets ratio;
   CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank;
   NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio;
   StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`
@@ -71,12 +70,26 @@ const JARGON =
 
 const EASE_OF_DOING =
   /^(?:Measures? for )?Ease of Doing \w+(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i;
-const LONGEST_LABEL_WORDS = 9;
+const LONGEST_LABEL_WORDS = 8;
+
+const TITLE_FRAME =
+  /^(?:Measures for|Review of(?: provisions relating to)?|Extension of timelines? for(?: implementation of)?) /i;
 
 const lowered = (words: string): string =>
-  words.replace(/\b[A-Z][a-z]+\b/g, (word) =>
-    isEnglishWord(word) && word !== 'India' ? word.toLowerCase() : word,
+  words.replace(/\b(?!India|Basel|Kisan)[A-Z][a-z]+\b/g, (word) => word.toLowerCase());
+
+/** As much of a long subject as makes a label, ending where a phrase ends. */
+function topicOf(subject: string): string {
+  const phrases = subject
+    .replace(TITLE_FRAME, '')
+    .split(/(?= (?:[–-]|to|for|under|in|by|through|other than) |: )/);
+  return phrases.reduce((topic, phrase, at) =>
+    countWords(phrases.slice(0, at + 1).join('')) <= LONGEST_LABEL_WORDS &&
+    !/ to be |ed$/.test(phrases.slice(1, at + 1).join(''))
+      ? topic + phrase
+      : topic,
   );
+}
 
 function openingOf(release: Release, regulator: string, prose: string) {
   const [year, date] = [
@@ -86,16 +99,17 @@ function openingOf(release: Release, regulator: string, prose: string) {
   const { lenders, matter, amends } =
     DIRECTIONS_TITLE.exec(inHouseStyle(release.title))?.groups ?? {};
   const name = release.source.toUpperCase();
+  const shortLabel = `${name}${lenders ? `, for ${lowered(lenders)}` : ''} (${date.replace(/^\d+ /, '')})`;
   if (!matter) {
     const subject = plainTitle(
       release.title.replace(EASE_OF_DOING, '').replace(/ (?:dated|read with) .*|[“”]/g, ''),
       prose,
     );
-    const [topic = ''] = subject.split(/ [–-] |: /);
     return {
       title: subject.startsWith(name) ? subject : `${name}: ${subject}`,
       lead: `On ${date}, ${regulator} issued a circular on “${subject}”.`,
-      label: `${countWords(topic) <= LONGEST_LABEL_WORDS ? `${topic} (${name}, ${year})` : `${name} circular of ${date}`}`,
+      label: `${topicOf(subject)} (${name}, ${year})`,
+      shortLabel,
       rule: 'The circular',
     };
   }
@@ -107,6 +121,7 @@ function openingOf(release: Release, regulator: string, prose: string) {
     title: `${name} ${amends ? 'amends' : 'issues'} rules${scope} on ${subject}`,
     lead: `On ${date}, ${regulator} ${amends ? 'amended its' : 'issued'} directions${scope} on ${subject}.`,
     label: `${subject}${scope.replace(' for', ',')} (${name}, ${year})`,
+    shortLabel,
     rule: amends ? 'The change' : 'The rulebook',
   };
 }
@@ -123,7 +138,7 @@ function particularsOf(text: string, rule: string, regulator: string): string[] 
     ...(start && laterStages.length === 0 ? [`${rule} ${start}.`] : []),
     ...(act
       ? [
-          `${regulator} acted under Section${/,|and/.test(sections ?? '') ? 's' : ''} ${sections} of the ${act}.`,
+          `${regulator} used its powers under Section${/,|and/.test(sections ?? '') ? 's' : ''} ${sections} of the ${act}.`,
         ]
       : []),
   ];
@@ -155,11 +170,13 @@ export function circularAccount(release: Release): Account {
       text: isBackground && OLD_RULE.test(text) ? '…' : rewrite(text, voice),
       isListItem,
       isBackground,
+      isKey: at === decidedAt || (at === decidedAt + 1 && sentences[decidedAt]?.text.endsWith(':')),
     };
   });
   const particulars = particularsOf(paragraphs.map(({ text }) => text).join('\n'), rule, regulator);
   return {
     ...opening,
+    spareFact: opening.lead,
     paragraphs: [...provisions, ...particulars.map((text) => ({ text, isListItem: false }))],
     skip: FORMALITY,
     jargon: JARGON.filter(

@@ -16,7 +16,7 @@ export interface Context {
 }
 
 /** The one name of a kind that can be meant. Null when there are rivals. */
-export function nameInView(
+function nameInView(
   kind: string | undefined,
   { subjects, recent, before, abbreviations }: Context,
 ): Name | null | undefined {
@@ -26,9 +26,13 @@ export function nameInView(
   return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
 }
 
+/** A scheme that only an earlier paragraph names may have been left behind. */
+export const schemeOf = (context: Context): Name | null | undefined =>
+  nameInView('Scheme', context) && nameInView('Scheme', { ...context, recent: [] });
+
 const REFERENCE = pattern(
   'i',
-)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented)\b| [(\d]|[-'’])`;
+)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented|repo|rate|cost)\b| [(\d]|[-'’])`;
 /** Anything at all may be called an initiative or a platform. */
 const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
 const NAMED_SUBJECT =

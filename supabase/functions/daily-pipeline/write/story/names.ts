@@ -34,10 +34,11 @@ export interface Name {
 const NAME_WORD = /(?:e-)?[A-Z][\w’-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(
   'g',
-)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy|Committee) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
+)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
   /(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
-const BRANDED_SCHEME = /\bPM[ -]?[A-Z]{2}[\w-]+(?: \d\.0)?/g;
+const BRANDED_SCHEME =
+  /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model|Draft|New) )*\w+(?:,? \d+)?$/;
 

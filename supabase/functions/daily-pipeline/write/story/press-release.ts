@@ -22,15 +22,20 @@ const isFlattenedTable = (paragraph: string): boolean =>
     paragraph.slice(0, 150),
   );
 
-export function pressReleaseAccount({ title, text, issuer }: Release): Account {
+export function pressReleaseAccount({ title, text, issuer, source }: Release): Account {
   const all = paragraphsOf(text);
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
   const paragraphs = all
     .slice(0, end < 0 ? undefined : end)
     .filter((paragraph) => !isFlattenedTable(paragraph.text));
   const plain = plainTitle(title, proseOf(paragraphs));
-  // A title may be nothing but a short form.
-  return { title: /[a-z]/.test(plain) ? plain : `${issuer}: ${plain}`, paragraphs };
+  // A title may be nothing but a short form, or an office that many bodies have.
+  return {
+    title: /[a-z]/.test(plain)
+      ? plain.replace(/^(?=Governor’s)/, `${source.toUpperCase()} `)
+      : `${issuer}: ${plain}`,
+    paragraphs,
+  };
 }
 
 /** Dates a sentence by when it was said, since the thing that it tells of may be much older. */
@@ -38,7 +43,7 @@ export function attributed(sentence: string, { issuer, text, publishedAt }: Rele
   // Releases are sometimes filed under the wrong ministry.
   const isVouchedFor = NAMED_ISSUER.test(issuer) && shareIn(keywords(issuer), keywords(text)) > 0.5;
   const speaker =
-    isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence)
+    isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence) && !sentence.includes(issuer)
       ? `the ${issuer.replace('&', 'and').replace(/,(?! )/g, ', ')}`
       : undefined;
   const house = /\brepl(?:y|ying)\b[^.]{0,60}?\b(Lok|Rajya) ?Sabha/i.exec(text)?.[1];

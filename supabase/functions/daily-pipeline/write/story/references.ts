@@ -30,6 +30,8 @@ const THING =
 const UNNAMED = pattern(
   'gi',
 )`\b(?:the|both) (?:(?:proposed|new|revised|amended|approved|pilot|two|\w+-(?:day|month|year)) )?(${KIND_WORD}|${THING})\b(?! (?:of|on|in|that|which)\b| \w+ed (?:by|under|in)\b| \(| [Gg]overnments|[/-])`;
+const DESCRIBES_NEXT_NOUN =
+  /^the (?:policy|project|state|technology|district|city) (?:repo|rate|stance|corridor|level|cost|budget)/i;
 const CONTINUES_AS_NAME = /^ (?:for )?[A-Z\d]/;
 
 /** The things that a sentence speaks of without naming them, as in "the project". */
@@ -39,7 +41,9 @@ export function unnamedIn(sentence: string): string[] {
     const isIntroduced =
       (noun.toLowerCase() === 'state' && STATES.some((state) => sentence.includes(state))) ||
       earlier.some((word) => (kindOf(word) ?? word) === (kindOf(noun) ?? noun.toLowerCase()));
-    return isIntroduced || CONTINUES_AS_NAME.test(sentence.slice(index + phrase.length))
+    return isIntroduced ||
+      DESCRIBES_NEXT_NOUN.test(sentence.slice(index)) ||
+      CONTINUES_AS_NAME.test(sentence.slice(index + phrase.length))
       ? []
       : [noun.toLowerCase()];
   });

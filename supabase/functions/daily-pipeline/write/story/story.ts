@@ -4,7 +4,7 @@ import { figuresMissingFrom } from '../../check/figures.ts';
 import type { Release } from '../../types.ts';
 import { type Abbreviations, abbreviationsIn } from '../text/abbreviations.ts';
 import { spellNumericDates } from '../text/house-style.ts';
-import { headingOf } from '../text/paragraphs.ts';
+import { isHeading, runInHeadingOf } from '../text/paragraphs.ts';
 import { mentions } from '../text/patterns.ts';
 import { inPlainVoice, reportedClaim, withRealDates } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/sentences.ts';
@@ -12,7 +12,7 @@ import { isUsable } from '../text/unusable.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import type { Account } from './account.ts';
 import { circularAccount, isCircular } from './circular.ts';
-import { borrowsScope, type Context, nameInView, withNames } from './context.ts';
+import { borrowsScope, type Context, schemeOf, withNames } from './context.ts';
 import { isJudgmentSummary, judgmentAccount } from './judgment.ts';
 import { type Name, namesIn } from './names.ts';
 import { pressReleaseAccount } from './press-release.ts';
@@ -32,12 +32,16 @@ export interface Sentence {
   /** In a list or under a heading, either of which may limit what it applies to. */
   isListItem: boolean;
   isBackground: boolean;
+  isKey: boolean;
   /** From a speech, where most sentences are opinion. */
   isSpoken: boolean;
 }
 
 /** A release as the plain sentences that the layers are written from. */
-export interface Story extends Pick<Account, 'title' | 'lead' | 'label'> {
+export interface Story extends Pick<
+  Account,
+  'title' | 'lead' | 'label' | 'shortLabel' | 'spareFact'
+> {
   release: Release;
   /** The day of the release in words, and its month with the year. */
   date: string;
@@ -45,6 +49,8 @@ export interface Story extends Pick<Account, 'title' | 'lead' | 'label'> {
   abbreviations: Abbreviations;
   /** The keywords of the title, with those of its short and full forms. */
   subjectWords: Set<string>;
+  /** Those, and the keywords of the first sentence. */
+  openingWords: Set<string>;
   sentences: Sentence[];
 }
 
@@ -77,16 +83,23 @@ function sentencesOf(account: Account, release: Release, abbreviations: Abbrevia
   const sentences: Sentence[] = [];
   let place = 0;
 
-  for (const { text: paragraph, isListItem, isBackground = false } of account.paragraphs) {
-    const heading = headingOf(paragraph, release);
-    if (heading) {
-      context.before = [heading];
+  for (const {
+    text: paragraph,
+    isListItem,
+    isBackground = false,
+    isKey = false,
+  } of account.paragraphs) {
+    if (isHeading(paragraph)) {
+      context.before = [paragraph];
       place++;
-      if (heading === paragraph) continue;
+      continue;
     }
-    let isSpoken = false;
-    for (const [at, original] of splitSentences(paragraph.slice(heading.length)).entries()) {
-      place++;
+    let [isSpoken, isUnderHeading] = [false, false];
+    for (const [at, whole] of splitSentences(paragraph).entries()) {
+      const heading = runInHeadingOf(whole, release);
+      const original = whole.slice(heading.length);
+      if (heading) [context.before, isUnderHeading] = [[heading], true];
+      place += heading ? 2 : 1;
       const claim = reportedClaim(original);
       isSpoken ||= claim !== undefined;
       const inContext = spellNumericDates(
@@ -100,10 +113,11 @@ function sentencesOf(account: Account, release: Release, abbreviations: Abbrevia
           text,
           place,
           leansOnPrevious: (place > 1 && leansOnPrevious(text)) || borrowsScope(text, context),
-          scheme: nameInView('Scheme', context) && nameInView('Scheme', { ...context, recent: [] }),
+          scheme: schemeOf({ ...context, before: [...context.before, text] }),
           opensParagraph: at === 0 && !heading,
-          isListItem: isListItem || heading !== '',
+          isListItem: isListItem || isUnderHeading,
           isBackground,
+          isKey,
           isSpoken,
         });
       }
@@ -121,23 +135,24 @@ function sentencesOf(account: Account, release: Release, abbreviations: Abbrevia
 
 export function storyOf(release: Release): Story {
   const account = accountOf(release);
-  const { title, lead, label, paragraphs, jargon = [] } = account;
+  const { paragraphs, skip, jargon = [], ...framing } = account;
+  const { title } = framing;
   const abbreviations = new Map([
     ...jargon,
     ...abbreviationsIn(paragraphs.map(({ text }) => text).join('\n')),
   ]);
   const aliases = [...abbreviations].filter((forms) => forms.some((form) => mentions(title, form)));
   const subjectWords = keywords([title, ...aliases.flat()].join(' '));
+  const sentences = sentencesOf(account, release, abbreviations);
   const date = spellDay(release.publishedAt.slice(0, 10));
   return {
-    title,
-    lead,
-    label,
+    ...framing,
     release,
     date,
     month: date.replace(/^\d+ /, ''),
     abbreviations,
     subjectWords,
-    sentences: sentencesOf(account, release, abbreviations),
+    openingWords: subjectWords.union(keywords(sentences[0]?.text ?? '')),
+    sentences,
   };
 }

@@ -18,7 +18,7 @@ const FRAMES: Rewrite[] = [
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
   [/(?<!of|for),? \b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
-  [/[.\s]+$/, ''],
+  [/: \d+ \w+ \d{4}$|[.\s]+$/, ''],
 ];
 
 /** The places where a long headline can end, the cleanest first. */

@@ -13,6 +13,9 @@ const FAMILIAR = new Set(
   ),
 );
 
+/** Spelling out a unit such as LMT would put a new word of size after the number before it. */
+const CHANGES_A_NUMBER = /^(?:lakh|crore|thousand|million|billion)/i;
+
 const singular = (short: string): string => short.replace(/(?<=[A-Z])s$/, '');
 
 /** How well a name fits a short form: its letters must come in order, at best as initials. */
@@ -53,13 +56,14 @@ export function abbreviationsIn(text: string): Abbreviations {
 
 /** "Long Name (LN)" as "LN". */
 export function abbreviate(text: string, abbreviations: Abbreviations): string {
-  return [...abbreviations].reduce(
+  const brief = [...abbreviations].reduce(
     (result, [short, name]) =>
       result.replace(`${name} (${short})`, (definition, at) =>
         /(?<!^|: )\b[A-Z]\w* $/.test(result.slice(0, at)) ? definition : short,
       ),
     text,
   );
+  return brief.replace(/\b[Tt]he (?=(?:SEBI|NABARD|ISRO) [a-z])/g, '');
 }
 
 /** Spells out each unfamiliar short form at its first use, and not again once `before` has. */
@@ -72,7 +76,8 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
     else if (
       !FAMILIAR.has(singular(short)) &&
       !result.includes(`(${singular(short)}`) &&
-      !`${before} ${result}`.includes(name)
+      !result.includes(name) &&
+      !CHANGES_A_NUMBER.test(name)
     ) {
       result = result.replace(
         new RegExp(`(?<![\\w(/–-])${short}(?![\\w)/–-]| \\(| \\d\\.\\d)`),
@@ -82,3 +87,9 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
   }
   return result;
 }
+
+/** The short forms in a text that neither the release nor common knowledge explains. */
+export const unexplainedIn = (text: string, abbreviations: Abbreviations): string[] =>
+  (text.match(/(?<![\w(-])[A-Z]{3,}(?=s?\b(?!-))/g) ?? []).filter(
+    (short) => !FAMILIAR.has(short) && !abbreviations.has(short) && !abbreviations.has(`${short}s`),
+  );

@@ -38,7 +38,7 @@ export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR
 
 const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
 const ACTIVE_PAST_VERB = pattern()` ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
-const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}s|, ${BASE}) (?:the|an?|its|their) `;
+const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
 const SUBORDINATE_CLAUSE = /\b(?:which|who|where|wherein|whether|that|if|when)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
@@ -60,11 +60,11 @@ export function isWholeSentence(text: string): boolean {
   return ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text);
 }
 
+const HEADLINE_VERB = pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`;
+
 /** Headlines capitalise their verbs and may drop the auxiliary. */
 export const headlineHasVerb = (headline: string): boolean =>
-  pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`.test(
-    headline.toLowerCase(),
-  );
+  HEADLINE_VERB.test(headline.toLowerCase());
 
 export const hasClosedBrackets = (text: string): boolean =>
   countMatches(text, /[([]/) === countMatches(text, /[)\]]/) &&

@@ -35,6 +35,12 @@ const AMOUNTS: Rewrite[] = [
 
 const ORDINAL = /(?:st|nd|rd|th|TH)?/;
 const DATES: Rewrite[] = [
+  [
+    pattern(
+      'g',
+    )`(?:the )?\b(\d\d?)(?:st|nd|rd|th)(?=(?:(?:, | and | to | ?[–-] ?)\d\d?\w\w){1,3} (?:of )?${MONTH})`,
+    '$1',
+  ],
   ...MONTHS.map((name): Rewrite => [
     pattern('g')`(?<=\d${ORDINAL} )${name.slice(0, 3)},? (?:20)?(?=\d\d\b)`,
     `${name} 20`,

@@ -55,14 +55,16 @@ function joinLines(text: string): string[] {
   return joined;
 }
 
-/** The heading that a paragraph starts with, or consists of. Empty when it has none. */
-export function headingOf(
-  paragraph: string,
+export const isHeading = (paragraph: string): boolean =>
+  countWords(paragraph) <= 14 && !/[.;,][”"’]?$/.test(paragraph);
+
+/** The "Heading: " that a sentence starts with. Empty when it has none. */
+export function runInHeadingOf(
+  sentence: string,
   { title, text }: Pick<Release, 'title' | 'text'>,
 ): string {
-  if (countWords(paragraph) <= 14 && !/[.;,][”"’]?$/.test(paragraph)) return paragraph;
   const [heading = '', lastWord, next = ''] =
-    /^[^:.]{0,110}?(\S+): (?=([A-Z]\w*))/.exec(paragraph) ?? [];
+    /^[^:.]{0,110}?(\S+): (?=([A-Z]\w*))/.exec(sentence) ?? [];
   // Some names hold a colon, and then the same words come again.
   const isInName =
     !isFunctionWord(next) && `${title} ${text}`.split(`${lastWord}: ${next}`).length > 2;

@@ -68,13 +68,16 @@ const PRAISING_WORDS: Rewrite[] = [
 export const withoutPraise = (text: string): string => rewrite(text, PRAISING_WORDS);
 
 const ORNAMENTS: Rewrite[] = [
+  [
+    /^(?:\w+ing|\w+ed|In|Under|With|As) [^,]{0,60}\b(?:vision|leadership|guidance) of [^,]{0,20}Minister[^,]*, (?=the |an? |[A-Z])/,
+    '',
+  ],
   [/\b(?:is|are) pleased to announce/, 'announced'],
   [/^(?=(?:Ministry|Department) of |(?:Central )?Government (?:of India|has|is) )/, 'The '],
   [
     /(?<=[Tt]he Government)(?<!and the Government) of India\b(?! \(| Act| and|, (?:the )?Government)/g,
     '',
   ],
-  [/, (?=on \d+ \w+ \d{4}\.$)/, ' '],
   [
     pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|[io]n\b))+`,
     '',
@@ -142,6 +145,7 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
     return text.replace(phrase, `as of ${date}`);
   return text
+    .replace(/^([^,]*), (?=today\.$)/, '$1 ')
     .replace(phrase, `on ${date}`)
     .replace(
       pattern()`(?:ha(?:s|ve) (on ${FULL_DATE})|(on ${FULL_DATE}) ha(?:s|ve)) (?=\w+ed\b)`,

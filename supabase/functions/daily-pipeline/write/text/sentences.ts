@@ -2,7 +2,7 @@ import { DefaultAbbrMarkerOptions, split } from 'sentence-splitter';
 
 const { language } = DefaultAbbrMarkerOptions;
 const OFFICIAL_ABBREVIATIONS =
-  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Ltd. Govt. Retd. approx. v. vs. sq. Anr. Ors. M/s. H.E.'.split(
+  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Pte. Pty. Ltd. Govt. Retd. approx. v. vs. sq. Anr. Ors. M/s. H.E.'.split(
     ' ',
   );
 const OPTIONS = {

@@ -27,9 +27,12 @@ const ADDED_CLAUSE = pattern(
 const ASIDE =
   /,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:an?|which|while|in (?:collaboration|consultation|coordination) with) [^,\d]{10,},(?= (?:is|are|was|were|has|have|will|[a-z]+(?:ed|s) (?:the|an?)) )/;
 
+const BRACKETED =
+  / \((?:all|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
+
 const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|informed) by, As per (?:the )?(?:information|data)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|informed) by, As per (?:the )?(?:information|data|Para|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
 
 const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',
@@ -39,34 +42,39 @@ const PERIOD = /\b(?:19|20)\d\d\b/;
 const MAIN_CLAUSE_RESUMES = /, (?:is|are|was|were|has|have|shall|will|must|\w+s the)\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
 const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
-  (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, potential, power`)}$`;
+  (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, potential, powers?, \\w+ility, capacity,
+  rights?, opportunit\\w+, duty, obligation, decision, proposal, plans?, attempts?, permission, authority, time, option, ready, able, set, used, serves?, works?`)}$`;
 
-function canEndAt(text: string, index: number): boolean {
-  const [kept, cut] = [text.slice(0, index), text.slice(index)];
-  const losesPeriod =
+const LISTS_EXAMPLES =
+  /^,? (?:such as|including|namely|particularly|especially|along with|comprising|covering|aimed at|after)\b/;
+
+/** Each way in which a cut would leave a broken sentence, or one that says something else. */
+const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
+  losesCondition: (kept, cut) => CONDITION.test(cut) || /\b(?:only|those)\b[^,]*$/.test(kept),
+  losesPeriod: (kept, cut) =>
     /\d/.test(kept) &&
     !PERIOD.test(kept) &&
-    /\b(?:during|in|as o[nf]|since|till|by) (?:\S+ ){0,4}(?:19|20)\d\d/.test(cut);
-  const isComplement =
+    /\b(?:during|in|as o[nf]|since|till|by|effect from) (?:\S+ ){0,4}(?:19|20)\d\d/.test(cut),
+  losesScheme: (kept, cut) =>
+    /\d/.test(kept) && !/\bunder\b/i.test(kept) && /\bunder (?:the )?(?:[A-Z]|scheme)/.test(cut),
+  losesWhatMoneyIsFor: (kept, cut) =>
+    /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !kept.includes('outlay'),
+  losesWhatRuleIsFor: (kept, cut) =>
+    cut.startsWith(' ') && /\b(?:shall|must|should|held|ruled|observed|noted)\b/.test(kept),
+  losesObject: (kept, cut) =>
     cut.startsWith(' to ') &&
-    /\b(?:directed|urged|asked|advised|requires?|called|mandates?|allows?|enables?|empowers?)\b/.test(
+    /\b(?:directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(
       kept,
-    );
-  // Money given for one purpose must not pass for the whole.
-  const losesPurpose =
-    /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !/\boutlay\b/.test(kept);
-  const losesScheme =
-    /\d/.test(kept) && /\bunder (?:the )?(?:[A-Z]|scheme)/.test(cut) && !/\b[Uu]nder\b/.test(kept);
-  return !(
-    losesPeriod ||
-    losesScheme ||
-    losesPurpose ||
-    isComplement ||
-    CONDITION.test(cut) ||
+    ),
+  losesVerb: (_, cut) =>
     MAIN_CLAUSE_RESUMES.test(cut) ||
-    LEFT_HANGING.test(kept)
-  );
-}
+    (LISTS_EXAMPLES.test(cut) &&
+      /(?<!which|who|that) (?:is|are|was|were|has|have|can|may|shall|will)\b/.test(cut)),
+  hangs: (kept) => LEFT_HANGING.test(kept),
+};
+
+const canEndAt = (text: string, index: number): boolean =>
+  !Object.values(HARMS).some((harms) => harms(text.slice(0, index), text.slice(index)));
 
 const stands = (text: string): boolean =>
   countWords(text) >= SHORTEST_WORDS &&
@@ -85,7 +93,11 @@ export function shorterForms(sentence: string): string[] {
   const starts = new Set([
     sentence,
     direct,
-    direct.replace(ASIDE, (aside) => (CONDITION.test(aside) ? aside : '')),
+    ...[ASIDE, BRACKETED].map((aside) =>
+      direct.replace(aside, (words) =>
+        CONDITION.test(words) ? words : words.startsWith(', while') ? ',' : '',
+      ),
+    ),
   ]);
   const forms = [...starts].flatMap((text) => [
     text,
@@ -96,4 +108,21 @@ export function shorterForms(sentence: string): string[] {
   return forms
     .filter((form) => form === sentence || stands(form))
     .sort((a, b) => b.length - a.length);
+}
+
+const CLAUSE_JOINT =
+  /(?:; (?:consequently, |and )?|,? and |, while )(?=the \S+ (?:\S+ ){0,12}?(?:is|are|was|were|has|have|shall|will|remains) )/;
+
+/** The second of two clauses as a sentence, unless the first sets a period, place or condition for both. */
+export function secondClause(sentence: string): string | undefined {
+  const joint = CLAUSE_JOINT.exec(sentence);
+  if (!joint) return undefined;
+  const first = sentence.slice(0, joint.index);
+  const setsScope =
+    CONDITION.test(first) ||
+    /\b(?:that|which|whe(?:n|re))\b|^(?:In|For|During|As o[nf]|According)\b|\b(?:in|during) (?:\S+ ){0,2}20\d\d/.test(
+      first,
+    );
+  const second = capitalise(sentence.slice(joint.index + joint[0].length));
+  return !setsScope && stands(`${first}.`) && stands(second) ? second : undefined;
 }

@@ -9,7 +9,7 @@ const NOT_FOR_STUDY = {
   unfinished: /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e)\.$/,
   quotation: /^[“"”][^”"]{60}|[“"][^”"]{160}/,
   firstPerson:
-    /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|have|would|will|[a-z]+ed)\b/,
+    /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|shall|have|would|will|[a-z]+ed)\b/,
   speech:
     /\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
   politics:
@@ -17,7 +17,7 @@ const NOT_FOR_STUDY = {
   signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
   // A digit or letter cut off from the rest, or an area that has lost its superscript.
   damagedFigure:
-    /(?<![\w.,-])\d \d(?!\d{3})|\d, 0\d\d|\b[b-z] [a-z]{3,}\b(?<!['’.-]\w \w+| [vx] \w+)|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
+    /(?<![\w.,-])\d \d(?!\d{3})|\d, 0\d\d|(?:\b[b-z]|^[B-HJ-Z]) [a-z]{3,}\b(?<!['’.-]\w \w+| [vx] \w+)|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
   otherScript: /[\u0900-\u0dff]|\p{Extended_Pictographic}/u,
   tableRow:
     /\||(?:(?<!\S)-?\d[\d.,]*%?(?<!,) ){3}|\bS[lr]?\. ?No\b|^(?:Table|Fig(?:ure)?|Note|Source)\b/,
@@ -31,7 +31,7 @@ const NOT_FOR_STUDY = {
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     available (?:at|on) .*(?:website|link), ibid, herein\\w*, supra, vide`),
   ceremony:
-    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, lauded, hailed, commended,
+    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction|appreciation),
     ceremonial welcome, luncheon, testament, proud`),
   reference:
