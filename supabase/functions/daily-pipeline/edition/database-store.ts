@@ -109,8 +109,10 @@ export function databaseStore(database: ServiceClient): EditionStore {
       unwrap(await database.from('edition_drafts').upsert(row, { ignoreDuplicates: true }));
     },
     async passedDrafts(runId) {
-      const query = database.from('edition_drafts').select('story, draft').eq('run_id', runId);
-      const rows = unwrap(await query.filter('problems', 'eq', '{}'));
+      const query = database.from('edition_drafts').select('story, draft, problems');
+      const rows = unwrap(await query.eq('run_id', runId)).filter(
+        ({ problems }) => !problems.length,
+      );
       return new Map(rows.map(({ story, draft }) => [story, draft as unknown as TopicDraft]));
     },
     async publish(runId, topics, report) {
