@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { EXAM_IDS, EXAMS } from '../../_shared/study/exams.ts';
+import { aRelease, SAMPLES } from '../testing/releases.ts';
+import { shippedRanker } from './ranker.ts';
+import { BAR } from './shortlist.ts';
+
+const judge = (source, title, fields) =>
+  shippedRanker.judge(aRelease({ source, title, ...fields }));
+
+Deno.test('RBI, SEBI and court items earn a place in their exams', () => {
+  for (const [source, examId] of Object.entries({ rbi: 'RBI_B', sebi: 'SEBI_A', sci: 'CLAT_PG' })) {
+    const own = SAMPLES.filter((sample) => sample.source === source);
+    assert.ok(own.length > 0);
+    for (const sample of own)
+      assert.ok(shippedRanker.judge(sample).scores[examId] >= BAR.place, sample.title);
+  }
+  assert.ok(judge('nabard', 'Refinance for dairy units').scores.NABARD_AB >= BAR.place);
+});
+
+Deno.test("a bank rule reaches NABARD only when it is rural, not for its lender's name", () => {
+  const nabard = (title) => judge('rbi', title).scores.NABARD_AB;
+  assert.ok(nabard('Kisan Credit Card scheme for crop loans to farmers') >= BAR.place);
+  assert.ok(nabard('Regional Rural Banks: open positions in currency swaps') < BAR.filler);
+});
+
+Deno.test("every subject is on its exam's list, and fits its source", () => {
+  for (const { subjects } of SAMPLES.map(shippedRanker.judge)) {
+    for (const examId of EXAM_IDS) assert.ok(EXAMS[examId].subjects.includes(subjects[examId]));
+  }
+  assert.equal(
+    judge('sebi', 'Ease of doing business for advisers').subjects.SEBI_A,
+    'Securities Markets',
+  );
+  assert.equal(judge('sci', 'Bail after a long arrest').subjects.CLAT_PG, 'Criminal Law');
+});
+
+Deno.test('a judgment ranks by its own bench, not by one that it cites', () => {
+  const by = (judges) =>
+    judge('sci', 'A v. State', {
+      text: `Justices: ${'Justice A, '.repeat(judges)} Question(s): one. A Constitution Bench once held otherwise.`,
+    }).scores.CLAT_PG;
+  assert.ok(by(5) >= BAR.importance3);
+  assert.ok(by(2) < BAR.importance3);
+});
+
+Deno.test(
+  'a decision is important for the exam it touches, and a visit is not worth a place',
+  () => {
+    const { scores } = judge('pib', 'Cabinet approves higher support prices for rabi crops', {
+      issuer: 'Ministry of Agriculture & Farmers Welfare',
+      text: 'The Union Cabinet raised the MSP of wheat, pulses and oilseeds by up to 7%. Farmers will gain ₹9,000 crore.',
+    });
+    assert.ok(scores.NABARD_AB >= BAR.importance2);
+    assert.ok(scores.CLAT_PG < BAR.filler);
+    const visit = judge('pib', 'Minister visits a handicraft exhibition and meets its organisers');
+    assert.ok(Math.max(...Object.values(visit.scores)) < BAR.filler);
+  },
+);
+
+Deno.test('enforcement, market routine and ceremony are noise whatever they score', () => {
+  const noise = [
+    ['sebi', 'Settlement order for a broker', /enforcement/],
+    ['sebi', 'Notice to the holder of PAN ABCPE1234F', /enforcement/],
+    ['rbi', 'RBI imposes a monetary penalty on a district bank', /enforcement/],
+    ['rbi', 'RBI cancels the licence of a town bank', /enforcement/],
+    ['pib', 'Tax officers arrest two traders over false invoices', /enforcement/],
+    ['pib', 'Commission takes <i>suo motu</i> notice of a report', /enforcement/],
+    ['rbi', 'Result of the 91-day Treasury Bill auction', /routine/],
+    ['pib', 'President greets the nation on a harvest festival', /ceremony/],
+  ];
+  for (const [source, title, reason] of noise)
+    assert.match(judge(source, title).noise ?? title, reason);
+  for (const [source, title] of [
+    ['sci', 'In the matter of a person arrested without reasons'],
+    ['pib', 'Steps against digital arrests'],
+    ['pib', 'Auction of critical mineral blocks opens'],
+    ['sebi', 'A closing auction session for equities'],
+  ]) {
+    assert.equal(judge(source, title).noise, undefined, title);
+  }
+});
+
+Deno.test('a source with any other name is scored by the model', () => {
+  assert.deepEqual(judge('constructor', 'A new wetland law'), judge('pib', 'A new wetland law'));
+});
