@@ -1,5 +1,5 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { type LocalSupabase, startLocalSupabase } from './local-supabase';
+import { type LocalSupabase, startLocalSupabase } from './local-supabase.ts';
 
 /** Tests have an emulator of their own, so they never wipe what `npm start` holds. */
 export const TEST_PORT = Number(process.env.TEST_SUPABASE_PORT ?? 54421);

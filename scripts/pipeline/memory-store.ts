@@ -45,7 +45,8 @@ export function memoryStore(): EditionStore {
       within(span, releases)
         .filter(({ url }) => !groupings.has(url))
         .slice(0, limit),
-    grouped: async (span) => within(span, groupings),
+    grouped: async (span, only) =>
+      within(span, groupings).filter(({ story }) => !only || historyOf(story).citedUrls.length > 0),
     saveGrouping: async (grouped) =>
       grouped.forEach((release) => keepFirst(groupings, release.url, release)),
     judged: async (span) =>

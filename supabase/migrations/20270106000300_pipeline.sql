@@ -1,6 +1,6 @@
 -- What the pipeline works out once about a release. `story` is the address of the first release
 -- that told the same event, and is null until the release has been grouped. A site can list a
--- text long after its date, as the Supreme Court does, and it is news from then.
+-- text long after its date, such as a judgment's summary, and it is news from then.
 alter table public.source_events
   add column is_sample boolean not null default false,
   add column listed_at timestamptz,
@@ -232,7 +232,7 @@ $$;
 -- them once it has failed its checks twice or an editor or a reader has put its topic in doubt.
 create view public.grouped_releases with (security_invoker) as
   select release.url, release.title, release.news_at, release.is_sample, release.story,
-    release.relevance,
+    release.published_at, release.source, release.fingerprint, release.relevance, topic.id as topic_id,
     case when topic.status <> 'published' or topic.corrected_at is not null or exists (
         select from public.edition_drafts as draft join public.edition_runs as run on run.id = run_id
         where draft.story = release.story and attempt = 'retry' and problems <> '{}'

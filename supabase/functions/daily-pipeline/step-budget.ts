@@ -1,5 +1,5 @@
 /** A step starts no further piece of work after this much, which keeps it under a second of CPU. */
-const BUSY_MS = 250;
+const BUSY_MS = 200;
 /** Nor after this long in all, so that it has usually ended by the next minute's tick. */
 const ELAPSED_MS = 25_000;
 

@@ -3,8 +3,9 @@ import { countWords } from '../../_shared/study/layers.ts';
 import type { Release } from '../types.ts';
 import type { Feed } from './feeds.ts';
 import { htmlAt, type PageElement, parsePage, textAt, textOf } from './html.ts';
-import { type FeedItem, isTooOld, TOO_OLD } from './items.ts';
+import type { FeedItem } from './items.ts';
 import { isPdf, pdfText } from './pdf.ts';
+import { isTooOld, TOO_OLD } from './published-at.ts';
 import { parseRelease } from './release.ts';
 import type { Download } from './site.ts';
 

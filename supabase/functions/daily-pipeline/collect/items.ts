@@ -1,9 +1,8 @@
-import { DAY_MS } from '../../_shared/study/days.ts';
 import { noiseReason } from '../rank/noise.ts';
 import { tally } from '../words.ts';
 import { entriesOf, type Entry } from './entries.ts';
 import type { Feed } from './feeds.ts';
-import { findPublishedAt } from './published-at.ts';
+import { findPublishedAt, isTooOld, TOO_OLD } from './published-at.ts';
 import { isEnglish, MAX_URL_CHARACTERS, storable } from './release.ts';
 import { addressOf, isOnSite } from './site.ts';
 
@@ -15,14 +14,7 @@ export interface FeedItem {
   html: string | null;
 }
 
-/** The Supreme Court can list a summary weeks after its judgment. */
-const MAX_AGE_DAYS = 60;
 const MAX_HTML_CHARACTERS = 100_000;
-
-export const TOO_OLD = `over ${MAX_AGE_DAYS} days old`;
-
-export const isTooOld = (publishedAt: string, now: number) =>
-  Date.parse(publishedAt) < now - MAX_AGE_DAYS * DAY_MS;
 
 function itemOrReason(
   { link, title, date, html }: Entry,

@@ -64,11 +64,12 @@ export function databaseStore(database: ServiceClient): EditionStore {
         await within(span, releases().select(RELEASE).is('story', null)).limit(limit),
       ).map(inIst);
     },
-    async grouped(span) {
-      const query = releases()
-        .select('url, title, published_at, source, story, fingerprint')
-        .not('story', 'is', null);
-      return (await everyRow(within(span, query))).map(inIst) as Grouped[];
+    async grouped(span, only) {
+      const query = database
+        .from('grouped_releases')
+        .select('url, title, published_at, source, story, fingerprint');
+      const wanted = only ? query.not('topic_id', 'is', null) : query;
+      return (await everyRow(within(span, wanted))).map(inIst) as Grouped[];
     },
     async saveGrouping(grouped) {
       unwrap(await database.rpc('save_grouping', { releases: asJson(grouped) }));

@@ -1,5 +1,5 @@
 import { fingerprintOf } from '../group/fingerprint.ts';
-import { assignStories, MEMORY_DAYS } from '../group/stories.ts';
+import { assignStories } from '../group/stories.ts';
 import type { Ranker } from '../rank/ranker.ts';
 import { type Shortlist, shortlistOf } from '../rank/shortlist.ts';
 import { stepBudget } from '../step-budget.ts';
@@ -8,7 +8,7 @@ import { abandoned, attemptDraft, type Desk } from './drafting.ts';
 import { finishedTopics, nextAssignment } from './lineup.ts';
 import { reportOf } from './report.ts';
 import type { Attempt, Edition, EditionStore } from './store.ts';
-import { CANDIDATE_DAYS, spanOf } from './timetable.ts';
+import { CANDIDATE_DAYS, MEMORY_DAYS, spanOf } from './timetable.ts';
 
 /** The ranker and the writers are large, so each is loaded only by the step that needs it. */
 export interface Newsroom {
@@ -31,14 +31,22 @@ interface Progress {
 
 const RELEASES_PER_GROUP_STEP = 100;
 
-async function group(batch: Release[], edition: Edition, newsroom: Newsroom) {
-  const { rarity, judge } = await newsroom.ranker();
+async function group(batch: Release[], edition: Edition, { ranker, store }: Newsroom) {
+  const { rarity, judge } = await ranker();
   const profiles = batch.map((release) => {
     const { text, issuer, ...heading } = release;
-    return { ...heading, fingerprint: fingerprintOf(release, rarity), relevance: judge(release) };
+    const relevance = judge(release);
+    // Noise matches nothing, or a speech that mentions two events would join them into one.
+    const fingerprint = 'noise' in relevance ? '' : fingerprintOf(release, rarity);
+    return { ...heading, fingerprint, relevance };
   });
-  const known = await newsroom.store.grouped(spanOf(edition, MEMORY_DAYS));
-  await newsroom.store.saveGrouping(assignStories(profiles, known, rarity));
+  const recent = spanOf(edition, CANDIDATE_DAYS);
+  const older = { ...spanOf(edition, MEMORY_DAYS), before: recent.from };
+  const known = [
+    ...(await store.grouped(older, { withTopic: true })),
+    ...(await store.grouped(recent)),
+  ];
+  await store.saveGrouping(assignStories(profiles, known, rarity));
   return { step: 'group', releases: batch.length } as const;
 }
 

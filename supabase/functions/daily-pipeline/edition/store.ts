@@ -56,7 +56,7 @@ export interface EditionStore {
   /** In the order given. */
   releasesAt(urls: string[]): Promise<Release[]>;
   ungrouped(span: Span, limit: number): Promise<Release[]>;
-  grouped(span: Span): Promise<Grouped[]>;
+  grouped(span: Span, only?: { withTopic: true }): Promise<Grouped[]>;
   saveGrouping(releases: (Grouped & { relevance: Relevance })[]): Promise<void>;
   judged(span: Span): Promise<JudgedRelease[]>;
   openRun(edition: Edition): Promise<Run>;

@@ -13,6 +13,9 @@ export const HURRY_AFTER_MS = 90 * MINUTE_MS;
 /** How long an unused event may still fill a thin day. */
 export const CANDIDATE_DAYS = 7;
 
+/** How long a topic keeps its story from returning. A monthly bulletin must not meet the last. */
+export const MEMORY_DAYS = 24;
+
 /** The edition that the scheduler works on. Made late, as a first one is, it takes all news so far. */
 export function editionAt(now: number): Edition {
   const day = istDay(now - WORK_BEGINS_MS);

@@ -15,9 +15,6 @@ export interface Grouped extends Fingerprinted {
   story: string;
 }
 
-/** How far back a release is compared with others. A monthly bulletin must not meet the last. */
-export const MEMORY_DAYS = 14;
-
 const NEWS_CYCLE_MS = 2 * DAY_MS;
 
 /** The cosine similarity from which two releases tell one story. */

@@ -7,7 +7,8 @@ const ENFORCEMENT = anyOf(`in the matter of, order (?:against|in respect of), ap
   (?:imposes|levies) .*(?:penalty|penalties|fine), penalty (?:of .* )?imposed, penali[sz]es, fines,
   cancels .*(?:licen[cs]e|registration), surrender .*registration, issues .*notices? to, suo motu,
   directions? under section 35 ?a, supersession of, (?:initiates|takes) .*action against,
-  (?<!digital )arrests, arrested, nabs, apprehends, busts?, seizes, raids?, charge.?sheets?,
+  (?<!digital )arrests, (?:officers|police) arrest, arrested,
+  nabs, apprehends, busts?, seizes, raids?, charge.?sheets?,
   unearths, dismantles, thwarts, (?:dri|dggi|cbi|ncb) uncovers, sentences .*(?:years?|imprisonment),
   sanctions list, (?:designation of|designates|declare[sd]) .*individuals`);
 
