@@ -10,6 +10,73 @@ export type Json =
 export type Database = {
   public: {
     Tables: {
+      edition_drafts: {
+        Row: {
+          attempt: string
+          draft: Json | null
+          problems: string[]
+          run_id: string
+          story: string
+          writer: string
+        }
+        Insert: {
+          attempt: string
+          draft?: Json | null
+          problems: string[]
+          run_id: string
+          story: string
+          writer: string
+        }
+        Update: {
+          attempt?: string
+          draft?: Json | null
+          problems?: string[]
+          run_id?: string
+          story?: string
+          writer?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "edition_drafts_run_id_fkey"
+            columns: ["run_id"]
+            referencedRelation: "edition_runs"
+            referencedColumns: ["id"]
+          },
+        ]
+      }
+      edition_runs: {
+        Row: {
+          day: string
+          id: string
+          is_sample: boolean
+          news_day: string
+          published_at: string | null
+          report: Json | null
+          shortlist: Json | null
+          started_at: string
+        }
+        Insert: {
+          day: string
+          id?: string
+          is_sample: boolean
+          news_day: string
+          published_at?: string | null
+          report?: Json | null
+          shortlist?: Json | null
+          started_at?: string
+        }
+        Update: {
+          day?: string
+          id?: string
+          is_sample?: boolean
+          news_day?: string
+          published_at?: string | null
+          report?: Json | null
+          shortlist?: Json | null
+          started_at?: string
+        }
+        Relationships: []
+      }
       entitlements: {
         Row: {
           expires_at: string | null
@@ -41,6 +108,66 @@ export type Database = {
           },
         ]
       }
+      feed_items: {
+        Row: {
+          feed: string
+          html: string | null
+          next_try_at: string | null
+          problem: string | null
+          published_at: string | null
+          seen_at: string
+          title: string
+          tries: number
+          url: string
+        }
+        Insert: {
+          feed: string
+          html?: string | null
+          next_try_at?: string | null
+          problem?: string | null
+          published_at?: string | null
+          seen_at: string
+          title: string
+          tries?: number
+          url: string
+        }
+        Update: {
+          feed?: string
+          html?: string | null
+          next_try_at?: string | null
+          problem?: string | null
+          published_at?: string | null
+          seen_at?: string
+          title?: string
+          tries?: number
+          url?: string
+        }
+        Relationships: []
+      }
+      feed_polls: {
+        Row: {
+          feed: string
+          half_hour: string
+          new_items: number
+          problem: string | null
+          skipped: NonNullable<Json>
+        }
+        Insert: {
+          feed: string
+          half_hour: string
+          new_items?: number
+          problem?: string | null
+          skipped?: NonNullable<Json>
+        }
+        Update: {
+          feed?: string
+          half_hour?: string
+          new_items?: number
+          problem?: string | null
+          skipped?: NonNullable<Json>
+        }
+        Relationships: []
+      }
       flags: {
         Row: {
           created_at: string
@@ -70,6 +197,12 @@ export type Database = {
           {
             foreignKeyName: "flags_topic_id_fkey"
             columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "flags_topic_id_fkey"
+            columns: ["topic_id"]
             referencedRelation: "topics"
             referencedColumns: ["id"]
           },
@@ -80,6 +213,27 @@ export type Database = {
             referencedColumns: ["id"]
           },
         ]
+      }
+      pipeline_lease: {
+        Row: {
+          expires_at: string
+          holder: string | null
+          interruptions: number
+          only_row: boolean
+        }
+        Insert: {
+          expires_at: string
+          holder?: string | null
+          interruptions?: number
+          only_row?: boolean
+        }
+        Update: {
+          expires_at?: string
+          holder?: string | null
+          interruptions?: number
+          only_row?: boolean
+        }
+        Relationships: []
       }
       questions: {
         Row: {
@@ -113,6 +267,12 @@ export type Database = {
           {
             foreignKeyName: "questions_topic_id_fkey"
             columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "questions_topic_id_fkey"
+            columns: ["topic_id"]
             referencedRelation: "topics"
             referencedColumns: ["id"]
           },
@@ -135,6 +295,12 @@ export type Database = {
           user_id?: string
         }
         Relationships: [
+          {
+            foreignKeyName: "read_records_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
           {
             foreignKeyName: "read_records_topic_id_fkey"
             columns: ["topic_id"]
@@ -190,6 +356,12 @@ export type Database = {
           {
             foreignKeyName: "review_events_topic_id_fkey"
             columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "review_events_topic_id_fkey"
+            columns: ["topic_id"]
             referencedRelation: "topics"
             referencedColumns: ["id"]
           },
@@ -239,6 +411,12 @@ export type Database = {
           {
             foreignKeyName: "review_items_topic_id_fkey"
             columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "review_items_topic_id_fkey"
+            columns: ["topic_id"]
             referencedRelation: "topics"
             referencedColumns: ["id"]
           },
@@ -254,40 +432,86 @@ export type Database = {
         Row: {
           body: string
           domain: string
+          fingerprint: string | null
           id: string
+          is_sample: boolean
           issuer: string
           language: string
+          listed_at: string | null
+          news_at: string | null
           published_at: string
+          relevance: Json | null
           seen_at: string
           source: string
+          story: string | null
           title: string
           url: string
         }
         Insert: {
           body: string
           domain: string
+          fingerprint?: string | null
           id?: string
+          is_sample?: boolean
           issuer: string
           language?: string
+          listed_at?: string | null
+          news_at?: never
           published_at: string
+          relevance?: Json | null
           seen_at?: string
           source: string
+          story?: string | null
           title: string
           url: string
         }
         Update: {
           body?: string
           domain?: string
+          fingerprint?: string | null
           id?: string
+          is_sample?: boolean
           issuer?: string
           language?: string
+          listed_at?: string | null
+          news_at?: never
           published_at?: string
+          relevance?: Json | null
           seen_at?: string
           source?: string
+          story?: string | null
           title?: string
           url?: string
         }
         Relationships: []
+      }
+      story_topics: {
+        Row: {
+          story: string
+          topic_id: string
+        }
+        Insert: {
+          story: string
+          topic_id: string
+        }
+        Update: {
+          story?: string
+          topic_id?: string
+        }
+        Relationships: [
+          {
+            foreignKeyName: "story_topics_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "story_topics_topic_id_fkey"
+            columns: ["topic_id"]
+            referencedRelation: "topics"
+            referencedColumns: ["id"]
+          },
+        ]
       }
       study_windows: {
         Row: {
@@ -459,6 +683,12 @@ export type Database = {
           {
             foreignKeyName: "topic_exams_topic_id_fkey"
             columns: ["topic_id"]
+            referencedRelation: "grouped_releases"
+            referencedColumns: ["topic_id"]
+          },
+          {
+            foreignKeyName: "topic_exams_topic_id_fkey"
+            columns: ["topic_id"]
             referencedRelation: "topics"
             referencedColumns: ["id"]
           },
@@ -556,9 +786,29 @@ export type Database = {
       }
     }
     Views: {
-      [_ in never]: never
+      grouped_releases: {
+        Row: {
+          cited_urls: string[] | null
+          closed_to: Database["public"]["Enums"]["exam_id"][] | null
+          fingerprint: string | null
+          is_sample: boolean | null
+          news_at: string | null
+          published_at: string | null
+          relevance: Json | null
+          source: string | null
+          story: string | null
+          title: string | null
+          topic_id: string | null
+          url: string | null
+        }
+        Relationships: []
+      }
     }
     Functions: {
+      add_releases: {
+        Args: { as_samples: boolean; releases: Json }
+        Returns: undefined
+      }
       all_review_events: { Args: { account: string }; Returns: Json }
       correct_topic: {
         Args: { correction: Json; seen_revision: number; topic: string }
@@ -587,6 +837,30 @@ export type Database = {
       }
       flagged_topics: { Args: Record<PropertyKey, never>; Returns: Json }
       keep_account: { Args: Record<PropertyKey, never>; Returns: undefined }
+      open_edition_run: {
+        Args: { for_day: string; for_news_day: string; of_samples: boolean }
+        Returns: {
+          day: string
+          id: string
+          is_sample: boolean
+          news_day: string
+          published_at: string | null
+          report: Json | null
+          shortlist: Json | null
+          started_at: string
+        }
+        SetofOptions: {
+          from: "*"
+          to: "edition_runs"
+          isOneToOne: true
+          isSetofReturn: false
+        }
+      }
+      prune_pipeline: { Args: { as_of: string }; Returns: undefined }
+      publish_edition: {
+        Args: { run_id: string; run_report: Json; topics: Json }
+        Returns: boolean
+      }
       record_subscription: {
         Args: {
           expires_at: string
@@ -596,6 +870,7 @@ export type Database = {
         Returns: undefined
       }
       request_deletion: { Args: { account: string }; Returns: undefined }
+      save_grouping: { Args: { releases: Json }; Returns: undefined }
       search_topics: {
         Args: {
           before_id?: string
@@ -626,6 +901,7 @@ export type Database = {
         }
         Returns: Json
       }
+      take_pipeline_lease: { Args: { new_holder: string }; Returns: number }
       test_overview: {
         Args: {
           exam: Database["public"]["Enums"]["exam_id"]
