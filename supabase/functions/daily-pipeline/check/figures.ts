@@ -8,9 +8,10 @@ const UNIT_SPELLINGS = {
   billion: /(?:billion|bn)\b/,
   trillion: /trillion\b/,
   'basis points': /(?:basis\s+points?|bps)\b/,
-  days: /days?\b/,
-  months: /months?\b/,
-  years: /years?\b/,
+  // Legal texts write "two (2) months".
+  days: /(?:\)\s*)?days?\b/,
+  months: /(?:\)\s*)?months?\b/,
+  years: /(?:\)\s*)?years?\b/,
   km: /(?:kms?|kilomet(?:re|er)s?)\b/,
   GW: /(?:gw|gigawatts?)\b/,
   MW: /(?:mw|megawatts?)\b/,

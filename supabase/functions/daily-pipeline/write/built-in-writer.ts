@@ -2,7 +2,7 @@ import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
-import type { Placement, Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
+import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { writeRead } from './layers/read.ts';
 import { FACT_WORDS, writeRemember } from './layers/remember.ts';
@@ -13,7 +13,6 @@ import { type Story, storyOf } from './story/story.ts';
 import { keywords, shareIn } from './text/words.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
-const MOST_SPARE_FACTS = 2;
 const MOST_RETELLINGS = 2;
 
 /** The glossary's entries for what the topic says, or else for the rest of its release. */
@@ -27,31 +26,53 @@ function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] 
   );
 }
 
-/** Any other event has stand-ins, so it is dropped rather than written with few figures. */
-const isHardToReplace = ({ examId, importance }: Placement): boolean =>
-  importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId);
+/**
+ * How many facts may lack a figure. An event that has stand-ins is dropped rather than written
+ * with little to learn by heart.
+ */
+function allowanceFor({ attempt, placements }: WritingBrief): number {
+  if (attempt === 'first') return 0;
+  if (placements.some(({ importance }) => importance === 3)) return REMEMBER_FACTS.min;
+  return placements.some(
+    ({ examId, importance }) => importance === 2 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
+  )
+    ? 2
+    : 1;
+}
 
-function draftFrom(release: Release, { placements, attempt }: WritingBrief): TopicDraft {
-  const isLastChance = attempt === 'retry' && placements.some(isHardToReplace);
-  const mostWithoutFigure = isLastChance ? REMEMBER_FACTS.min : Number(attempt === 'retry');
+/** Fills a short list with minor facts or one definition, but never with more than it has of substance. */
+function withSpares(
+  facts: string[],
+  allowance: number,
+  story: Story,
+  terms: GlossaryEntry[],
+): string[] {
+  const definitions = terms.filter(({ generic }) => !generic).map(({ what }) => what);
+  const spares = (story.spareFacts ?? definitions.slice(0, 1)).filter(
+    (spare) => countWords(spare) <= FACT_WORDS.max,
+  );
+  const unusedAllowance = allowance - facts.filter((fact) => !/\d/.test(fact)).length;
+  const ofSubstance = facts.filter((fact) => !/takes effect on [\w ]+\.$/.test(fact)).length;
+  const count = Math.min(REMEMBER_FACTS.min - facts.length, unusedAllowance, ofSubstance);
+  return [...facts, ...spares.slice(0, Math.max(0, count))];
+}
+
+function draftFrom(release: Release, brief: WritingBrief): TopicDraft {
+  const allowance = allowanceFor(brief);
   const story = storyOf(release);
   const read = writeRead(story);
-  const facts = writeRemember(story, read, mostWithoutFigure);
+  const facts = writeRemember(story, read, allowance);
   const terms = termsOf(story, [read.text, ...facts].join(' '));
-  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, story, attempt);
-  const spares = [story.spareFact ?? [], ...terms.map(({ generic, what }) => (generic ? [] : what))]
-    .flat()
-    .filter((fact) => isLastChance && countWords(fact) <= FACT_WORDS.max)
-    .slice(0, Math.min(MOST_SPARE_FACTS, Math.max(0, REMEMBER_FACTS.min - facts.length)));
+  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, story, brief.attempt);
 
   return {
     title: story.title,
     eventDate: release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText: writeUnderstand(story, read, terms),
-    rememberFacts: [...facts, ...spares],
+    rememberFacts: withSpares(facts, allowance, story, terms),
     questions,
-    angles: placements.flatMap((placement) => {
+    angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;
       const sampleQuestion = sampleFor(examId);
       return sampleQuestion

@@ -46,6 +46,17 @@ function parse<Shape>(schema: z.ZodMiniType<Shape>, value: unknown, what: string
   throw new Error(`${what} can't be used: ${faults.join('; ')}`);
 }
 
+function fromJson(text: string, what: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error(`${what} is not JSON.`, { cause });
+  }
+}
+
+const parseJson = <Shape>(schema: z.ZodMiniType<Shape>, text: string, what: string): Shape =>
+  parse(schema, fromJson(text, what), what);
+
 function limitedTo(maxBytes: number): TransformStream<Uint8Array, Uint8Array> {
   let bytes = 0;
   return new TransformStream({
@@ -128,9 +139,9 @@ export function modelWriterFromSettings(
       }
       const reply = await new Response(
         response.body?.pipeThrough(limitedTo(MAX_REPLY_BYTES)),
-      ).json();
-      const { content } = parse(Completion, reply, "The model's reply").choices[0].message;
-      return toDraft(parse(ModelTopic, JSON.parse(content), "The model's topic"), brief);
+      ).text();
+      const { content } = parseJson(Completion, reply, "The model's reply").choices[0].message;
+      return toDraft(parseJson(ModelTopic, content, "The model's topic"), brief);
     },
   };
 }

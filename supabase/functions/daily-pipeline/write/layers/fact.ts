@@ -2,6 +2,7 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { kindOf, namesIn } from '../story/names.ts';
 import { leansOnPrevious, unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
+import { isEnglishWord } from '../text/dictionary.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions, wordsLike } from '../text/patterns.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
@@ -15,18 +16,23 @@ const RUNNING_TOTAL =
 const EVENT =
   /\bha(?:s|ve) (?:been )?(?:launched|approved|signed|notified|introduced|constituted|established|issued|amended|decided|set up)\b/;
 const SELF_EXPLAINING_WORDS = 16;
+const LEADING_NAME =
+  /^(?!The|Union|Supreme|Prime|PM [a-z]|Minist|Department|Vice|President)(?:[A-Z]\S* ){2,5}(?=[a-z]+s |to )/;
+const SETTING = /^(?:sector|state|region|district|city)$/;
 const HEADLINE_FRAME =
   /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|and) )+of|.* under) (?:the )?/i;
 export const PROPER_NAME =
   /(?<!^)\b(?!Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
 
-/** What a title is about, in a few words: all of a short title, or the name that a headline starts with. */
+/** The name that a title is about: all of a short title, or the start of a headline. Never a slogan or a person. */
 function matterOf(title: string): string | undefined {
-  const [matter = ''] = title.replace(HEADLINE_FRAME, '').split(/: (?=[a-z])/);
-  if (countWords(matter) <= 8 && !headlineHasVerb(matter)) return matter;
-  return /^(?!Union|Supreme|Prime|PM [a-z]|Minist|Department|Vice|President)(?:[A-Z]\S* ){2,5}(?=[a-z]+s |to )/
-    .exec(matter)?.[0]
-    .trim();
+  const [start = ''] = title.replace(HEADLINE_FRAME, '').split(/: (?=[a-z])/);
+  const isPhrase = countWords(start) <= 8 && !headlineHasVerb(start);
+  const matter = isPhrase ? start : (LEADING_NAME.exec(start)?.[0].trim() ?? '');
+  const isName =
+    /[A-Z]\S*[A-Z]|\d{4}/.test(matter) ||
+    (/ [A-Z]\w+$/.test(matter) && matter.split(' ').some(isEnglishWord));
+  return isName ? matter : undefined;
 }
 
 /** What to put before a sentence so that it names its subject: nothing, a name, or null if unsure. */
@@ -51,17 +57,25 @@ function labelFor(
       : null;
 
   const anchors =
-    shared + Number(PROPER_NAME.test(form) || form.includes('India')) - Number(isListItem);
+    shared +
+    Number(PROPER_NAME.test(form) || /\b(?:India|the country|nationwide)/.test(form)) -
+    Number(isListItem);
   if (isComplete && anchors >= (opensParagraph ? 1 : 2)) return '';
   // "The platform" is the release's own subject when its title or first sentence speaks of one.
   const opening = `${story.title} ${story.sentences[0]?.text}`;
   const isAboutTitle = isComplete
     ? !isListItem || anchors > 0
-    : !isListItem && unnamed.every((noun) => mentions(opening, noun));
+    : !isListItem &&
+      unnamed.every((noun) => mentions(SETTING.test(noun) ? story.title : opening, noun));
   const isClearEnough = isComplete
     ? anchors > 0 || (countWords(form) >= SELF_EXPLAINING_WORDS && !RUNNING_TOTAL.test(form))
     : anchors >= 2;
-  return isAboutTitle ? (matterOf(story.title) ?? (isClearEnough ? '' : null)) : null;
+  const isTitlesOwn =
+    !isComplete &&
+    countWords(story.title) <= 8 &&
+    unnamed.every((noun) => mentions(story.title, noun));
+  if (!isAboutTitle) return null;
+  return matterOf(story.title) ?? (isTitlesOwn ? story.title : isClearEnough ? '' : null);
 }
 
 /** A sentence with the subject and the date that it needs to be true by itself, months later. */

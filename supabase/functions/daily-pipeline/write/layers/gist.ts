@@ -10,6 +10,8 @@ const valueOf = (number: string): string => String(Number(number.replaceAll(',',
 /** What a sentence says, reduced so that repeats can be found. */
 export const gistOf = (text: string) => ({
   words: keywords(text),
+  /** Another period, or a denial, makes the same words say something else. */
+  turns: new Set(text.match(/\b(?:20\d\d[–-]\d\d|not|no)\b/g)),
   numbers: new Set(text.replace(DATE, '').match(NUMBER)?.map(valueOf)),
 });
 export type Gist = ReturnType<typeof gistOf>;
@@ -20,9 +22,7 @@ export function repeats(later: Gist, earlier: Gist): boolean {
     shareIn(later.words, earlier.words),
     shareIn(earlier.words, later.words) - 0.1,
   );
-  if (later.numbers.size === 0) return sameWords >= 0.65;
-  return (
-    shareIn(later.words, earlier.words) >= 0.88 ||
-    (shareIn(later.numbers, earlier.numbers) >= 0.5 && sameWords >= 0.35)
-  );
+  if (shareIn(later.numbers, earlier.numbers) >= 0.5) return sameWords >= 0.35;
+  if (!later.turns.isSubsetOf(earlier.turns)) return false;
+  return later.numbers.size === 0 ? sameWords >= 0.65 : shareIn(later.words, earlier.words) >= 0.88;
 }

@@ -59,7 +59,8 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
 
 /**
  * Up to six facts that each stand alone. Those with a figure, date or provision come first,
- * and `mostWithoutFigure` others may make up the four that a topic needs.
+ * and `mostWithoutFigure` others may make up the four that a topic needs. A rule or holding has
+ * its date in its label.
  */
 export function writeRemember(story: Story, read: Read, mostWithoutFigure: number): string[] {
   const candidates = story.sentences
@@ -69,8 +70,9 @@ export function writeRemember(story: Story, read: Read, mostWithoutFigure: numbe
 
   const facts: typeof candidates = [];
   for (const fact of candidates) {
+    const allowance = Math.max(mostWithoutFigure, Number(fact.hasFigure));
     const isAllowed =
-      fact.hasFigure || facts.filter(({ hasFigure }) => !hasFigure).length < mostWithoutFigure;
+      /\d/.test(fact.text) || facts.filter(({ text }) => !/\d/.test(text)).length < allowance;
     const room =
       fact.hasFigure && fact.worth >= WORTH.ofAnExtraFact ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
     const isNew = facts.every(({ part, gist }) => part !== fact.part && !repeats(fact.gist, gist));

@@ -19,11 +19,11 @@ const SUBSTANCE = wordsLike(
   `approved, launch(?:ed)?, notified, signed, passed, decided, amended, introduced, recommend(?:s|ed), voted,
   held that, ruled, struck down, overruled, overturned, upheld, quashed, set aside, declared, directed, unconstitutional,
   outlay, target, (?:takes|took) effect, into force, eligib\\w+, mandat\\w+, limit(?:ed)?, minimum, maximum, at least, within \\d+, penalty,
-  powers under, shall, must, provides? for, proposes, empowers, prohibits, guarantees, repeals?, replaces?, exempt\\w*, comprises?,
+  shall, must, provides? for, proposes, empowers, prohibits, guarantees, repeals?, replaces?, exempt\\w*, comprises?,
   ranks?, ranked, first, largest, highest, repo rate, projected, nodal, (?:developed|designed|implemented|funded|regulated) by`,
   'gi',
 );
-const DECIDES_A_FIGURE = /\b(?:voted|decided)\b.*\d%/;
+const DECIDES_A_FIGURE = /\b(?:voted|decided)\b.*\d%|\b(?:shall|must|may)\b.*(?:₹\d|\d%)/;
 const OUTLAY = /\b(?:outlay|total (?:\w+ )?cost) of ₹/;
 export const PUFFERY =
   wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*,
@@ -79,7 +79,7 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
     1.5 * shareIn(keywords(story.title), keywords(form)) +
     0.4 * Number(isOnSubject(form, story)) +
     Math.min(0.8, 3 * shareIn(keywords(form), story.openingWords)) +
-    Math.min(figures, 1.5) +
+    1.3 * Math.min(figures, 1.5) +
     0.7 * substanceIn(form) +
     2 * Number(sentence.isKey || DECIDES_A_FIGURE.test(form));
   const faults =

@@ -39,8 +39,9 @@ const START =
   /(?<![\w.,:/–-]|\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
 const END = /(?![\w/–]|[.,:]\d|-\d|(?<=\d) (?:to|[–-]) ₹?\d)/;
 const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
-const NOT_IN_A_NAME = /(?<![₹$]|[A-Z][\w.]* (?<!(?:^|: )\w+ ))/;
-const COUNTED = pattern()`(?= (?!${MONTH}|to |and |of |lakh|crore)[A-Za-z]|(?<=\d{3}|crore|lakh)(?:\.$| \())`;
+const NOT_IN_A_NAME =
+  /(?<![₹$]|[A-Z][\w.]* (?<!\b(?:Over|About|Around|Nearly|Almost|Approximately|Only|All|Total|With|Of|The) ))/;
+const COUNTED = pattern()`(?= (?!${MONTH}|to |and |of |lakh|crore|[mb]illion)[A-Za-z]|(?<=\d{3}|crore|lakh)(?:\.$| \())`;
 const SIZE = /(?: (?:lakh|crore|thousand|million|billion|trillion))*/;
 const MEASURE = anyOf('[GM]W, km, LMT, MMT, MT, tonnes, hectares, basis points');
 const TIME = /(?:working |calendar )?(?:hours|days|weeks|months|years)/;

@@ -3,7 +3,7 @@ import type { Question } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
 import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
-import { introduce } from '../text/abbreviations.ts';
+import { introduce, isFamiliar } from '../text/abbreviations.ts';
 import { mentions, wordsLike } from '../text/patterns.ts';
 import { type Blank, blanksIn, filledWith } from './blanks.ts';
 import { type Chance, chanceFrom } from './chance.ts';
@@ -29,11 +29,16 @@ const BOUND = wordsLike(
 const SIDE_FIGURE =
   /(?:\b(?:from|against|compared (?:to|with))(?: \w+)? (?<!(?:effect|force|effective) from )|\([^)]*)$/;
 
+/** The same amount again in other units. */
+const RESTATED = /^ \((?:about |approx\S* )?(?:₹|US\S+ ?)?[\d.,]+ (?:lakh|crore|[mb]illion)/;
+
 const comesAfter = (words: RegExp, { fact, index }: Blank): boolean =>
   words.test(fact.slice(0, index));
 
 const isFair = (blank: Blank | undefined): blank is Blank =>
-  blank?.wrongOptions.length === 3 && !mentions(filledWith(blank, ' '), blank.answer);
+  blank?.wrongOptions.length === 3 &&
+  !RESTATED.test(blank.fact.slice(blank.index + blank.answer.length)) &&
+  !mentions(filledWith(blank, ' '), blank.answer);
 
 /** What can be asked of a fact, the best first. The day that it was published is not worth asking. */
 const askable = (fact: string, { release, date }: Story, chance: Chance): Blank[] =>
@@ -64,8 +69,8 @@ function gapQuestions({ facts, read, terms }: Taught, story: Story, chance: Chan
   const specific = terms.filter(({ generic }) => !generic).slice(0, 2);
   const definitions = specific.map((term) => definitionBlank(term, chance));
   const basics = specific.filter((_, at) => !isFair(definitions[at]));
-  const shortForms = [...abbreviations].filter(([short]) =>
-    facts.some((fact) => fact.includes(short)),
+  const shortForms = [...abbreviations].filter(
+    ([short]) => !isFamiliar(short) && facts.some((fact) => fact.includes(short)),
   );
 
   ask(QUESTIONS.most, () => blanks.map(([best]) => best), story);

@@ -9,8 +9,8 @@ export interface Account {
   label?: string;
   /** Enough for a fact that names the matter, but not whose rule it is. */
   shortLabel?: string;
-  /** A true but minor fact, for a topic that is one short. */
-  spareFact?: string;
+  /** True but minor facts, for a topic that is short of them. */
+  spareFacts?: string[];
   /** The sentences of this kind of release that are not worth studying. */
   skip?: RegExp;
   /** Short forms that its readers are taken to know, with their names. */

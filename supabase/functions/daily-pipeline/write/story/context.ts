@@ -12,16 +12,33 @@ export interface Context {
   recent: Name[];
   /** The paragraph so far, with its heading. */
   before: string[];
+  /** The names in `before`. */
+  named: Name[];
   abbreviations: Abbreviations;
 }
+
+const MEMORY = 12;
+
+export const afterReading = (text: string, context: Context): Context => ({
+  ...context,
+  before: [...context.before, text].slice(-MEMORY),
+  named: [...context.named, ...namesIn(text, context.abbreviations)].slice(-MEMORY),
+});
+
+export const atNewParagraph = ({ named, recent, ...context }: Context): Context => ({
+  ...context,
+  recent: [...named, ...recent.filter(({ kind }) => !named.some((name) => name.kind === kind))],
+  before: [],
+  named: [],
+});
 
 /** The one name of a kind that can be meant. Null when there are rivals. */
 function nameInView(
   kind: string | undefined,
-  { subjects, recent, before, abbreviations }: Context,
+  { subjects, recent, named }: Context,
 ): Name | null | undefined {
   const ofKind = (names: Name[]) => names.filter((name) => name.kind === kind);
-  const near = ofKind(before.flatMap((text) => namesIn(text, abbreviations)));
+  const near = ofKind(named);
   const [name, ...rivals] = near.length > 0 ? near : ofKind([...subjects, ...recent]);
   return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
 }

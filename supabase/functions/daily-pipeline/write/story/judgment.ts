@@ -2,22 +2,23 @@ import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
 import { paragraphsOf } from '../text/paragraphs.ts';
 import { rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
-import { splitSentences } from '../text/sentences.ts';
-import { capitalise, decapitalise, isSmallWord } from '../text/words.ts';
+import { withoutDignitaries } from '../text/plain-voice.ts';
+import { splitSentences } from '../text/split.ts';
+import { capitalise, isSmallWord } from '../text/words.ts';
 import type { Account } from './account.ts';
 
 const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;
-const CASE_LINE = /^(?<parties>[^a-z\n]{2,200}? V\.? [^a-z\n]{2,200}?)\s?\d{4} INSC \d+/m;
-const BENCH_SIZES = 'single two three four five six seven eight nine'.split(' ');
+const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
+const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
 const LONGEST_HEADNOTE = 110;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>
-  CASE_LINE.test(text) && text.split(SECTION_HEADING).length > 3;
+  text.split(SECTION_HEADING).length > 3;
 
 /** One judge's opinion may be a dissent, and an argument or a lower court's view is not the law. */
 const NOT_THE_COURTS_VIEW = wordsLike(
-  `Justices? [A-Z]\\w*, authored, dissent(?:ing|ed), minority (?:opinion|view|judge?ment), argued, contended, prayed, claimed, alleged, (?:High|[Tt]rial) Court (?:had )?(?:held|found|ruled|observed), submitted that`,
+  `Justices? [A-Z]\\w*, authored, dissent(?:ing|ed), minority (?:opinion|view|judge?ment), argued, contended, prayed, claimed, alleged, (?:High|[Tt]rial) Court (?:had )?(?:held|found|\\w+ed), submitted that`,
   '',
 );
 const SEPARATE_OPINION =
@@ -27,10 +28,10 @@ const RUN_IN_HEADING =
   /(?<=[a-z)’”?\d]|[A-Z]{3})(?=(?:The|In|(?<![\dA-Z])A|It|While|Under|Justice|Chief Justice) [A-Za-z])/g;
 const PLAIN_COURT: Rewrite[] = [
   [
-    /^(?:The|A|This) (?:Division|Constitution|\w+[ -]Judges?(?: Constitution)?) Bench (?:\([\w -]+\) )?(?:of the Supreme Court ?)?(?!of)/i,
+    /^(?:The|A|This) (?:Division|Constitution|\w+[ -]Judges?(?: Constitution)?) Bench ?(?:\([\w -]+\) |of \w+ judges )?(?:of the Supreme Court ?)?(?! ?of)/i,
     'The Court ',
   ],
-  [/(?<=Court) (?:accordingly|further|therefore|thus|then)\b/g, ''],
+  [/(?<=Court|majority) (?:accordingly|further|therefore|thus|then)\b/g, ''],
   [/\b([Tt])he Supreme Court(?! of| Rules)/g, '$1he Court'],
   [/ ?\(\d{4} INSC \d+\)| of India(?<=Constitution of India)/g, ''],
   [/(?<=\))(?=\([A-Z][a-z])/g, ' '],
@@ -40,7 +41,7 @@ const PLAIN_COURT: Rewrite[] = [
 const inNameCase = (parties: string): string =>
   parties
     .toLowerCase()
-    .replace(/ @ .*?(?= v\.? |$)| \.(?= )| (?:&|and) (?:ors|anr)\b\.?/g, '')
+    .replace(/ @ .*?(?= v\.? |$)| \.(?= |$)| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g, '')
     .replace(/[a-z]+/g, (word) =>
       isSmallWord(word) && word !== 'a'
         ? word
@@ -51,12 +52,23 @@ const inNameCase = (parties: string): string =>
     .replace(/ V\.? (?:the )?(?!.* V\.? )/, ' v ');
 
 const HOLDING =
-  /\bCourt (?:\w+ ){0,2}(?:\w+ed|held|found|struck|upheld|set aside|laid)\b|\b(?:Article|Section)s? \d/;
+  /\b(?:Court|majority,?) (?:\w+ ){0,2}(?:\w+ed|held|found|struck|upheld|set aside|laid)\b|\b(?:Article|Section)s? \d/;
 
 const sentencesIn = (section: string): string[] =>
   paragraphsOf(section.replace(RUN_IN_HEADING, '\n\n•'))
     .flatMap(({ text }) => splitSentences(text))
     .map((sentence) => rewrite(sentence, PLAIN_COURT));
+
+/** Once the reasons turn to a named judge, only what they put down to the Court is the Court's. */
+function reasonsOfTheCourt(decision: string, reasons: string): string[] {
+  if (/split verdict/i.test(decision)) return [];
+  const sentences = sentencesIn(reasons.split(SEPARATE_OPINION)[0] ?? '');
+  const firstJudge = sentences.findIndex((sentence) => /\bJustices? ?[A-Z]/.test(sentence));
+  return sentences.filter(
+    (sentence, at) =>
+      firstJudge < 0 || at < firstJudge || /^The (?:Court|majority)\b/.test(sentence),
+  );
+}
 
 /** A case goes by the name of its private party. */
 const knownAs = (name: string): string =>
@@ -65,22 +77,20 @@ const knownAs = (name: string): string =>
 /** The Supreme Court's own summary of a judgment: the holding first, then the majority's reasons. */
 export function judgmentAccount({ text, publishedAt }: Release): Account {
   const { parties = '' } = CASE_LINE.exec(text)?.groups ?? {};
+  if (!parties) throw new Error('The judgment summary does not name its case.');
   const [head = '', , decision = '', reasons = ''] = text.split(SECTION_HEADING);
-  const name = capitalise(inNameCase(parties));
+  const name = capitalise(inNameCase(parties.trim()));
   const headnote = head.slice(0, head.indexOf(parties)).trim().replace(/\.$/, '');
-  const size = BENCH_SIZES[(head.split(/Question/)[0]?.match(/Justice [A-Z(]/g)?.length ?? 0) - 1];
-  const [majorityReasons = ''] = /split verdict/i.test(decision)
-    ? []
-    : reasons.split(SEPARATE_OPINION);
+  const size = BENCH_SIZE.exec(decision.slice(0, 60))?.[1]?.toLowerCase();
   const lead = `${size ? `A ${size}-judge bench of the` : 'The'} Supreme Court decided ${name} on ${spellDay(publishedAt.slice(0, 10))}.`;
 
   return {
     title:
       headnote && headnote.length <= LONGEST_HEADNOTE
-        ? `Supreme Court: ${decapitalise(headnote)}`
+        ? `Supreme Court: ${withoutDignitaries(headnote)}`
         : name,
     lead,
-    spareFact: lead,
+    spareFacts: [lead],
     label: `${knownAs(name)} case (${publishedAt.slice(0, 4)})`,
     skip: NOT_THE_COURTS_VIEW,
     paragraphs: [
@@ -89,7 +99,7 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
         isListItem: false,
         isKey: HOLDING.test(text),
       })),
-      ...sentencesIn(majorityReasons).map((text) => ({
+      ...reasonsOfTheCourt(decision, reasons).map((text) => ({
         text,
         isListItem: false,
         isBackground: !HOLDING.test(text),

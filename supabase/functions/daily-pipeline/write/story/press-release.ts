@@ -1,5 +1,5 @@
-import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { withWholeListItems } from '../text/lists.ts';
 import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { countMatches } from '../text/patterns.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
@@ -11,7 +11,8 @@ const SIGN_OFF =
 const NAMED_ISSUER =
   /^(?:Ministry|Department) of |Commission\b|^Reserve Bank|Board of India$|^Supreme Court/;
 
-const HEADER_ROW = /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/.-]*|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
+const HEADER_ROW =
+  /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
 const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
 
 /** A table run into one line can't be read safely: its columns may set the old rule beside the new. */
@@ -23,7 +24,7 @@ const isFlattenedTable = (paragraph: string): boolean =>
   );
 
 export function pressReleaseAccount({ title, text, issuer, source }: Release): Account {
-  const all = paragraphsOf(text);
+  const all = withWholeListItems(paragraphsOf(text));
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
   const paragraphs = all
     .slice(0, end < 0 ? undefined : end)
@@ -38,17 +39,16 @@ export function pressReleaseAccount({ title, text, issuer, source }: Release): A
   };
 }
 
-/** Dates a sentence by when it was said, since the thing that it tells of may be much older. */
-export function attributed(sentence: string, { issuer, text, publishedAt }: Release): string {
+/** Who said it and where, as in "the Ministry of Mines told the Lok Sabha". */
+export function attributionOf({ issuer, text }: Release): (sentence: string) => string {
   // Releases are sometimes filed under the wrong ministry.
   const isVouchedFor = NAMED_ISSUER.test(issuer) && shareIn(keywords(issuer), keywords(text)) > 0.5;
-  const speaker =
-    isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence) && !sentence.includes(issuer)
-      ? `the ${issuer.replace('&', 'and').replace(/,(?! )/g, ', ')}`
-      : undefined;
+  const name = `the ${issuer.replace('&', 'and').replace(/,(?! )/g, ', ')}`;
   const house = /\brepl(?:y|ying)\b[^.]{0,60}?\b(Lok|Rajya) ?Sabha/i.exec(text)?.[1];
-  const said = house
-    ? `${speaker ?? 'a minister'} told the ${capitalise(house.toLowerCase())} Sabha`
-    : `${speaker ?? 'an official release'} said`;
-  return sentence.replace(/\.([”"’]?)$/, `$1, ${said} on ${spellDay(publishedAt.slice(0, 10))}.`);
+  return (sentence) => {
+    const isNamed =
+      isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence) && !sentence.includes(issuer);
+    if (!house) return `${isNamed ? name : 'an official release'} said`;
+    return `${isNamed ? name : 'a minister'} told the ${capitalise(house.toLowerCase())} Sabha`;
+  };
 }

@@ -8,7 +8,7 @@ const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [H
   Corresponding, Beyond, In reality, Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
   For (?:example|instance|other), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
 const POINTS_BACK =
-  wordsLike(`(?:among|of|for|to) them, since then, that (?:year|period|date|day|right|case),
+  wordsLike(`(?<=^.{0,30})(?:among|of|for|to) them, since then, that (?:year|period|date|day|right|case),
   the (?:same(?! (?:period|month|quarter) (?:of|in|last))|said|latter|former|remaining|rest|balance(?! of| sheet)|present case),
   (?:during|in|over|for) the (?:corresponding |reporting )?(?:period|year|month|quarter|visit)(?! (?:of|from|to|between|end|last|FY|\\d|${MONTH}))`);
 const DEMONSTRATIVE =

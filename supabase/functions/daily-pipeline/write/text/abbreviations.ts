@@ -1,4 +1,4 @@
-import { isSmallWord } from './words.ts';
+import { capitalise, isSmallWord } from './words.ts';
 
 /** From a short form to the name that the release gives for it. */
 export type Abbreviations = Map<string, string>;
@@ -8,7 +8,7 @@ const LONGEST_NAME_WORDS = 14;
 
 /** Any aspirant reads these without help. */
 const FAMILIAR = new Set(
-  'AI CPI DRDO EU FDI FY GDP GST IIT IMF ISRO IT MoU MSME MSP NABARD NBFC RBI SC SEBI ST UK UN UPI US USD UT FIR CBI MW GW'.split(
+  'AI CPI DRDO EU FDI FTA WTO FY GDP GST IIT IMF ISRO IT MoU MSME MSP NABARD NBFC RBI SC SEBI ST UK UN UPI US USD UT FIR CBI MW GW'.split(
     ' ',
   ),
 );
@@ -54,16 +54,30 @@ export function abbreviationsIn(text: string): Abbreviations {
   return found;
 }
 
-/** "Long Name (LN)" as "LN". */
-export function abbreviate(text: string, abbreviations: Abbreviations): string {
-  const brief = [...abbreviations].reduce(
-    (result, [short, name]) =>
-      result.replace(`${name} (${short})`, (definition, at) =>
-        /(?<!^|: )\b[A-Z]\w* $/.test(result.slice(0, at)) ? definition : short,
-      ),
-    text,
+/** "Long Name (LN)" as "LN", unless those words are only the end of a longer name. */
+const shortened = (text: string, [short, name]: [string, string]): string =>
+  text.replace(`${name} (${short})`, (definition, at) =>
+    /(?<!^|: )\b[A-Z]\w* $/.test(text.slice(0, at)) ? definition : short,
   );
-  return brief.replace(/\b[Tt]he (?=(?:SEBI|NABARD|ISRO) [a-z])/g, '');
+
+export const abbreviate = (text: string, abbreviations: Abbreviations): string =>
+  [...abbreviations]
+    .reduce(shortened, text)
+    .replace(/\b[Tt]he (?=(?:SEBI|NABARD|ISRO) [a-z])/g, '');
+
+export const isFamiliar = (short: string): boolean => FAMILIAR.has(singular(short));
+
+const TAKES_THE =
+  /^[A-Z].*\b(?:Scheme|Mission|Programme|Yojana|Fund|Board|Commission|Committee|Council|Authority|Corporation|Agency|Institute)\b|^(?:Ministry|Department)/;
+
+/** A full name may need an article or a capital where its short form did not. */
+function inPlaceAfter(before: string, definition: string): string {
+  const opensSentence = /(?:^|[.:] )$/.test(before);
+  const needsArticle =
+    TAKES_THE.test(definition) &&
+    (opensSentence || /(?:\b(?:[Uu]nder|by|of|with)|,) $/.test(before));
+  const name = needsArticle ? `the ${definition}` : definition;
+  return opensSentence ? capitalise(name) : name;
 }
 
 /** Spells out each unfamiliar short form at its first use, and not again once `before` has. */
@@ -72,16 +86,16 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
   for (const [short, name] of abbreviations) {
     if (!text.includes(short)) continue;
     const definition = `${name} (${short})`;
-    if (before.includes(`(${singular(short)}`)) result = result.replace(definition, short);
+    if (before.includes(`(${singular(short)}`)) result = shortened(result, [short, name]);
     else if (
-      !FAMILIAR.has(singular(short)) &&
+      !isFamiliar(short) &&
       !result.includes(`(${singular(short)}`) &&
       !result.includes(name) &&
       !CHANGES_A_NUMBER.test(name)
     ) {
       result = result.replace(
-        new RegExp(`(?<![\\w(/–-])${short}(?![\\w)/–-]| \\(| \\d\\.\\d)`),
-        () => definition,
+        new RegExp(`(?<![\\w(/–-])${short}(?![\\w):/–-]| \\(| \\d\\.\\d)`),
+        (_, at: number) => inPlaceAfter(result.slice(0, at), definition),
       );
     }
   }

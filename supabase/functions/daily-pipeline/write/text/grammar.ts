@@ -1,3 +1,4 @@
+import { isEnglishWord } from './dictionary.ts';
 import { anyOf, countMatches, pattern, wordsLike } from './patterns.ts';
 
 /** The verbs of official prose. A tagger would do better, but not within the function's memory. */
@@ -37,18 +38,29 @@ const BASE = `(?:${VERBS.join('|')})`;
 export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR_PAST].join('|')})\b`;
 
 const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
-const ACTIVE_PAST_VERB = pattern()` ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
+const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) | ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
 const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
-const SUBORDINATE_CLAUSE = /\b(?:which|who|where|wherein|whether|that|if|when)\b.*?(?:,|$)/g;
+const SUBORDINATE_CLAUSE =
+  /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
 )`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
 const OPENS_WITH_PHRASE = /^(?:To|For|By|With|[A-Z][a-z]+ing(?= (?:the|of|a|an|up|and)\b)) [^,]*$/;
 const MODAL = wordsLike('shall, will, must, may, ha(?:s|ve) been', '');
 
+const AFTER_THE_SUBJECT =
+  /^(?:The|An?|Each|Every) (?:(?:\S+ ){0,9}?\(?[A-Z][\w)]*|[a-z]+(?= \w+ (?!in |for |to |with |on |at |from |across ))) ([a-z]{3,}?)(?:e?s|ed) (?!of |and |by |under )/;
+/** "Farmers who borrow seed must return it": the main verb follows the clause with no comma. */
+const VERB_AFTER_CLAUSE = pattern()`^[^,]*\b(?:who|which|that) (?:\S+ ){2,}?(?<!and |or |that |which |who )${AUXILIARY} `;
+
+/** A verb that the list lacks, known by its place and by having an -ing form. */
+const hasUnlistedVerb = (text: string): boolean =>
+  isEnglishWord(`${AFTER_THE_SUBJECT.exec(text)?.[1]}ing`);
+
 /** Whether the words have a subject and a main verb, unlike a heading or an item of a list. */
 export function isWholeSentence(text: string): boolean {
-  if (OPENS_WITH_VERB.test(text)) return false;
+  if (OPENS_WITH_VERB.test(text) || /^(?:Because|While|Although|Whereas) [^,]*$/.test(text))
+    return false;
   if (OPENS_WITH_PHRASE.test(text) && !MODAL.test(text)) return false;
   const mainClause = text.replace(/\([^()]*\) ?/g, '').replace(SUBORDINATE_CLAUSE, '');
   if (
@@ -57,7 +69,11 @@ export function isWholeSentence(text: string): boolean {
     /^(?:A|An|The|Any|Every) .* shall\b/.test(text)
   )
     return true;
-  return ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text);
+  return (
+    (ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text)) ||
+    hasUnlistedVerb(text) ||
+    VERB_AFTER_CLAUSE.test(text)
+  );
 }
 
 const HEADLINE_VERB = pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`;

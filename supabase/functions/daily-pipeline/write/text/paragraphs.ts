@@ -16,7 +16,7 @@ const ITEM_LETTER =
   /\(?(?:[a-z]|[ivx]{1,5}[a-z]?)[.)](?![a-z]\.)|\(\d{1,2}[A-Za-z]?\)|\d{1,2}\)|[o*–-](?= )/;
 const PARAGRAPH_NUMBER =
   /\d{1,3}[A-Z]{0,2}(?:\.\d{1,2})*\.(?!\d)|\d{1,3}[A-Z]?(?:\.\d{1,2}|\(\w{1,4}\))+(?= [A-Z“"])|(?:[A-Z]|[IVX]{2,4})\.\d?(?= )/;
-const ITEM_MARKER = pattern()`^[“"‘]?(?:${BULLET}|${ITEM_LETTER})`;
+const ITEM_MARKER = pattern()`^[“"‘]?(?:${BULLET}|${ITEM_LETTER}|(?:\d+\.){2,} )`;
 const MARKERS = pattern()`^(?:[“"‘]?(?:${BULLET}|${ITEM_LETTER}|${PARAGRAPH_NUMBER})(?! ?(?:[Ll]akh|[Cc]rore|[GM]W|LMT))\s*)+`;
 const PAGE_NUMBER = /^Page \d+ of \d+$/;
 const SENTENCE_END = /(?<!\b(?:Rs|Dr|Smt|No|Mr|Prof|viz))[.?!:][”"’]?$/;

@@ -1,7 +1,3 @@
-import { shiftDay, type Day } from '../../../_shared/study/days.ts';
-import { spellDay } from '../../check/dates.ts';
-import { PAST_VERB } from './grammar.ts';
-import { FULL_DATE } from './house-style.ts';
 import { anyOf, pattern, rewrite, type Rewrite } from './patterns.ts';
 import { capitalise } from './words.ts';
 
@@ -92,7 +88,7 @@ const ORNAMENTS: Rewrite[] = [
   ],
   [pattern()`, (?:thereby |further )?${FLOURISH} \D*$`, '.'],
   ...PRAISING_WORDS,
-  [/(?<!but|as|,) also\b(?! known| called)/, ''],
+  [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
   [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
   [/\s+/g, ' '],
@@ -117,40 +113,6 @@ export function reportedClaim(sentence: string): string | undefined {
   return TRAILING_ATTRIBUTION.test(sentence)
     ? sentence.replace(TRAILING_ATTRIBUTION, '.')
     : undefined;
-}
-
-const NOWADAYS =
-  /^Today,? (?=.*\b(?:is|are|has|have|stands?)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|ha(?:s|ve) (?!\w+ed\b)))/;
-const RELATIVE_DAY =
-  /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
-const UP_TO_NOW =
-  /\b(?:(?<!in )so far(?! as)|till (?:date|now)|as o[nf] (?:date|now)|(?<!up[ -])to date)\b/i;
-const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
-
-/** "Today" becomes a date where it dates an event, and goes where it only means "nowadays". */
-export function withRealDates(sentence: string, publishedOn: Day): string {
-  const month = spellDay(publishedOn).replace(/^\d+ /, '');
-  const text = sentence
-    .replace(NOWADAYS, '')
-    .replace(UP_TO_NOW, /\b20\d\d\b/.test(sentence) ? '$&' : `as of ${month}`);
-  const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
-  if (!phrase) return text;
-  const date = spellDay(shiftDay(publishedOn, DAYS_AWAY[word.toLowerCase()] ?? 0));
-  if (text.includes(date)) return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?)?`, '');
-  if (pattern()`\b(?:till|until|from|as o[nf]) ${word}`.test(text))
-    return text.replace(phrase, date);
-  if (pattern()`\b(?:of|for) ${word}`.test(text)) return text;
-  if (!PAST_VERB.test(text) && !/\b(?:was|were|will|\w+ed)\b/.test(text))
-    return text.replace(` ${phrase}`, '');
-  if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
-    return text.replace(phrase, `as of ${date}`);
-  return text
-    .replace(/^([^,]*), (?=today\.$)/, '$1 ')
-    .replace(phrase, `on ${date}`)
-    .replace(
-      pattern()`(?:ha(?:s|ve) (on ${FULL_DATE})|(on ${FULL_DATE}) ha(?:s|ve)) (?=\w+ed\b)`,
-      '$1$2 ',
-    );
 }
 
 /** A sentence without honorifics, praise, or the words that tied it to the one before. */

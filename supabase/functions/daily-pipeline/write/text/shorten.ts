@@ -22,7 +22,7 @@ const AFTER_THE_EVENT =
   /(?<=\b(?:approved|launched|notified|signed)\b.{0,200}(?:\d{4}|\d{4}-\d\d)),? for (?!(?:the |a )?(?:period|year|first))| in the States(?:\/UTs?)? of (?:[^,]+, ){3}/;
 const ADDED_CLAUSE = pattern(
   'g',
-)`, ${AFTERTHOUGHT} |;(?= [a-z]+,? [a-z]+ )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;
+)`, ${AFTERTHOUGHT} |;(?= (?:the|it|this|\w+ly,|however,) )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;
 /** An aside between a subject and its verb. */
 const ASIDE =
   /,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:an?|which|while|in (?:collaboration|consultation|coordination) with) [^,\d]{10,},(?= (?:is|are|was|were|has|have|will|[a-z]+(?:ed|s) (?:the|an?)) )/;
@@ -39,7 +39,8 @@ const CONDITION = wordsLike(
 );
 const PERIOD = /\b(?:19|20)\d\d\b/;
 /** A verb straight after a comma belongs to the main clause, so what came before was an aside. */
-const MAIN_CLAUSE_RESUMES = /, (?:is|are|was|were|has|have|shall|will|must|\w+s the)\b/;
+const MAIN_CLAUSE_RESUMES =
+  /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed))\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
 const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
   (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, potential, powers?, \\w+ility, capacity,
@@ -60,10 +61,10 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   losesWhatMoneyIsFor: (kept, cut) =>
     /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !kept.includes('outlay'),
   losesWhatRuleIsFor: (kept, cut) =>
-    cut.startsWith(' ') && /\b(?:shall|must|should|held|ruled|observed|noted)\b/.test(kept),
+    cut.startsWith(' ') && /\b(?:shall|must|may|should|held|ruled|observed|noted)\b/.test(kept),
   losesObject: (kept, cut) =>
     cut.startsWith(' to ') &&
-    /\b(?:directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(
+    /ed$|\b(?:directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(
       kept,
     ),
   losesVerb: (_, cut) =>

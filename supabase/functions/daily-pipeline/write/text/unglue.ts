@@ -4,7 +4,7 @@ import { isFunctionWord } from './words.ts';
 
 const LONGEST_GLUED_PAIR = 32;
 const SUFFIX =
-  /^(?:less|fully|down|ability|able|ness|ships?|hood|wise|wide|ions?|ally|ants?|led|red|ted|[spt]ing|hold(?:er)?s?|lines?|sheets?|works?)$/;
+  /^(?:less|or|fully|down|ability|able|ness|ships?|hood|wise|wide|ions?|ally|ants?|led|red|ted|[spt]ing|hold(?:er)?s?|lines?|sheets?|works?)$/;
 const PREFIX =
   /^(?:under|over|inter|micro|multi|non|sub|out|pro|con|dis|mis|per|agro|bio|eco|geo)$/i;
 const NEVER_IN_A_WORD =

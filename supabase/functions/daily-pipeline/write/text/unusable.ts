@@ -12,6 +12,8 @@ const NOT_FOR_STUDY = {
     /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|shall|have|would|will|[a-z]+ed)\b/,
   speech:
     /\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
+  rollCall:
+    /(?:\b(?:Chair(?:man|person)|Director|Secretary|CEO|CMD|Commissioner|Ambassador)\b(?<=, (?:\w+ ){0,2}\w+).*){2}/,
   politics:
     /\bModi [Gg]overnment|\b(?:previous|earlier|past) governments?\b|\b[Oo]pposition\b|\bBJP\b/,
   signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
@@ -24,10 +26,10 @@ const NOT_FOR_STUDY = {
   runOn:
     /^[^:]{0,45}\b[a-z]+: [A-Z]|[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
   brokenList:
-    /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^(]*:[^(]*:(?!\d)/,
+    /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^(]*:(?!\d)[^(]*:(?!\d)/,
   pointsElsewhere:
     wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following,
-    (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated) (?:below|above), the above, above[- ]mentioned,
+    (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,4} (?:below|above)(?! \\S*\\d), the above, above[- ]mentioned,
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     available (?:at|on) .*(?:website|link), ibid, herein\\w*, supra, vide`),
   ceremony:

@@ -16,6 +16,8 @@ const OFFICIAL_FILLER = new Set(
   central parliament question status implementation update shri new press release`.split(/\s+/),
 );
 
+const MEANINGLESS = SMALL_WORDS.union(GRAMMAR_WORDS).union(OFFICIAL_FILLER);
+
 /** The words that a headline leaves in lower case. */
 export const isSmallWord = (word: string): boolean => SMALL_WORDS.has(word.toLowerCase());
 
@@ -37,7 +39,7 @@ export function keywords(text: string): Set<string> {
   const words = text.toLowerCase().match(/[a-z]{3,}/g) ?? [];
   return new Set(
     words
-      .filter((word) => !isFunctionWord(word) && !OFFICIAL_FILLER.has(word))
+      .filter((word) => !MEANINGLESS.has(word))
       .map((word) => word.replace(/(?<=...)(?:ing|ed|es|s|e)$/, '').slice(0, 7)),
   );
 }

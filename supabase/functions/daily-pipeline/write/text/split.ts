@@ -1,15 +1,17 @@
 import { DefaultAbbrMarkerOptions, split } from 'sentence-splitter';
 
 const { language } = DefaultAbbrMarkerOptions;
-const OFFICIAL_ABBREVIATIONS =
-  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Pte. Pty. Ltd. Govt. Retd. approx. v. vs. sq. Anr. Ors. M/s. H.E.'.split(
+/** Short forms that always have a name or a number after them. */
+const NEVER_LAST =
+  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Pte. Pty. Govt. Retd. v. vs. sq. M/s.'.split(
     ' ',
   );
 const OPTIONS = {
   AbbrMarker: {
     language: {
       ...language,
-      ABBREVIATIONS: [...language.ABBREVIATIONS, ...OFFICIAL_ABBREVIATIONS],
+      ABBREVIATIONS: [...language.ABBREVIATIONS, 'Ltd.', 'approx.', 'Anr.', 'Ors.'],
+      PREPOSITIVE_ABBREVIATIONS: [...language.PREPOSITIVE_ABBREVIATIONS, ...NEVER_LAST],
     },
   },
 };

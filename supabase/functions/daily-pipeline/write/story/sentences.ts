@@ -1,0 +1,125 @@
+import { claimsMissingFrom } from '../../check/claims.ts';
+import { figuresMissingFrom } from '../../check/figures.ts';
+import type { Release } from '../../types.ts';
+import type { Abbreviations } from '../text/abbreviations.ts';
+import { spellNumericDates } from '../text/house-style.ts';
+import { isHeading, runInHeadingOf } from '../text/paragraphs.ts';
+import { inPlainVoice, reportedClaim } from '../text/plain-voice.ts';
+import { withRealDates } from '../text/real-dates.ts';
+import { splitSentences } from '../text/split.ts';
+import { isUsable } from '../text/unusable.ts';
+import { keywords, shareIn } from '../text/words.ts';
+import type { Account } from './account.ts';
+import {
+  afterReading,
+  atNewParagraph,
+  borrowsScope,
+  type Context,
+  schemeOf,
+  withNames,
+} from './context.ts';
+import { type Name, namesIn } from './names.ts';
+import { leansOnPrevious } from './references.ts';
+
+export interface Sentence {
+  /** As it reads straight after the sentence before it. */
+  inContext: string;
+  /** With names in place of "the scheme" and the like, where they are certain. */
+  text: string;
+  /** Its place among all the release's sentences, usable or not. */
+  place: number;
+  leansOnPrevious: boolean;
+  /** The scheme of its paragraph, or else of the title. Null when it could be one of several. */
+  scheme: Name | null | undefined;
+  opensParagraph: boolean;
+  /** In a list or under a heading, either of which may limit what it applies to. */
+  isListItem: boolean;
+  isBackground?: boolean;
+  isKey?: boolean;
+  /** From a speech, where most sentences are opinion. */
+  isSpoken: boolean;
+}
+
+const LONGEST_SENTENCE_CHARACTERS = 1000;
+
+function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
+  const isInTitle = (name = '') => shareIn(keywords(name), keywords(title)) >= 0.6;
+  return paragraphs
+    .filter(({ text }) => /[.:]$/.test(text))
+    .slice(0, 2)
+    .flatMap(({ text }) => namesIn(text, abbreviations))
+    .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)));
+}
+
+/** Stricter than the topic checks, as the day of a date must be in the release as a numeral too. */
+function faithfulTo(release: Release): (text: string) => boolean {
+  const missingNumerals = figuresMissingFrom(
+    `${release.title} | ${release.text} | ${release.publishedAt.slice(0, 10)}`,
+  );
+  const missingClaims = claimsMissingFrom([release]);
+  return (text) => missingNumerals(text).length === 0 && missingClaims(text).length === 0;
+}
+
+function isInsideQuotation(sentence: string, paragraph: string): boolean {
+  const start = paragraph.indexOf(sentence);
+  const before = paragraph.slice(0, start);
+  return before.lastIndexOf('“') > before.lastIndexOf('”') && paragraph.includes('”', start);
+}
+
+/** Reads an account in order, as a person would, and keeps the sentences that can be studied. */
+export function sentencesOf(
+  account: Account,
+  release: Release,
+  abbreviations: Abbreviations,
+): Sentence[] {
+  const isFaithful = faithfulTo(release);
+  const inPlainWords = (text: string) =>
+    spellNumericDates(
+      inPlainVoice(withRealDates(text, release.publishedAt.slice(0, 10))),
+      isFaithful,
+    );
+  const subjects = subjectsOf(account, abbreviations);
+  let context: Context = { subjects, abbreviations, recent: [], before: [], named: [] };
+  let place = 0;
+  const startSection = (heading: string) => {
+    context = afterReading(heading, atNewParagraph(context));
+    place++;
+  };
+  const sentences: Sentence[] = [];
+
+  for (const { text: paragraph, ...marks } of account.paragraphs) {
+    if (isHeading(paragraph)) {
+      startSection(paragraph);
+      continue;
+    }
+    let [isSpoken, isListItem] = [false, marks.isListItem];
+    for (const [at, whole] of splitSentences(paragraph).entries()) {
+      const heading = runInHeadingOf(whole, release);
+      if (heading) startSection(heading);
+      place++;
+      if (whole.length > LONGEST_SENTENCE_CHARACTERS || isInsideQuotation(whole, paragraph))
+        continue;
+
+      const original = whole.slice(heading.length);
+      const claim = reportedClaim(original);
+      const inContext = inPlainWords(claim ?? original);
+      const text = withNames(inContext, context);
+      const leans = place > 1 && (leansOnPrevious(text) || borrowsScope(text, context));
+      isSpoken ||= claim !== undefined;
+      isListItem ||= heading !== '';
+      context = afterReading(text, context);
+      if (!isUsable(inContext) || account.skip?.test(original) || !isFaithful(text)) continue;
+
+      const standing = {
+        place,
+        leansOnPrevious: leans,
+        opensParagraph: at === 0 && !heading,
+        isListItem,
+        isSpoken,
+      };
+      sentences.push({ ...marks, ...standing, inContext, text, scheme: schemeOf(context) });
+    }
+    context = atNewParagraph(context);
+  }
+  return sentences;
+}

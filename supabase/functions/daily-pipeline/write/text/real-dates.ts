@@ -1,0 +1,39 @@
+import { shiftDay, type Day } from '../../../_shared/study/days.ts';
+import { spellDay } from '../../check/dates.ts';
+import { PAST_VERB } from './grammar.ts';
+import { FULL_DATE } from './house-style.ts';
+import { pattern } from './patterns.ts';
+
+const NOWADAYS =
+  /^Today,? (?=.*\b(?:is|are|has|have|stands?)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|ha(?:s|ve) (?!\w+ed\b)))/;
+const RELATIVE_DAY =
+  /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
+const UP_TO_NOW =
+  /\b(?:(?<!in )so far(?! as)|till (?:date|now)|as o[nf] (?:date|now)|(?<!up[ -])to date)\b/i;
+const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
+
+/** "Today" becomes a date where it dates an event, and goes where it only means "nowadays". */
+export function withRealDates(sentence: string, publishedOn: Day): string {
+  const month = spellDay(publishedOn).replace(/^\d+ /, '');
+  const text = sentence
+    .replace(NOWADAYS, '')
+    .replace(UP_TO_NOW, /\b20\d\d\b/.test(sentence) ? '$&' : `as of ${month}`);
+  const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
+  if (!phrase) return text;
+  const date = spellDay(shiftDay(publishedOn, DAYS_AWAY[word.toLowerCase()] ?? 0));
+  if (text.includes(date)) return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?)?`, '');
+  if (pattern()`\b(?:till|until|from|[Aa]s o[nf]) ${word}`.test(text))
+    return text.replace(phrase, date);
+  if (pattern()`\b(?:of|for|in) ${word}`.test(text)) return text;
+  if (word.endsWith('oday') && !PAST_VERB.test(text) && !/\b(?:was|were|\w+ed)\b/.test(text))
+    return text.replace(` ${phrase}`, '');
+  if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
+    return text.replace(phrase, `as of ${date}`);
+  return text
+    .replace(/^([^,]*), (?=today\.$)/, '$1 ')
+    .replace(phrase, `on ${date}`)
+    .replace(
+      pattern()`(?:ha(?:s|ve) (on ${FULL_DATE})|(on ${FULL_DATE}) ha(?:s|ve)) (?=\w+ed\b)`,
+      '$1$2 ',
+    );
+}

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { secondClause, shorterForms } from './shorten.ts';
+
+Deno.test('an opening purpose and an afterthought can go', () => {
+  const forms = shorterForms(
+    'To ease the lives of hill farmers, the Centre has opened 40 cold stores in the north, thereby cutting waste.',
+  );
+  assert.equal(forms.at(-1), 'The Centre has opened 40 cold stores in the north.');
+});
+
+Deno.test('no cut loses a condition, period, scheme, purpose, object or verb', () => {
+  for (const sentence of [
+    'A bank may lend up to ₹5 lakh without any security, which is allowed only for crop loans.',
+    'The railways have built 900 bridges across the northern plains, including 40 long ones, during 2024-25.',
+    'The States have so far built 900 rural roads and bridges, including 40 long ones, under HARIT.',
+    'The Commission has recommended a grant of ₹700 crore for towns to improve their clinics.',
+    'The Centre has written to all the States and has asked them to ensure prompt payment.',
+    'A rich donor in a closely fought election has a greater ability to support a party.',
+    'The old terms of bail were too harsh and milder ones, such as a weekly visit, can be set.',
+    'The exchanges have changed their hours and from now on are permitted to provide a window.',
+  ]) {
+    assert.deepEqual(shorterForms(sentence), [sentence]);
+  }
+});
+
+Deno.test('a second clause stands alone only when the first sets no scope', () => {
+  const clauses =
+    'the panel voted to keep its lending rate at 5%, and the rate on its overnight deposits remains at 4% for now.';
+  assert.equal(
+    secondClause(`Today ${clauses}`),
+    'The rate on its overnight deposits remains at 4% for now.',
+  );
+  assert.equal(secondClause(`For small banks, ${clauses}`), undefined);
+});
