@@ -42,11 +42,19 @@ function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Da
   const unrevised = held.filter(({ lastRatedOn }) => lastRatedOn < stretchStart);
   const revised = held.filter(({ lastRatedOn }) => lastRatedOn >= stretchStart);
 
-  const room = MOVED_A_DAY * Math.min(BRING_FORWARD_DAYS, daysBetween(firstDay, capDay));
-  const forward = unrevised.splice(0, Math.min(room, held.length - MOVED_A_DAY));
-  for (let daysBefore = 1; forward.length > 0; daysBefore++) {
-    place(calendar, shiftDay(capDay, -daysBefore), forward.splice(-MOVED_A_DAY));
-  }
+  // Carried reviews have first call on a day's 15, so that a gap and the cap never pile up together.
+  const freePlaces = Array.from({ length: BRING_FORWARD_DAYS }, (_, index) =>
+    shiftDay(stretchStart, index),
+  ).flatMap((day) => {
+    const placesSoFar = MOVED_A_DAY * (daysBetween(firstDay, day) + 1);
+    return Array.from(
+      { length: Math.min(MOVED_A_DAY, placesSoFar - calendar.carried.length) },
+      () => day,
+    );
+  });
+  const excess = Math.min(freePlaces.length, unrevised.length, held.length - MOVED_A_DAY);
+  for (const day of freePlaces.slice(freePlaces.length - excess))
+    place(calendar, day, unrevised.splice(0, 1));
 
   const rest = unrevised.concat(revised);
   place(calendar, capDay, rest.splice(0, MOVED_A_DAY));
@@ -75,13 +83,13 @@ export function layOut(
   const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [] };
   const held: Review[] = [];
   for (const review of reviews) {
-    if (isHeldByCap(review, capDay)) (isCapAhead ? held : calendar.carried).push(review);
+    if (isHeldByCap(review, capDay)) held.push(review);
     else if (review.dueOn < firstDay) calendar.carried.push(review);
     else place(calendar, review.dueOn, [review]);
   }
   const lastDay = capDay && today > capDay ? examDate : capDay;
   calendar.ifTimeAllows = placeCarried(calendar, firstDay, lastDay).concat(
-    isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : [],
+    isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held,
   );
   return calendar;
 }

@@ -103,11 +103,17 @@ describe('with the exam 5 days away', () => {
     expect(first.ifTimeAllows).toHaveLength(390);
     for (const today of [0, 1, 2, 3, 4, 5].map(day)) {
       const { portion } = plan(all, { ...exam, today });
-      expect(portion).toHaveLength(15);
+      expect(portion).toHaveLength(today <= day(3) ? 15 : 0);
       all = rate(all, portion, 'good', today);
       expect(plan(all, { ...exam, today }).aFewMore).toHaveLength(15);
     }
-    expect(all.filter(({ ratings }) => ratings.length === 5)).toHaveLength(90);
+    expect(all.filter(({ ratings }) => ratings.length === 5)).toHaveLength(60);
+  });
+
+  test('carried topics and brought-forward ones share a day’s 15', () => {
+    const mixed = plan([...carried(20), ...dueAfterExam(450)], exam);
+    expect(mixed.portion).toEqual(carried(15).map(({ id }) => id));
+    expect(counts(mixed)).toEqual({ [day(1)]: 15, [day(2)]: 15, [day(3)]: 15 });
   });
 
   test('clearing or passing the date puts every topic back on its own day', () => {
