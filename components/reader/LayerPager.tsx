@@ -51,9 +51,22 @@ export function LayerPager({
   const width = useSharedValue(1);
   useEffect(() => position.set(withTiming(layer, SETTLE)), [layer, position]);
 
+  const isSwiping = useSharedValue(false);
+
+  // A browser ends a drag of the mouse with a click, which must not press what the swipe began on.
+  const ignoreClickAfterSwipe = (view: View | null) => {
+    if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return undefined;
+    const listener = (click: MouseEvent) =>
+      isSwiping.get() && click.detail > 0 && click.stopPropagation();
+    view.addEventListener('click', listener, true);
+    return () => view.removeEventListener('click', listener, true);
+  };
+
   const swipe = Gesture.Pan()
     .activeOffsetX([-14, 14])
     .failOffsetY([-12, 12])
+    .onBegin(() => isSwiping.set(false))
+    .onStart(() => isSwiping.set(true))
     .onUpdate(({ translationX }) =>
       position.set(clamp(layer - translationX / width.get(), 0, LAST_LAYER)),
     )
@@ -72,11 +85,13 @@ export function LayerPager({
         onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
         style={styles.pager}
       >
-        {EVERY_LAYER.map((page) => (
-          <Page key={page} of={page} layer={layer} position={position}>
-            {renderPage(page)}
-          </Page>
-        ))}
+        <View ref={ignoreClickAfterSwipe}>
+          {EVERY_LAYER.map((page) => (
+            <Page key={page} of={page} layer={layer} position={position}>
+              {renderPage(page)}
+            </Page>
+          ))}
+        </View>
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { type ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -14,6 +14,7 @@ import {
   type Layer,
   type Topic,
 } from '@/lib/topics/topic';
+import { TOUCH_TARGET } from '@/lib/theme/theme';
 import { useKeys } from '@/lib/use-keys';
 import { selectHasFullAccess } from '@/store/account-state';
 import { LayerPage } from './LayerPage';
@@ -38,6 +39,8 @@ interface Props {
 export function Layers({ topic, layer, onChange, note, ending, alwaysShowsEnding }: Props) {
   const account = useAccount();
   const scroller = useRef<ScrollView>(null);
+  // With large text the tabs take several rows, and pinning them would leave no room to read.
+  const [areTabsWrapped, setTabsWrapped] = useState(false);
   const control = { layer, onChange, position: useSharedValue<number>(layer) };
   const isAtEnd = layer >= (useAccountState(selectHasFullAccess) ? LAST_LAYER : LAST_FREE_LAYER);
   const move = (step: number) => onChange(EVERY_LAYER[layer + step] ?? layer);
@@ -52,7 +55,11 @@ export function Layers({ topic, layer, onChange, note, ending, alwaysShowsEnding
 
   return (
     <>
-      <Body ref={scroller} stickyHeaderIndices={[1]} contentContainerStyle={styles.body}>
+      <Body
+        ref={scroller}
+        stickyHeaderIndices={areTabsWrapped ? [] : [1]}
+        contentContainerStyle={styles.body}
+      >
         <Column gap={0}>
           <TopicHeader topic={topic} />
           {note && (
@@ -61,7 +68,13 @@ export function Layers({ topic, layer, onChange, note, ending, alwaysShowsEnding
             </Text>
           )}
         </Column>
-        <LayerTabs {...control} />
+        <View
+          onLayout={({ nativeEvent }) =>
+            setTabsWrapped(nativeEvent.layout.height >= 2 * TOUCH_TARGET)
+          }
+        >
+          <LayerTabs {...control} />
+        </View>
         <LayerPager
           {...control}
           renderPage={(page) => <LayerPage layer={page} text={topic.text} />}

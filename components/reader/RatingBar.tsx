@@ -42,7 +42,7 @@ export function RatingBar({ heading }: { heading: Heading }) {
   return (
     <Column gap={8}>
       <Text variant="small" tone="secondary" isCentred>
-        {history ? 'How well did you recall it?' : 'How well will you recall it?'}
+        Rate your recall
       </Text>
       <ErrorText message={failure} />
       {/* In pairs, so that large text gives two even rows. */}

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
+import { EmptyState } from '@/components/ui/Notice';
 import { Body, Footer, Header } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccountState } from '@/lib/account/use-account';
@@ -18,7 +19,6 @@ export function SessionEnd({ done }: { done: SessionCard[] }) {
       <Body tabIndex={0}>
         <Header
           title={covered.length > 0 ? 'That’s all for this session' : 'Nothing is waiting just now'}
-          below={nextWindow ?? 'Come back whenever it suits you.'}
         />
         {covered.length > 0 && (
           <Section label="What you covered">
@@ -32,6 +32,7 @@ export function SessionEnd({ done }: { done: SessionCard[] }) {
             </Card>
           </Section>
         )}
+        <EmptyState icon="clock-o" title={nextWindow ?? 'Come back whenever it suits you'} />
       </Body>
       <Footer>
         <Button label="Done" onPress={goBack} />

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLUMN, HAIRLINE, RADIUS, usePalette } from '@/lib/theme/theme';
 
 const TABS = [
-  { name: 'index', title: 'Today', icon: 'sun-o' },
+  { name: 'index', title: 'Today', icon: 'newspaper-o' },
   { name: 'revise', title: 'Revise', icon: 'refresh' },
   { name: 'test', title: 'Test', icon: 'check-square-o' },
   { name: 'search', title: 'Search', icon: 'search' },

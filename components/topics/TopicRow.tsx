@@ -1,3 +1,4 @@
+import type { ExamId } from '@study/exams';
 import { memo } from 'react';
 import { CardButton } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -6,7 +7,6 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { openTopic } from '@/lib/navigation';
 import { type Heading, shownPlacement } from '@/lib/topics/topic';
-import type { ExamId } from '@study/exams';
 
 const IMPORTANCE = { 1: 'Good to know', 2: 'Important', 3: 'High importance' };
 
@@ -31,24 +31,18 @@ export const TopicRow = memo(function TopicRow({
         <Column fills gap={7}>
           <Row wraps gap={6}>
             <Pill label={subject} />
-            {importance === 3 ? (
-              <Pill tone="important" label={IMPORTANCE[3]} />
-            ) : (
-              <Text variant="tiny" tone="muted">
-                {IMPORTANCE[importance]}
-              </Text>
-            )}
-            {heading.isSample && <Pill tone="info" label="Sample" />}
+            {importance === 3 && <Pill tone="important" label={IMPORTANCE[3]} />}
+            <Text variant="tiny" tone="muted">
+              {[importance < 3 && IMPORTANCE[importance], heading.isSample && 'Sample']
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
           </Row>
           <Text isStrong tone={isRead ? 'secondary' : 'text'}>
             {heading.title}
           </Text>
         </Column>
-        <Icon
-          name={isRead ? 'check-circle' : 'angle-right'}
-          tone={isRead ? 'done' : 'muted'}
-          size={isRead ? 22 : 18}
-        />
+        {isRead && <Icon name="check-circle" tone="done" size={22} />}
       </Row>
     </CardButton>
   );

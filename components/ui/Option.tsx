@@ -36,9 +36,15 @@ export function Option({ label, detail, isChosen, verdict, onPress }: Props) {
       ]}
     >
       <Row gap={12}>
-        <Icon name={mark?.icon ?? 'circle-o'} tone={mark?.tone ?? 'muted'} size={20} />
+        <Icon
+          name={mark?.icon ?? 'circle-o'}
+          tone={mark?.tone ?? (onPress ? 'muted' : 'hairline')}
+          size={20}
+        />
         <Column fills gap={2}>
-          <Text isStrong={!!detail}>{label}</Text>
+          <Text isStrong={!!detail} tone={onPress || verdict ? 'text' : 'muted'}>
+            {label}
+          </Text>
           {detail && (
             <Text variant="small" tone="secondary">
               {detail}

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type Tone, TYPE, usePalette } from '@/lib/theme/theme';
+import { DISPLAY_GROWTH, type Tone, TYPE, usePalette } from '@/lib/theme/theme';
 
 export interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -23,6 +23,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={'fontFamily' in TYPE[variant] ? DISPLAY_GROWTH : undefined}
       {...rest}
       style={[
         styles.base,

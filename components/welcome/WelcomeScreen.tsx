@@ -36,7 +36,7 @@ export function WelcomeScreen() {
             Exam Current Affairs
           </Text>
           <Text variant="question" level={1}>
-            The news your exam will ask about.
+            The news that matters for your exam.
           </Text>
           <Text tone="secondary">
             A few topics a day, each brought back before you forget it. It works with no signal.

@@ -61,8 +61,9 @@ export const HAIRLINE = 0.5;
 export const COLUMN = { dialog: 440, reading: 600, wide: 900 };
 export const RADIUS = { pill: 6, chip: 10, control: 14, card: 18, hero: 22, dialog: 24 };
 
-// Browsers scale rem with the user's text size. React Native for Web passes the unit through.
-const rem = (size: number) => `${size / 16}rem` as unknown as number;
+// React Native for Web passes CSS lengths through, and browsers scale rem with the user's text size.
+const css = (length: string) => length as unknown as number;
+const rem = (size: number) => css(`${size / 16}rem`);
 
 /** A font size or line height. Phones scale these by themselves. */
 const fontUnit = (size: number) => (Platform.OS === 'web' ? rem(size) : size);
@@ -75,12 +76,20 @@ const sized = (size: number, lineHeight: number) => ({
   fontSize: fontUnit(size),
   lineHeight: fontUnit(lineHeight),
 });
-const serif = { fontFamily: Platform.select({ web: `${SERIF}, Georgia, serif`, default: SERIF }) };
+/** Display sizes grow less than body text, as the systems' own do, so that a word fits a line. */
+export const DISPLAY_GROWTH = 1.5;
+const displayUnit = (size: number) =>
+  Platform.OS === 'web' ? css(`min(${rem(size)}, ${size * DISPLAY_GROWTH}px)`) : size;
+const serif = (size: number, lineHeight: number) => ({
+  fontFamily: Platform.select({ web: `${SERIF}, Georgia, serif`, default: SERIF }),
+  fontSize: displayUnit(size),
+  lineHeight: displayUnit(lineHeight),
+});
 
 export const TYPE = {
-  question: { ...serif, ...sized(33, 39), letterSpacing: -0.6 },
-  title: { ...serif, ...sized(26, 32), letterSpacing: -0.4 },
-  headline: { ...serif, ...sized(19, 25) },
+  question: { ...serif(33, 39), letterSpacing: -0.6 },
+  title: { ...serif(26, 32), letterSpacing: -0.4 },
+  headline: serif(19, 25),
   hero: { ...sized(19, 25), fontWeight: '600' },
   reading: sized(17, 27),
   body: sized(15, 21),
