@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { resolve } from 'node:path';
 import sirv from 'sirv';
 import { generateSW } from 'workbox-build';
 import type { LocalSupabase } from './local-supabase';
@@ -24,8 +25,12 @@ export const expo = (args: string[], settings: Environment) =>
   });
 
 /** The production web app, with a service worker so that it reloads with no connection. */
-export async function buildWeb(folder: string, settings: Environment): Promise<void> {
-  await expo(['export', '--platform', 'web', '--output-dir', folder], { CI: '1', ...settings });
+export async function buildWeb(output: string, settings: Environment, project = '.') {
+  const folder = resolve(project, output);
+  await expo(['export', project, '--platform', 'web', '--output-dir', folder], {
+    CI: '1',
+    ...settings,
+  });
   const page = `${folder}/index.html`;
   writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${REGISTER_WORKER}</body>`));
   await generateSW({
