@@ -27,7 +27,7 @@ export const expo = (args: string[], settings: Environment) =>
 /** The production web app, with a service worker so that it reloads with no connection. */
 export async function buildWeb(output: string, settings: Environment, project = '.') {
   const folder = resolve(project, output);
-  await expo(['export', project, '--platform', 'web', '--output-dir', folder], {
+  await expo(['export', '--platform', 'web', '--output-dir', folder, resolve(project)], {
     CI: '1',
     ...settings,
   });
