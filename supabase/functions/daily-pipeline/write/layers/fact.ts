@@ -9,7 +9,7 @@ import { capitalise, keywords, shareIn } from '../text/words.ts';
 
 /** True on the day, but a fact is drilled for months. */
 const GOES_STALE = wordsLike(
-  '(?:this|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, next \\w+ days, years ago',
+  '(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, next \\w+ days, years ago',
 );
 const RUNNING_TOTAL =
   /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
@@ -26,13 +26,15 @@ export const PROPER_NAME =
 
 /** The name that a title is about: all of a short title, or the start of a headline. Never a slogan or a person. */
 function matterOf(title: string): string | undefined {
-  const [start = ''] = title.replace(HEADLINE_FRAME, '').split(/: (?=[a-z])/);
+  const [start = ''] = (headlineHasVerb(title) ? title : title.replace(HEADLINE_FRAME, '')).split(
+    /: (?=[a-z])/,
+  );
   const isPhrase = countWords(start) <= 8 && !headlineHasVerb(start);
   const matter = isPhrase ? start : (LEADING_NAME.exec(start)?.[0].trim() ?? '');
   const isName =
     /[A-Z]\S*[A-Z]|\d{4}/.test(matter) ||
     (/ [A-Z]\w+$/.test(matter) && matter.split(' ').some(isEnglishWord));
-  return isName ? matter : undefined;
+  return isName && !/, [a-z]/.test(matter) ? matter : undefined;
 }
 
 /** What to put before a sentence so that it names its subject: nothing, a name, or null if unsure. */

@@ -43,8 +43,8 @@ export function leadsOf(story: Story): { text: string; sentence?: Sentence }[] {
   // The date is that of the saying, since what a sentence tells of may be much older.
   const attributed = (form: string) =>
     capitalise(form.replace(`As of ${story.month}, `, '')).replace(
-      /\.([”"’]?)$/,
-      (_, quote) => `${quote}, ${attribution(form)} on ${story.date}.`,
+      /(?:(?<=etc\.)|(?<!etc)\.([”"’]?))$/,
+      (_, quote = '') => `${quote}, ${attribution(form)} on ${story.date}.`,
     );
   return story.sentences
     .slice(0, CANDIDATES)

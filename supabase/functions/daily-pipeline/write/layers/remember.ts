@@ -8,15 +8,14 @@ import type { Read } from './read.ts';
 import { figuresIn, substanceIn, waffleIn, worthOf } from './worth.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 26, max: 35 };
-const WORTH = { least: 1.5, ofAnExtraFact: 2.6 };
+const WORTH = { least: 1.5, ofAnExtraFact: 2.2 };
 
 /** A fact needs a figure, or else a decision or rule about something with a name. */
-function isWorthDrilling(form: string, fact: string): boolean {
-  const figures = figuresIn(form);
-  if (figures > 0) return waffleIn(form) <= Math.min(figures, 1) + 0.7;
-  return PROPER_NAME.test(fact)
-    ? waffleIn(form) < 0.5 + 0.4 * substanceIn(form)
-    : substanceIn(form) > 0 && waffleIn(form) < 0.5;
+function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolean {
+  const [figures, waffle] = [figuresIn(form), waffleIn(form)];
+  if (figures > 0) return waffle <= Math.min(figures, 1) + 0.7;
+  const isNamed = story.label !== undefined || PROPER_NAME.test(form);
+  return !sentence.isSpoken && waffle < 0.45 * (substanceIn(form) + Number(isNamed));
 }
 
 function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
@@ -29,7 +28,7 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
     .flatMap(({ part, form }) => {
       const fact = asFact(form, sentence, story);
       const worth = worthOf(form, sentence, story);
-      if (!fact || worth < WORTH.least || !isWorthDrilling(form, fact)) return [];
+      if (!fact || worth < WORTH.least || !isWorthDrilling(form, sentence, story)) return [];
       const brief = abbreviate(fact, story.abbreviations);
       const spellings = [
         sentence === read.used[0] ? fact : introduce(fact, story.abbreviations, explained),

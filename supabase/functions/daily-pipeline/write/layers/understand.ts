@@ -72,7 +72,9 @@ function explanationsIn(story: Story, read: Read) {
 export function writeUnderstand(story: Story, read: Read, [main, second]: GlossaryEntry[]): string {
   const standing = main ? [main.what, main.why] : [];
   const said = [...read.used.map(({ text }) => text), ...standing].map(gistOf);
-  const explanations = explanationsIn(story, read);
+  const definesAgain = (text: string) =>
+    main?.names.some((name) => [' is a', ') is a'].some((verb) => text.includes(name + verb)));
+  const explanations = explanationsIn(story, read).filter(({ text }) => !definesAgain(text));
   const chosen: typeof explanations = [];
   const lengthWith = (...texts: string[]) =>
     countWords([...texts, ...chosen.map(({ text }) => text)].join(' '));

@@ -29,11 +29,11 @@ export const PUFFERY =
   wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*,
   underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed, urged, called upon, appreciat\\w*, welcomed, holistic, robust, seamless\\w*,
   vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, resolve, new era, world-class, cornerstone, backbone,
-  game.changer, (?:significant|major|important) (?:step|boost|push), (?:several|various|number of|series of) (?:\\w+ )?(?:steps|measures|initiatives|schemes),
+  game.changer, paradigm, strength to strength, marks an?, (?:significant|major|important) (?:step|boost|push), (?:several|various|number of|series of) (?:\\w+ )?(?:steps|measures|initiatives|schemes),
   Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready`);
 const VAGUENESS = wordsLike(
   `significant\\w*, strong\\w*, key, growing, potential, momentum, ecosystem, strengthen\\w*, foster\\w*, comprehensive\\w*, crucial, vital,
-  pivotal, promising, endeavou?r\\w*, demonstrates, continuous\\w*, central to, essential, steady, efforts?, empower(?:ing|ment), inclusive, resilien\\w+, reflect\\w*, achievements?, opportunit\\w+, evolving,
+  pivotal, promising, leading, globally, innovative, leverag\\w+, hub, endeavou?r\\w*, demonstrates, continuous\\w*, central to, essential, steady, efforts?, empower(?:ing|ment), inclusive, resilien\\w+, reflect\\w*, achievements?, opportunit\\w+, evolving,
   effective\\w*(?! from), various, overall(?! \\w+ [A-Z]), logical, careful, mutual (?!fund)\\w+, encouraged, acknowledged, enhanc(?:e|ing), expertise, greater, continues? to`,
   'gi',
 );

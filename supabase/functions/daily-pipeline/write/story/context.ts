@@ -68,19 +68,32 @@ function withoutIt(sentence: string, previous = ''): string {
     : sentence;
 }
 
+/** The name that "the <word>" stands for, if the paragraph or the title leaves no doubt. */
+function referentOf(word: string, context: Context): Name | undefined {
+  const { subjects, named, before, abbreviations } = context;
+  const name = nameInView(kindOf(word), context);
+  if (!name) return undefined;
+  const isSubject = subjects.some((subject) => isSameName(subject, name));
+  const fullName = abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
+  const fits =
+    (isSubject && !/initiative/i.test(word)) ||
+    !LOOSE_WORD.test(word) ||
+    fullName.includes(capitalise(word));
+  const isNear = isSubject || named.includes(name) || name.kind === 'Bill';
+  const another = pattern()`\ban? (?:\S+ ){0,3}${word.toLowerCase()}\b`;
+  const hasUnnamedRival = before.some(
+    (text) => another.test(text) && !text.includes(name.text.replace(/^the /, '')),
+  );
+  return fits && isNear && !hasUnnamedRival ? name : undefined;
+}
+
 /** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */
 export function withNames(sentence: string, context: Context): string {
   const named = sentence.replace(REFERENCE, (phrase, word: string, index: number) => {
-    const name = nameInView(kindOf(word), context);
-    if (!name || /^ [A-Z]/.test(sentence.slice(index + phrase.length))) return phrase;
-    const fullName = context.abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
-    const fits =
-      !LOOSE_WORD.test(word) ||
-      fullName.includes(capitalise(word)) ||
-      context.subjects.some((subject) => isSameName(subject, name));
-    return fits && !namesIn(sentence, context.abbreviations).some(({ kind }) => kind === name.kind)
-      ? name.text
-      : phrase;
+    const hasOwnName =
+      /^ [A-Z]/.test(sentence.slice(index + phrase.length)) ||
+      namesIn(sentence, context.abbreviations).some(({ kind }) => kind === kindOf(word));
+    return (!hasOwnName && referentOf(word, context)?.text) || phrase;
   });
   return capitalise(withoutIt(named, context.before.at(-1)));
 }

@@ -40,7 +40,7 @@ const QUOTED_SCHEME =
 const BRANDED_SCHEME =
   /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
 const NOT_A_NAME =
-  /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model|Draft|New) )*\w+(?:,? \d+)?$/;
+  /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model?|Mission|Draft|New) )*\w+(?:,? \d+)?$/;
 
 const BODY =
   /^(?:Ministry|Department|Survey of)|(?:Committee|Council|Authority|Board|Institute|Unit|Monetary Fund|Mutual Fund|Investment Fund|of India|Organi[sz]ation|Managers?)$/;
@@ -62,7 +62,9 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
   const full = [...abbreviate(text, abbreviations).matchAll(FULL_NAME)].flatMap(
     ([match, word = '']) => {
       const words = match.split(' ');
-      const name = words.slice(words.findIndex((first) => !isFunctionWord(first))).join(' ');
+      const name = words
+        .slice(words.findIndex((first) => !isFunctionWord(first) && !/^[GM]W$/.test(first)))
+        .join(' ');
       const kind = kindOf(word);
       const isAlias = short.some(({ text: known }) => {
         const letters = known.replace(/^the /, '');

@@ -42,6 +42,11 @@ Deno.test('honorifics, speakers, praise and connectives go', () =>
       'The Court has given an order.',
     ],
     ['The port has opened, reflecting the nation’s resolve.', 'The port has opened.'],
+    ['In a major step for Micro, Small and Medium firms, the port has opened.'],
+    [
+      'Shri Rao, Minister of State for Ports, Shri Sen and others came.',
+      'Rao, Minister of State for Ports, Sen and others came.',
+    ],
     ['The Committee noted that the port is late.'],
   ]),
 );

@@ -5,6 +5,8 @@ const HONORIFIC = /\b(?:Shri|Smt|Sushri|Sh|Dr|Prof|Mr|Mrs|Ms|Thiru)\b\.? ?/;
 const STYLE_OF_ADDRESS = /\b(?:Hon['’]*ble|Honou?rable|(?:His|Her) Excellency,?|H\.E\.) ?/;
 const PERSON = /(?:[A-Z](?:[a-z]+|\.) ?){1,4}(?<! )/;
 const PRIME_MINISTER = pattern()`(?:the )?(?:Prime Minister|PM)(?: of India)?(?:,? ${HONORIFIC}?${PERSON})?`;
+/** In "Shri A, Minister of Coal, Shri B" the office is the first person's. */
+const NO_NAME_BEFORE = pattern()`(?<!${HONORIFIC}${PERSON}, (?:the )?(?:Union )?)`;
 const PORTFOLIOS = /(?:[A-Z(][\w()’'-]*|of|for|and|the|in|&)[,;]? /;
 
 const DIGNITARIES: Rewrite[] = [
@@ -19,13 +21,13 @@ const DIGNITARIES: Rewrite[] = [
   [
     pattern(
       'g',
-    )`(?:[Tt]he )?(?:Union )?Minister of State ${PORTFOLIOS}{1,45}?${HONORIFIC}(${PERSON}),?`,
+    )`${NO_NAME_BEFORE}(?:[Tt]he )?(?:Union )?Minister of State ${PORTFOLIOS}{1,45}?${HONORIFIC}(${PERSON}),?`,
     'Minister of State $1',
   ],
   [
     pattern(
       'g',
-    )`(?:[Tt]he )?Union (?:\w+ (?:(?:and|&) \w+ )?)?Minister,? ${PORTFOLIOS}{0,25}?${HONORIFIC}(${PERSON}),?`,
+    )`${NO_NAME_BEFORE}(?:[Tt]he )?Union (?:\w+ (?:(?:and|&) \w+ )?)?Minister,? ${PORTFOLIOS}{0,25}?${HONORIFIC}(${PERSON}),?`,
     'Union Minister $1',
   ],
   [
@@ -65,7 +67,7 @@ export const withoutPraise = (text: string): string => rewrite(text, PRAISING_WO
 
 const ORNAMENTS: Rewrite[] = [
   [
-    /^(?:\w+ing|\w+ed|In|Under|With|As) [^,]{0,60}\b(?:vision|leadership|guidance) of [^,]{0,20}Minister[^,]*, (?=the |an? |[A-Z])/,
+    /^(?:\w+ing|\w+ed|In|Under|With|As) [^,]{0,60}\b(?:vision|leadership|guidance) of [^,]{0,20}Minister[^,]*, (?=the |an? |Union |Minist|Government|India )/,
     '',
   ],
   [/\b(?:is|are) pleased to announce/, 'announced'],
@@ -79,7 +81,7 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [
-    /^(?:In|As|Marking) (?:an?|another|yet another) (?:major|significant|landmark|historic|key|big|important|decisive)\b[^,]*, (?=the |[A-Z])/i,
+    /^(?:In|As|Marking) (?:an?|another|yet another) (?:major|significant|landmark|historic|key|big|important|decisive)\b[^,]*(?:, (?=the |an? )|(?<=\b[a-z]+), (?=[A-Z]))/,
     '',
   ],
   [
@@ -87,12 +89,16 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [pattern()`, (?:thereby |further )?${FLOURISH} \D*$`, '.'],
+  [
+    /,? in (?:the )?(?:august )?presence of .{0,300}?,(?= (?:launched|inaugurated|released|unveiled|signed) )/,
+    '',
+  ],
   ...PRAISING_WORDS,
   [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
   [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
   [/\s+/g, ' '],
-  [/(?<=[a-z)]), (?=(?:was|were|has|have) \w+ed\b)(?<!,.*,.*)/, ' '],
+  [/(?<=[a-z)]), (?=(?:was|were|has|have) (?:been )?\w+ed\b)(?<!,.*,.*)/, ' '],
   [/ hereby\b/g, ''],
 ];
 

@@ -20,7 +20,7 @@ const OPTIONS = {
 const PAIRED_MARK = /["“”‘’'()[\]]/g;
 const STOP_INSIDE_QUOTE = /\.["”’](?= [A-Z])/g;
 const INITIAL =
-  /(?<=(?<![\w-]|(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule) )[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])/g;
+  /(?<=(?<![\w-]|(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule) )[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])(?! e-?[A-Z])/g;
 
 export function splitSentences(paragraph: string): string[] {
   const masked = paragraph

@@ -31,7 +31,7 @@ const NOT_FOR_STUDY = {
     wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following,
     (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,4} (?:below|above)(?! \\S*\\d), the above, above[- ]mentioned,
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
-    available (?:at|on) .*(?:website|link), ibid, herein\\w*, supra, vide`),
+    available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
     wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction|appreciation),
