@@ -144,6 +144,34 @@ for (const [kind, open] of Object.entries({
     assert.deepEqual((await completeEdition(SECOND, newsroomOf(store))).report.dropped, []);
   });
 
+  Deno.test(`${kind}: a dropped story is tried again when a fuller release tells it`, async () => {
+    const text = 'Tariffs on steel, yarn, shrimp, gems, toys and tea will fall. '.repeat(5);
+    const fuller = scored(
+      'fuller',
+      { RBI_B: 2 },
+      { text, publishedAt: '2026-03-10T12:00:00+05:30' },
+    );
+    const entries = await make(
+      open(),
+      [FIRST, SECOND],
+      [scored('hopeless', { RBI_B: 1 }, { text }), fuller],
+    );
+    assert.deepEqual(
+      entries.map(({ title, sourceUrls }) => [title, sourceUrls.length]),
+      [['fuller', 2]],
+    );
+  });
+
+  Deno.test(
+    `${kind}: a story that is told again three weeks later is not published twice`,
+    async () => {
+      const store = open();
+      await make(store, [FIRST], [scored('treaty', { RBI_B: 2 })]);
+      const again = scored('treaty', { RBI_B: 2 }, { publishedAt: '2026-03-30T12:00:00+05:30' });
+      assert.deepEqual(await make(store, editionsBetween('2026-03-31', '2026-03-31'), [again]), []);
+    },
+  );
+
   Deno.test(`${kind}: one event is one topic, which no exam gets twice`, async () => {
     const tellings = [scored('treaty', { RBI_B: 1 }), scored('treaty', { RBI_B: 2 })];
     const repeat = scored(

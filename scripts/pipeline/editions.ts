@@ -43,9 +43,7 @@ export function describeRun(
   const counts = Object.entries(topicsPerExam).map((entry) => entry.join(' '));
   return [
     `${day}: ${saw.newReleases} new releases, ${published.length} topics (${counts.join(', ')})`,
-    ...dropped.map(
-      ({ title, problems }) => `Dropped "${title.slice(0, 70)}": ${problems.join(' ')}`,
-    ),
+    ...dropped.map(({ title, problems }) => `Dropped "${title.slice(0, 70)}": ${problems[0]}`),
     ...shortfalls,
   ].join('\n  ');
 }

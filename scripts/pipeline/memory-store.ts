@@ -16,6 +16,7 @@ export function memoryStore(): EditionStore {
   const releases = new Map<string, Release>();
   const groupings = new Map<string, Grouped & { relevance: Relevance }>();
   const runs = new Map<Day, Run & { attempts: Map<string, WrittenAttempt> }>();
+  const droppedUrls = new Set<string>();
   const stories = new Map<string, Pick<JudgedRelease, 'closedTo' | 'citedUrls'>>();
 
   const keepFirst = <T>(map: Map<string, T>, key: string, value: T): T => {
@@ -53,6 +54,7 @@ export function memoryStore(): EditionStore {
       within(span, groupings).map((release) => ({
         ...release,
         ...historyOf(release.story),
+        ...(droppedUrls.has(release.url) && { closedTo: [...EXAM_IDS] }),
         newsAt: release.publishedAt,
       })),
     openRun: async ({ day }) => runOf(day),
@@ -78,7 +80,8 @@ export function memoryStore(): EditionStore {
         historyOf(story).closedTo.push(...exams.map(({ examId }) => examId));
       }
       for (const { story, attempt, problems } of run.attempts.values()) {
-        if (attempt === 'retry' && problems.length) historyOf(story).closedTo = [...EXAM_IDS];
+        if (attempt === 'first' || problems.length === 0) continue;
+        for (const told of groupings.values()) if (told.story === story) droppedUrls.add(told.url);
       }
       return true;
     },

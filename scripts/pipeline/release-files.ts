@@ -14,14 +14,25 @@ function filesAt(path: string): string[] {
     .map((name) => join(path, name));
 }
 
+function linesOf(file: string): string[] {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(Deno.readFileSync(file));
+    if (/^\s*\[\s*\{/.test(text)) throw new Error('It is one JSON array');
+    return text.split(/\r\n?|\n/);
+  } catch (cause) {
+    throw new Error(`${file} can't be read as UTF-8 text with one JSON object on each line.`, {
+      cause,
+    });
+  }
+}
+
 /** Parses each line of a JSON Lines file. A bad line is reported by file and line, and skipped. */
 export function readJsonLines<T>(
   file: string,
   parse: (json: unknown) => T,
   report: (problem: string) => void = console.error,
 ): T[] {
-  const lines = new TextDecoder().decode(Deno.readFileSync(file)).split(/\r\n?|\n/);
-  return lines.flatMap((line, index) => {
+  return linesOf(file).flatMap((line, index) => {
     if (!line.trim()) return [];
     try {
       return [parse(JSON.parse(line))];

@@ -229,14 +229,14 @@ language sql set search_path = '' as $$
 $$;
 
 -- A grouped release, with the exams that may not have its story: those that have had it, or all of
--- them once it has failed its checks twice or an editor or a reader has put its topic in doubt.
+-- them once it was dropped with this release at hand, or its topic has been put in doubt.
 create view public.grouped_releases with (security_invoker) as
   select release.url, release.title, release.news_at, release.is_sample, release.story,
     release.published_at, release.source, release.fingerprint, release.relevance, topic.id as topic_id,
     case when topic.status <> 'published' or topic.corrected_at is not null or exists (
         select from public.edition_drafts as draft join public.edition_runs as run on run.id = run_id
         where draft.story = release.story and attempt = 'retry' and problems <> '{}'
-          and run.published_at is not null and not run.is_sample)
+          and run.published_at > release.seen_at and not run.is_sample)
       then enum_range(null::public.exam_id)
       else array(select exam_id from public.topic_exams where topic_id = topic.id) end as closed_to,
     array(

@@ -10,7 +10,7 @@ export const MAX_URL_CHARACTERS = 1000;
 
 /** Postgres stores neither a null character nor half of a surrogate pair. */
 export const storable = (text: string, maxCharacters: number) =>
-  text.replaceAll('\0', '').trim().slice(0, maxCharacters).toWellFormed();
+  text.replaceAll('\0', '').normalize().trim().slice(0, maxCharacters).toWellFormed();
 
 export const oneLine = (text: string) => storable(text.replace(/\s+/g, ' '), MAX_TITLE_CHARACTERS);
 
@@ -21,7 +21,16 @@ export function isEnglish(text: string): boolean {
   );
 }
 
-export const webAddress = z.url({ protocol: /^https?$/ }).check(z.maxLength(MAX_URL_CHARACTERS));
+/** A source's name chooses its ranking rules, so "RBI." must not pass for some other source. */
+const sourceName = (typed: string) =>
+  oneLine(
+    typed
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N} -]/gu, ''),
+  );
+
+const webAddress = z.url({ protocol: /^https?$/ }).check(z.maxLength(MAX_URL_CHARACTERS));
 const filled = z.string().check(z.trim(), z.minLength(1, 'is empty'));
 
 const fields = z.object({
@@ -44,12 +53,13 @@ export function parseRelease(input: unknown): Release {
       `publishedAt: "${oneLine(parsed.data.publishedAt)}" is not a date such as 2026-08-13`,
     );
   }
+  if (!isEnglish(title)) throw new Error('title: is not in English');
   if (!isEnglish(text)) throw new Error('text: is not in English');
   return {
     url,
     title: oneLine(title),
     publishedAt,
-    source: oneLine(source).toLowerCase(),
+    source: sourceName(source),
     issuer: oneLine(issuer ?? ''),
     text: storable(text.replace(/\r\n?/g, '\n'), MAX_TEXT_CHARACTERS),
   };

@@ -10,7 +10,7 @@ export interface JudgedRelease extends Pick<Release, 'url' | 'title'> {
   newsAt: string;
   story: string;
   relevance: Relevance;
-  /** The exams that have had this story. All of them, if it was dropped or put in doubt. */
+  /** The exams that have had this story. All, if it was dropped or put in doubt since. */
   closedTo: ExamId[];
   /** The sources of the story's topic. Empty until it has one. */
   citedUrls: string[];
@@ -55,7 +55,8 @@ function fitnessAsMain({ title, relevance: { scores, words } }: Telling): number
 
 function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Candidate[] {
   const [main] = tellings;
-  if (!main || main.closedTo.includes(examId)) return [];
+  // A dropped story gets another chance when a further release tells it.
+  if (!main || tellings.every(({ closedTo }) => closedTo.includes(examId))) return [];
   const merit = Math.max(...tellings.map(({ relevance }) => relevance.scores[examId]));
   if (merit < BAR.filler) return [];
   const isFresh = daysLate === 0;
