@@ -5,12 +5,15 @@ import type { Sentence, Story } from '../story/story.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions, wordsLike } from '../text/patterns.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
+import { capitalise, isTitleCased, keywords, shareIn } from '../text/words.ts';
 
 /** True on the day, but a fact is drilled for months. */
 const GOES_STALE = wordsLike(
   '(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, next \\w+ days, years ago',
 );
+const PAST_STATISTIC =
+  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood at|reached|rose|grew|fell|amounted to)\b.{0,25}\d/;
+const PERIOD = /(?<!since )\b(?:19|20)\d\d\b|\bFY ?\d/;
 const RUNNING_TOTAL =
   /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
 const EVENT =
@@ -33,7 +36,7 @@ function matterOf(title: string): string | undefined {
   const matter = isPhrase ? start : (LEADING_NAME.exec(start)?.[0].trim() ?? '');
   const isName =
     /[A-Z]\S*[A-Z]|\d{4}/.test(matter) ||
-    (/ [A-Z]\w+$/.test(matter) && matter.split(' ').some(isEnglishWord));
+    (/ [A-Z]\w+$/.test(matter) && isTitleCased(matter) && matter.split(' ').some(isEnglishWord));
   return isName && !/, [a-z]/.test(matter) ? matter : undefined;
 }
 
@@ -84,6 +87,7 @@ function labelFor(
 export function asFact(form: string, sentence: Sentence, story: Story): string | undefined {
   const leaningWasCut = leansOnPrevious(sentence.text) && !leansOnPrevious(form);
   if ((sentence.leansOnPrevious && !leaningWasCut) || GOES_STALE.test(form)) return undefined;
+  if (PAST_STATISTIC.test(form) && !PERIOD.test(form)) return undefined;
   const label = labelFor(form, sentence, story);
   if (label === null) return undefined;
   const isUndated =

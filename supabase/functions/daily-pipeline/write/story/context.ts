@@ -79,7 +79,7 @@ function referentOf(word: string, context: Context): Name | undefined {
     (isSubject && !/initiative/i.test(word)) ||
     !LOOSE_WORD.test(word) ||
     fullName.includes(capitalise(word));
-  const isNear = isSubject || named.includes(name) || name.kind === 'Bill';
+  const isNear = isSubject || named.includes(name) || /Bill|Act/.test(name.kind);
   const another = pattern()`\ban? (?:\S+ ){0,3}${word.toLowerCase()}\b`;
   const hasUnnamedRival = before.some(
     (text) => another.test(text) && !text.includes(name.text.replace(/^the /, '')),

@@ -32,6 +32,7 @@ Deno.test('a figure is no fact when its scheme, place, period or whole is somewh
     'The Pond Revival Mission has reached Bihar. The mission has restored 90 ponds.',
     'Exports were reviewed for the year 2024-25. Exports of tea stood at 90 tonnes.',
     'Firms sign up on the Small Firms Portal.\n\nBILLEX is an online platform for invoices. The platform has paid ₹90 crore.',
+    'India’s exports of tea to Europe stood at ₹90 crore.',
     'Banks have opened 400 new rural branches. Of these, 90 are run by women farmers.',
   ]) {
     assert.equal(lastAsFact(text), undefined, text);

@@ -64,7 +64,7 @@ export function runInHeadingOf(
   { title, text }: Pick<Release, 'title' | 'text'>,
 ): string {
   const [heading = '', lastWord, next = ''] =
-    /^[^:.]{0,110}?(\S+): (?=([A-Z]\w*))/.exec(sentence) ?? [];
+    /^[^:.]{0,110}?(\S+): (?=([A-Z\d₹]\w*))/.exec(sentence) ?? [];
   // Some names hold a colon, and then the same words come again.
   const isInName =
     !isFunctionWord(next) && `${title} ${text}`.split(`${lastWord}: ${next}`).length > 2;

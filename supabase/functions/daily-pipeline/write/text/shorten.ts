@@ -43,7 +43,7 @@ const MAIN_CLAUSE_RESUMES =
   /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed))\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
 const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
-  (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, potential, powers?, \\w+ility, capacity,
+  (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, strategy, approach, framework, mechanism, potential, powers?, \\w+ility, capacity,
   rights?, opportunit\\w+, duty, obligation, decision, proposal, plans?, attempts?, permission, authority, time, option, ready, able, set, used, serves?, works?`)}$`;
 
 const LISTS_EXAMPLES =
@@ -61,7 +61,8 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   losesWhatMoneyIsFor: (kept, cut) =>
     /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !kept.includes('outlay'),
   losesWhatRuleIsFor: (kept, cut) =>
-    cut.startsWith(' ') && /\b(?:shall|must|may|should|held|ruled|observed|noted)\b/.test(kept),
+    cut.startsWith(' ') &&
+    /\b(?:shall|must|may|should|recommend\w+|held|ruled|observed|noted)\b/.test(kept),
   losesObject: (kept, cut) =>
     cut.startsWith(' to ') &&
     /ed$|\b(?:directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(

@@ -14,6 +14,7 @@ const NOT_FOR_STUDY = {
     /\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
   rollCall:
     /(?:\b(?:Chair(?:man|person)|Director|Secretary|CEO|CMD|Commissioner|Ambassador)\b(?<=, (?:\w+ ){0,2}\w+).*){2}/,
+  formField: /^\S+(?: \S+)?: [a-z]|[—–] \w+:/,
   politics:
     /\bModi [Gg]overnment|\b(?:previous|earlier|past) governments?\b|\b[Oo]pposition\b|\bBJP\b/,
   signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
@@ -33,7 +34,7 @@ const NOT_FOR_STUDY = {
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
-    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
+    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction|appreciation),
     ceremonial welcome, luncheon, testament, proud`),
   reference:
