@@ -55,6 +55,15 @@ Deno.test('a thing that is said twice is told once', async () => {
   assert.equal(topic.rememberFacts.join(' ').match(/4,280/g).length, 1);
 });
 
+Deno.test('"these" is told only after all that it gathers up', async () => {
+  const { readText } = await write(
+    withParagraph(
+      'We exempt millets too. Pulses get a waiver of Rs 60 crore under VSBS. These waivers cover 45% of VSBS seed.',
+    ),
+  );
+  assert.doesNotMatch(readText, /These waivers/);
+});
+
 Deno.test('a release with nothing to learn fails its checks on both attempts', async () => {
   for (const text of [
     '',

@@ -15,12 +15,14 @@ import { keywords, shareIn } from './text/words.ts';
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 const MOST_RETELLINGS = 2;
 
-/** The glossary's entries for what the topic says, or else for the rest of its release. */
+/** The glossary's entries for what the topic says, or else for related matter in its release. */
 function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] {
   const missingClaims = claimsMissingFrom([release]);
   const central = findGlossaryEntries(title, topicText);
+  const isRelated = ({ what, why }: GlossaryEntry) =>
+    shareIn(keywords(title), keywords(`${what} ${why}`)) >= 0.3;
   const entries =
-    central.length > 0 ? central : findGlossaryEntries(title, release.text).slice(0, 1);
+    central.length > 0 ? central : findGlossaryEntries(title, release.text).filter(isRelated);
   return entries.filter(
     ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
   );

@@ -1,5 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { kindOf, namesIn } from '../story/names.ts';
+import { lacksItsPeriod } from '../story/context.ts';
+import { kindOf, namesIn, PROPER_NAME } from '../story/names.ts';
 import { leansOnPrevious, unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
@@ -11,9 +12,6 @@ import { capitalise, isTitleCased, keywords, shareIn } from '../text/words.ts';
 const GOES_STALE = wordsLike(
   '(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, next \\w+ days, years ago',
 );
-const PAST_STATISTIC =
-  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood at|reached|rose|grew|fell|amounted to)\b.{0,25}\d/;
-const PERIOD = /(?<!since )\b(?:19|20)\d\d\b|\bFY ?\d/;
 const RUNNING_TOTAL =
   /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) [^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|\b(?:now|[Cc]urrently|[Aa]t present|[Pp]resently|(?:last|past|next) \w+ years)\b/;
 const EVENT =
@@ -24,8 +22,6 @@ const LEADING_NAME =
 const SETTING = /^(?:sector|state|region|district|city)$/;
 const HEADLINE_FRAME =
   /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|and) )+of|.* under) (?:the )?/i;
-export const PROPER_NAME =
-  /(?<!^)\b(?!Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
 
 /** The name that a title is about: all of a short title, or the start of a headline. Never a slogan or a person. */
 function matterOf(title: string): string | undefined {
@@ -48,16 +44,20 @@ function labelFor(
 ): string | null {
   const subject = story.subjectWords;
   const shared = shareIn(subject, keywords(form)) * subject.size;
-  if (story.label) return (shared >= 2 && story.shortLabel) || story.label;
-
   const unnamed = unnamedIn(form);
+  if (story.label) {
+    return unnamed.some((noun) => /list|policy|process/.test(noun))
+      ? null
+      : (shared >= 2 && story.shortLabel) || story.label;
+  }
+
   const isComplete = unnamed.length === 0;
   if (isComplete && (namesIn(form, story.abbreviations).length > 0 || /^India\b/.test(form)))
     return '';
   if (scheme === null)
     return isComplete && shared + Number(/\b20\d\d\b/.test(form)) >= 2 ? '' : null;
   if (scheme)
-    return unnamed.every((noun) => kindOf(noun) === 'Scheme')
+    return unnamed.every((noun) => kindOf(noun) === 'Scheme' && noun !== 'initiative')
       ? scheme.text.replace(/^the /, '')
       : null;
 
@@ -80,6 +80,7 @@ function labelFor(
     countWords(story.title) <= 8 &&
     unnamed.every((noun) => mentions(story.title, noun));
   if (!isAboutTitle) return null;
+  if (isComplete && PROPER_NAME.test(form)) return '';
   return matterOf(story.title) ?? (isTitlesOwn ? story.title : isClearEnough ? '' : null);
 }
 
@@ -87,7 +88,7 @@ function labelFor(
 export function asFact(form: string, sentence: Sentence, story: Story): string | undefined {
   const leaningWasCut = leansOnPrevious(sentence.text) && !leansOnPrevious(form);
   if ((sentence.leansOnPrevious && !leaningWasCut) || GOES_STALE.test(form)) return undefined;
-  if (PAST_STATISTIC.test(form) && !PERIOD.test(form)) return undefined;
+  if (lacksItsPeriod(form)) return undefined;
   const label = labelFor(form, sentence, story);
   if (label === null) return undefined;
   const isUndated =

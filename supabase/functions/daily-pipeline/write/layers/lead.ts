@@ -9,7 +9,7 @@ import { shorterForms } from '../text/shorten.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
 import { substanceIn, worthOf } from './worth.ts';
 
-const WORDS = { comfortable: 42, max: 62 };
+const WORDS = { comfortable: 42, max: 68 };
 const CANDIDATES = 12;
 const DAYS_STILL_NEWS = 7;
 

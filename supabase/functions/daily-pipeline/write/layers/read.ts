@@ -46,13 +46,21 @@ const tellingsOf = (text: string, sentence: Sentence, story: Story) =>
       };
     });
 
-/** "These" may point at the very words that were cut, so the sentence before must have kept its end. */
+/**
+ * A sentence may lean on the one before only if that kept its end, which it may point at.
+ * "These" may gather up several sentences, so it needs its whole paragraph.
+ */
 function endsJustBefore(sentence: Sentence, { text, used }: Read): boolean {
   const last = used.at(-1);
-  return (
-    last?.place === sentence.place - 1 &&
-    [last.text, last.inContext].some((whole) => text.includes(whole.slice(-12, -1)))
+  if (last?.place !== sentence.place - 1) return false;
+  const isUnbroken = used.some(
+    ({ opensParagraph, place }, at) =>
+      opensParagraph && sentence.place - place === used.length - at,
   );
+  const keptItsEnd = [last.text, last.inContext].some((whole) =>
+    text.includes(whole.slice(-12, -1)),
+  );
+  return keptItsEnd && (isUnbroken || !/\bthese\b/i.test(sentence.inContext));
 }
 
 /** For each length, the summary of most worth that starts with an opening. */

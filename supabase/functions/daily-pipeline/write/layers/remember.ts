@@ -1,8 +1,9 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
+import { PROPER_NAME } from '../story/names.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { secondClause, shorterForms } from '../text/shorten.ts';
-import { asFact, PROPER_NAME } from './fact.ts';
+import { asFact } from './fact.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { figuresIn, substanceIn, waffleIn, worthOf } from './worth.ts';

@@ -39,7 +39,7 @@ const VAGUENESS = wordsLike(
 );
 const PROCEEDINGS = wordsLike(
   `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
-  interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meeting), took note, met on, celebrated, press release, response rate,
+  interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meeting), took note, met on, celebrat\\w+, screening, workshops?, press release, response rate,
   will be released on, compiled, details, his, her`,
   'gi',
 );
@@ -69,6 +69,18 @@ const digresses = ({ scheme }: Sentence, { title, openingWords, sentences }: Sto
   shareIn(keywords(scheme?.text ?? ''), openingWords) < 0.5 &&
   headlineHasVerb(title);
 
+/** A headline rounds its figures, so their first two digits and their length are compared. */
+function hasFigureOf(title: string, text: string): boolean {
+  const shapes = (words: string) =>
+    new Set(
+      words
+        .replaceAll(',', '')
+        .match(/(?<![\d.–-])(?!(?:19|20)\d\d\b)\d{3,}/g)
+        ?.map((digits) => digits.slice(0, 2) + digits.length),
+    );
+  return !shapes(title).isDisjointFrom(shapes(text));
+}
+
 /** How much an examiner would care for a sentence, or for a shorter form of it. Around 1 to 6. */
 export function worthOf(form: string, sentence: Sentence, story: Story): number {
   const figures = figuresIn(form);
@@ -81,10 +93,10 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
     Math.min(0.8, 3 * shareIn(keywords(form), story.openingWords)) +
     1.3 * Math.min(figures, 1.5) +
     0.7 * substanceIn(form) +
-    2 * Number(sentence.isKey || DECIDES_A_FIGURE.test(form));
+    2 * Number(sentence.isKey || DECIDES_A_FIGURE.test(form) || hasFigureOf(story.title, form));
   const faults =
     waffleIn(form) +
-    0.4 * Math.max(0, figures - 5) +
+    0.4 * Math.max(0, figures - 6) +
     0.3 *
       Math.min(
         3,

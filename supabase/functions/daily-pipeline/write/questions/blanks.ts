@@ -36,7 +36,7 @@ const TIMES = ['once', 'twice', 'thrice', 'four times', 'five times', 'six times
 const RATIOS = '25:75 30:70 40:60 50:50 60:40 70:30 75:25 80:20 85:15 90:10 95:5'.split(' ');
 
 const START =
-  /(?<![\w.,:/–-]|\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
+  /(?<![\w.,:/+–-]|(?:last|past|next) |\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
 const END = /(?![\w/–]|[.,:]\d|-\d|(?<=\d) (?:to|[–-]) ₹?\d)/;
 const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
 const NOT_IN_A_NAME =
@@ -68,7 +68,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
   ],
   ['amount', pattern('g')`(?:₹|(?:US)?\$|USD )(${NUMBER})${SIZE}${END}`, onNumbers],
   ['figure', pattern('g')`${START}(${NUMBER})(?:%|${SIZE} ${MEASURE})${END}`, onNumbers],
-  ['period', pattern('g')`${START}(?<!(?:last|past) )(${NUMBER}) ${TIME}\b`, onNumbers],
+  ['period', pattern('g')`${START}(${NUMBER}) ${TIME}\b`, onNumbers],
   ['frequency', /\b(once|twice|thrice)(?= (?:a|in a|every) )/g, onLadders(TIMES)],
   ['ratio', /\b(\d\d:\d\d)\b(?! ?[AaPp]\.?[Mm]|:)/g, onLadders(RATIOS)],
   [
@@ -93,7 +93,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
     'number',
     pattern(
       'g',
-    )`(?<![\w-]|(?:[Tt]he|last|past|and) )(${NUMBER_WORDS.join('|')})(?= (?!judges|hundred)(?:[A-Za-z]+ )?[A-Za-z]+s\b)`,
+    )`(?<![\w-]|(?:[Tt]he|last|past|next|and) )(${NUMBER_WORDS.join('|')})(?= (?!judges|hundred)(?:[A-Za-z]+ )?[A-Za-z]+s\b)`,
     onLadders(NUMBER_WORDS),
   ],
 ];

@@ -70,7 +70,10 @@ function gapQuestions({ facts, read, terms }: Taught, story: Story, chance: Chan
   const definitions = specific.map((term) => definitionBlank(term, chance));
   const basics = specific.filter((_, at) => !isFair(definitions[at]));
   const shortForms = [...abbreviations].filter(
-    ([short]) => !isFamiliar(short) && facts.some((fact) => fact.includes(short)),
+    ([short]) =>
+      !isFamiliar(short) &&
+      /^.{2,}[A-Z]$/.test(short) &&
+      facts.some((fact) => fact.includes(short)),
   );
 
   ask(QUESTIONS.most, () => blanks.map(([best]) => best), story);

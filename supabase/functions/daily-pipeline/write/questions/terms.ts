@@ -5,7 +5,7 @@ import type { Chance } from './chance.ts';
 
 const NEAREST_TERMS = 6;
 const SORTS = [
-  /\b(?:Act|Code|Sanhita|Adhiniyam|Rules|Regulations)\b/,
+  /\b(?:Act|(?<=Bankruptcy |Penal |Civil )Code|Code (?:on|of)|Sanhita|Adhiniyam|Rules|Regulations)\b/,
   /\b(?:Yojana|Mission|Scheme|Programme|Abhiyan)\b|^PM\b/,
   /^[a-z]/,
   /\b(?:Commission|Council|Board|Authority|Committee|Tribunal|Bank|Corporation|Organi[sz]ation|Agency|Academy|Bureau)(?: of | for | on |$)/,
@@ -53,7 +53,7 @@ function nameBlank(
   const echo = shareIn(keywords(answer), keywords(before + after));
   if (
     echo > 0.34 ||
-    /\b(?!The|Under)[A-Z]\S* $|-$/.test(before) ||
+    /\b(?!The|Under)[A-Z]\S* $|[–-]$/.test(before) ||
     /^(?:[\w:–-]|,? [A-Z\d–-])/.test(after)
   )
     return undefined;
@@ -75,7 +75,13 @@ export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | unde
     DEFINITION.exec(what)?.[2]?.replace(/, (?:and|which|with|so) .*/, '');
   const [, subject] = DEFINITION.exec(entry.what) ?? [];
   const answer = meaningOf(entry);
-  if (!subject || !answer || shareIn(keywords(subject), keywords(answer)) > 0.34) return undefined;
+  if (
+    !subject ||
+    !answer ||
+    !sortOf(subject) ||
+    shareIn(keywords(subject), keywords(answer)) > 0.34
+  )
+    return undefined;
   const others = GLOSSARY.filter(
     (other) =>
       other !== entry &&

@@ -5,7 +5,7 @@ import { inHouseStyle } from '../text/house-style.ts';
 import { plainTitle } from './title.ts';
 
 const DIRECTIONS_TITLE =
-  /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks|Companies|Institutions|Dealers)) ?[–-] ?)?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?Amendment\)? )?(?:Directions|Guidelines)/;
+  /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks|Companies|Institutions|Dealers)) ?[–-] ?)?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?Amendment\)? )?(?:Supervisory )?(?:Directions|Guidelines)/;
 const EASE_OF_DOING =
   /^(?:Measures? for )?Ease of Doing \w+(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i;
 const LONGEST_LABEL_WORDS = 9;
@@ -36,7 +36,9 @@ export function openingOf(release: Release, regulator: string, prose: string) {
     spellDay(release.publishedAt.slice(0, 10)),
   ];
   const { lenders, matter, amends } =
-    DIRECTIONS_TITLE.exec(inHouseStyle(release.title))?.groups ?? {};
+    DIRECTIONS_TITLE.exec(
+      inHouseStyle(`${release.title} ${/(?<=shall be called ).{0,200}/.exec(release.text) ?? ''}`),
+    )?.groups ?? {};
   const name = release.source.toUpperCase();
   const shortLabel = `${name}${lenders ? `, for ${lowered(lenders)}` : ''} (${date.replace(/^\d+ /, '')})`;
   if (!matter) {

@@ -43,9 +43,14 @@ function nameInView(
   return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
 }
 
-/** A scheme that only an earlier paragraph names may have been left behind. */
-export const schemeOf = (context: Context): Name | null | undefined =>
-  nameInView('Scheme', context) && nameInView('Scheme', { ...context, recent: [] });
+/** A scheme that only an earlier paragraph names may or may not have been left behind. */
+export function schemeOf(context: Context, isSelfExplaining: boolean): Name | null | undefined {
+  const inView = nameInView('Scheme', context);
+  return (
+    inView &&
+    (nameInView('Scheme', { ...context, recent: [] }) ?? (isSelfExplaining ? undefined : null))
+  );
+}
 
 const REFERENCE = pattern(
   'i',
@@ -100,9 +105,14 @@ export function withNames(sentence: string, context: Context): string {
 
 const STATE = pattern('g')`\b${anyOf(STATES.join(', '))}\b`;
 const WHOLE_COUNTRY = /\b(?:India|country|national(?:ly)?|nationwide|States)\b/;
-const STATISTIC =
-  /\b(?:stood|was|were|rose|grew|fell|increased|declined|recorded|registered|reached)\b.*\d/;
-const PERIOD = /\b(?:19|20)\d\d\b|\bFY ?\d\d|\bha(?:s|ve)\b/;
+const PAST_STATISTIC =
+  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood|rose|grew|fell|increased|declined|climbed|reached|totalled|numbered|amounted)\b.{0,25}\d/;
+const OWN_PERIOD =
+  /\b(?:in|during|for|by|to|on|of|till|until|from|between) (?:\S+ ){0,3}\(?(?:FY ?)?(?:19|20)\d\d\b(?! (?:figure|level|base))|\bFY ?\d\d/i;
+
+/** "Exports rose to 90 tonnes" is true only of some period. */
+export const lacksItsPeriod = (text: string): boolean =>
+  PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text);
 
 /** Whether a sentence's figures hold only for a State or a period that was named before it. */
 export function borrowsScope(sentence: string, { before }: Context): boolean {
@@ -114,10 +124,10 @@ export function borrowsScope(sentence: string, { before }: Context): boolean {
     /\d/.test(sentence) &&
     !sentence.match(STATE) &&
     !WHOLE_COUNTRY.test(sentence);
-  return (
-    borrowsPlace ||
-    (STATISTIC.test(sentence) &&
-      !PERIOD.test(sentence) &&
-      /\b(?:[Ii]n|[Dd]uring|for) (?:\S+ ){0,3}20\d\d/.test(earlier))
-  );
+  const isPastFigure =
+    /\b(?:was|were|recorded|registered)\b/.test(sentence) &&
+    /\d/.test(sentence) &&
+    !/\bha(?:s|ve)\b/.test(sentence);
+  const needsPeriod = lacksItsPeriod(sentence) || (isPastFigure && !OWN_PERIOD.test(sentence));
+  return borrowsPlace || (needsPeriod && OWN_PERIOD.test(earlier));
 }

@@ -1,5 +1,6 @@
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { inHouseStyle } from '../text/house-style.ts';
 import { paragraphsOf } from '../text/paragraphs.ts';
 import { rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
 import { withoutDignitaries } from '../text/plain-voice.ts';
@@ -87,7 +88,7 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
   return {
     title:
       headnote && headnote.length <= LONGEST_HEADNOTE
-        ? `Supreme Court: ${withoutDignitaries(headnote)}`
+        ? `Supreme Court: ${withoutDignitaries(inHouseStyle(headnote))}`
         : name,
     lead,
     spareFacts: [lead],

@@ -1,6 +1,6 @@
 import type { Release } from '../../types.ts';
 import { withWholeListItems } from '../text/lists.ts';
-import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
+import { type Paragraph, paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { countMatches } from '../text/patterns.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
 import type { Account } from './account.ts';
@@ -23,12 +23,24 @@ const isFlattenedTable = (paragraph: string): boolean =>
     paragraph.slice(0, 150),
   );
 
+const REBUTTED =
+  /^(?:\w+ )?(?:Claim|Myth|Allegation|Misconception|Rumou?r|Concern|Fiction)s?\b ?#?\d*\s?(?:[:.–-]|$)/i;
+const ASKED_IN_PARLIAMENT = /^(?:whether|if so|the (?:details|salient|steps|number|reasons))\b/;
+
+/** Words that a release quotes only to deny or to answer them. */
+const isNotItsOwn = ({ text }: Paragraph, at: number, all: Paragraph[]): boolean =>
+  REBUTTED.test(text) ||
+  ASKED_IN_PARLIAMENT.test(text) ||
+  all[at - 1]?.text.replace(REBUTTED, '') === '';
+
 export function pressReleaseAccount({ title, text, issuer, source }: Release): Account {
   const all = withWholeListItems(paragraphsOf(text));
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
   const paragraphs = all
     .slice(0, end < 0 ? undefined : end)
-    .filter((paragraph) => !isFlattenedTable(paragraph.text));
+    .filter(
+      (paragraph, at) => !isFlattenedTable(paragraph.text) && !isNotItsOwn(paragraph, at, all),
+    );
   const plain = plainTitle(title, proseOf(paragraphs));
   // A title may be nothing but a short form, or an office that many bodies have.
   return {

@@ -26,7 +26,7 @@ export function leansOnPrevious(sentence: string): boolean {
 const THING =
   anyOf(`projects, schemes, commission, council, board, body, authority, study, report, system, facility, plant, event, meeting,
   conference, workshop, exercise, MoU, framework, guidelines, amendments?, state, district, region, city, sector, company,
-  institute, app, dashboard, cluster, technology, process, ship, partnership, collaboration, component, sides, leaders, countries`);
+  institute, app, dashboard, cluster, technology, process, list, cooperation, building, headquarters, review, ship, partnership, collaboration, component, sides, leaders, countries`);
 const UNNAMED = pattern(
   'gi',
 )`\b(?:the|both) (?:(?:proposed|new|revised|amended|approved|pilot|two|\w+-(?:day|month|year)) )?(${KIND_WORD}|${THING})\b(?! (?:of|on|in|that|which)\b| \w+ed (?:by|under|in)\b| \(| [Gg]overnments|[/-])`;

@@ -18,7 +18,7 @@ import {
   schemeOf,
   withNames,
 } from './context.ts';
-import { type Name, namesIn } from './names.ts';
+import { type Name, namesIn, PROPER_NAME } from './names.ts';
 import { leansOnPrevious } from './references.ts';
 
 export interface Sentence {
@@ -78,6 +78,7 @@ export function sentencesOf(
       inPlainVoice(withRealDates(text, release.publishedAt.slice(0, 10))),
       isFaithful,
     );
+  const titleWords = keywords(account.title);
   const subjects = subjectsOf(account, abbreviations);
   let context: Context = { subjects, abbreviations, recent: [], before: [], named: [] };
   let place = 0;
@@ -104,12 +105,18 @@ export function sentencesOf(
       const claim = reportedClaim(original);
       const inContext = inPlainWords(claim ?? original);
       const text = withNames(inContext, context);
-      const leans = place > 1 && (leansOnPrevious(text) || borrowsScope(text, context));
+      const leans =
+        place > 1 &&
+        (leansOnPrevious(text) ||
+          /^(?:However|Similar)/.test(original) ||
+          borrowsScope(text, context));
       isSpoken ||= claim !== undefined;
       isListItem ||= heading !== '';
       context = afterReading(text, context);
       if (!isUsable(inContext) || account.skip?.test(original) || !isFaithful(text)) continue;
 
+      const isSelfExplaining =
+        PROPER_NAME.test(text) || text.includes('India') || shareIn(titleWords, keywords(text)) > 0;
       const standing = {
         place,
         leansOnPrevious: leans,
@@ -117,7 +124,13 @@ export function sentencesOf(
         isListItem,
         isSpoken,
       };
-      sentences.push({ ...marks, ...standing, inContext, text, scheme: schemeOf(context) });
+      sentences.push({
+        ...marks,
+        ...standing,
+        inContext,
+        text,
+        scheme: schemeOf(context, isSelfExplaining),
+      });
     }
     context = atNewParagraph(context);
   }

@@ -33,6 +33,9 @@ Deno.test('a figure is no fact when its scheme, place, period or whole is somewh
     'Exports were reviewed for the year 2024-25. Exports of tea stood at 90 tonnes.',
     'Firms sign up on the Small Firms Portal.\n\nBILLEX is an online platform for invoices. The platform has paid ₹90 crore.',
     'India’s exports of tea to Europe stood at ₹90 crore.',
+    'By 2024, the number of cases had eased. Convictions in India rose to 90, twice the 2020 figure.',
+    'The Pond Revival Mission was started in 2020.\n\nA penalty of 90% is levied on any State that delays its share of the money.',
+    'The Pond Revival Mission uses a tool named Aqua. The initiative has reached 90 ponds.',
     'Banks have opened 400 new rural branches. Of these, 90 are run by women farmers.',
   ]) {
     assert.equal(lastAsFact(text), undefined, text);
@@ -80,10 +83,13 @@ Deno.test('"the policy repo rate" is not taken for an unnamed policy', () => {
   assert.equal(lastAsFact(text), text);
 });
 
-Deno.test('tables, posts, ceremony and damaged figures are left out', () => {
+Deno.test('tables, denied claims, posts, ceremony and damaged figures are left out', () => {
   for (const text of [
     'Matter Old Law New Law The fine is ₹500 for a first offence. The fine is ₹900 for a first offence.',
     'The post read: “A good day. The bank has paid a dividend of ₹9 crore. Well done.”',
+    'Claim 2: The new fuel will ruin 40 lakh engines. The Centre has admitted the harm.',
+    'Myth\n\nThe new fuel will ruin 40 lakh engines.',
+    '(a) the details of the grants released and the farmers covered there;',
     'The Minister thanked the 40 officers for their work.',
     'The reserve is large, covering 900 km across the hills.',
     'The survey has now been held in 1 4 districts.',

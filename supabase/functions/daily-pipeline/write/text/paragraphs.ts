@@ -79,7 +79,7 @@ export const proseOf = (paragraphs: Paragraph[]): string =>
 /** A release's text as whole paragraphs in house style, without their numbers and bullets. */
 export function paragraphsOf(text: string): Paragraph[] {
   return joinLines(unglue(text))
-    .flatMap((block) => block.split(pattern()`(?=${BULLET})`))
+    .flatMap((block) => block.split(pattern()`(?=${BULLET}|(?<=\. )(?:Claim|Myth) ?\d*:)`))
     .map((block) => ({
       text: inHouseStyle(block.replace(MARKERS, '')),
       isListItem: ITEM_MARKER.test(block),

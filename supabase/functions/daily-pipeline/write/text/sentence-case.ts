@@ -22,7 +22,7 @@ const isShortForm = (word: string): boolean => /^.+[A-Z\d]|^[B-Z]$/.test(word);
 
 /** The places of the words that make up a name which the prose writes with capitals. */
 function placesOfNames(words: string[], prose: string): Set<number> {
-  const runs = prose.replace(/ \([^()]*\)/g, '').match(CAPITALISED_RUN) ?? [];
+  const runs = prose.replace(/ \([A-Z&-]+s?\)|[()]/g, '').match(CAPITALISED_RUN) ?? [];
   const names = [...runs, ...runs.flatMap((run) => run.split(/,? (?:of|for|on|and) |, /))].map(
     (run) => keyOf(run.match(WORD) ?? []),
   );

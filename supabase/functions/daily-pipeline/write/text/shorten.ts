@@ -40,7 +40,7 @@ const CONDITION = wordsLike(
 const PERIOD = /\b(?:19|20)\d\d\b/;
 /** A verb straight after a comma belongs to the main clause, so what came before was an aside. */
 const MAIN_CLAUSE_RESUMES =
-  /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed))\b/;
+  /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed|(?:continue|remain|account|include)s?))\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
 const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
   (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, strategy, approach, framework, mechanism, potential, powers?, \\w+ility, capacity,
