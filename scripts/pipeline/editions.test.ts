@@ -41,7 +41,7 @@ const writer = (name) => ({
     return {
       title: title === 'unstorable' ? 'half \ud83d' : title,
       eventDate: publishedAt.slice(0, 10),
-      readText: 'word '.repeat(70),
+      readText: 'word\u00a0word '.repeat(35),
       understandText: attempt,
       rememberFacts: ['1', '2', '3', '4'],
       questions: [QUESTION, QUESTION],

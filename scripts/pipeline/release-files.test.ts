@@ -31,13 +31,13 @@ Deno.test('a file as people save or type it reads the same as a clean one', () =
       text: 'One.\r\nTwo.\n',
       note: 'unknown',
     }),
-    line({ url: ` ${CLEAN.url} ` }),
+    line({ url: ` ${CLEAN.url} `, title: 'A <i>communiqu&eacute;</i> on loans&nbsp;' }),
     ...[' RBI ', 'Rbi.', 'R.B.I.', 'ｒｂｉ'].map((source) => line({ source })),
     ...[
       '2026-03-09 12:00',
       '2026-03-09T06:30:00Z',
       '2026-03-09T01:30:00-0500',
-      '09/03/2026 12:00',
+
       '9 March 2026, 12:00 pm',
     ].map((publishedAt) => line({ publishedAt })),
   ];
@@ -51,6 +51,7 @@ Deno.test('a bad line is reported by file and line, and the rest are read', () =
     [line({ title: 'नई योजना' }), /title: is not in English/],
     [line({ text: undefined }), /text: /],
     [line({ url: 'javascript:void(0)' }), /url: /],
+    [line({ publishedAt: '09/03/2026' }), /could be day or month first/],
     [line({ publishedAt: '2026-02-30' }), /publishedAt: "2026-02-30" is not a date/],
   ];
   const { releases, problems } = read([line(), ...faults.map(([bad]) => bad)].join('\n'));

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { titleOf } from '../../supabase/functions/daily-pipeline/collect/html.ts';
 import { parseRelease } from '../../supabase/functions/daily-pipeline/collect/release.ts';
 import { reasonOf } from '../../supabase/functions/daily-pipeline/failure.ts';
 import type { Release } from '../../supabase/functions/daily-pipeline/types.ts';
@@ -43,9 +44,20 @@ export function readJsonLines<T>(
   });
 }
 
+/** A file can come from anywhere, so unlike an Indian site's, its 03/04 is not surely 3 April. */
+function parseLine(json: unknown): Release {
+  const release = parseRelease(json);
+  const { publishedAt: typed } = json as Release;
+  const [, one = 0, other = 0] = /^\s*(\d\d?)[-/.](\d\d?)[-/.]/.exec(typed)?.map(Number) ?? [];
+  if (one !== other && Math.max(one, other) <= 12) {
+    throw new Error(`publishedAt: "${typed}" could be day or month first. Write it as YYYY-MM-DD.`);
+  }
+  return { ...release, title: titleOf(release.title) };
+}
+
 /** The releases of a file, or of a folder's `.jsonl` files: each address once, oldest first. */
 export function readReleases(path: string, report?: (problem: string) => void): Release[] {
-  const releases = filesAt(path).flatMap((file) => readJsonLines(file, parseRelease, report));
+  const releases = filesAt(path).flatMap((file) => readJsonLines(file, parseLine, report));
   if (releases.length === 0) {
     throw new Error(
       `${path} holds no releases. A .jsonl file has one {url, title, publishedAt, source, issuer, text} on each line.`,

@@ -167,7 +167,7 @@ Deno.test('killed while fetching and while writing, it still makes one whole edi
   assert.equal((await rowsOf('topics')).length, report.published.length);
 });
 
-Deno.test('from 03:30 the edition goes before collecting, and without the model', async () => {
+Deno.test('from 03:30 to 04:30 the edition goes first, and without the model', async () => {
   using site = serveSite(pibPages(news('pib', 3)));
   await using served = await serveFunction({ ...pibSettings(site), WRITER_MODEL_URL: site.origin });
   let done;
@@ -180,7 +180,8 @@ Deno.test('from 03:30 the edition goes before collecting, and without the model'
     .throwOnError();
 
   assert.equal((await tickFrom(served, at('03:30')))[0].step, 'write');
-  assert.equal((await served.tick(at('04:00'))).step, 'publish');
+  assert.equal((await served.tick(at('04:30'))).step, 'poll');
+  assert.equal((await served.tick(at('04:31'))).step, 'publish');
   assert.ok(!site.requests.includes('/chat/completions'));
 });
 

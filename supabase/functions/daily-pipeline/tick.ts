@@ -3,7 +3,12 @@ import { feedsFromSettings } from './collect/feeds.ts';
 import { fetchItems } from './collect/fetch-items.ts';
 import { type Collector, pollFeeds } from './collect/poll-feeds.ts';
 import { databaseStore } from './edition/database-store.ts';
-import { editionAt, HURRY_AFTER_MS, publishingTime } from './edition/timetable.ts';
+import {
+  EDITION_FIRST_UNTIL_MS,
+  editionAt,
+  HURRY_AFTER_MS,
+  publishingTime,
+} from './edition/timetable.ts';
 import { istStamp } from './ist-time.ts';
 import type { Settings } from './types.ts';
 
@@ -15,7 +20,8 @@ async function nextStep(collector: Collector, settings: Settings, interruptions:
   const store = databaseStore(database);
   const edition = editionAt(now);
   const run = await store.openRun(edition);
-  const isHurried = now - Date.parse(run.startedAt) >= HURRY_AFTER_MS;
+  const ageMs = now - Date.parse(run.startedAt);
+  const isHurried = ageMs >= HURRY_AFTER_MS;
 
   async function advance() {
     if (run.isPublished) return undefined;
@@ -31,7 +37,9 @@ async function nextStep(collector: Collector, settings: Settings, interruptions:
   }
 
   const collect = async () => (await pollFeeds(collector)) ?? fetchItems(collector);
-  return isHurried ? ((await advance()) ?? collect()) : ((await collect()) ?? advance());
+  return isHurried && ageMs < EDITION_FIRST_UNTIL_MS
+    ? ((await advance()) ?? collect())
+    : ((await collect()) ?? advance());
 }
 
 /** Does the one step that is most due at `now`. The scheduler calls it every minute. */

@@ -31,7 +31,9 @@ export async function attemptDraft(
   const writer = desk.writers[attempt];
   const event: NewsEvent = { releases: [main, ...others] };
   try {
-    const draft = await writer.write({ event, placements, attempt });
+    const written = await writer.write({ event, placements, attempt });
+    // The database counts Read's words again, and sees no gap in a no-break space.
+    const draft = { ...written, readText: written.readText.replace(/[^\S\n]/g, ' ') };
     const unanswered = placements
       .filter(({ examId }) => draft.angles.filter((angle) => angle.examId === examId).length !== 1)
       .map(({ examId }) => `It needs exactly one angle for ${examId}.`);

@@ -7,8 +7,11 @@ export const publishingTime = (day: Day) => istInstant(day, '04:00');
 /** Work on an edition begins this long after midnight IST. */
 const WORK_BEGINS_MS = 120 * MINUTE_MS;
 
-/** After this long, so from 03:30, neither collecting nor a slow model holds an edition up. */
+/** After this long, so from 03:30, an operator's slow model no longer holds an edition up. */
 export const HURRY_AFTER_MS = 90 * MINUTE_MS;
+
+/** Nor does collecting, until 04:30. An edition that is stuck must not cost a day's news too. */
+export const EDITION_FIRST_UNTIL_MS = 150 * MINUTE_MS;
 
 /** How long an unused event may still fill a thin day. */
 export const CANDIDATE_DAYS = 7;
