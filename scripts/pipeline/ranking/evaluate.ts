@@ -1,9 +1,10 @@
+import { parseArgs } from 'node:util';
 import { daysBetween, shiftDay } from '../../../supabase/functions/_shared/study/days.ts';
 import { EXAM_IDS } from '../../../supabase/functions/_shared/study/exams.ts';
-import { openNewsroom } from '../../../supabase/functions/daily-pipeline/edition/steps.ts';
+import { deskFromSettings } from '../../../supabase/functions/daily-pipeline/edition/desk.ts';
 import { perExam } from '../../../supabase/functions/daily-pipeline/rank/model.ts';
 import { createRanker } from '../../../supabase/functions/daily-pipeline/rank/ranker.ts';
-import type { Release } from '../../../supabase/functions/daily-pipeline/types.ts';
+import type { Release, TopicWriter } from '../../../supabase/functions/daily-pipeline/types.ts';
 import { main } from '../../lib/main.ts';
 import { editionsBetween, type Entry, makeEditions } from '../editions.ts';
 import { memoryStore } from '../memory-store.ts';
@@ -11,6 +12,27 @@ import { fitModel } from './fit.ts';
 import { type GradedRelease, readGradedData } from './graded.ts';
 
 const WEEK_DAYS = 7;
+
+const BLANK = {
+  title: '',
+  eventDate: '',
+  readText: '',
+  understandText: '',
+  rememberFacts: [],
+  questions: [],
+};
+const sampleQuestion = { stem: '', options: [], correctIndex: 0, explanation: '' };
+const blankWriter: TopicWriter = {
+  name: 'blank',
+  write: async ({ placements }) => ({
+    ...BLANK,
+    angles: placements.map(({ examId }) => ({ examId, whyAngle: '', sampleQuestion })),
+  }),
+};
+const DESK_THAT_DROPS_NOTHING = {
+  writers: { first: blankWriter, retry: blankWriter },
+  check: () => [],
+};
 
 const dayOf = ({ release }: GradedRelease) => release.publishedAt.slice(0, 10);
 const percent = (hits: boolean[]) =>
@@ -70,12 +92,20 @@ function figuresOf(entries: Entry[], week: GradedRelease[], releases: Release[])
 
 // Makes each graded week's editions with a ranker that has not seen that week's grades.
 main(async () => {
-  const { releases, graded, further } = readGradedData(Deno.args[0]);
+  const { values, positionals } = parseArgs({
+    args: Deno.args,
+    allowPositionals: true,
+    options: { 'ranking-only': { type: 'boolean' }, 'weeks-only': { type: 'boolean' } },
+  });
+  const { releases, graded, further } = readGradedData(positionals[0]);
+  const desk = values['ranking-only'] ? DESK_THAT_DROPS_NOTHING : deskFromSettings({});
   await Deno.mkdir('.local', { recursive: true });
   for (const [start, week] of weeksOf(graded)) {
     const others = graded.filter((each) => !week.includes(each));
-    const ranker = createRanker(fitModel([...others, ...further], releases));
-    const newsroom = { ...openNewsroom(memoryStore(), {}), ranker: async () => ranker };
+    const ranker = createRanker(
+      fitModel(values['weeks-only'] ? others : [...others, ...further], releases),
+    );
+    const newsroom = { store: memoryStore(), ranker: async () => ranker, desk: async () => desk };
     const editions = editionsBetween(shiftDay(start, 1), shiftDay(start, WEEK_DAYS));
     const entries = await makeEditions(editions, releases, newsroom);
 
