@@ -10,7 +10,12 @@ export function clarityOf(sentence: Sentence, { abbreviations }: Story): (seen: 
   // A figure from a paragraph on one scheme must not be read as another's.
   const needsScheme =
     isUnderScheme && (/\d/.test(text) || unnamed.some((noun) => kindOf(noun) === 'Scheme'));
-  if (leansOnPrevious || (needsScheme && !scheme)) return () => false;
+  // "The concessions" in mid-paragraph are that paragraph's, not those last told of.
+  const continuesItsParagraph =
+    !sentence.opensParagraph &&
+    /^The (?:[a-z]+ ){1,2}(?:is|are|was|were|will|shall|has|have)\b/.test(text) &&
+    unnamed.length === 0;
+  if (leansOnPrevious || continuesItsParagraph || (needsScheme && !scheme)) return () => false;
 
   const needed = [
     ...unnamed.map((noun) =>

@@ -1,6 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { lacksItsPeriod } from '../story/context.ts';
-import { kindOf, namesIn, PROPER_NAME } from '../story/names.ts';
+import { namesIn, PROPER_NAME } from '../story/names.ts';
 import { leansOnPrevious, unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
@@ -54,12 +54,12 @@ function labelFor(
   const isComplete = unnamed.length === 0;
   if (isComplete && (namesIn(form, story.abbreviations).length > 0 || /^India\b/.test(form)))
     return '';
-  if (scheme === null)
-    return isComplete && shared + Number(/\b20\d\d\b/.test(form)) >= 2 ? '' : null;
-  if (scheme)
-    return unnamed.every((noun) => kindOf(noun) === 'Scheme' && noun !== 'initiative')
-      ? scheme.text.replace(/^the /, '')
-      : null;
+  if (scheme === null) return null;
+  if (scheme) {
+    const isItsScheme = unnamed.every((noun) => /^(?:scheme|mission|yojana)$/.test(noun));
+    const hasOwnSubject = isComplete && opensParagraph && PROPER_NAME.test(form);
+    return hasOwnSubject ? '' : isItsScheme ? scheme.text.replace(/^the /, '') : null;
+  }
 
   const anchors =
     shared +

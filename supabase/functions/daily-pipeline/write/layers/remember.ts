@@ -57,6 +57,9 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
     });
 }
 
+const exactness = ({ text, hasFigure }: { text: string; hasFigure: boolean }): number =>
+  Number(hasFigure) + Number(/\d/.test(text));
+
 /**
  * Up to six facts that each stand alone. Those with a figure, date or provision come first,
  * and `mostWithoutFigure` others may make up the four that a topic needs. A rule or holding has
@@ -66,7 +69,7 @@ export function writeRemember(story: Story, read: Read, mostWithoutFigure: numbe
   const candidates = story.sentences
     .filter((sentence) => !sentence.isBackground)
     .flatMap((sentence) => candidatesFrom(sentence, story, read))
-    .sort((a, b) => Number(b.hasFigure) - Number(a.hasFigure) || b.worth - a.worth);
+    .sort((a, b) => exactness(b) - exactness(a) || b.worth - a.worth);
 
   const facts: typeof candidates = [];
   for (const fact of candidates) {

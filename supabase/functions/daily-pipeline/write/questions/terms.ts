@@ -53,7 +53,7 @@ function nameBlank(
   const echo = shareIn(keywords(answer), keywords(before + after));
   if (
     echo > 0.34 ||
-    /\b(?!The|Under)[A-Z]\S* $|[–-]$/.test(before) ||
+    /\b(?!The|Under)[A-Z]\S* $|[–-] ?$/.test(before) ||
     /^(?:[\w:–-]|,? [A-Z\d–-])/.test(after)
   )
     return undefined;
@@ -102,14 +102,18 @@ export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | unde
 
 const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
 
-/** Asks for a scheme, law or body that a fact names. */
+/** Asks for a law or scheme that a fact names. */
 export const properNameBlanks = (
   fact: string,
   source: string,
   chance: Chance,
 ): (Blank | undefined)[] =>
   (fact.match(PROPER_NAME) ?? [])
-    .filter((name) => sortOf(name) && !/^(?:Central(?:ly)? S|Ministry|Department)/.test(name))
+    .filter(
+      (name) =>
+        SORTS.slice(0, 2).some((sort) => sort.test(name)) &&
+        !/^(?:Central(?:ly)? S|Ministry|Department)/.test(name),
+    )
     .map((name) => nameBlank(name, fact, source, chance));
 
 const NAME_WORDS = [

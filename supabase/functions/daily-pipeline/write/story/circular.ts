@@ -36,7 +36,7 @@ const FORMALITY =
   wordsLike(`please refer, (?:attention|reference) (?:.* )?is (?:\\w+ )?(?:invited|drawn), exercise of (?:the )?powers, shall be called, without prejudice,
   bring .* to the notice, bye-laws, disseminate the (?:same|contents), (?:necessary|appropriate) (?:steps|systems), need to (?:further )?amend, remains? unchanged,
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
-  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, directions shall be applicable to, as per the (?:extant|existing), as hitherto, issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:communicated|conveyed|forwarded|uploaded), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration, (?:shall )?means?, websites?, (?:has|have) (?:received|requested), competent authority, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
+  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, unless the context, directions shall be applicable to, as per the (?:extant|existing), as hitherto, issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:communicated|conveyed|forwarded|uploaded), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration, (?:shall )?means?, websites?, (?:has|have) (?:received|requested), competent authority, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
 
 /** A footnote runs from its number, alone on a line, to the foot of the page. */
 const FOOTNOTES = /^\d\n(?:.+\n){1,8}?(?=Page \d+ of \d+$)/gm;
@@ -104,9 +104,11 @@ export function circularAccount(release: Release): Account {
   const voice = inThirdPerson(regulator);
   const provisions = sentences.map(({ text, isListItem }, at) => {
     const isBackground = at < decidedAt || !ORDERS.test(text);
+    const hasException = /^(?:However|Provided)\b/.test(sentences[at + 1]?.text ?? '');
+    const qualified = hasException ? text.replace(/[.:]$/, ', subject to a proviso.') : text;
     // The old rule is left out, but holds its place so that nothing seems to follow from the wrong sentence.
     return {
-      text: isBackground && OLD_RULE.test(text) ? '…' : rewrite(text, voice),
+      text: isBackground && OLD_RULE.test(text) ? '…' : rewrite(qualified, voice),
       isListItem,
       isBackground,
       isKey: at === decidedAt || (at === decidedAt + 1 && sentences[decidedAt]?.text.endsWith(':')),

@@ -10,6 +10,7 @@ export interface Context {
   subjects: Name[];
   /** The last names of each kind in the paragraphs before. */
   recent: Name[];
+  heading: string;
   /** The paragraph so far, with its heading. */
   before: string[];
   /** The names in `before`. */
@@ -28,6 +29,7 @@ export const afterReading = (text: string, context: Context): Context => ({
 export const atNewParagraph = ({ named, recent, ...context }: Context): Context => ({
   ...context,
   recent: [...named, ...recent.filter(({ kind }) => !named.some((name) => name.kind === kind))],
+  heading: '',
   before: [],
   named: [],
 });
@@ -43,13 +45,31 @@ function nameInView(
   return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
 }
 
-/** A scheme that only an earlier paragraph names may or may not have been left behind. */
-export function schemeOf(context: Context, isSelfExplaining: boolean): Name | null | undefined {
+/**
+ * A paragraph often drifts from the scheme that it names, so only the title's scheme or a
+ * heading's is sure to cover a sentence. Null when some scheme may cover it.
+ */
+export function schemeOf(context: Context, opensOnItsOwn: boolean): Name | null | undefined {
+  const { subjects, before, named, heading, abbreviations } = context;
   const inView = nameInView('Scheme', context);
-  return (
+  if (inView === undefined) return undefined;
+  const owners = [...subjects, ...namesIn(heading, abbreviations)];
+  const hasUnnamedRival = before
+    .slice(0, -1)
+    .some(
+      (text) =>
+        /\b(?:this|an?(?: \S+){0,3}) (?:programme|scheme|initiative|module)\b/i.test(text) &&
+        namesIn(text, abbreviations).length === 0,
+    );
+  const isInParagraph = before.length === 1 || named.length > 0;
+  if (
     inView &&
-    (nameInView('Scheme', { ...context, recent: [] }) ?? (isSelfExplaining ? undefined : null))
-  );
+    isInParagraph &&
+    !hasUnnamedRival &&
+    owners.some((owner) => isSameName(owner, inView))
+  )
+    return inView;
+  return opensOnItsOwn ? undefined : null;
 }
 
 const REFERENCE = pattern(
@@ -81,7 +101,7 @@ function referentOf(word: string, context: Context): Name | undefined {
   const isSubject = subjects.some((subject) => isSameName(subject, name));
   const fullName = abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
   const fits =
-    (isSubject && !/initiative/i.test(word)) ||
+    (isSubject && !/initiative|program/i.test(word)) ||
     !LOOSE_WORD.test(word) ||
     fullName.includes(capitalise(word));
   const isNear = isSubject || named.includes(name) || /Bill|Act/.test(name.kind);

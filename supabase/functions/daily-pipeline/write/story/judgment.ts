@@ -42,7 +42,10 @@ const PLAIN_COURT: Rewrite[] = [
 const inNameCase = (parties: string): string =>
   parties
     .toLowerCase()
-    .replace(/ @ .*?(?= v\.? |$)| \.(?= |$)| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g, '')
+    .replace(
+      / @ .*?(?= v\.? |$)| \.(?= |$)| v\.?$| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g,
+      '',
+    )
     .replace(/[a-z]+/g, (word) =>
       isSmallWord(word) && word !== 'a'
         ? word

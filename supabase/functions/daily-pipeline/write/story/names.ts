@@ -38,7 +38,7 @@ export const PROPER_NAME =
 const NAME_WORD = /(?:e-)?[A-Z][\w’-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(
   'g',
-)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
+)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z]\w+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
   /(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
 const BRANDED_SCHEME =
@@ -51,10 +51,9 @@ const BODY =
 
 function shortNamesIn(text: string, abbreviations: Abbreviations): Name[] {
   return [...abbreviations].flatMap(([short, full]) => {
+    if (!text.includes(short) && !text.includes(full)) return [];
     const kind = full.split(/[ -]/).map(kindOf).findLast(Boolean);
-    const isMentioned =
-      text.includes(full) ||
-      (text.includes(short) && pattern()`(?<![\w-])${short}(?![\w-])`.test(text));
+    const isMentioned = text.includes(full) || pattern()`(?<![\w-])${short}(?![\w-])`.test(text);
     return kind && isMentioned && !NOT_A_NAME.test(full) && !BODY.test(full)
       ? [{ kind, text: kind === 'Scheme' ? short : `the ${short}` }]
       : [];

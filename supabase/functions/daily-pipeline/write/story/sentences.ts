@@ -29,7 +29,7 @@ export interface Sentence {
   /** Its place among all the release's sentences, usable or not. */
   place: number;
   leansOnPrevious: boolean;
-  /** The scheme of its paragraph, or else of the title. Null when it could be one of several. */
+  /** The scheme that surely covers it. Null when some scheme may, but it is not sure which. */
   scheme: Name | null | undefined;
   opensParagraph: boolean;
   /** In a list or under a heading, either of which may limit what it applies to. */
@@ -40,6 +40,7 @@ export interface Sentence {
   isSpoken: boolean;
 }
 
+const CAPTION = /^(?:Fig(?:ure)?|Note|Source|Table|Photo|Image)\b/;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
@@ -80,10 +81,17 @@ export function sentencesOf(
     );
   const titleWords = keywords(account.title);
   const subjects = subjectsOf(account, abbreviations);
-  let context: Context = { subjects, abbreviations, recent: [], before: [], named: [] };
+  let context: Context = {
+    subjects,
+    abbreviations,
+    recent: [],
+    heading: '',
+    before: [],
+    named: [],
+  };
   let place = 0;
   const startSection = (heading: string) => {
-    context = afterReading(heading, atNewParagraph(context));
+    context = afterReading(heading, { ...atNewParagraph(context), heading });
     place++;
   };
   const sentences: Sentence[] = [];
@@ -98,7 +106,11 @@ export function sentencesOf(
       const heading = runInHeadingOf(whole, release);
       if (heading) startSection(heading);
       place++;
-      if (whole.length > LONGEST_SENTENCE_CHARACTERS || isInsideQuotation(whole, paragraph))
+      if (
+        whole.length > LONGEST_SENTENCE_CHARACTERS ||
+        CAPTION.test(heading) ||
+        isInsideQuotation(whole, paragraph)
+      )
         continue;
 
       const original = whole.slice(heading.length);
@@ -115,12 +127,13 @@ export function sentencesOf(
       context = afterReading(text, context);
       if (!isUsable(inContext) || account.skip?.test(original) || !isFaithful(text)) continue;
 
-      const isSelfExplaining =
-        PROPER_NAME.test(text) || text.includes('India') || shareIn(titleWords, keywords(text)) > 0;
+      const opensParagraph = at === 0 && !heading;
+      const namesSomething = PROPER_NAME.test(text) || shareIn(titleWords, keywords(text)) > 0;
+      const opensOnItsOwn = /^India\b/.test(text) || (opensParagraph && namesSomething);
       const standing = {
         place,
         leansOnPrevious: leans,
-        opensParagraph: at === 0 && !heading,
+        opensParagraph,
         isListItem,
         isSpoken,
       };
@@ -129,7 +142,7 @@ export function sentencesOf(
         ...standing,
         inContext,
         text,
-        scheme: schemeOf(context, isSelfExplaining),
+        scheme: schemeOf(context, opensOnItsOwn),
       });
     }
     context = atNewParagraph(context);

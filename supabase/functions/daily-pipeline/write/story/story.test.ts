@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { clarityOf } from '../layers/clarity.ts';
 import { asFact } from '../layers/fact.ts';
 import { releaseWith } from '../test-releases.ts';
 import { storyOf } from './story.ts';
@@ -43,12 +44,14 @@ Deno.test('a figure is no fact when its scheme, place, period or whole is somewh
 });
 
 Deno.test(
-  "a fact is labelled with its paragraph's scheme, and never with an unrelated title",
+  "a fact is labelled with its title's scheme, and never with a name that may not cover it",
   () => {
-    assert.match(
-      lastAsFact('Parks are being built under HARIT. Work is going on at 90 sites.'),
-      /^HARIT: Work/,
-    );
+    const parks = 'Parks are being built under HARIT. Work is going on at 90 sites.';
+    assert.match(lastAsFact(parks, { title: 'Progress under HARIT' }), /^HARIT: Work/);
+    assert.equal(lastAsFact(parks), undefined);
+    const drifting =
+      'Parks are being built under HARIT.\n\nBal Van is for schools and colleges. Work is going on at 90 sites.';
+    assert.equal(lastAsFact(drifting, { title: 'Progress under HARIT' }), undefined);
     const title = 'Garuda-2: reaching for the stars';
     assert.equal(
       lastAsFact('A rocket will lift the space sector.\n\nThe sector is worth ₹90 crore.', {
@@ -78,6 +81,19 @@ Deno.test('a sentence is known by its verb, however rare or late', () => {
   );
 });
 
+Deno.test('two schemes of one family keep their full names', () => {
+  const text =
+    'The PLI Scheme for Toys and Games was approved in 2021. The scheme has drawn ₹90 crore in 2025.';
+  assert.match(lastAsFact(text), /^The PLI Scheme for Toys and Games has drawn/);
+});
+
+Deno.test('a sentence that continues its paragraph is not told after another', () => {
+  const told = story(
+    'Public bodies can lease port land. The leases will be given at the floor price.',
+  );
+  assert.equal(clarityOf(told.sentences[1], told)('Private firms can renew their leases.'), false);
+});
+
 Deno.test('"the policy repo rate" is not taken for an unnamed policy', () => {
   const text = 'The MPC voted to keep the policy repo rate at 4.90%.';
   assert.equal(lastAsFact(text), text);
@@ -90,6 +106,8 @@ Deno.test('tables, denied claims, posts, ceremony and damaged figures are left o
     'Claim 2: The new fuel will ruin 40 lakh engines. The Centre has admitted the harm.',
     'Myth\n\nThe new fuel will ruin 40 lakh engines.',
     '(a) the details of the grants released and the farmers covered there;',
+    'Fig: A drawing shows the orbit of the 2 stars.',
+    'Early completion of ongoing works sanctioned in 2025.',
     'The Minister thanked the 40 officers for their work.',
     'The reserve is large, covering 900 km across the hills.',
     'The survey has now been held in 1 4 districts.',
@@ -119,6 +137,7 @@ Madam / Sir,
 2. In case a locker holder dies:
 (a) the bank shall inform the nominee within 7 days; and
 (b) the rent shall stop from that day.
+3. A bank shall charge ₹100 for a lost key. However, see Paragraph 9 for students.
 3. Paragraph 4 of the old directions shall be deleted.
 4. These directions shall come into force from July 01, 2026.
 5. They are issued in exercise of the powers under Section 35A of the Banking Regulation Act, 1949.
@@ -134,6 +153,7 @@ Yours faithfully,`,
     'The RBI has decided to shorten the time for returning keys.',
     'In case a locker holder dies, the bank shall inform the nominee within 7 days.',
     'In case a locker holder dies, the rent shall stop from that day.',
+    'A bank shall charge ₹100 for a lost key, subject to a proviso.',
     'The change takes effect on 1 July 2026.',
   ]);
   assert.match(

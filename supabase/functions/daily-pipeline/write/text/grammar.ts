@@ -41,11 +41,13 @@ const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIA
 const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) | ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
 const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
 const SUBORDINATE_CLAUSE =
-  /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when)\b.*?(?:,|$)/g;
+  /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when|before)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
 )`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
 const OPENS_WITH_PHRASE = /^(?:To|For|By|With|[A-Z][a-z]+ing(?= (?:the|of|a|an|up|and)\b)) [^,]*$/;
+const OPENS_WITH_ACTIVITY = /^(?!The |An? )(?:\w+ )?\w+(?:[ts]ion|ment) of /;
+const HAS_AUXILIARY = pattern()` ${AUXILIARY} `;
 const MODAL = wordsLike('shall, will, must, may, ha(?:s|ve) been', '');
 
 const AFTER_THE_SUBJECT =
@@ -63,6 +65,12 @@ export function isWholeSentence(text: string): boolean {
     return false;
   if (OPENS_WITH_PHRASE.test(text) && !MODAL.test(text)) return false;
   const mainClause = text.replace(/\([^()]*\) ?/g, '').replace(SUBORDINATE_CLAUSE, '');
+  if (
+    OPENS_WITH_ACTIVITY.test(text) &&
+    !HAS_AUXILIARY.test(mainClause) &&
+    !VERB_BY_ITS_OBJECT.test(mainClause)
+  )
+    return false;
   if (
     PRESENT_VERB.test(mainClause) ||
     VERB_BY_ITS_OBJECT.test(mainClause) ||

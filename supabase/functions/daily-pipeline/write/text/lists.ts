@@ -16,8 +16,11 @@ export function withWholeListItems(paragraphs: Paragraph[]): Paragraph[] {
       start = shared?.[0].replace(/,?:$/, shared.groups?.verb ? ' ' : ', ') ?? '';
       return paragraph;
     }
-    // One of several alternatives does not hold by itself.
-    const item = /\bor$/.test(text) ? text : text.replace(start ? ITEM_END : /; ?(?:and)?$/, '.');
+    // A bare phrase, or one of several alternatives, does not hold by itself.
+    const item =
+      /\bor$/.test(text) || !(start || /\b(?:shall|must|may|will)\b/.test(text))
+        ? text
+        : text.replace(start ? ITEM_END : /; ?(?:and)?$/, '.');
     return { isListItem, text: start ? start + decapitalise(item) : item };
   });
 }

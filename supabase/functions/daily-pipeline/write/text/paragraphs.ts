@@ -45,7 +45,9 @@ function joinLines(text: string): string[] {
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line && !PAGE_NUMBER.test(line));
-  const isWrapped = lines.every((line) => line.length <= PDF_LINE.longest);
+  const isWrapped =
+    lines.every((line) => line.length <= PDF_LINE.longest) &&
+    text.split(/\n\s*\n/).length < lines.length / 2;
   const joined: string[] = [];
   lines.forEach((line, at) => {
     const previous = lines[at - 1];

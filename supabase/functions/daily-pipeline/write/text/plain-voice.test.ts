@@ -47,6 +47,7 @@ Deno.test('honorifics, speakers, praise and connectives go', () =>
       'Shri Rao, Minister of State for Ports, Shri Sen and others came.',
       'Rao, Minister of State for Ports, Sen and others came.',
     ],
+    ['Some stars are more massive than the Sun after stellar mergers.'],
     ['The Committee noted that the port is late.'],
   ]),
 );

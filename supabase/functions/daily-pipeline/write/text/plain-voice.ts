@@ -46,7 +46,7 @@ const CONNECTIVE =
   Yes, In fact, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
-  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, stellar, robust, visionary, massive, whopping`,
+  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, robust, visionary, whopping`,
 );
 const FLOURISH = anyOf(
   `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving, setting the stage`,
@@ -105,7 +105,7 @@ const ORNAMENTS: Rewrite[] = [
 const SAID =
   anyOf(`said, stated, informed, noted, added, highlighted, emphasi[sz]ed, underlined, underscored, observed, mentioned,
   pointed out, remarked, stressed, reiterated, explained, asserted, told, laid a statement, shared, recalled, announced`);
-const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker|Sabha|House)\b|^The Government (?:has )?(?:further |also )?(?:stated|informed)|${HONORIFIC}`;
+const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker|Sabha|House)\b|^The (?:Government|reply) (?:has )?(?:further |also )?(?:stated|informed)|${HONORIFIC}`;
 const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:(?:[^,.]|,(?= in (?:the )?(?:Lok|Rajya))){0,70}? that,?|,|(?<=(?<!the )said)(?! (?:in|on|at|to|while|here|today|during)\b)) `;
 const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|(?:the )?(?:Union )?Minister\b.{0,330}?|${HONORIFIC}${PERSON}) (?:further )?${SAID}(?: (?:in|here|today)\b.{0,70})?\.$`;
 const IN_A_REPLY = /^(?:In (?:a |his |her )?(?:written )?reply|Replying to)[^,]*, /;
