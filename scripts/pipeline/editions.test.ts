@@ -221,6 +221,16 @@ for (const [kind, open] of Object.entries({
   });
 }
 
+Deno.test('the main source is the report of an event, not the praise of it', async () => {
+  const text =
+    'Six hill districts get a council with powers over land, schools and forests. '.repeat(5);
+  const tellings = [
+    scored('PM hails the accord', { UPSC_CSE: 2.5 }, { text }),
+    scored('Accord signed', { UPSC_CSE: 2 }, { text }),
+  ];
+  assert.deepEqual(titles(await make(memoryStore(), [FIRST], tellings), FIRST), ['Accord signed']);
+});
+
 Deno.test('an edition that the database refuses leaves no part of itself', async () => {
   const store = databaseStore(database);
   const spoiling = {

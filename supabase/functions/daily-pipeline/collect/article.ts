@@ -17,6 +17,8 @@ interface Article {
   issuer?: string;
 }
 
+/** Finding the article in a longer page would not fit in one step. */
+const MAX_ARTICLE_BYTES = 300_000;
 /** Less than this in a feed is a teaser for the page. */
 const WORDS_OF_A_WHOLE_TEXT = 120;
 /** Less than this on a page is a cover note for its PDF. */
@@ -44,7 +46,7 @@ async function articleAt(address: string, feed: Feed, download: Downloader): Pro
   const { url, content } = await download(address);
   if (await isPdf(content)) return { text: await pdfText(content) };
 
-  const page = parsePage(await content.text());
+  const page = parsePage(await content.slice(0, MAX_ARTICLE_BYTES).text());
   const issuer = textAt(page, feed.page?.issuer);
   const date =
     textAt(page, feed.page?.date) ||

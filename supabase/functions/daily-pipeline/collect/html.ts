@@ -3,8 +3,9 @@ import { compile } from 'html-to-text';
 import { DOMParser } from 'linkedom';
 import { oneLine } from './release.ts';
 
-/** Parsing costs CPU by the character, and only the start of a long text is kept anyway. */
-const MAX_PAGE_CHARACTERS = 600_000;
+/** Parsing costs CPU and memory by the tag, and only the start of a long text is kept anyway. */
+const MAX_TAGS = 15_000;
+const MAX_PAGE_CHARACTERS = 1_000_000;
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
@@ -18,7 +19,7 @@ export interface PageElement {
 }
 
 export function parsePage(html: string): PageElement {
-  const start = html.slice(0, MAX_PAGE_CHARACTERS);
+  const start = html.slice(0, MAX_PAGE_CHARACTERS).split('<', MAX_TAGS).join('<');
   // Unlike a browser, linkedom adds no body to a fragment.
   const page = /<body\b/i.test(start) ? start : `<html><body>${start}</body></html>`;
   return new DOMParser().parseFromString(page, 'text/html') as unknown as PageElement;

@@ -1,5 +1,6 @@
 import type { Release } from '../types.ts';
 import { anyOf, CUES } from './cues.ts';
+import type { Scores } from './model.ts';
 
 interface Kind {
   title: RegExp;
@@ -93,6 +94,17 @@ const LANDMARKS = {
 const LEAD_CHARACTERS = 800;
 
 export type Landmark = keyof typeof LANDMARKS;
+
+/** What the syllabi make sure of, for kinds too rare for the model to have learned them well. */
+export const LEAST_SCORES: { [Name in Landmark]?: Partial<Scores> } = {
+  cabinetDecision: { UPSC_CSE: 2.1, RBI_B: 1 },
+  legislation: { UPSC_CSE: 1.6, CLAT_PG: 2.1 },
+  headlineStatistics: { RBI_B: 2.1, SEBI_A: 1, NABARD_AB: 1.4, UPSC_CSE: 1.6 },
+  tradeAgreement: { RBI_B: 1.4, UPSC_CSE: 1.4 },
+  summitOutcome: { UPSC_CSE: 2.1 },
+  accord: { UPSC_CSE: 2.1, CLAT_PG: 0.6 },
+  designation: { UPSC_CSE: 2.1 },
+};
 
 export function landmarkOf({ title, text }: Pick<Release, 'title' | 'text'>): Landmark | undefined {
   const lead = text.slice(0, LEAD_CHARACTERS).replace(/\s+/g, ' ');

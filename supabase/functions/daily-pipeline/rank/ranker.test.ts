@@ -57,6 +57,14 @@ Deno.test(
   },
 );
 
+Deno.test('a rare landmark is top news even when it is told as a speech', () => {
+  const text = 'The Minister said he was glad, and he thanked the Secretary and the guests.';
+  assert.ok(
+    judge('pib', 'Peace accord signed with hill groups', { text }).scores.UPSC_CSE >=
+      BAR.importance3,
+  );
+});
+
 Deno.test('enforcement, market routine and ceremony are noise whatever they score', () => {
   const noise = [
     ['sebi', 'Settlement order for a broker', /enforcement/],

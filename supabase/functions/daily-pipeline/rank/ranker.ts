@@ -2,6 +2,7 @@ import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords } from '../../_shared/study/layers.ts';
 import type { Release } from '../types.ts';
 import { describe, type Rarity } from './features.ts';
+import { landmarkOf, LEAST_SCORES } from './landmarks.ts';
 import { type Model, perExam, predictorFrom, rarityFrom, type Scores } from './model.ts';
 import { noiseReason } from './noise.ts';
 import { judgeByRule } from './regulators.ts';
@@ -27,7 +28,10 @@ export function createRanker(model: Model): Ranker {
 
   function judgeByModel(release: Release) {
     const themes = themesOf(release);
-    return { themes, scores: predict(describe(release, themes, rarity)) };
+    const predicted = predict(describe(release, themes, rarity));
+    const landmark = landmarkOf(release);
+    const least = landmark && LEAST_SCORES[landmark];
+    return { themes, scores: perExam((id) => Math.max(predicted[id], least?.[id] ?? 0)) };
   }
 
   return {
