@@ -6,6 +6,7 @@ import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { writeRead } from './layers/read.ts';
 import { FACT_WORDS, writeRemember } from './layers/remember.ts';
+import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
 import { writeQuestions } from './questions/questions.ts';
@@ -50,7 +51,7 @@ function withSpares(
   terms: GlossaryEntry[],
 ): string[] {
   const definitions = terms.filter(({ generic }) => !generic).map(({ what }) => what);
-  const spares = (story.spareFacts ?? definitions.slice(0, 1)).filter(
+  const spares = (story.citation ? [] : definitions.slice(0, 1)).filter(
     (spare) => countWords(spare) <= FACT_WORDS.max,
   );
   const unusedAllowance = allowance - facts.filter((fact) => !/\d/.test(fact)).length;
@@ -63,7 +64,7 @@ function draftFrom(release: Release, brief: WritingBrief): TopicDraft {
   const allowance = allowanceFor(brief);
   const story = storyOf(release);
   const read = writeRead(story);
-  const facts = writeRemember(story, read, allowance);
+  const facts = withRulingFacts(writeRemember(story, read, allowance), story, read);
   const terms = termsOf(story, [read.text, ...facts].join(' '));
   const { questions, sampleFor } = writeQuestions({ facts, read, terms }, story, brief.attempt);
 

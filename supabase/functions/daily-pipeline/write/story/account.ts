@@ -9,6 +9,8 @@ export interface Account {
   label?: string;
   /** Enough for a fact that names the matter, but not whose rule it is. */
   shortLabel?: string;
+  /** How an examiner would cite it, as in "SEBI’s May 2026 circular on block deals". */
+  citation?: string;
   /** True but minor facts, for a topic that is short of them. */
   spareFacts?: string[];
   /** The sentences of this kind of release that are not worth studying. */

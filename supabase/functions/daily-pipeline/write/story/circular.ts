@@ -1,57 +1,59 @@
+import { countWords } from '../../../_shared/study/layers.ts';
+import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
-import { FULL_DATE, MONTH } from '../text/house-style.ts';
-import { withWholeListItems } from '../text/lists.ts';
-import { paragraphsOf, proseOf } from '../text/paragraphs.ts';
-import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
+import { type Paragraph, proseOf } from '../text/paragraphs.ts';
+import { wordsLike } from '../text/patterns.ts';
 import { splitSentences } from '../text/split.ts';
-import { capitalise } from '../text/words.ts';
+import { capitalise, decapitalise } from '../text/words.ts';
 import type { Account } from './account.ts';
+import { provisionsOf } from './circular-body.ts';
+import { addresseesOf, legalBasisOf, startOf } from './circular-force.ts';
 import { openingOf } from './circular-opening.ts';
+import { inScope, withScopes } from './circular-scope.ts';
+import { asFormerRule, plainRules } from './circular-wording.ts';
+import { leansOnPrevious } from './references.ts';
 
 export const isCircular = ({ text }: Release): boolean =>
   /^(?:(?:MASTER )?CIRCULAR$|(?:RBI|SEBI|HO|NB)\/\S+\/|(?:Madam|Dear Sir)\b)/m.test(
     text.slice(0, 1500),
   );
 
-const SIGNATURE = /^Yours (?:faithfully|sincerely)|^\(?(?:Chief |Deputy )?General Manager/im;
+const WORDS = { ruleWithProviso: 31, keyRule: 62 };
+
 const DECISION =
   /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
-const OPENS_OLD_WORDING =
-  /\b(?:deleted|omitted|repealed|withdrawn|reads? as (?:under|follows))\W*:$/;
 const OLD_RULE = wordsLike(
-  '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing',
+  '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing, mandates, specifies, provides, allowed',
 );
-const TAKES_EFFECT = pattern(
-  'g',
-)`(?<=(?:[Cc]ircular|[Dd]irections?|[Aa]mendments?|provisions|instructions|[Gg]uidelines) (?:shall|will|would) )\b(?:come|be) (?:in ?to (?:force|effect)|effective|applicable) (?:with effect )?(?:(?:from|on) (${FULL_DATE})|with immediate effect|immediately|from the date of (?:its )?issu)`;
-const LEGAL_BASIS =
-  /(?:exercise of (?:the )?powers|issued under).{0,40}?\b[Ss]ections? (\d+[A-Z]*(?: ?\(\w+\))*(?:(?:,| and|, and) \d[\w()]*)*)(?: read with [^,]{1,30}?)? of (?:Chapter \w+ of )?(?:the )?([A-Z][\w ()]{1,60}? Act,? \d{4})/;
 /** A circular recites the old rule in the present or past tense, and gives the new one as an order. */
 const ORDERS = wordsLike(
-  'shall, will, must, may, should, decided, stands?, now, henceforth, (?:is|are) (?:being|advised|permitted|directed), has (?:issued|notified|approved)',
+  `shall, will, must, may, should, decided, stands?, now, henceforth, has (?:issued|notified|approved),
+  (?:is|are) (?:also |hereby )?(?:being|advised|permitted|directed|mandated|exempt(?:ed)?|revised|modified|extended|withdrawn|raised|reduced)`,
+  '',
 );
+const SIDE_CLAUSE = /\bas may\b|(?<!ed )\b(?:that|which|whether) (?:\S+ ){0,3}?(?:will|may)\b/g;
+const THRESHOLD =
+  /₹\d|\d%|\bper ?cent\b|\b(?:\d+|one|two|three|four|five|six|seven|ten|twelve|\w+teen|\w+ty) (?:working |calendar |trading )?(?:hour|day|week|month|year|hectare|basis point)s?\b|\b(?:once|twice) (?:a|in|every)\b/;
+/** Says that something changes, but not what. */
+const HOLLOW =
+  /\bdecided to (?:\w+ )?(?:modify|amend|revise|review|issue|make|specify the)\b\D*$|\b(?:on the subject|issued herewith|in this regard)\.$/;
+/** Good practice that every rulebook asks for, and no examiner does. */
+const HOUSEKEEPING = wordsLike(
+  'appropriate(?:ly)?, suitabl[ey], adequate(?:ly)?, all (?:relevant|applicable), be guided by, shall include, be read, wherever applicable, as (?:may be )?(?:specified|prescribed) by',
+);
+const PROVISO = /^(?:However,?|Provided(?: further| also)?(?:,? that)?,?) /;
+const DEFINITION =
+  /^(?:For the purpose of [\w ]+, )?(?:[Tt]he )?[“‘"]([^”’"]{3,50})[”’"] (?:shall mean|means) /;
 
 /** Legal form, and edits that mean nothing without the text that they edit. */
 const FORMALITY =
-  wordsLike(`please refer, (?:attention|reference) (?:.* )?is (?:\\w+ )?(?:invited|drawn), exercise of (?:the )?powers, shall be called, without prejudice,
-  bring .* to the notice, bye-laws, disseminate the (?:same|contents), (?:necessary|appropriate) (?:steps|systems), need to (?:further )?amend, remains? unchanged,
+  wordsLike(`please refer, has reference to, (?:attention|reference) (?:.* )?is (?:\\w+ )?(?:invited|drawn), exercise of (?:the )?powers, shall be (?:called|termed as the), without prejudice,
+  bring .* to the notice, bye-laws, disseminate the (?:same|contents), (?:necessary|appropriate) (?:steps|systems|amendments?), need to (?:further )?amend, remains? unchanged,
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
-  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, unless the context, directions shall be applicable to, as per the (?:extant|existing), as hitherto, issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:communicated|conveyed|forwarded|uploaded), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration, (?:shall )?means?, websites?, (?:has|have) (?:received|requested), competent authority, same meanings?, (?:circular|directions|provisions|amendments?) (?:shall|will|would) come in ?to`);
-
-/** A footnote runs from its number, alone on a line, to the foot of the page. */
-const FOOTNOTES = /^\d\n(?:.+\n){1,8}?(?=Page \d+ of \d+$)/gm;
-const FOOTNOTE_MARK = pattern(
-  'g',
-)`(?<=${MONTH}\s\d\d?,\s\d{4})\d\b|(?<=[a-z]{4})\d(?=[ ,.]\D)| \(link\)`;
-
-const inThirdPerson = (regulator: string): Rewrite[] => [
-  [/\b[Ii]t (?:has (?:now )?been|is) decided\b/g, `${regulator} has decided`],
-  [/\b[Ii]t is (?:hereby )?(?:advised|clarified|informed|specified|reiterated) that,? /g, ''],
-  [/, as (?:prescribed|specified|provided) (?:under|in) (?:the )?[Pp]ara[^,]{1,90},/g, ''],
-  [/\b([Tt])(?:his|hese) (?:Amendment )?[Dd]irections\b/g, '$1he directions'],
-  [/\b([Tt])his [Cc]ircular\b/g, '$1he circular'],
-  [/^[“"](?!.{0,60}[”"])|(?<=\.)[”"]\.?$/g, ''],
-];
+  (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, unless the context, directions shall apply to(?!.*\\d), as per the (?:extant|existing), as hitherto,
+  issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:intimated|conveyed|uploaded|communicated separately), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration,
+  (?:shall )?means?, shall refer to, (?:be|is) as defined, such repeal, existing directions, available (?:on|at) .*website, (?:has|have) (?:received|requested|represented|submitted a), in receipt of, representations?,
+  (?:public|for) comments, consultation paper, competent authority, same meanings?, (?:circular|directions|provisions|amendments?|instructions) (?:(?:shall|will|would) )?(?:come in ?to|be (?:effective|applicable (?:from|with)))`);
 
 /** Short forms that regulators use without spelling them out. */
 const JARGON =
@@ -59,7 +61,8 @@ const JARGON =
   ANBC: Adjusted Net Bank Credit; PSL: priority sector lending; PSLC: Priority Sector Lending Certificate; ARC: Asset Reconstruction Company; CI: credit institution; CIC: credit information company; CRAR: capital to risk-weighted assets ratio;
   CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank;
   NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio;
-  StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`
+  MII: Market Infrastructure Institution; MSE: micro and small enterprise; NDTL: net demand and time liabilities; PPM: private placement memorandum;
+  CRA: credit rating agency; PSB: public sector bank; RTA: Registrar and Transfer Agent; ELM: extreme loss margin; StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`
     .split(/;\s+/)
     .map((entry) => entry.split(': '))
     .flatMap(([short = '', name = '']): [string, string][] => [
@@ -67,65 +70,100 @@ const JARGON =
       [`${short}s`, `${name.replace(/y$/, 'ie')}s`],
     ]);
 
-/** Undefined for a rule that starts in stages, which has no one starting date. */
-function startOf(text: string): string | undefined {
-  const starts = [...text.matchAll(TAKES_EFFECT)].map(([, date]) =>
-    date ? `takes effect on ${date}` : 'took effect at once',
-  );
-  return new Set(starts).size === 1 ? starts[0] : undefined;
+/** A rule with its proviso if both fit in a sentence, or else with a sign that it has one. */
+function qualified(rule: string, proviso: string): string {
+  const joined = `${rule.replace(/[.:;]$/, '')}, ${proviso.startsWith('However') ? 'but' : 'provided that'} ${decapitalise(proviso.replace(PROVISO, ''))}`;
+  if (countWords(joined) <= WORDS.ruleWithProviso && !FORMALITY.test(joined)) return joined;
+  return / may (?!be)/.test(rule)
+    ? rule.replace(
+        /[.:;]$/,
+        rule.includes('subject to') ? ', among other conditions.' : ', subject to conditions.',
+      )
+    : `As a general rule, ${decapitalise(rule).replace(/[:;]$/, '.')}`;
 }
 
-function legalBasisOf(text: string): string | undefined {
-  const [, sections, act] = LEGAL_BASIS.exec(text) ?? [];
-  return (
-    sections &&
-    `Section${/,|and/.test(sections) ? 's' : ''} ${sections.replace(' (', '(')} of the ${act}`
+/** Each sentence in plain words, marked as the decision, another rule or background. */
+function rulesIn(paragraphs: Paragraph[], inPlainWords: (sentence: string) => string[]) {
+  const sentences = withScopes(paragraphs).flatMap(({ text, isListItem, scope }) =>
+    splitSentences(text).map((sentence, at) => ({
+      text: THRESHOLD.test(sentence)
+        ? sentence.replace(DEFINITION, 'The term “$1” shall denote ')
+        : sentence,
+      isListItem: isListItem || at > 0,
+      scope,
+    })),
   );
+  const decidedAt = sentences.findIndex(({ text }) => DECISION.test(text));
+  // A late "it has been decided" is one more rule, and does not make those before it old.
+  const newFrom = decidedAt < Math.max(15, sentences.length / 3) ? decidedAt : -1;
+
+  return sentences.flatMap(({ text, isListItem, scope }, at): Account['paragraphs'] => {
+    const isOld = at < newFrom || !ORDERS.test(text.replace(SIDE_CLAUSE, ''));
+    const [next = ''] = inPlainWords(sentences[at + 1]?.text.match(PROVISO)?.input ?? '');
+    // What is left out holds its place, so that nothing seems to follow from the wrong sentence.
+    // A footnote or a worked sum can't be told from the rule that it is set in.
+    if (/\^\d| = /.test(text) || (isOld && (OLD_RULE.test(text) || asFormerRule(text))))
+      return [{ text: (!next && asFormerRule(text)) || '…', isListItem, isBackground: true }];
+    return inPlainWords(text).map((rule) => {
+      const hasThreshold = THRESHOLD.test(rule);
+      const decides =
+        /\bdecided\b/.test(text) ||
+        at === newFrom ||
+        (at === newFrom + 1 && sentences[newFrom]?.text.endsWith(':'));
+      return {
+        text:
+          HOLLOW.test(rule) && !hasThreshold
+            ? '…'
+            : PROVISO.test(rule) || leansOnPrevious(rule)
+              ? rule
+              : inScope(next ? qualified(rule, next) : rule, scope),
+        isListItem,
+        isBackground: isOld || (HOUSEKEEPING.test(rule) && !hasThreshold && !decides),
+        isKey: !isOld && (decides || hasThreshold) && countWords(rule) <= WORDS.keyRule,
+      };
+    });
+  });
 }
 
-/** A regulator's circular: what it decides, from when, and under which law. */
+/** A regulator's circular: what it decides, for whom, from when, and under which law. */
 export function circularAccount(release: Release): Account {
   const regulator = release.source === 'rbi' ? 'the RBI' : release.source.toUpperCase();
-  const [body = ''] = release.text
-    .replace(FOOTNOTES, '')
-    .replace(FOOTNOTE_MARK, '')
-    .split(SIGNATURE);
-  const paragraphs = withWholeListItems(paragraphsOf(body));
-  const { rule, ...opening } = openingOf(release, regulator, proseOf(paragraphs));
-  const sentences = paragraphs
-    .filter((_, at) => !OPENS_OLD_WORDING.test(paragraphs[at - 1]?.text ?? ''))
-    .flatMap(({ text, isListItem }) =>
-      splitSentences(text).map((sentence, at) => ({
-        text: sentence,
-        isListItem: isListItem || at > 0,
-      })),
-    );
-  const decidedAt = sentences.findIndex(({ text }) => DECISION.test(text));
-  const voice = inThirdPerson(regulator);
-  const provisions = sentences.map(({ text, isListItem }, at) => {
-    const isBackground = at < decidedAt || !ORDERS.test(text);
-    const hasException = /^(?:However|Provided)\b/.test(sentences[at + 1]?.text ?? '');
-    const qualified = hasException ? text.replace(/[.:]$/, ', subject to a proviso.') : text;
-    // The old rule is left out, but holds its place so that nothing seems to follow from the wrong sentence.
-    return {
-      text: isBackground && OLD_RULE.test(text) ? '…' : rewrite(qualified, voice),
-      isListItem,
-      isBackground,
-      isKey: at === decidedAt || (at === decidedAt + 1 && sentences[decidedAt]?.text.endsWith(':')),
-    };
-  });
+  const date = spellDay(release.publishedAt.slice(0, 10));
+  const paragraphs = provisionsOf(release.text);
   const whole = paragraphs.map(({ text }) => text).join('\n');
-  const [start, basis] = [startOf(whole), legalBasisOf(whole)];
-  const commencement = start
-    ? [{ text: `${rule} ${start}.`, isListItem: false, isBackground: !/\d/.test(start) }]
-    : [];
+  const { rule, ...opening } = openingOf(release, regulator, proseOf(paragraphs));
+  // A regulator also passes on what the Government has decided.
+  const decider = /Government of India has (?:approved|decided)/.test(whole)
+    ? 'the Government'
+    : regulator;
+
+  const [start, basis, addressees] = [
+    startOf(whole, date),
+    legalBasisOf(whole),
+    addresseesOf(release.text),
+  ];
+  const commencement = start && `${rule} ${start}.`;
+  const authority = basis && `${capitalise(regulator)} used its powers under ${basis}.`;
+  const reach = addressees && `${rule} is addressed to ${addressees}.`;
+  const isImmediate = start?.endsWith(date);
+  const closing = [
+    {
+      text: isImmediate ? `${rule} took effect at once.` : commencement,
+      isBackground: isImmediate,
+    },
+    { text: reach, isBackground: true },
+    { text: authority, isBackground: true },
+  ].flatMap(({ text, isBackground }) => (text ? [{ text, isListItem: false, isBackground }] : []));
+
   return {
     ...opening,
     spareFacts: [
-      ...(basis ? [`${capitalise(opening.label)}: ${rule} is made under ${basis}.`] : []),
-      opening.lead,
+      ...[isImmediate && commencement, authority, reach].flatMap((fact) =>
+        fact ? [`${capitalise(opening.label)}: ${fact}`] : [],
+      ),
+      ...(isImmediate ? [] : [opening.lead]),
     ],
-    paragraphs: [...provisions, ...commencement],
+    paragraphs: [...rulesIn(paragraphs, plainRules(decider, date)), ...closing],
     skip: FORMALITY,
     jargon: JARGON.filter(
       ([short]) => !short.startsWith('CI') || /credit information/i.test(release.title),

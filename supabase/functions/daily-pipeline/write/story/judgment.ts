@@ -1,8 +1,10 @@
+import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { abbreviationsIn } from '../text/abbreviations.ts';
 import { inHouseStyle } from '../text/house-style.ts';
 import { paragraphsOf } from '../text/paragraphs.ts';
-import { rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
+import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
 import { withoutDignitaries } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/split.ts';
 import { capitalise, isSmallWord } from '../text/words.ts';
@@ -12,7 +14,8 @@ const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
 const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
-const LONGEST_HEADNOTE = 110;
+const LONGEST_HEADNOTE = 135;
+const LONGEST_PARTY_WORDS = 6;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>
   text.split(SECTION_HEADING).length > 3;
@@ -37,6 +40,12 @@ const PLAIN_COURT: Rewrite[] = [
   [/ ?\(\d{4} INSC \d+\)| of India(?<=Constitution of India)/g, ''],
   [/(?<=\))(?=\([A-Z][a-z])/g, ' '],
   [/ ,/g, ','],
+  [/\. ?\.$/, '.'],
+  [/\bby a (?=8|11)/, 'by an '],
+  [/\bcan not\b(?! only)/g, 'cannot'],
+  [/(?<=\b[Tt]he )Appellant/g, 'appellant'],
+  [/(?<=\b[Tt]he )Petitioner/g, 'petitioner'],
+  [/(?<=\b[Tt]he )Respondent/g, 'respondent'],
 ];
 
 const inNameCase = (parties: string): string =>
@@ -55,36 +64,110 @@ const inNameCase = (parties: string): string =>
     )
     .replace(/ V\.? (?:the )?(?!.* V\.? )/, ' v ');
 
+const SPEAKS_FOR_THE_COURT = /^(?:\w+, )?[Tt]he (?:Court|majority)\b/;
+const IT_HELD =
+  /^It(?= (?:also |further )?(?:held|ruled|overruled|struck|upheld|clarified|directed|declared)\b)/;
+/** Tells that the Court looked at something, and not what it decided. */
+const DECIDES_NOTHING =
+  /\b(?:Court|majority) (?:\w+ )?(?:referred|examined|considered|analysed|discussed|distinguished|traced|cited|addressed)\b(?!.* (?:held|ruled|that)\b)/;
+const RULING =
+  /\b(?:Court|majority|Bench)\b.{0,40}?\b(?:held|ruled|upheld|struck down|overruled|declared)\b/;
+const OF_THE_PARTIES = /\b(?:appellant|petitioner|respondent|witnesses)/i;
 const HOLDING =
   /\b(?:Court|majority,?) (?:\w+ ){0,2}(?:\w+ed|held|found|struck|upheld|set aside|laid)\b|\b(?:Article|Section)s? \d/;
+
+/** An earlier case's short name is set in italics, which lose the spaces around them. */
+function withSpacedCases(text: string): string {
+  const names = [...text.matchAll(/ v\. [^“]{5,120}\(“([\w .]{4,50})”\)/g)].map(([, name = '']) =>
+    name.trim(),
+  );
+  return names
+    .reduce(
+      (spaced, name) =>
+        spaced.replace(pattern('g')`${name}(?:s(?=had|was|is|to|in|and|\b))?`, ' $& '),
+      text,
+    )
+    .replace(/\bCr\. ?P\. ?C\b\.?(?! [A-Z])/g, 'CrPC')
+    .replace(
+      /(?<=\b(?:doctrine|principle|maxim) of)(?=[a-z]{3})|(?<=[a-z]{3})(?=\([a-z]+ )|(?<=\b\d{4})(?=[A-Z]{2})/g,
+      ' ',
+    );
+}
 
 const sentencesIn = (section: string): string[] =>
   paragraphsOf(section.replace(RUN_IN_HEADING, '\n\n•'))
     .flatMap(({ text }) => splitSentences(text))
-    .map((sentence) => rewrite(sentence, PLAIN_COURT));
+    .map((sentence) => rewrite(sentence, PLAIN_COURT))
+    .map((sentence, at, all) =>
+      SPEAKS_FOR_THE_COURT.test(all[at - 1] ?? '')
+        ? sentence.replace(IT_HELD, 'The Court')
+        : sentence,
+    );
 
-/** Once the reasons turn to a named judge, only what they put down to the Court is the Court's. */
+/**
+ * Once the reasons turn to a named judge, only what they put down to the Court is the Court's.
+ * After a separate opinion, only what they put down to the majority is.
+ */
 function reasonsOfTheCourt(decision: string, reasons: string): string[] {
   if (/split verdict/i.test(decision)) return [];
-  const sentences = sentencesIn(reasons.split(SEPARATE_OPINION)[0] ?? '');
-  const firstJudge = sentences.findIndex((sentence) => /\bJustices? ?[A-Z]/.test(sentence));
-  return sentences.filter(
-    (sentence, at) =>
-      firstJudge < 0 || at < firstJudge || /^The (?:Court|majority)\b/.test(sentence),
-  );
+  const sentences = sentencesIn(reasons);
+  const firstAt = (words: RegExp) => {
+    const at = sentences.findIndex((sentence) => words.test(sentence));
+    return at < 0 ? Infinity : at;
+  };
+  const [firstJudge, firstOpinion] = [firstAt(/\bJustices? ?[A-Z]/), firstAt(SEPARATE_OPINION)];
+  return sentences.map((sentence, at) => {
+    const isTheCourts =
+      at >= firstOpinion
+        ? /^(?:\w+, )?[Tt]he majority (?:\w+ )?(?:held|found|\w+ed)\b/.test(sentence)
+        : at < firstJudge || SPEAKS_FOR_THE_COURT.test(sentence);
+    return isTheCourts && !DECIDES_NOTHING.test(sentence) ? sentence : '…';
+  });
 }
 
-/** A case goes by the name of its private party. */
-const knownAs = (name: string): string =>
-  name.split(' v ').find((party) => !/^(?:The )?(?:State|Union|Government)\b/.test(party)) ?? name;
+/** The first question of the case, which explains it without stating any law. */
+function issueIn(head: string): string[] {
+  const [, issue] =
+    /Questions?(?:\(s\))?\s?:\s?(?:\(i\)|1\.)?\s?Whether (.+?)[.?](?=\s?(?:\(ii\)|2\.|Whether|$))/s.exec(
+      head.trim(),
+    ) ?? [];
+  return issue ? sentencesIn(`The case raised the question whether ${issue}.`) : [];
+}
+
+/** A case goes by the name of its private party, if that is short. */
+function knownAs(name: string): string {
+  const parties = name
+    .replace(/^In re /, '')
+    .split(' v ')
+    .filter((party) => countWords(party) <= LONGEST_PARTY_WORDS);
+  const party =
+    parties.find((other) => !/^(?:The )?(?:State|Union|Government|Office)\b/.test(other)) ??
+    parties[0];
+  return party ? `${party} case` : 'Supreme Court';
+}
+
+/** The decision's rulings on the law, or else its first sentence. The rest settles only this dispute. */
+function decisionIn(section: string): Account['paragraphs'] {
+  const sentences = sentencesIn(section);
+  const hasRuling = sentences.some((text) => RULING.test(text));
+  return sentences.map((text, at) => ({
+    text,
+    isListItem: false,
+    isKey: hasRuling ? RULING.test(text) : at === 0,
+  }));
+}
 
 /** The Supreme Court's own summary of a judgment: the holding first, then the majority's reasons. */
 export function judgmentAccount({ text, publishedAt }: Release): Account {
   const { parties = '' } = CASE_LINE.exec(text)?.groups ?? {};
   if (!parties) throw new Error('The judgment summary does not name its case.');
-  const [head = '', , decision = '', reasons = ''] = text.split(SECTION_HEADING);
-  const name = capitalise(inNameCase(parties.trim()));
-  const headnote = head.slice(0, head.indexOf(parties)).trim().replace(/\.$/, '');
+  const [head = '', , decision = '', reasons = ''] = withSpacedCases(text).split(SECTION_HEADING);
+  const name = capitalise(
+    inNameCase(parties.trim())
+      .replace(/^the /, '')
+      .replace(/^in Re:? /, 'in re '),
+  );
+  const headnote = text.slice(0, text.indexOf(parties)).trim().replace(/\.$/, '');
   const size = BENCH_SIZE.exec(decision.slice(0, 60))?.[1]?.toLowerCase();
   const lead = `${size ? `A ${size}-judge bench of the` : 'The'} Supreme Court decided ${name} on ${spellDay(publishedAt.slice(0, 10))}.`;
 
@@ -95,19 +178,18 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
         : name,
     lead,
     spareFacts: [lead],
-    label: `${knownAs(name)} case (${publishedAt.slice(0, 4)})`,
+    citation: `${name} (${publishedAt.slice(0, 4)})`,
+    jargon: [...abbreviationsIn(inHouseStyle(text.replace(/(?<=\w)\(“/g, ' (“')))],
+    label: `${knownAs(name)} (${publishedAt.slice(0, 4)})`,
     skip: NOT_THE_COURTS_VIEW,
     paragraphs: [
-      ...sentencesIn(decision).map((text) => ({
-        text,
-        isListItem: false,
-        isKey: HOLDING.test(text),
-      })),
+      ...decisionIn(decision),
       ...reasonsOfTheCourt(decision, reasons).map((text) => ({
         text,
         isListItem: false,
-        isBackground: !HOLDING.test(text),
+        isBackground: !HOLDING.test(text) || (OF_THE_PARTIES.test(text) && !RULING.test(text)),
       })),
+      ...issueIn(head).map((text) => ({ text, isListItem: false, isBackground: true })),
     ],
   };
 }

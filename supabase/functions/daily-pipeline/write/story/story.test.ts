@@ -153,8 +153,9 @@ Yours faithfully,`,
     'The RBI has decided to shorten the time for returning keys.',
     'In case a locker holder dies, the bank shall inform the nominee within 7 days.',
     'In case a locker holder dies, the rent shall stop from that day.',
-    'A bank shall charge ₹100 for a lost key, subject to a proviso.',
+    'As a general rule, a bank shall charge ₹100 for a lost key.',
     'The change takes effect on 1 July 2026.',
+    'The RBI used its powers under Section 35A of the Banking Regulation Act, 1949.',
   ]);
   assert.match(
     circular.spareFacts[0],
