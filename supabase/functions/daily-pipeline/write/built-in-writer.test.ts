@@ -19,7 +19,9 @@ Deno.test('a release becomes four layers that pass the checks', async () => {
   assert.match(topic.understandText, /survive drought/);
   assert.doesNotMatch(topic.readText, /survive drought/);
   assert.ok(
-    topic.rememberFacts.includes('VSBS will open 12,000 seed banks in 310 districts by 2031.'),
+    topic.rememberFacts.includes(
+      'The Village Seed Bank Scheme (VSBS) will open 12,000 seed banks in 310 districts by 2031.',
+    ),
   );
   assert.ok(topic.rememberFacts.every((fact) => /\d/.test(fact) && !/the scheme/i.test(fact)));
 });
@@ -40,10 +42,7 @@ Deno.test(
   'an undated release is dated by when it was said, not by when things happened',
   async () => {
     const { readText } = await write({ text: releaseWith().text.replace('today', 'has') });
-    assert.match(
-      readText,
-      /^The Union Cabinet has approved [^.]*, an official release said on 11 March 2026\./,
-    );
+    assert.match(readText, /^11 March 2026: The Union Cabinet has approved /);
   },
 );
 

@@ -4,13 +4,15 @@ import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
+import { type Field, fieldsOf } from './layers/fields.ts';
+import { writeTitle } from './layers/headline.ts';
 import { writeRead } from './layers/read.ts';
 import { FACT_WORDS, writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
 import { writeQuestions } from './questions/questions.ts';
-import { type Story, storyOf } from './story/story.ts';
+import { type Story, storyOf, withTellings } from './story/story.ts';
 import { keywords, shareIn } from './text/words.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
@@ -29,51 +31,66 @@ function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] 
   );
 }
 
+const isMajor = ({ placements }: WritingBrief): boolean =>
+  placements.some(({ importance }) => importance === 3);
+
 /**
  * How many facts may lack a figure. An event that has stand-ins is dropped rather than written
  * with little to learn by heart.
  */
-function allowanceFor({ attempt, placements }: WritingBrief): number {
-  if (attempt === 'first') return 0;
-  if (placements.some(({ importance }) => importance === 3)) return REMEMBER_FACTS.min;
+function allowanceFor(brief: WritingBrief): number {
+  const { attempt, placements } = brief;
+  if (attempt === 'first') return 1;
+  if (isMajor(brief)) return REMEMBER_FACTS.min;
   return placements.some(
     ({ examId, importance }) => importance === 2 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
   )
-    ? 2
-    : 1;
+    ? 3
+    : 2;
 }
 
-/** Fills a short list with minor facts or one definition, but never with more than it has of substance. */
-function withSpares(
-  facts: string[],
-  allowance: number,
-  story: Story,
-  terms: GlossaryEntry[],
-): string[] {
-  const definitions = terms.filter(({ generic }) => !generic).map(({ what }) => what);
-  const spares = (story.citation ? [] : definitions.slice(0, 1)).filter(
-    (spare) => countWords(spare) <= FACT_WORDS.max,
-  );
+/** A retry may count a definition as a fact. Only news that must not be missed is worth two. */
+function sparesFor(brief: WritingBrief, terms: GlossaryEntry[], field?: Field): string[] {
+  if (brief.attempt === 'first') return [];
+  const term = terms.find(({ generic }) => !generic);
+  if (!isMajor(brief)) return term ? [term.what] : [];
+  const background = terms[0] ?? field;
+  return background ? [background.what, background.why] : [];
+}
+
+/** Fills a short list with spares, but never with more than it has of substance. */
+function withSpares(facts: string[], allowance: number, spares: string[]): string[] {
   const unusedAllowance = allowance - facts.filter((fact) => !/\d/.test(fact)).length;
   const ofSubstance = facts.filter((fact) => !/takes effect on [\w ]+\.$/.test(fact)).length;
   const count = Math.min(REMEMBER_FACTS.min - facts.length, unusedAllowance, ofSubstance);
-  return [...facts, ...spares.slice(0, Math.max(0, count))];
+  const short = spares.filter((spare) => countWords(spare) <= FACT_WORDS.max);
+  return [...facts, ...short.slice(0, Math.max(0, count))];
 }
 
-function draftFrom(release: Release, brief: WritingBrief): TopicDraft {
+function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const allowance = allowanceFor(brief);
-  const story = storyOf(release);
   const read = writeRead(story);
+  const title = writeTitle(story, read);
   const facts = withRulingFacts(writeRemember(story, read, allowance), story, read);
-  const terms = termsOf(story, [read.text, ...facts].join(' '));
-  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, story, brief.attempt);
+  const told = [read.text, ...facts].join(' ');
+  const terms = termsOf(story, told);
+  const [field] = fieldsOf(title, `${story.release.issuer} ${told}`);
+  const { questions, sampleFor } = writeQuestions(
+    { facts, read, terms },
+    { ...story, title },
+    brief.attempt,
+  );
 
   return {
-    title: story.title,
-    eventDate: release.publishedAt.slice(0, 10),
+    title,
+    eventDate: story.release.publishedAt.slice(0, 10),
     readText: read.text,
-    understandText: writeUnderstand(story, read, terms),
-    rememberFacts: withSpares(facts, allowance, story, terms),
+    understandText: writeUnderstand(story, read, facts, terms, field),
+    rememberFacts: withSpares(
+      facts,
+      allowance,
+      story.citation ? [] : sparesFor(brief, terms, field),
+    ),
     questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;
@@ -90,16 +107,21 @@ function retells(other: Release, main: Release): boolean {
   return Math.max(shareIn(a, b), shareIn(b, a)) >= 0.6;
 }
 
-/** A retry turns to the event's other releases, and to facts that hold no figure. */
+/** A retry draws on the event's other releases too, and on facts that hold no figure. */
 function writeTopic(brief: WritingBrief): TopicDraft {
   const [main, ...others] = brief.event.releases;
-  const retellings =
-    brief.attempt === 'retry' ? others.filter((other) => retells(other, main)) : [];
-  const sound = retellings
-    .slice(0, MOST_RETELLINGS)
-    .map((release) => draftFrom(release, brief))
-    .find((draft) => checkTopic(draft, brief.event).length === 0);
-  return sound ?? draftFrom(main, brief);
+  const story = storyOf(main);
+  if (brief.attempt === 'first') return draftFrom(story, brief);
+
+  const tellings = others.slice(0, MOST_RETELLINGS).map((other) => {
+    const telling = storyOf(other);
+    // A looser account may give its figures for something else.
+    const sentences = telling.sentences.filter(({ text }) => !/\d/.test(text));
+    return retells(other, main) ? telling : { ...telling, sentences };
+  });
+  const draft = draftFrom(withTellings(story, tellings), brief);
+  const fuller = tellings.find(({ release }) => retells(release, main));
+  return fuller && checkTopic(draft, brief.event).length > 0 ? draftFrom(fuller, brief) : draft;
 }
 
 /** Writes from the release's own sentences and the glossary, with no model and no network. */

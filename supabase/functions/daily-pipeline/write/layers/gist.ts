@@ -7,9 +7,9 @@ const NUMBER = /\d+(?:[.,]\d+)*|\b(?:three|four|five|six|seven|eight|nine|ten)\b
 
 const valueOf = (number: string): string => String(Number(number.replaceAll(',', '')) || number);
 
-/** What a sentence says, reduced so that repeats can be found. */
-export const gistOf = (text: string) => ({
-  words: keywords(text),
+/** What a sentence says, reduced so that repeats can be found. A long name that many share is left out. */
+export const gistOf = (text: string, sharedName = '') => ({
+  words: keywords(text).difference(keywords(sharedName)),
   /** Another period, or a denial, makes the same words say something else. */
   turns: new Set(text.match(/\b(?:20\d\d[–-]\d\d|not|no)\b/g)),
   numbers: new Set(text.replace(DATE, '').match(NUMBER)?.map(valueOf)),

@@ -1,60 +1,77 @@
 import { DAY_MS } from '../../../_shared/study/days.ts';
 import { countWords } from '../../../_shared/study/layers.ts';
-import { attributionOf } from '../story/press-release.ts';
-import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
+import { clausesOf } from '../text/clauses.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
 import { FULL_DATE } from '../text/house-style.ts';
+import { pattern } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
-import { substanceIn, worthOf } from './worth.ts';
+import { keywords, shareIn } from '../text/words.ts';
+import { clarityOf } from './clarity.ts';
+import { waffleIn } from './waffle.ts';
+import { hasFigureOf, isGenerality, SETS_A_RATE, worthOf } from './worth.ts';
 
-const WORDS = { comfortable: 42, max: 68 };
-const CANDIDATES = 12;
+const WORDS = { comfortable: 24, max: 68 };
+const CANDIDATES = 16;
 const DAYS_STILL_NEWS = 7;
 
-function hasDateOfTheNews(text: string, { date }: Story): boolean {
-  const [stated = ''] = FULL_DATE.exec(text) ?? [];
-  return (
-    text.includes(date) ||
-    Math.abs(Date.parse(stated) - Date.parse(date)) <= DAYS_STILL_NEWS * DAY_MS
+const hasDateOfTheNews = (text: string, { date }: Story): boolean =>
+  [...text.matchAll(pattern('g')`(?<![Aa]s o[nf] )${FULL_DATE}`)].some(
+    ([stated]) => Math.abs(Date.parse(stated) - Date.parse(date)) <= DAYS_STILL_NEWS * DAY_MS,
   );
+
+const tellsOfAnEarlierYear = (text: string, { date }: Story): boolean =>
+  /\b(?:[Ii]n|[Oo]n) (?:\w+ ){0,2}(?:19|20)\d\d\b(?![–-])/.test(text) &&
+  !text.includes(date.slice(-4));
+
+/** A good opening says what the headline says, comes early, dates the event and needs nothing before it. */
+function worthAsLead(form: string, sentence: Sentence, story: Story): number {
+  const { title, sentences, abbreviations } = story;
+  const isNews = headlineHasVerb(title);
+  const isFirst = sentence === sentences[0] && sentence.opensParagraph;
+  const merits =
+    0.5 * worthOf(form, sentence, story) +
+    (isNews ? 5 : 2.5) * shareIn(keywords(title), keywords(introduce(form, abbreviations))) +
+    2 * Number(hasDateOfTheNews(form, story)) +
+    Number(hasFigureOf(title, form)) +
+    6 * Number(SETS_A_RATE.test(form)) +
+    (hasDateOfTheNews(form, story) ? 3 : 1.5) * Number(isFirst) +
+    0.5 * Number(sentence.opensParagraph);
+  const faults =
+    0.5 * waffleIn(form) +
+    2 * Number(!isNews && isGenerality(form)) +
+    1.5 * Number(isNews && tellsOfAnEarlierYear(form, story)) +
+    3 * Number(!isFirst && !clarityOf(sentence, story)('')) +
+    Number(sentence.isListItem || sentence.role !== undefined);
+  return merits - faults;
 }
 
-/** A good opening comes first in its release or dates the event, and needs nothing before it. */
-function worthAsLead(form: string, sentence: Sentence, story: Story): number {
-  const { opensParagraph, place } = sentence;
-  const datesTheEvent = hasDateOfTheNews(form, story) && !/^As o[nf]/.test(form);
-  const merits =
-    2 * shareIn(keywords(story.title), keywords(introduce(form, story.abbreviations))) +
-    (datesTheEvent ? 2 * (Number(opensParagraph) + substanceIn(form)) : 0) +
-    2.2 * Number(opensParagraph && sentence === story.sentences[0]);
-  const faults =
-    Number(!opensParagraph) +
-    0.04 * Math.min(place, 40) +
-    (place > 1 ? 2 * unnamedIn(form).length + Number(/^The [a-z]/.test(form)) : 0);
-  return worthOf(form, sentence, story) + merits - faults;
+const UNDATED_EVENT =
+  /\b(?:launched|approved|enacted|introduced|notified|established|constituted|started)\b(?!.*\d{4}\b(?<!Act, \d+))/;
+
+/** A sentence with no date of its own gets a dateline, which must not make an old event look new. */
+function dated(form: string, { date, month, house, title }: Story): string {
+  if (FULL_DATE.test(form) || form.includes(month)) return form;
+  if (house) return `${house} reply, ${date}: ${form}`;
+  const isNews = headlineHasVerb(title) && !/\b(?:was|were|has|have)\b/.test(title);
+  return `${!isNews && UNDATED_EVENT.test(form) ? 'Status on ' : ''}${date}: ${form}`;
 }
 
 /** The dated sentences that Read could open with, the best first. */
 export function leadsOf(story: Story): { text: string; sentence?: Sentence }[] {
   if (story.lead) return [{ text: story.lead }];
-  const attribution = attributionOf(story.release);
-  // The date is that of the saying, since what a sentence tells of may be much older.
-  const attributed = (form: string) =>
-    capitalise(form.replace(`As of ${story.month}, `, '')).replace(
-      /(?:(?<=etc\.)|(?<!etc)\.([”"’]?))$/,
-      (_, quote = '') => `${quote}, ${attribution(form)} on ${story.date}.`,
-    );
   return story.sentences
-    .slice(0, CANDIDATES)
-    .filter((sentence) => !sentence.leansOnPrevious)
+    .filter(
+      (sentence, at) =>
+        (at < CANDIDATES || SETS_A_RATE.test(sentence.text)) && !sentence.leansOnPrevious,
+    )
     .flatMap((sentence) =>
-      shorterForms(sentence.text).map((form) => {
-        const dated = hasDateOfTheNews(form, story) ? form : attributed(form);
-        const text = introduce(dated, story.abbreviations);
-        const excess = Math.max(0, countWords(text) - WORDS.comfortable);
-        return { text, sentence, worth: worthAsLead(form, sentence, story) - 0.08 * excess };
+      [sentence.text, ...clausesOf(sentence.text)].flatMap(shorterForms).map((form) => {
+        const spelled = introduce(form, story.abbreviations);
+        const excess = Math.max(0, countWords(spelled) - WORDS.comfortable);
+        const worth = worthAsLead(form, sentence, story) - 0.04 * excess;
+        return { text: dated(spelled, story), sentence, worth };
       }),
     )
     .filter(({ text }) => countWords(text) <= WORDS.max)

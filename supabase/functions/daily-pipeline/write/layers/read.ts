@@ -1,16 +1,18 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
+import { isSameName, type Name, namesIn } from '../story/names.ts';
 import type { Sentence, Story } from '../story/story.ts';
-import { introduce } from '../text/abbreviations.ts';
+import { clausesOf } from '../text/clauses.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { clarityOf } from './clarity.ts';
 import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
+import { withKindsForNames, withShortForms } from './second-mention.ts';
 import { worthOf } from './worth.ts';
 
 const WORDS = { least: 70, best: 80, longestSentence: 48 };
-const LEADS_TRIED = 3;
+const LEADS_TRIED = 4;
 const CANDIDATES = 16;
-const LEAST_WORTH = -1;
+const LEAST_WORTH = -4;
 
 export interface Read {
   text: string;
@@ -20,31 +22,45 @@ export interface Read {
 interface Summary extends Read {
   words: number;
   gists: Gist[];
+  /** Whether it names a second scheme or law of a kind that its opening names. */
+  hasRivals: boolean;
   worth: number;
 }
 
 /** The sentences most worth telling, in the release's order. */
 const candidatesOf = (story: Story): Sentence[] =>
   story.sentences
-    .map((sentence) => ({ sentence, worth: worthOf(sentence.text, sentence, story) }))
+    .map((sentence) => ({
+      sentence,
+      worth: worthOf(sentence.text, sentence, story) - 2 * Number(sentence.leansOnPrevious),
+    }))
     .filter(({ worth }) => worth > LEAST_WORTH)
     .sort((a, b) => b.worth - a.worth)
     .slice(0, CANDIDATES)
     .map(({ sentence }) => sentence)
     .sort((a, b) => a.place - b.place);
 
-/** Worth grows with length, or a string of short sentences would always win. */
-const tellingsOf = (text: string, sentence: Sentence, story: Story) =>
-  shorterForms(text)
-    .filter((form) => sentence.isKey || countWords(form) <= WORDS.longestSentence)
-    .map((form) => {
-      const drawbacks = (sentence.isBackground ? 2.5 : 0) + (form === text ? 0 : 0.3);
-      return {
-        form,
-        gist: gistOf(form),
-        worth: (worthOf(form, sentence, story) - drawbacks) * countWords(form) ** 0.8,
-      };
-    });
+function tellingsOf(text: string, sentence: Sentence, story: Story, inLead: Name[]) {
+  return [text, ...clausesOf(text)].flatMap((part) => {
+    const forms = shorterForms(part);
+    const core = countWords(forms.at(-1) ?? part);
+    return forms
+      .filter((form) => sentence.isKey || countWords(form) <= WORDS.longestSentence)
+      .map((form) => {
+        // Worth grows with length, or a string of short sentences would always win. Words that can be cut add little.
+        const size = core + 0.3 * (countWords(form) - core);
+        return {
+          form,
+          brief: withKindsForNames(form, inLead, story.abbreviations),
+          hasRivals: namesIn(form, story.abbreviations).some((name) =>
+            inLead.some((told) => told.kind === name.kind && !isSameName(told, name)),
+          ),
+          gist: gistOf(form, story.law?.full),
+          worth: (worthOf(form, sentence, story) - (sentence.isBackground ? 2.5 : 0)) * size ** 0.8,
+        };
+      });
+  });
+}
 
 /**
  * A sentence may lean on the one before only if that kept its end, which it may point at.
@@ -65,26 +81,32 @@ function endsJustBefore(sentence: Sentence, { text, used }: Read): boolean {
 
 /** For each length, the summary of most worth that starts with an opening. */
 function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): Summary[] {
+  const inLead = namesIn(opening.text, story.abbreviations);
   const byLength = new Map([[opening.words, opening]]);
   for (const sentence of candidates.filter((candidate) => !opening.used.includes(candidate))) {
-    const alone = tellingsOf(sentence.text, sentence, story);
+    const alone = tellingsOf(sentence.text, sentence, story, inLead);
     const inContext =
       sentence.inContext === sentence.text
         ? alone
-        : tellingsOf(sentence.inContext, sentence, story);
+        : tellingsOf(sentence.inContext, sentence, story, inLead);
     const isClearAfter = clarityOf(sentence, story);
 
     for (const summary of [...byLength.values()]) {
       const isNext = endsJustBefore(sentence, summary);
       if (!isNext && !isClearAfter(summary.text)) continue;
-      for (const { form, gist, worth } of isNext ? inContext : alone) {
+      for (const { form, brief, hasRivals, gist, worth } of isNext ? inContext : alone) {
         if (summary.gists.some((earlier) => repeats(gist, earlier))) continue;
-        const added = introduce(form, story.abbreviations, summary.text);
+        const added = withShortForms(
+          summary.hasRivals ? form : brief,
+          story.abbreviations,
+          summary.text,
+        );
         const longer = {
           text: `${summary.text} ${added}`,
           words: summary.words + countWords(added),
           used: [...summary.used, sentence],
           gists: [...summary.gists, gist],
+          hasRivals: summary.hasRivals || hasRivals,
           worth: summary.worth + worth,
         };
         const isBest = longer.worth > (byLength.get(longer.words)?.worth ?? -Infinity);
@@ -108,7 +130,8 @@ export function writeRead(story: Story): Read {
       text,
       used,
       words: countWords(text),
-      gists: used.map((told) => gistOf(told.text)),
+      gists: used.map((told) => gistOf(told.text, story.law?.full)),
+      hasRivals: false,
       worth: 0,
     };
     const [best = opening] = summariesFrom(opening, candidates, story).sort(

@@ -5,11 +5,13 @@ import { introduce } from '../text/abbreviations.ts';
 import { countMatches, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { clarityOf } from './clarity.ts';
+import type { Field } from './fields.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
-import { figuresIn, isOnSubject, PUFFERY, waffleIn, worthOf } from './worth.ts';
+import { PUFFERY, waffleIn } from './waffle.ts';
+import { figuresIn, isOnSubject, saysNothing, worthOf } from './worth.ts';
 
-const WORDS = { least: 42, most: 95 };
+const WORDS = { least: 40, most: 95 };
 const MOST_FROM_RELEASE = 3;
 const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
@@ -32,21 +34,23 @@ function explanationsIn(story: Story, read: Read) {
   const told = new Set(phrasesOf(read.text));
   const suits = (form: string) =>
     countWords(form) <= SENTENCE_WORDS.max &&
+    figuresIn(form) < 1 &&
+    !saysNothing(form, story) &&
     !PUFFERY.test(form) &&
     waffleIn(form) <= 1.3 &&
     phrasesOf(form).filter((phrase) => told.has(phrase)).length <=
       MOST_SHARED_WITH_READ * (countWords(form) - 4);
 
   return story.sentences
-    .filter((sentence) => !read.used.includes(sentence))
+    .filter((sentence) => !read.used.includes(sentence) && !sentence.isSpoken)
     .flatMap((sentence) => {
       const text = shorterForms(introduce(sentence.text, story.abbreviations, read.text)).find(
         suits,
       );
       if (!text || countWords(text) < SENTENCE_WORDS.min) return [];
       const explains =
-        (isOnSubject(text, story) || /\b(?:matters|because)\b/.test(text)) && figuresIn(text) < 1
-          ? Math.min(2, countMatches(text, EXPLAINS))
+        isOnSubject(text, story) || /\b(?:matters|because)\b/.test(text)
+          ? Math.min(2, countMatches(text, EXPLAINS) + Number(sentence.role === 'reasons'))
           : 0;
       const worth =
         worthOf(text, sentence, story) / 2 +
@@ -69,9 +73,17 @@ function explanationsIn(story: Story, read: Read) {
 }
 
 /** What the subject is and why it matters, from the glossary; then why this was done, from the release. */
-export function writeUnderstand(story: Story, read: Read, [main, second]: GlossaryEntry[]): string {
+export function writeUnderstand(
+  story: Story,
+  read: Read,
+  facts: string[],
+  [main, second]: GlossaryEntry[],
+  field?: Field,
+): string {
   const standing = main ? [main.what, main.why] : [];
-  const said = [...read.used.map(({ text }) => text), ...standing].map(gistOf);
+  const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
+    gistOf(text, story.law?.full),
+  );
   const definesAgain = (text: string) =>
     main?.names.some((name) => [' is a', ') is a'].some((verb) => text.includes(name + verb)));
   const explanations = explanationsIn(story, read).filter(({ text }) => !definesAgain(text));
@@ -95,6 +107,7 @@ export function writeUnderstand(story: Story, read: Read, [main, second]: Glossa
   );
   if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
     standing.push(second.what);
+  if (field && lengthWith(...standing) < WORDS.least) standing.push(field.what, field.why);
   take(() => lengthWith(...standing) < WORDS.least);
 
   const context = chosen

@@ -1,66 +1,73 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Sentence, Story } from '../story/story.ts';
+import { PROPER_NAME } from '../story/names.ts';
+import { STATES } from '../text/places.ts';
 import { unexplainedIn } from '../text/abbreviations.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { FULL_DATE, MONTH } from '../text/house-style.ts';
 import { countMatches, pattern, wordsLike } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
+import { tellingWordsIn, waffleIn } from './waffle.ts';
 
 const AMOUNT =
   /[₹$][\d,.]+(?: [a-z]+)?|\d(?:%|:\d\d?(?!\d)| (?:lakh|crore|[mb]illion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)/g;
 const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/g;
+const DATED_LAW = /\b(?:Act|Code|Sanhita|Rules|Regulations),? (?:19|20)\d\d/;
 const COUNT = pattern()`(?<![\w.,–-])(?!(?:19|20)\d\d\b)\d[\d,.]*(?<!\.0)(?: (?!${MONTH})[A-Za-z]|(?<=\d{3})\.$)`;
 const COUNT_IN_WORDS =
-  /(?<!the )\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|hundred|one(?= (?:year|month)))[ -]/i;
-const YEAR_OR_RANK = pattern()`(?:\b(?:(?<=(?:[a-z]ed|began|set up)(?<!expected|projected)\b.{0,80})(?:in|in \w+|from|year)|[Ss]ince|by|till|(?:law|decision|judge?ment) of|Act,?|Bill,?|Rules,?|Regulations,?) |\(|\d\.\d\d\.)(?:19|20)\d\d\b|\b\d+ ${MONTH}\b(?! \d)|\brank\w* \d`;
+  /(?<!the )\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|(?:twen|thir|for|fif|six|nine)ty|hundred|one(?= (?:year|month)))[ -]/i;
+const YEAR_OR_RANK = pattern()`(?:\b(?:(?<=(?:[a-z]ed|began|set up)(?<!expected|projected)\b.{0,80})(?:in|in \w+|from|year)|[Ss]ince|by|till|(?:law|decision|judge?ment) of) |\()(?:19|20)\d\d\b|\b\d+ ${MONTH}\b(?! \d)|\brank\w* \d`;
 
 /** Words that state a decision, a rule or a record. */
 const SUBSTANCE = wordsLike(
   `approved, launch(?:ed)?, notified, signed, passed, decided, amended, introduced, recommend(?:s|ed), voted,
   held that, ruled, struck down, overruled, overturned, upheld, quashed, set aside, declared, directed, unconstitutional,
   outlay, target, (?:takes|took) effect, into force, eligib\\w+, mandat\\w+, limit(?:ed)?, minimum, maximum, at least, within \\d+, penalty,
-  shall, must, provides? for, proposes, empowers, prohibits, guarantees, repeals?, replaces?, exempt\\w*, comprises?,
+  shall, must, provides? for, proposes, empowers, prohibits, restricts, requires?, required to, designated, joined, agreed to, adopted, constituted, guarantees, repeals?, replaces?, exempt\\w*, comprises?,
   ranks?, ranked, first, largest, highest, repo rate, projected, nodal, (?:developed|designed|implemented|funded|regulated) by`,
   'gi',
 );
-const DECIDES_A_FIGURE = /\b(?:voted|decided)\b.*\d%|\b(?:shall|must|may)\b.*(?:₹\d|\d%)/;
+export const SETS_A_RATE = /\b(?:voted|decided)\b.*\d%/;
+const DECIDES = pattern()`${SETS_A_RATE}|\b(?:shall|must|may)\b.*(?:₹\d|\d%)|\bdecided to .* stance\b|\b(?:GDP|CPI inflation)\b.* (?:projected at|growth of) \d`;
 const OUTLAY = /\b(?:outlay|total (?:\w+ )?cost) of ₹/;
-export const PUFFERY =
-  wordsLike(`commitment, committed to, vision, milestone, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*,
-  underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed, urged, called upon, appreciat\\w*, welcomed, holistic, robust, seamless\\w*,
-  vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, resolve, new era, world-class, cornerstone, backbone,
-  game.changer, paradigm, strength to strength, marks an?, (?:significant|major|important) (?:step|boost|push), (?:several|various|number of|series of) (?:\\w+ )?(?:steps|measures|initiatives|schemes),
-  Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready`);
-const VAGUENESS = wordsLike(
-  `significant\\w*, strong\\w*, key, growing, potential, momentum, ecosystem, strengthen\\w*, foster\\w*, comprehensive\\w*, crucial, vital,
-  pivotal, promising, leading, globally, innovative, leverag\\w+, hub, endeavou?r\\w*, demonstrates, continuous\\w*, central to, essential, steady, efforts?, empower(?:ing|ment), inclusive, resilien\\w+, reflect\\w*, achievements?, opportunit\\w+, evolving,
-  effective\\w*(?! from), various, overall(?! \\w+ [A-Z]), logical, careful, mutual (?!fund)\\w+, encouraged, acknowledged, enhanc(?:e|ing), expertise, greater, continues? to`,
-  'gi',
-);
-const PROCEEDINGS = wordsLike(
-  `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
-  interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meeting), took note, met on, celebrat\\w+, screening, workshops?, press release, response rate,
-  will be released on, compiled, details, his, her`,
-  'gi',
-);
 
 /** How much a text holds that can be learnt by heart. An amount counts as 1. */
 export const figuresIn = (text: string): number =>
   countMatches(text, AMOUNT) +
   countMatches(text, PROVISION) +
   0.5 *
-    [COUNT, COUNT_IN_WORDS, FULL_DATE, YEAR_OR_RANK].filter((detail) => detail.test(text)).length;
-
-/** How much of a text is praise, generality or the business of a meeting. */
-export const waffleIn = (text: string): number =>
-  1.2 * countMatches(text, PUFFERY) +
-  0.4 * countMatches(text, VAGUENESS) +
-  0.7 * countMatches(text, PROCEEDINGS);
+    [COUNT, COUNT_IN_WORDS, FULL_DATE, YEAR_OR_RANK, DATED_LAW].filter((detail) =>
+      detail.test(text),
+    ).length;
 
 export const substanceIn = (text: string): number => Math.min(2, countMatches(text, SUBSTANCE));
 
 export const isOnSubject = (text: string, { subjectWords }: Story): boolean =>
   shareIn(keywords(text), subjectWords) > 0;
+
+const FEWEST_TELLING_WORDS = 4;
+
+/** Take away its subject's name and the stock words, and nothing is left to learn. */
+export const saysNothing = (text: string, { subjectWords }: Story): boolean =>
+  figuresIn(text.replace(DATED_LAW, '')) === 0 &&
+  tellingWordsIn(text).difference(subjectWords).size + 2 * substanceIn(text) < FEWEST_TELLING_WORDS;
+
+/** It has no figure, names nothing and decides nothing. */
+export const isGenerality = (text: string): boolean =>
+  figuresIn(text) === 0 && substanceIn(text) === 0 && !PROPER_NAME.test(text);
+
+/** A reply in Parliament adds the figures for the member's own State, which no exam asks. */
+function isLocal(text: string, { house, title }: Story): boolean {
+  const states = STATES.filter((state) => text.includes(state));
+  return (
+    house !== undefined &&
+    states.length === 1 &&
+    !states.some(
+      (state) =>
+        title.includes(state) || text.includes(`including ${state}`) || text.includes(`, ${state}`),
+    )
+  );
+}
 
 /** A release about one event often ends with its issuer's other schemes. */
 const digresses = ({ scheme }: Sentence, { title, openingWords, sentences }: Story): boolean =>
@@ -70,7 +77,7 @@ const digresses = ({ scheme }: Sentence, { title, openingWords, sentences }: Sto
   headlineHasVerb(title);
 
 /** A headline rounds its figures, so their first two digits and their length are compared. */
-function hasFigureOf(title: string, text: string): boolean {
+export function hasFigureOf(title: string, text: string): boolean {
   const shapes = (words: string) =>
     new Set(
       words
@@ -93,9 +100,11 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
     Math.min(0.8, 3 * shareIn(keywords(form), story.openingWords)) +
     1.3 * Math.min(figures, 1.5) +
     0.7 * substanceIn(form) +
-    2 * Number(sentence.isKey || DECIDES_A_FIGURE.test(form) || hasFigureOf(story.title, form));
+    1.8 * Number(sentence.role === 'provisions') +
+    2 * Number(sentence.isKey || DECIDES.test(form) || hasFigureOf(story.title, form));
   const faults =
     waffleIn(form) +
+    3 * Number(!sentence.isKey && saysNothing(form, story)) +
     0.4 * Math.max(0, figures - 6) +
     0.3 *
       Math.min(
@@ -104,6 +113,8 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
           .length,
       ) +
     Number(digresses(sentence, story)) +
+    2 * Number(isLocal(form, story)) +
+    Number(!story.lead && !sentence.role && isGenerality(form)) +
     0.8 * Number(isLongList) +
     0.3 * Number(sentence.isListItem) +
     Number(figures === 0 && (sentence.isSpoken || countWords(form) < 10));

@@ -1,8 +1,12 @@
 import type { Paragraph } from '../text/paragraphs.ts';
 
+export type Role = 'provisions' | 'reasons';
+
 /** A release without its covering matter. Each kind of release has its own way to get there. */
 export interface Account {
   title: string;
+  /** The line under the title, which may say more than a slogan above it. */
+  subtitle?: string;
   /** An opening sentence with the date, for a text that has none of its own. */
   lead?: string;
   /** What to call the matter in a fact that does not name it. */
@@ -22,5 +26,7 @@ export interface Account {
     isBackground?: boolean;
     /** States the decision itself. */
     isKey?: boolean;
+    /** What its section sets out, where the section's heading tells. */
+    role?: Role;
   })[];
 }

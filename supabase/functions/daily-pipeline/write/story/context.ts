@@ -1,4 +1,5 @@
 import type { Abbreviations } from '../text/abbreviations.ts';
+import { FINITE_VERB } from '../text/grammar.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
 import { STATES } from '../text/places.ts';
 import { capitalise } from '../text/words.ts';
@@ -10,6 +11,8 @@ export interface Context {
   subjects: Name[];
   /** The last names of each kind in the paragraphs before. */
   recent: Name[];
+  /** The names in the paragraph just before. */
+  justBefore: Name[];
   heading: string;
   /** The paragraph so far, with its heading. */
   before: string[];
@@ -19,6 +22,8 @@ export interface Context {
 }
 
 const MEMORY = 12;
+/** It may be a scheme's, though it is not known for one. */
+const ANY_NAME = /[A-Z]\w* ?[A-Z]/;
 
 export const afterReading = (text: string, context: Context): Context => ({
   ...context,
@@ -29,6 +34,7 @@ export const afterReading = (text: string, context: Context): Context => ({
 export const atNewParagraph = ({ named, recent, ...context }: Context): Context => ({
   ...context,
   recent: [...named, ...recent.filter(({ kind }) => !named.some((name) => name.kind === kind))],
+  justBefore: named,
   heading: '',
   before: [],
   named: [],
@@ -61,7 +67,8 @@ export function schemeOf(context: Context, opensOnItsOwn: boolean): Name | null 
         /\b(?:this|an?(?: \S+){0,3}) (?:programme|scheme|initiative|module)\b/i.test(text) &&
         namesIn(text, abbreviations).length === 0,
     );
-  const isInParagraph = before.length === 1 || named.length > 0;
+  const isInParagraph =
+    named.length > 0 || !before.slice(0, -1).some((text) => ANY_NAME.test(text));
   if (
     inView &&
     isInParagraph &&
@@ -77,10 +84,9 @@ const REFERENCE = pattern(
 )`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented|repo|rate|cost)\b| [(\d]|[-'’])`;
 /** Anything at all may be called an initiative or a platform. */
 const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
-const NAMED_SUBJECT =
-  /^((?:The )?(?:[A-Z(][\w()’-]*,? |(?:of|for|and|on|\d{4}|\d\.0) ){1,12}?)(?:is|was|has|will|aims|seeks|provides|covers)\b/;
+const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|scheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
 const DOER =
-  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She)\b|^(?:The )?[A-Z][a-z]+ $/;
+  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $/;
 
 function withoutIt(sentence: string, previous = ''): string {
   const [, subject] = NAMED_SUBJECT.exec(previous) ?? [];
@@ -89,7 +95,7 @@ function withoutIt(sentence: string, previous = ''): string {
     !DOER.test(subject) &&
     !/\b(?:launched|developed|introduced|established|set up|issued) (?:an?|the) /.test(previous);
   return isSure
-    ? sentence.replace(/^It (?!(?:is|was|has been) (?:\w+ ){1,2}that)/, subject)
+    ? sentence.replace(/^It (?!(?:is|was|has been) (?:\w+ ){1,2}that)/, subject.replace(/, $/, ' '))
     : sentence;
 }
 
@@ -98,18 +104,25 @@ function referentOf(word: string, context: Context): Name | undefined {
   const { subjects, named, before, abbreviations } = context;
   const name = nameInView(kindOf(word), context);
   if (!name) return undefined;
-  const isSubject = subjects.some((subject) => isSameName(subject, name));
+  const subject = subjects.find(
+    (each) => isSameName(each, name) && /\d$/.test(each.text) === /\d$/.test(name.text),
+  );
+  const isSubject = subjects.some((each) => isSameName(each, name));
   const fullName = abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
   const fits =
     (isSubject && !/initiative|program/i.test(word)) ||
     !LOOSE_WORD.test(word) ||
     fullName.includes(capitalise(word));
-  const isNear = isSubject || named.includes(name) || /Bill|Act/.test(name.kind);
+  const runsOn =
+    !LOOSE_WORD.test(word) &&
+    context.justBefore.includes(name) &&
+    !before.some((text) => ANY_NAME.test(text));
+  const isNear = isSubject || runsOn || named.includes(name) || /Bill|Act/.test(name.kind);
   const another = pattern()`\ban? (?:\S+ ){0,3}${word.toLowerCase()}\b`;
   const hasUnnamedRival = before.some(
     (text) => another.test(text) && !text.includes(name.text.replace(/^the /, '')),
   );
-  return fits && isNear && !hasUnnamedRival ? name : undefined;
+  return fits && isNear && !hasUnnamedRival ? (subject ?? name) : undefined;
 }
 
 /** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */

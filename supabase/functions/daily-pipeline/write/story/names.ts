@@ -4,7 +4,7 @@ import { isFunctionWord, keywords, shareIn } from '../text/words.ts';
 
 /** Releases use the words of a group for one another: a Yojana is later "the scheme". */
 const KINDS = [
-  'Scheme, Yojana, Yojna, Mission, Programme, Program, Abhiyan, Abhiyaan, Initiative, Campaign, Fund',
+  'Scheme, Yojana, Yojna, Pariyojana, Mission, Programme, Program, Abhiyan, Abhiyaan, Initiative, Campaign, Fund',
   'Bill',
   'Act, Code, Sanhita, Adhiniyam',
   'Rules, Regulations',
@@ -40,9 +40,12 @@ const FULL_NAME = pattern(
   'g',
 )`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z]\w+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
-  /(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
+  /[“‘"]Scheme (?:for|to|of) [^“”‘’"]{8,90}[”’"]|(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
 const BRANDED_SCHEME =
   /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
+/** Some names put their kind first, as "Mission Mausam" does. */
+const KIND_FIRST =
+  /(?<![A-Z]\w+ (?<!The |Under ))\b(?:Mission|Project) (?!Director|Manage|Monitor|Report|Mode|Steering|Implement|Approv)[A-Z]\w+(?: \d\.0)?(?![\w-]| [A-Z]|, [A-Z])/g;
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model?|Mission|Draft|New) )*\w+(?:,? \d+)?$/;
 
@@ -79,14 +82,27 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
   );
   const known = [...short, ...full];
   if (known.length > 0) return known;
-  const quoted = text.match(QUOTED_SCHEME)?.map((name) => `the ${name} scheme`);
-  return (quoted ?? text.match(BRANDED_SCHEME) ?? []).map((name) => ({
+  const quoted = text
+    .match(QUOTED_SCHEME)
+    ?.map((name) => `the ${name}${name.includes('Scheme') ? '' : ' scheme'}`);
+  return (quoted ?? text.match(KIND_FIRST) ?? text.match(BRANDED_SCHEME) ?? []).map((name) => ({
     kind: 'Scheme',
     text: name,
   }));
 }
 
 const editionOf = ({ text }: Name) => /(?:\d[\d.]*|\b[IVX]+)$/.exec(text)?.[0];
+
+/** "The MMDR Bill" shortens "the Mines and Minerals (Development and Regulation) Bill". */
+function shortens(short: Name, full: Name): boolean {
+  const letters = /\b[A-Z][A-Z-]{2,}\b/.exec(short.text)?.[0];
+  const initials = full.text.match(/\b[A-Z]/g)?.join('') ?? '';
+  return (
+    letters !== undefined &&
+    (initials.startsWith(letters.replaceAll('-', '')) ||
+      (short.text === letters && full.text === `the ${letters} Scheme`))
+  );
+}
 
 /** Spellings vary, but a later phase of a scheme, or a law of another year, is another thing. */
 export function isSameName(a: Name, b: Name): boolean {
@@ -95,6 +111,7 @@ export function isSameName(a: Name, b: Name): boolean {
     editionOf(a) === editionOf(b) || (a.kind !== 'Scheme' && !(editionOf(a) && editionOf(b)));
   return (
     a.text === b.text ||
+    (isSameEdition && a.kind === b.kind && (shortens(a, b) || shortens(b, a))) ||
     (isSameEdition &&
       a.text.includes(' ') &&
       Math.min(shareIn(first, second), shareIn(second, first)) >= 0.6)

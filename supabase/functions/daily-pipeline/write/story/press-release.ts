@@ -1,15 +1,13 @@
 import type { Release } from '../../types.ts';
-import { withWholeListItems } from '../text/lists.ts';
-import { type Paragraph, paragraphsOf, proseOf } from '../text/paragraphs.ts';
-import { countMatches } from '../text/patterns.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
-import type { Account } from './account.ts';
+import { withBulletsAsProse, withWholeListItems } from '../text/lists.ts';
+import { isHeading, type Paragraph, paragraphsOf, proseOf } from '../text/paragraphs.ts';
+import { countMatches, rewrite, type Rewrite } from '../text/patterns.ts';
+import { capitalise } from '../text/words.ts';
+import type { Account, Role } from './account.ts';
 import { plainTitle } from './title.ts';
 
 const SIGN_OFF =
-  /^\*{3}|^(?:This|The above) (?:information )?was (?:given|stated|informed|provided|shared|submitted)\b|^(?:Annexure\b.{0,8}|References:?)$/i;
-const NAMED_ISSUER =
-  /^(?:Ministry|Department) of |Commission\b|^Reserve Bank|Board of India$|^Supreme Court/;
+  /^\*{3}|^\[?(?:This|The above|The(?= information)) (?:information )?was (?:given|stated|informed|provided|shared|submitted)\b|^(?:Annexure\b.{0,8}|References:?)$/i;
 
 const HEADER_ROW =
   /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
@@ -19,12 +17,15 @@ const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
 const isFlattenedTable = (paragraph: string): boolean =>
   HEADER_ROW.test(paragraph) ||
   countMatches(paragraph, CELL_JOINT) > 1 ||
-  /\b(?:Earlier|Before|Existing|Old)\b[^.]{0,40}\b(?:Now|After|Revised|Proposed|New)\b/.test(
+  /\b(?:Earlier|Before|BEFORE|Existing|Old)\b[^.]{0,40}\b(?:Now|After|AFTER|Revised|Proposed|New)\b/.test(
     paragraph.slice(0, 150),
   );
 
 const REBUTTED =
   /^(?:\w+ )?(?:Claim|Myth|Allegation|Misconception|Rumou?r|Concern|Fiction)s?\b ?#?\d*\s?(?:[:.–-]|$)/i;
+/** A post is given in quotes, over several paragraphs, and then again cut short. */
+const POST = /(?<=\bon X\b[^“]{0,60}[:;]\s*)“[^”]{0,3000}”|^.*…(?:\s*(?:https?:|pic\.).*)?$/gm;
+const FOOTNOTE_MARK = /(?<!\b10)\^\d{1,2}\b/g;
 const ASKED_IN_PARLIAMENT = /^(?:whether|if so|the (?:details|salient|steps|number|reasons))\b/;
 
 /** Words that a release quotes only to deny or to answer them. */
@@ -33,34 +34,64 @@ const isNotItsOwn = ({ text }: Paragraph, at: number, all: Paragraph[]): boolean
   ASKED_IN_PARLIAMENT.test(text) ||
   all[at - 1]?.text.replace(REBUTTED, '') === '';
 
+/** A breakdown means nothing apart from its total, so the two make one sentence. */
+const BREAKDOWNS: Rewrite[] = [
+  [/(?<=\d[^.]{0,80})\. This includes (?=[^.]{0,20}\d)/g, ', including '],
+  [/(?<=\d[^.]{0,80})\. (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
+];
+
+const SECTION_CUES: [Role | undefined, RegExp][] = [
+  [undefined, /^(?:Conclusion|(?:The )?(?:Road|Way) (?:Ahead|Forward)|Looking Ahead)/i],
+  [
+    'provisions',
+    /\b(?:key|salient|main|major|important) (?:\w+ )?(?:provisions|features|changes|revisions|amendments|terms|recommendations|decisions|outcomes)\b/i,
+  ],
+  [
+    'reasons',
+    /^(?:Why|Background|Rationale|Significance|(?:The )?Need|(?:Expected |Major )?(?:Impact|Benefits))\b/i,
+  ],
+];
+
+/** Marks each paragraph with the role that the last telling heading gave it. */
+function withRoles(paragraphs: Paragraph[]): Account['paragraphs'] {
+  let role: Role | undefined;
+  return paragraphs.map((paragraph) => {
+    const { text } = paragraph;
+    const marked = { ...paragraph, role };
+    const section = SECTION_CUES.find(([, cue]) => cue.test(text));
+    if (section && (isHeading(text) || text.endsWith(':'))) [role] = section;
+    return marked;
+  });
+}
+
 export function pressReleaseAccount({ title, text, issuer, source }: Release): Account {
-  const all = withWholeListItems(paragraphsOf(text));
+  const all = withBulletsAsProse(
+    withWholeListItems(paragraphsOf(text.replace(POST, '').replace(FOOTNOTE_MARK, ''))),
+  );
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
   const paragraphs = all
     .slice(0, end < 0 ? undefined : end)
     .filter(
       (paragraph, at) => !isFlattenedTable(paragraph.text) && !isNotItsOwn(paragraph, at, all),
-    );
-  const plain = plainTitle(title, proseOf(paragraphs));
+    )
+    .map((paragraph) => ({ ...paragraph, text: rewrite(paragraph.text, BREAKDOWNS) }));
+  const prose = proseOf(paragraphs);
+  const plain = plainTitle(title, prose);
+  const first = paragraphs[0]?.text ?? '';
   // A title may be nothing but a short form, or an office that many bodies have.
   return {
     title: /[a-z]/.test(plain)
       ? plain.replace(/^(?=Governor’s)/, `${source.toUpperCase()} `)
       : `${issuer}: ${plain}`,
-    paragraphs,
+    subtitle: isHeading(first) ? plainTitle(first, prose) : undefined,
+    paragraphs: withRoles(paragraphs),
   };
 }
 
-/** Who said it and where, as in "the Ministry of Mines told the Lok Sabha". */
-export function attributionOf({ issuer, text }: Release): (sentence: string) => string {
-  // Releases are sometimes filed under the wrong ministry.
-  const isVouchedFor = NAMED_ISSUER.test(issuer) && shareIn(keywords(issuer), keywords(text)) > 0.5;
-  const name = `the ${issuer.replace('&', 'and').replace(/,(?! )/g, ', ')}`;
-  const house = /\brepl(?:y|ying)\b[^.]{0,60}?\b(Lok|Rajya) ?Sabha/i.exec(text)?.[1];
-  return (sentence) => {
-    const isNamed =
-      isVouchedFor && !/\b(?:Ministry|Department) of/.test(sentence) && !sentence.includes(issuer);
-    if (!house) return `${isNamed ? name : 'an official release'} said`;
-    return `${isNamed ? name : 'a minister'} told the ${capitalise(house.toLowerCase())} Sabha`;
-  };
+/** The House of Parliament that a release answers, if it is a reply. */
+export function houseOf({ text }: Release): string | undefined {
+  const house = /\b(?:repl(?:y|ying|ied)|informed)\b[^.]{0,60}?\b(Lok|Rajya)\s*Sabha/i.exec(
+    text.replace(/the(?=Lok|Rajya)/g, ''),
+  )?.[1];
+  return house && `${capitalise(house.toLowerCase())} Sabha`;
 }

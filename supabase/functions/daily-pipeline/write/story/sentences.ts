@@ -3,13 +3,14 @@ import { figuresMissingFrom } from '../../check/figures.ts';
 import type { Release } from '../../types.ts';
 import type { Abbreviations } from '../text/abbreviations.ts';
 import { spellNumericDates } from '../text/house-style.ts';
+import { mentions } from '../text/patterns.ts';
 import { isHeading, runInHeadingOf } from '../text/paragraphs.ts';
-import { inPlainVoice, reportedClaim } from '../text/plain-voice.ts';
+import { inPlainVoice, reportedClaim, speakerIn } from '../text/plain-voice.ts';
 import { withRealDates } from '../text/real-dates.ts';
 import { splitSentences } from '../text/split.ts';
 import { isUsable } from '../text/unusable.ts';
-import { keywords, shareIn } from '../text/words.ts';
-import type { Account } from './account.ts';
+import { decapitalise, keywords, shareIn } from '../text/words.ts';
+import type { Account, Role } from './account.ts';
 import {
   afterReading,
   atNewParagraph,
@@ -19,6 +20,7 @@ import {
   withNames,
 } from './context.ts';
 import { type Name, namesIn, PROPER_NAME } from './names.ts';
+import { houseOf } from './press-release.ts';
 import { leansOnPrevious } from './references.ts';
 
 export interface Sentence {
@@ -36,20 +38,25 @@ export interface Sentence {
   isListItem: boolean;
   isBackground?: boolean;
   isKey?: boolean;
+  role?: Role;
   /** From a speech, where most sentences are opinion. */
   isSpoken: boolean;
 }
 
 const CAPTION = /^(?:Fig(?:ure)?|Note|Source|Table|Photo|Image)\b/;
+/** A release has only one of these, if it opens with one. */
+const THIS_EVENT =
+  /\b([Tt])his (agreement|framework|report|study|exercise|MoU|amendment|visit|arrangement|technology)\b/;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
   const isInTitle = (name = '') => shareIn(keywords(name), keywords(title)) >= 0.6;
   return paragraphs
     .filter(({ text }) => /[.:]$/.test(text))
-    .slice(0, 2)
+    .slice(0, 3)
     .flatMap(({ text }) => namesIn(text, abbreviations))
-    .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)));
+    .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)))
+    .sort((a, b) => a.text.length - b.text.length);
 }
 
 /** Stricter than the topic checks, as the day of a date must be in the release as a numeral too. */
@@ -79,17 +86,22 @@ export function sentencesOf(
       inPlainVoice(withRealDates(text, release.publishedAt.slice(0, 10))),
       isFaithful,
     );
+  const isReply = houseOf(release) !== undefined;
   const titleWords = keywords(account.title);
   const subjects = subjectsOf(account, abbreviations);
   let context: Context = {
     subjects,
     abbreviations,
     recent: [],
+    justBefore: [],
     heading: '',
     before: [],
     named: [],
   };
   let place = 0;
+  let speaker = /\b(?:Prime Minister|Vice[- ]President|President|Minister)\b/.exec(
+    release.text,
+  )?.[0];
   const startSection = (heading: string) => {
     context = afterReading(heading, { ...atNewParagraph(context), heading });
     place++;
@@ -115,14 +127,21 @@ export function sentencesOf(
 
       const original = whole.slice(heading.length);
       const claim = reportedClaim(original);
-      const inContext = inPlainWords(claim ?? original);
+      const inContext = inPlainWords(claim ?? original).replace(
+        THIS_EVENT,
+        (phrase, initial, noun) =>
+          mentions(`${account.title} ${sentences[0]?.text}`, noun)
+            ? `${initial}he ${noun}`
+            : phrase,
+      );
       const text = withNames(inContext, context);
       const leans =
         place > 1 &&
         (leansOnPrevious(text) ||
           /^(?:However|Similar)/.test(original) ||
           borrowsScope(text, context));
-      isSpoken ||= claim !== undefined;
+      isSpoken ||= claim !== undefined && !isReply;
+      speaker = speakerIn(original) ?? speaker;
       isListItem ||= heading !== '';
       context = afterReading(text, context);
       if (!isUsable(inContext) || account.skip?.test(original) || !isFaithful(text)) continue;
@@ -137,11 +156,16 @@ export function sentencesOf(
         isListItem,
         isSpoken,
       };
+      // A speaker's figures are official, but the rest is opinion and must not pass for fact.
+      const attributed = (words: string) =>
+        isSpoken && speaker && !/\d/.test(words)
+          ? `The ${speaker} said that ${decapitalise(words)}`
+          : words;
       sentences.push({
         ...marks,
         ...standing,
-        inContext,
-        text,
+        inContext: attributed(inContext),
+        text: attributed(text),
         scheme: schemeOf(context, opensOnItsOwn),
       });
     }

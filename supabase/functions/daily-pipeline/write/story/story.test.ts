@@ -37,7 +37,7 @@ Deno.test('a figure is no fact when its scheme, place, period or whole is somewh
     'By 2024, the number of cases had eased. Convictions in India rose to 90, twice the 2020 figure.',
     'The Pond Revival Mission was started in 2020.\n\nA penalty of 90% is levied on any State that delays its share of the money.',
     'The Pond Revival Mission uses a tool named Aqua. The initiative has reached 90 ponds.',
-    'Banks have opened 400 new rural branches. Of these, 90 are run by women farmers.',
+    'Banks have opened many new rural branches. Of these, 90 are run by women farmers.',
   ]) {
     assert.equal(lastAsFact(text), undefined, text);
   }
@@ -65,7 +65,7 @@ Deno.test(
 Deno.test('a running total keeps its month, and what goes stale is no fact', () => {
   assert.match(
     lastAsFact('Under HARIT, 90 sites have been surveyed.'),
-    /surveyed \(reported March 2026\)\.$/,
+    /surveyed \(as of March 2026\)\.$/,
   );
   assert.equal(lastAsFact('Under HARIT, the States will spend ₹90 crore next year.'), undefined);
 });
@@ -95,7 +95,7 @@ Deno.test('a sentence that continues its paragraph is not told after another', (
 });
 
 Deno.test('"the policy repo rate" is not taken for an unnamed policy', () => {
-  const text = 'The MPC voted to keep the policy repo rate at 4.90%.';
+  const text = 'The MPC voted on 2 March 2026 to keep the policy repo rate at 4.90%.';
   assert.equal(lastAsFact(text), text);
 });
 

@@ -6,7 +6,8 @@ import { keywords } from '../text/words.ts';
 import type { Account } from './account.ts';
 import { circularAccount, isCircular } from './circular.ts';
 import { isJudgmentSummary, judgmentAccount } from './judgment.ts';
-import { pressReleaseAccount } from './press-release.ts';
+import { type Law, lawOf, matterOf } from './matter.ts';
+import { houseOf, pressReleaseAccount } from './press-release.ts';
 import { type Sentence, sentencesOf } from './sentences.ts';
 
 export type { Sentence };
@@ -22,6 +23,12 @@ export interface Story extends Omit<Account, 'paragraphs' | 'skip' | 'jargon'> {
   subjectWords: Set<string>;
   /** Those, and the keywords of the first sentence. */
   openingWords: Set<string>;
+  /** The House of Parliament that it answers, if it is a reply. */
+  house?: string;
+  /** The named thing that the release is about, if it has one. */
+  matter?: string;
+  /** The Bill or Act whose provisions it sets out. */
+  law?: Law;
   sentences: Sentence[];
 }
 
@@ -45,5 +52,39 @@ export function storyOf(release: Release): Story {
   const openingWords = subjectWords.union(keywords(sentences[0]?.text ?? ''));
   const date = spellDay(release.publishedAt.slice(0, 10));
   const month = date.replace(/^\d+ /, '');
-  return { ...framing, release, date, month, abbreviations, subjectWords, openingWords, sentences };
+  const matter = matterOf(account.title, paragraphs.map(({ text }) => text).join(' '));
+  const law = lawOf(account.title, sentences, abbreviations);
+  return {
+    ...framing,
+    house: houseOf(release),
+    matter,
+    law,
+    release,
+    date,
+    month,
+    abbreviations,
+    subjectWords,
+    openingWords,
+    sentences,
+  };
+}
+
+const PLACES_PER_RELEASE = 1000;
+
+/** A story with the sentences of its other releases after its own. A rule reissued for another kind of lender is no such release. */
+export function withTellings(story: Story, others: Story[]): Story {
+  if (story.label) return story;
+  const more = others.flatMap(({ sentences, label }, at) =>
+    label
+      ? []
+      : sentences.map((sentence) => ({
+          ...sentence,
+          place: sentence.place + (at + 1) * PLACES_PER_RELEASE,
+        })),
+  );
+  return {
+    ...story,
+    abbreviations: new Map([...others, story].flatMap(({ abbreviations }) => [...abbreviations])),
+    sentences: [...story.sentences, ...more],
+  };
 }

@@ -7,7 +7,7 @@ import { withoutDignitaries, withoutPraise } from '../text/plain-voice.ts';
 import { inSentenceCase } from '../text/sentence-case.ts';
 import { capitalise } from '../text/words.ts';
 
-const CHARACTERS = { min: 34, best: 90 };
+export const TITLE_CHARACTERS = { min: 34, best: 90, long: 115 };
 
 const FRAMES: Rewrite[] = [
   [
@@ -15,6 +15,8 @@ const FRAMES: Rewrite[] = [
     '',
   ],
   [/ ?\((?:updated|revised)[^()]*\)/gi, ''],
+  // Of a boast and a figure, the figure is the news.
+  [/^[^:\d]*\b(?:heights|milestone|boost|push|leap|era)\b[^:\d]*: (?=[A-Z].*\d)/i, ''],
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
   [/(?<!of|for),? \b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
@@ -31,30 +33,36 @@ const ENDINGS = [
     on the (?:occasion|sidelines), in the presence, with an? , aimed at, as (?:an?|another|part), through, during(?= (?:the|his|her)), at(?= (?:the )?[A-Z][a-z]), amid, and (?:has|is|addresses)`)} `,
 ];
 
-const LAST_RESORT = / (?:under|across|towards|for|in|with|by|located|causing|connecting) /g;
+const LAST_RESORT =
+  / (?:under|across|towards|for|in|with|by|located|causing|connecting|aims?|seeks?|to(?= [a-z]{4})) /g;
 
 function cutsOf(title: string, ending: RegExp): string[] {
   return [...title.matchAll(ending)]
     .map(({ index }) => title.slice(0, index).replace(/,$/, ''))
     .filter(
       (cut) =>
-        cut.length >= CHARACTERS.min &&
+        cut.length >= TITLE_CHARACTERS.min &&
         hasClosedBrackets(cut) &&
+        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )/.test(cut) &&
         countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
     )
     .filter((cut) => headlineHasVerb(cut) || !headlineHasVerb(title))
     .reverse();
 }
 
+export const cleanCutsOf = (title: string): string[] => [
+  title,
+  ...ENDINGS.flatMap((ending) => cutsOf(title, ending)),
+];
+
 function shortened(title: string): string {
-  const clean = [title, ...ENDINGS.flatMap((ending) => cutsOf(title, ending))];
+  const clean = cleanCutsOf(title);
+  const rough = [...clean.toSorted((a, b) => a.length - b.length), ...cutsOf(title, LAST_RESORT)];
   const within = (limit: number, cuts: string[]) => cuts.find((cut) => cut.length <= limit);
   return (
-    within(CHARACTERS.best, clean) ??
-    within(TITLE_MAX_CHARACTERS, [
-      ...clean.toSorted((a, b) => a.length - b.length),
-      ...cutsOf(title, LAST_RESORT),
-    ]) ??
+    within(TITLE_CHARACTERS.best, clean) ??
+    within(TITLE_CHARACTERS.long, rough) ??
+    within(TITLE_MAX_CHARACTERS, rough) ??
     title
   );
 }
@@ -68,14 +76,26 @@ const withoutSpeaker = (headline: string, prose: string): string =>
     pattern()`Minister[^.]{0,90}${name}`.test(prose) ? '' : ending,
   );
 
+/** A headline sometimes drops the last word of a name that its text gives in full. */
+const withWholeNames = (headline: string, prose: string): string =>
+  [...abbreviationsIn(prose)].reduce(
+    (whole, [short, name]) =>
+      whole.replace(`${name.replace(/ \S+$/, '')} (${short})`, `${name} (${short})`),
+    headline,
+  );
+
 export function plainTitle(headline: string, prose: string): string {
   const bare = withoutDignitaries(
-    withoutSpeaker(rewrite(inHouseStyle(headline), FRAMES), prose).replace(WHO_SAID_IT, ''),
+    withoutSpeaker(rewrite(inHouseStyle(withWholeNames(headline, prose)), FRAMES), prose).replace(
+      WHO_SAID_IT,
+      '',
+    ),
   );
   const plain = withoutPraise(withoutDignitaries(inSentenceCase(bare, prose))).replace(
     WHO_SAID_IT,
     '',
   );
-  const brief = plain.length > CHARACTERS.best ? abbreviate(plain, abbreviationsIn(plain)) : plain;
+  const brief =
+    plain.length > TITLE_CHARACTERS.best ? abbreviate(plain, abbreviationsIn(plain)) : plain;
   return capitalise(shortened(brief));
 }

@@ -17,6 +17,8 @@ const VERBS =
   reduce refer reflect register regulate reiterate reject release remain remove replace report represent require restore restrict retain reveal
   review revise rise rule run sanction say secure seek serve set show sign simplify span specify stand start state stay stipulate
   strengthen strike submit suggest supply support surge take target total touch track train transfer treat undertake unveil uphold use
+  attain chart counter derive distribute earmark enact enforce enrol equip feature formulate fund function install manage manufacture mobilise oversee prepare procure
+  repeal resolve save select shift supplement surpass test utilise utilize
   violate visit vote welcome widen win witness work`.split(/\s+/);
 
 const thirdPerson = (verb: string) =>
@@ -28,7 +30,7 @@ const pastTense = (verb: string) =>
     .replace(/e$/, '')}ed`;
 const IRREGULAR_PAST =
   `became began brought came cut fell found gave grew held kept laid led left made met paid ran rose said saw set spoke
-  stood struck took undertook upheld went won`.split(/\s+/);
+  spent stood struck took undertook upheld went won`.split(/\s+/);
 
 const AUXILIARY = anyOf(
   'is, are, was, were, has, have, had, will, shall, would, should, may, must, can, cannot, could, does, do, did',
@@ -37,14 +39,14 @@ const PRESENT = `(?:${VERBS.map(thirdPerson).join('|')})`;
 const BASE = `(?:${VERBS.join('|')})`;
 export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR_PAST].join('|')})\b`;
 
-const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
+const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.])|consists|(?<=[a-zA-Z]s\)? |[Tt]hey |, \d{4} )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
 const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) | ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
 const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
 const SUBORDINATE_CLAUSE =
   /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when|before)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
-)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
+)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|develops|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
 const OPENS_WITH_PHRASE = /^(?:To|For|By|With|[A-Z][a-z]+ing(?= (?:the|of|a|an|up|and)\b)) [^,]*$/;
 const OPENS_WITH_ACTIVITY = /^(?!The |An? )(?:\w+ )?\w+(?:[ts]ion|ment) of /;
 const HAS_AUXILIARY = pattern()` ${AUXILIARY} `;
@@ -64,7 +66,9 @@ export function isWholeSentence(text: string): boolean {
   if (OPENS_WITH_VERB.test(text) || /^(?:Because|While|Although|Whereas) [^,]*$/.test(text))
     return false;
   if (OPENS_WITH_PHRASE.test(text) && !MODAL.test(text)) return false;
-  const mainClause = text.replace(/\([^()]*\) ?/g, '').replace(SUBORDINATE_CLAUSE, '');
+  const mainClause = text
+    .replace(/\([^()]*\) ?|,(?= \d{4}\b)/g, '')
+    .replace(SUBORDINATE_CLAUSE, '');
   if (
     OPENS_WITH_ACTIVITY.test(text) &&
     !HAS_AUXILIARY.test(mainClause) &&
@@ -83,6 +87,26 @@ export function isWholeSentence(text: string): boolean {
     VERB_AFTER_CLAUSE.test(text)
   );
 }
+
+const PRESENT_OF = new Map([
+  ...VERBS.map((verb) => [pastTense(verb), thirdPerson(verb)] as const),
+  ...Object.entries({
+    held: 'holds',
+    spoke: 'speaks',
+    rose: 'rises',
+    risen: 'rises',
+    grew: 'grows',
+    grown: 'grows',
+    began: 'begins',
+    laid: 'lays',
+  }),
+]);
+
+/** "approves" for "approved". */
+export const presentOf = (past: string): string | undefined => PRESENT_OF.get(past);
+
+/** Any verb that can follow a singular subject. */
+export const FINITE_VERB = pattern()`(?:${AUXILIARY}|${PRESENT}|${PAST_VERB})\b`;
 
 const HEADLINE_VERB = pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`;
 

@@ -9,11 +9,12 @@ const SPACING: Rewrite[] = [
   [/\u2011/g, '-'],
   [/\s+/g, ' '],
   [/(?<=\w)\*(?!\*)/g, ''],
+  [/(?<=\))- (?=[a-z]+-?[a-z]* [a-z]+s )/g, ' – '],
   [/(?<=\d) (st|nd|rd|th)\b/g, '$1'],
   [/ ([,.;:%)’”])/g, '$1'],
   [/([(‘“]) /g, '$1'],
   [/:\s?[-–]+/g, ':'],
-  [/(?<=[a-z])- (?!and|or|to)(?=[a-z])/g, '-'],
+  [/(?<=[a-z])- (?!and|or|to)(?=[a-z])|(?<=[A-Z]{2})- (?=[A-Z])|(?<=\d{4})- (?=\d{4})/g, '-'],
   [/\([“"‘']([^()]{1,30})[”"’']\)/g, '($1)'],
   [/(?<!\.)\.\.(?!\.)/g, '.'],
 ];
@@ -28,7 +29,8 @@ const AMOUNTS: Rewrite[] = [
   [/(?<=\d) ?lakhs?\b/gi, ' lakh'],
   [/(?<=\d|lakh) ?(?:crores?\b|cr\b(?:\.(?= [a-z(]))?)/gi, ' crore'],
   [/(?<=\d) ?(?:billion|bn)\b/gi, ' billion'],
-  [/(?<=\d) ?(?:million|mn)\b/gi, ' million'],
+  // "mN" is a unit of thrust.
+  [/(?<=\d) ?(?:[Mm]illion|MILLION|[Mm]n)\b/g, ' million'],
   [/\$ (?=\d)/g, '$'],
   [/~ ?(?=[\d₹])/g, 'about '],
 ];
@@ -81,9 +83,31 @@ const OFFICIALESE: Rewrite[] = [
   [/\bu\/s\b/g, 'under Section'],
   [/,? \bviz\b\.?,?/g, ', namely'],
   [/\bupto\b/g, 'up to'],
+  [/,? as the case may be,?|, by whatever name called,| in any manner whatsoever,?/g, ''],
+  [/\bfinancial year(?: \(FY\))? (?=20\d\d)/gi, 'FY '],
+  [/\bthe (?=FY 20\d\d[–-]\d+(?:[.,]| (?:to|and|for|in|with)\b))/g, ''],
+  [pattern('g')`\bthe month of (?=${MONTH})`, ''],
+  [/(?<=\b(?:within|for|over) )a period of |\ban amount of (?=₹)/g, ''],
+  [
+    /(?<=\b(?:[Ii]n|including) )the [Ss]tate of (?=[A-Z]\w+(?: [A-Z]\w+)?(?:[.,]| (?!vs?\b)[a-z]))/g,
+    '',
+  ],
+  [/(?<=\b(?:[Aa]s per|[Uu]nder|with) )the provisions of /g, ''],
+  [/\b[a-z]+(?:st|nd|rd|th) \((\d+(?:st|nd|rd|th))\)/g, '$1'],
+  [/\bM\/s\.? /g, ''],
+  [/(?<=into (?:force|effect) )with effect from\b/g, 'from'],
+  [/\bsubsequent to\b/g, 'after'],
+  [/\bas compared (?:to|with)\b/g, 'compared with'],
+  [/\ba positive growth\b/g, 'growth'],
+  [
+    / ?[([]\(?(?:19|20)\d\d\)? \d+ SCC \d+[)\]]| \((?:S\.O|G\.S\.R)\.[^()]*\)|,? (?:i\.e\. ?)?\(https?:[^()\s]+\)/g,
+    '',
+  ],
   [/\bextant\b/g, 'existing'],
   [/\bvis-[aà]-vis\b/g, 'compared with'],
   [/ ?\((?:hereinafter|hereafter)[^()]*\)/gi, ''],
+  // A treaty defines its terms by repeating them in brackets.
+  [/ \(([A-Z][a-z]+ [A-Z][a-z]+)\)(?<=\1.{1,70} \(\1\))/g, ''],
   [/ ?\((?:¶|Para(?:graph)? \d|[Ss]ee |Annex|Fig|Table)(?:[^()]|\([^()]*\))*\)/g, ''],
 ];
 
@@ -91,19 +115,24 @@ const OFFICIALESE: Rewrite[] = [
 export const inHouseStyle = (text: string): string =>
   rewrite(text, [...SPACING, ...AMOUNTS, ...DATES, ...OFFICIALESE]).trim();
 
-/**
- * `14.07.2026` as `14 July 2026`, where that shows no numeral that the source lacks.
- * Otherwise the day of a running total gives way to its month, and any other date stays as it is.
- */
+const FOR_A_MONTH: Record<string, string> = {
+  'as on': 'as of',
+  'As on': 'As of',
+  on: 'in',
+  On: 'In',
+  dated: 'of',
+};
+
+/** `14.07.2026` as `14 July 2026`, or as `July 2026` where the day would be a numeral that the source lacks. */
 export function spellNumericDates(text: string, isInSource: (text: string) => boolean): string {
   return text.replace(
-    /\b([Aa]s o[nf] )?(\d{1,2})[./-](\d{1,2})[./-](\d{4})\b/g,
-    (numeric, asOn = '', day, month, year) => {
+    /\b(?:([Aa]s on|[Oo]n|dated) )?(\d{1,2})[./-](\d{1,2})[./-](\d{4})\b/g,
+    (numeric, word = '', day, month, year) => {
       const name = MONTHS[Number(month) - 1];
       if (!name) return numeric;
       const spelled = `${Number(day)} ${name} ${year}`;
-      if (isInSource(spelled)) return asOn + spelled;
-      return asOn ? `${asOn.replace('on', 'of')}${name} ${year}` : numeric;
+      const words = isInSource(spelled) ? [word, spelled] : [FOR_A_MONTH[word], name, year];
+      return words.filter(Boolean).join(' ');
     },
   );
 }

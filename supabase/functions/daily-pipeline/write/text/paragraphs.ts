@@ -17,7 +17,8 @@ const ITEM_LETTER =
 const PARAGRAPH_NUMBER =
   /\d{1,3}[A-Z]{0,2}(?:\.\d{1,2})*\.(?!\d)|\d{1,3}[A-Z]?(?:\.\d{1,2}|\(\w{1,4}\))+(?= [A-Z“"])|(?:[A-Z]|[IVX]{2,4})\.\d?(?= )/;
 const ITEM_MARKER = pattern()`^[“"‘]?(?:${BULLET}|${ITEM_LETTER}|(?:\d+\.){2,} )`;
-const MARKERS = pattern()`^(?:[“"‘]?(?:${BULLET}|${ITEM_LETTER}|${PARAGRAPH_NUMBER})(?! ?(?:[Ll]akh|[Cc]rore|[GM]W|LMT))\s*)+`;
+const PARTS_OF_A_REPLY = /\([a-h]\)(?: ?(?:to|&|and|,) ?\([a-h]\))* ?:?/;
+const MARKERS = pattern()`^(?:${PARTS_OF_A_REPLY}\s*|[“"‘]?(?:${BULLET}|${ITEM_LETTER}|${PARAGRAPH_NUMBER})(?! ?(?:[Ll]akh|[Cc]rore|[GM]W|LMT))\s*)+`;
 const PAGE_NUMBER = /^Page \d+ of \d+$/;
 const SENTENCE_END = /(?<!\b(?:Rs|Dr|Smt|No|Mr|Prof|viz))[.?!:][”"’]?$/;
 const PDF_LINE = { shortest: 55, longest: 130 };
@@ -60,6 +61,11 @@ function joinLines(text: string): string[] {
 export const isHeading = (paragraph: string): boolean =>
   countWords(paragraph) <= 14 && !/[.;,][”"’]?$/.test(paragraph);
 
+const TITLE_WORDS =
+  /(?!(?:The|An?|In|On|Under|As|By|For|From|With|At|Since|During|After|Through|Till|Of|Out|Across|To) )[A-Z]\S*(?<!,) (?:(?:[A-Z(]\S*(?<!,)|of|for|and|to|in|on|the|&) ){0,10}?/;
+/** A heading that lost its line break shows by the start of a sentence in mid-sentence. */
+const GLUED_HEADING = pattern()`^${TITLE_WORDS}(?<! (?:of|for|and|to|in|on|the|&) )(?:[–-] ?(?=[A-Z][a-z]+ (?!(?:is|was|has|scheme|and|for)\b)[a-z]+ [a-z]|(?:The|Although|In|Under) )|(?=(?:The|This|These|Both|Since|Under|Launched) |(?:An?|In|To|It|As|Over|With) [a-z\d](?<!(?:Part|Group|Grade|Category|Class|Schedule|Form|Vitamin) A .))|(?<=(?:\)|Programme|Scheme|Mission|Yojana) )(?=(?!(?:19|20)\d\d|\d\.0)[\d₹][\d,.]* [a-z]))`;
+
 /** The "Heading: " that a sentence starts with. Empty when it has none. */
 export function runInHeadingOf(
   sentence: string,
@@ -70,7 +76,8 @@ export function runInHeadingOf(
   // Some names hold a colon, and then the same words come again.
   const isInName =
     !isFunctionWord(next) && `${title} ${text}`.split(`${lastWord}: ${next}`).length > 2;
-  return isInName || /\([^)]*$|^Under /.test(heading) ? '' : heading;
+  const isProse = isInName || /\([^)]*$|^Under /.test(heading);
+  return (!isProse && heading) || (GLUED_HEADING.exec(sentence)?.[0] ?? '');
 }
 
 export const proseOf = (paragraphs: Paragraph[]): string =>

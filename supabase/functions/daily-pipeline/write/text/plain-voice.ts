@@ -36,6 +36,8 @@ const DIGNITARIES: Rewrite[] = [
     )`(?:[Tt]he )?(Prime Minister|Vice[- ]President|President)(?: of India)?, ${HONORIFIC}(${PERSON}),?`,
     '$1 $2',
   ],
+  [pattern()`^The Prime Minister, (${PERSON}),`, 'Prime Minister $1'],
+  [/^(?:Shri |PM )Modi\b/, 'The Prime Minister'],
   // "PM SHRI" is a scheme, and "Dr. Ambedkar" is part of many names.
   [pattern('g')`${HONORIFIC}(?! ?(?:B\. ?R\. )?Ambedkar)(?=[A-Z])`, ''],
   [/ [Jj]i\b| alias (?:[A-Z]\w+ ?){1,3}(?<! ),?/g, ''],
@@ -43,10 +45,12 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, In fact, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
+  Yes, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
+  (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
-  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, robust, visionary, whopping`,
+  `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, robust, visionary, whopping,
+  wonderful, immense, revered, world[- ]class, state-of-the-art, overwhelming, phenomenal`,
 );
 const FLOURISH = anyOf(
   `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving, setting the stage`,
@@ -73,7 +77,7 @@ const ORNAMENTS: Rewrite[] = [
   [/\b(?:is|are) pleased to announce/, 'announced'],
   [/^(?=(?:Ministry|Department) of |(?:Central )?Government (?:of India|has|is) )/, 'The '],
   [
-    /(?<=[Tt]he Government)(?<!and the Government) of India\b(?! \(| Act| and|, (?:the )?Government)/g,
+    /(?<=[Tt]he Government)(?<!(?:and|of) the Government) of India\b(?! \(| Act| and|, (?:the )?Government)/g,
     '',
   ],
   [
@@ -85,7 +89,7 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [
-    /^It (?:is|was|may be) (?:\w+ )?(?:noted|informed|stated|mentioned|submitted|noteworthy|to (?:note|mention)) that,? /i,
+    /^It (?:is|was|may be) (?:\w+ )?(?:noted|informed|stated|mentioned|submitted|noteworthy|reported|pertinent to (?:note|mention)|to (?:note|mention)) that,? /i,
     '',
   ],
   [pattern()`, (?:thereby |further )?${FLOURISH} \D*$`, '.'],
@@ -97,9 +101,19 @@ const ORNAMENTS: Rewrite[] = [
   [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
   [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
+  [/ on behalf of the [\w. ]{0,20}people of India/, ''],
+  [
+    / at (?:around |about )?\d{4} hrs|\bDepartment[- ][Rr]elated (?=Parl)| recently(?=.* on \d+ \w+ \d{4})| in turn(?= has)|(?<=\d) number of/g,
+    '',
+  ],
+  [/^Total(?:ly)? (?=\d)/, ''],
+  [/(?<=^As o[fn] (?:\d+ )?\w+ \d{4}) (?=[\d₹])/, ', '],
+  [/, a first-of-its-kind \w+,/, ''],
   [/\s+/g, ' '],
   [/(?<=[a-z)]), (?=(?:was|were|has|have) (?:been )?\w+ed\b)(?<!,.*,.*)/, ' '],
-  [/ hereby\b/g, ''],
+  [/(?<!and|,) (?:hereby|successfully|formally|actively|proactively)\b(?! and|,)/g, ''],
+  [/,? and (?:advance|reali[sz]e|further|fulfil+) the (?:\S+ ){0,3}vision of \D*$/, '.'],
+  [/,? (?:in line with|in alignment with|aligned with) the (?:\S+ ){0,3}vision of [^,₹%]*\.$/, '.'],
 ];
 
 const SAID =
@@ -115,11 +129,20 @@ export const withoutDignitaries = (text: string): string => rewrite(text, DIGNIT
 /** "The Minister said that X" as "X". Courts, committees and studies keep their attribution. */
 export function reportedClaim(sentence: string): string | undefined {
   const [attribution] = ATTRIBUTION.exec(sentence) ?? [];
-  if (attribution && SPEAKER.test(attribution)) return sentence.slice(attribution.length);
+  if (attribution && SPEAKER.test(attribution))
+    return sentence
+      .slice(attribution.length)
+      .replace(/\bour (?=people|country|nation|farmers|youth)/g, 'the ');
   return TRAILING_ATTRIBUTION.test(sentence)
     ? sentence.replace(TRAILING_ATTRIBUTION, '.')
     : undefined;
 }
+
+/** The office of whoever a sentence reports, as in "Prime Minister". */
+export const speakerIn = (sentence: string): string | undefined =>
+  /\b(?:(?:Prime|Finance|Home) Minister|Minister|Vice[- ]President|President|Secretary|Speaker)\b/.exec(
+    ATTRIBUTION.exec(sentence)?.[0] ?? '',
+  )?.[0];
 
 /** A sentence without honorifics, praise, or the words that tied it to the one before. */
 export const inPlainVoice = (sentence: string): string =>

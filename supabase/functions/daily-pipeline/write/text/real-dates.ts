@@ -17,6 +17,8 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   const month = spellDay(publishedOn).replace(/^\d+ /, '');
   const text = sentence
     .replace(NOWADAYS, '')
+    .replace(/^Today['’]s /, 'The ')
+    .replace(/^So far (?=\d)/, 'So far, ')
     .replace(UP_TO_NOW, /\b20\d\d\b/.test(sentence) ? '$&' : `as of ${month}`);
   const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
   if (!phrase) return text;
@@ -30,7 +32,7 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
     return text.replace(phrase, `as of ${date}`);
   return text
-    .replace(/^([^,]*), (?=today\.$)/, '$1 ')
+    .replace(/^([^,]*(?:,[^,]*,[^,]*)?), (?=today\.$)/, '$1 ')
     .replace(phrase, `on ${date}`)
     .replace(
       pattern()`(?:ha(?:s|ve) (on ${FULL_DATE})|(on ${FULL_DATE}) ha(?:s|ve)) (?=\w+ed\b)`,

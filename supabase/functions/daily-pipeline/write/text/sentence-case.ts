@@ -58,7 +58,14 @@ export function inSentenceCase(headline: string, prose: string): string {
     const lower = word.toLowerCase();
     const seen = spellings.get(lower) ?? [];
     const spelling = () => {
-      if (!isShouted && isShortForm(word)) return word;
+      if (
+        (!isShouted ||
+          (headline[at - 1] === '(' &&
+            !isEnglishWord(word) &&
+            !seen.includes(capitalise(lower)))) &&
+        isShortForm(word)
+      )
+        return word;
       const shortForms = seen.filter(isShortForm);
       if (shortForms.length > seen.length / 2) return shortForms[0];
       if (isFunctionWord(lower) && !(lower === 'may' && /may,? \d/i.test(headline))) return lower;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { secondClause, shorterForms } from './shorten.ts';
+import { clausesOf } from './clauses.ts';
+import { shorterForms } from './shorten.ts';
 
 Deno.test('an opening purpose and an afterthought can go', () => {
   const forms = shorterForms(
@@ -27,8 +28,8 @@ Deno.test('a second clause stands alone only when the first sets no scope', () =
   const clauses =
     'the panel voted to keep its lending rate at 5%, and the rate on its overnight deposits remains at 4% for now.';
   assert.equal(
-    secondClause(`Today ${clauses}`),
+    clausesOf(`Today ${clauses}`)[1],
     'The rate on its overnight deposits remains at 4% for now.',
   );
-  assert.equal(secondClause(`For small banks, ${clauses}`), undefined);
+  assert.equal(clausesOf(`For small banks, ${clauses}`)[1], undefined);
 });

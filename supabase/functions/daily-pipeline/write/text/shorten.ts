@@ -1,40 +1,49 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { hasClosedBrackets, isWholeSentence } from './grammar.ts';
+import { FINITE_VERB, hasClosedBrackets, isWholeSentence } from './grammar.ts';
 import { anyOf, pattern, wordsLike } from './patterns.ts';
 import { capitalise } from './words.ts';
 
 const SHORTEST_WORDS = 9;
+const LONG = { words: 30, keptCharacters: 100 };
 
 const AFTERTHOUGHT =
   anyOf(`thereby, thus, while, whereas, with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|emphasis), aimed at,
   including, covering, comprising, ensuring, enabling, providing, making, bringing, taking, benefit+ing, strengthening,
   promoting, supporting, creating, contributing, registering, indicating, representing, reducing, improving, enhancing,
-  offering, helping, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
+  offering, helping, spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
   namely, (?:out )?of which, which, followed by, towards, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
 const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
-  accelerate, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
+  accelerate, advance, build, deepen, expand, increase, achieve, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
 const SETTING =
-  anyOf(`in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+,
-  with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of), to ${PURPOSE}, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
+  anyOf(`in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
+  at an? (?:\\w+ )?(?:event|function|ceremony), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
+  with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|providing|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
 const AFTER_THE_EVENT =
   /(?<=\b(?:approved|launched|notified|signed)\b.{0,200}(?:\d{4}|\d{4}-\d\d)),? for (?!(?:the |a )?(?:period|year|first))| in the States(?:\/UTs?)? of (?:[^,]+, ){3}/;
+/** How or where a thing is done, which only a long sentence can spare. */
+const MANNER = pattern(
+  'g',
+)`,? ${anyOf(`through (?:the|an?|its|\\w+-\\w+), under the (?:supervision|aegis|chairmanship), with the (?:\\w+ )?(?:assistance|support|help), in the form of, located (?:at|in),
+  in (?:line|collaboration|consultation|partnership) with, according to the, by \\w{4,}ing (?:the|an?|its|\\w+-\\w+), to enable it`)} |, (?:where|with an?) |,? and (?:\w+ly )?(?=${FINITE_VERB} (?:the|an?|\w+ (?:of|for)|being|been) )`;
 const ADDED_CLAUSE = pattern(
   'g',
 )`, ${AFTERTHOUGHT} |;(?= (?:the|it|this|\w+ly,|however,) )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;
 /** An aside between a subject and its verb. */
-const ASIDE =
-  /,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:an?|which|while|in (?:collaboration|consultation|coordination) with) [^,\d]{10,},(?= (?:is|are|was|were|has|have|will|[a-z]+(?:ed|s) (?:the|an?)) )/;
+const ASIDE = pattern()`,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:an?|one of|formerly|supported by|along with|which|while|(?:under|through) (?:the Ministry|the Department|its)|in (?:collaboration|consultation|coordination|partnership|association) with) [^,\d]{10,},(?= ${FINITE_VERB}(?! by| in| under))`;
+
+/** A run of examples in mid-sentence, which ends where the sentence says whom they are for. */
+const EXAMPLES = / such as (?:[^,\d]+, ){2,}[^,\d]+? and [^,\d]+?(?= (?:for|to) (?:\S+ ){0,4}\d)/;
 
 const BRACKETED =
-  / \((?:all|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
+  / \((?:all|an?|which is|formerly|earlier|particularly|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
 
-const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
+const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, By \\w+ing, At the invitation of, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|informed) by, As per (?:the )?(?:information|data|Para|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, As per (?:the )?(?:information|details|data|Para|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |Government )`;
 
-const CONDITION = wordsLike(
+export const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',
 );
 const PERIOD = /\b(?:19|20)\d\d\b/;
@@ -65,20 +74,21 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
     /\b(?:shall|must|may|should|recommend\w+|held|ruled|observed|noted)\b/.test(kept),
   losesObject: (kept, cut) =>
     cut.startsWith(' to ') &&
-    /ed$|\b(?:directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(
+    /ed$|\b(?:first|directed|urged|asked|advised|called|(?:requir|mandat|allow|enabl|empower|help|encourag)\w*)\b/.test(
       kept,
     ),
   losesVerb: (_, cut) =>
     MAIN_CLAUSE_RESUMES.test(cut) ||
     (LISTS_EXAMPLES.test(cut) &&
       /(?<!which|who|that) (?:is|are|was|were|has|have|can|may|shall|will)\b/.test(cut)),
+  losesWhichOne: (kept, cut) => cut.startsWith(' which') && !/\d[^,]{0,30}$/.test(kept),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 
-const canEndAt = (text: string, index: number): boolean =>
+export const canEndAt = (text: string, index: number): boolean =>
   !Object.values(HARMS).some((harms) => harms(text.slice(0, index), text.slice(index)));
 
-const stands = (text: string): boolean =>
+export const stands = (text: string): boolean =>
   countWords(text) >= SHORTEST_WORDS &&
   hasClosedBrackets(text) &&
   isWholeSentence(
@@ -86,6 +96,11 @@ const stands = (text: string): boolean =>
       .replace(/^.*\b(?:\w+ed|held|found|\w+s) that /, 'X ')
       .replace(/^(?:While|Although|As|Since|If|When) [^,]*/, ''),
   );
+
+const mannersIn = (text: string) =>
+  countWords(text) > LONG.words
+    ? [...text.matchAll(MANNER)].filter(({ index }) => index >= LONG.keptCharacters)
+    : [];
 
 /** A sentence and its shorter forms, longest first. No condition, exception or period is cut. */
 export function shorterForms(sentence: string): string[] {
@@ -95,7 +110,7 @@ export function shorterForms(sentence: string): string[] {
   const starts = new Set([
     sentence,
     direct,
-    ...[ASIDE, BRACKETED].map((aside) =>
+    ...[ASIDE, EXAMPLES, BRACKETED].map((aside) =>
       direct.replace(aside, (words) =>
         CONDITION.test(words) ? words : words.startsWith(', while') ? ',' : '',
       ),
@@ -103,28 +118,11 @@ export function shorterForms(sentence: string): string[] {
   ]);
   const forms = [...starts].flatMap((text) => [
     text,
-    ...[...text.matchAll(ADDED_CLAUSE)]
+    ...[...text.matchAll(ADDED_CLAUSE), ...mannersIn(text)]
       .filter(({ index }) => canEndAt(text, index))
       .map(({ index }) => `${text.slice(0, index).replace(/,$/, '')}.`),
   ]);
   return forms
     .filter((form) => form === sentence || stands(form))
     .sort((a, b) => b.length - a.length);
-}
-
-const CLAUSE_JOINT =
-  /(?:; (?:consequently, |and )?|,? and |, while )(?=the \S+ (?:\S+ ){0,12}?(?:is|are|was|were|has|have|shall|will|remains) )/;
-
-/** The second of two clauses as a sentence, unless the first sets a period, place or condition for both. */
-export function secondClause(sentence: string): string | undefined {
-  const joint = CLAUSE_JOINT.exec(sentence);
-  if (!joint) return undefined;
-  const first = sentence.slice(0, joint.index);
-  const setsScope =
-    CONDITION.test(first) ||
-    /\b(?:that|which|whe(?:n|re))\b|^(?:In|For|During|As o[nf]|According)\b|\b(?:in|during) (?:\S+ ){0,2}20\d\d/.test(
-      first,
-    );
-  const second = capitalise(sentence.slice(joint.index + joint[0].length));
-  return !setsScope && stands(`${first}.`) && stands(second) ? second : undefined;
 }

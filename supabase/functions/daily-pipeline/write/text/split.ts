@@ -19,12 +19,14 @@ const OPTIONS = {
 // The splitter never ends a sentence inside quotes or brackets, and releases often leave them open.
 const PAIRED_MARK = /["“”‘’'()[\]]/g;
 const STOP_INSIDE_QUOTE = /\.["”’](?= [A-Z])/g;
-const INITIAL =
-  /(?<=(?<![\w-]|(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule) )[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])(?! e-?[A-Z])/g;
+const LETTER_OF_A_PART =
+  /(?<=(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule)[ –-]{1,3})(?:[A-Z]|[IVX]+)(?=\. )/g;
+const INITIAL = /(?<=(?<![\w-])[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])(?! e-?[A-Z])/g;
 
 export function splitSentences(paragraph: string): string[] {
   const masked = paragraph
     .replace(STOP_INSIDE_QUOTE, '_.')
+    .replace(LETTER_OF_A_PART, (letter) => '0'.repeat(letter.length))
     .replace(INITIAL, '_')
     .replace(PAIRED_MARK, ' ');
   const ends = split(masked, OPTIONS).flatMap((node) =>

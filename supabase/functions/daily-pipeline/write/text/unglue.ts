@@ -26,6 +26,8 @@ type Uses = Map<string, number>;
 function splitPair(token: string, uses: Uses): string {
   if (token.length > LONGEST_GLUED_PAIR || isEnglishWord(token)) return token;
   const isName = /^[A-Z]/.test(token);
+  const [, word = '', tail] = /^(\w{5,}?)(the|of|has|have|were|which|(?<=e)and)$/.exec(token) ?? [];
+  if (isEnglishWord(word)) return `${word} ${tail}`;
   if ((uses.get(token) ?? 0) > (isName ? 1 : 2)) return token;
   const isPart = (part: string) =>
     isFunctionWord(part) || (part.length > 2 && (isEnglishWord(part) || uses.has(part)));
@@ -59,24 +61,36 @@ function splitAtCaseOrDigit(text: string, uses: Uses): string {
         isFunctionWord(left) ||
         (left.length > 2 &&
           isEnglishWord(left) &&
-          (/^[a-z]/.test(left) || text.includes(`${left} ${right}`))) ||
+          (/^[a-z]/.test(left) ||
+            /^(?:The|Both|In|This|They)$/.test(right) ||
+            (left.length > 8 && isEnglishWord(right)) ||
+            text.includes(`${left} ${right}`))) ||
         splitPair(left, uses) !== left;
       return endsWord ? `${left} ${right}` : token;
     })
     .replace(/(?<=\d|[A-Z]{2})[a-z]{2,}\b/g, (right) => {
       if (isFunctionWord(right)) return ` ${right}`;
       if (right.startsWith('s') && isFunctionWord(right.slice(1))) return `s ${right.slice(1)}`;
-      return right.length > 3 && (isEnglishWord(right) || splitPair(right, uses) !== right)
+      return (right.length > 3 || /^(?:key|new)$/.test(right)) &&
+        (isEnglishWord(right) || splitPair(right, uses) !== right)
         ? ` ${right}`
         : right;
     });
 }
 
+/** A page may also set a word's first letter apart, as in "t he". */
+const withFirstLetters = (text: string): string =>
+  text.replace(/(?<=^|\s)([b-zB-HJ-Z]) ([a-z]{2,})\b/g, (apart, letter, rest) =>
+    isEnglishWord(letter + rest) && (/^(?:he|ut)$/.test(rest) || !isEnglishWord(rest))
+      ? letter + rest
+      : apart,
+  );
+
 /** Puts back the spaces that are lost where a page's bold or italic text began or ended. */
 export function unglue(text: string): string {
   const uses: Uses = new Map();
   for (const word of text.match(/[A-Za-z]+/g) ?? []) uses.set(word, (uses.get(word) ?? 0) + 1);
-  const spaced = splitAtCaseOrDigit(rewrite(text, SPACE_AT_PUNCTUATION), uses);
+  const spaced = splitAtCaseOrDigit(rewrite(withFirstLetters(text), SPACE_AT_PUNCTUATION), uses);
   const faults = spaced.length - text.length;
   return spaced.replace(/\b[A-Za-z][a-z]{2,}\b/g, (token) => {
     const split = splitPair(token, uses);

@@ -17,7 +17,10 @@ const NOT_FOR_STUDY = {
   formField: /^\S+(?: \S+)?: [a-z]|[—–] \w+:/,
   politics:
     /\bModi [Gg]overnment|\b(?:previous|earlier|past) governments?\b|\b[Oo]pposition\b|\bBJP\b/,
+  supposition: /^If .* had .* would (?:not )?have\b/,
   signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
+  // A scanned ₹ is often read as a 7.
+  misreadRupee: /\b(?:outlay|cost|allocation|budget) of 7[\d,.]+ (?:lakh|crore)/,
   // A digit or letter cut off from the rest, or an area that has lost its superscript.
   damagedFigure:
     /(?<![\w.,-])\d \d(?!\d{3})|\d, 0\d\d|(?:\b[b-z]|^[B-HJ-Z]) [a-z]{3,}\b(?<!['’.-]\w \w+| [vx] \w+)|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
@@ -34,8 +37,8 @@ const NOT_FOR_STUDY = {
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
-    wordsLike(`graced, dignitaries, congratulat\\w+, thanked, gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
-    applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction|appreciation),
+    wordsLike(`graced, dignitaries, congratulat\\w+, thanked(?!.*(?:\\d%|₹)), gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
+    applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction(?!.*\\d)|appreciation), complimented, presided over, (?:was|were) accorded,
     ceremonial welcome, luncheon, testament, proud`),
   reference:
     /\b[A-Z]+[./][A-Z]+[./][\w.]*\d|\b(?:G\.?S\.?R|S\.O)\.? ?\d|\b(?:[Cc]ircular|[Nn]otification|[Ll]etter|F\.) [Nn]o\b|\w\.(?:gov|nic|org)\.in/,

@@ -30,7 +30,8 @@ export const capitalise = (text: string): string =>
 /** Lowers a sentence's first letter, unless it starts with a name. */
 export function decapitalise(text: string): string {
   const [first = '', second = ''] = text.split(/[ ,]+/);
-  const isOrdinary = isFunctionWord(first) || (isEnglishWord(first) && /^[a-z]/.test(second));
+  const isOrdinary =
+    isFunctionWord(first) || (isEnglishWord(first) && first !== 'India' && /^[a-z]/.test(second));
   return isOrdinary && !/^.[A-Z]/.test(first) ? text.charAt(0).toLowerCase() + text.slice(1) : text;
 }
 

@@ -1,0 +1,77 @@
+import type { Story } from '../story/story.ts';
+import { cleanCutsOf, TITLE_CHARACTERS } from '../story/title.ts';
+import { abbreviate } from '../text/abbreviations.ts';
+import { clausesOf } from '../text/clauses.ts';
+import { headlineHasVerb, PAST_VERB, presentOf } from '../text/grammar.ts';
+import { FULL_DATE } from '../text/house-style.ts';
+import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
+import { shorterForms } from '../text/shorten.ts';
+import { capitalise } from '../text/words.ts';
+import type { Read } from './read.ts';
+import { PUFFERY, stockShareOf, tellingWordsIn } from './waffle.ts';
+import { SETS_A_RATE } from './worth.ts';
+
+const HEADLINE_STYLE: Rewrite[] = [
+  [pattern('g')`^On ${FULL_DATE},? |,? on ${FULL_DATE},?(?= \w+ed\b)`, ''],
+  [/^(?:[Tt]he|An?) |\.$/g, ''],
+  [
+    /^(?:Union Minister|Minister of State) (?=[A-Z])|^(?:Union (?=Cabinet)|Central (?=Government))/,
+    '',
+  ],
+  [/^Prime Minister Narendra Modi/, 'Prime Minister'],
+  [/ (?:is|are|was|were|ha(?:s|ve) been) (?=(?:\w+ed|held)\b)/, ' '],
+];
+const ACTIVE_VERB = pattern()`^((?:[A-Z(]\S*|of|and|for|the|&) )+(?:on ${FULL_DATE},? )?(?:ha(?:s|ve) )?(?<verb>${PAST_VERB})(?! (?:by|under|in|on|at)\b)`;
+
+/** "The Cabinet has approved a plan." as "Cabinet approves plan". */
+function inHeadlineStyle(sentence: string): string {
+  const match = ACTIVE_VERB.exec(sentence);
+  const present = presentOf(match?.groups?.verb ?? '');
+  const text =
+    match && present
+      ? match[0].replace(/(?:ha(?:s|ve) )?\w+$/, present) +
+        sentence.slice(match[0].length).replace(/^ (?:the|an?)(?= )/, '')
+      : sentence;
+  return capitalise(rewrite(text, HEADLINE_STYLE));
+}
+
+const MOST_STOCK_SHARE = 0.55;
+const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
+
+const isSlogan = (title: string): boolean =>
+  !/\d/.test(title) && (PUFFERY.test(title) || stockShareOf(title) > MOST_STOCK_SHARE);
+
+/** Only an opening in which someone did something makes a headline. */
+function headlineFrom(lead: string, { abbreviations }: Story): string | undefined {
+  return [lead, ...clausesOf(lead).slice(0, 1)]
+    .flatMap(shorterForms)
+    .map((form) => capitalise(form.replace(pattern()`^On ${FULL_DATE},? `, '')))
+    .filter((form) => ACTIVE_VERB.test(form))
+    .flatMap((form) => cleanCutsOf(inHeadlineStyle(abbreviate(form, abbreviations))))
+    .find((headline) => headline.length <= TITLE_CHARACTERS.best && !isSlogan(headline));
+}
+
+/** The release's own title if it is short and says something, and otherwise one made from Read's opening. */
+export function writeTitle(story: Story, { used: [lead] }: Read): string {
+  if (story.lead || !lead) return story.title;
+  const bare = story.title.replace(SLOGAN_ENDING, '');
+  const named =
+    /[a-z]/.test(bare) &&
+    !headlineHasVerb(story.title.slice(bare.length)) &&
+    tellingWordsIn(bare).size > 1
+      ? bare
+      : story.title;
+  const isSentence =
+    /^(?:The|An?|Union Minister|Minister of State) | (?:ha(?:s|ve)|was|were) /.test(named);
+  const own = isSentence && headlineHasVerb(named) ? inHeadlineStyle(named) : named;
+  const hidesTheDecision = SETS_A_RATE.test(lead.text) && !own.includes('%');
+  if (own.length <= TITLE_CHARACTERS.best && !isSlogan(own) && !hidesTheDecision) return own;
+
+  const { subtitle = '', matter = '' } = story;
+  const saysMore = (other: string) => tellingWordsIn(other).size > tellingWordsIn(own).size + 1;
+  const standIn =
+    own.length > TITLE_CHARACTERS.long
+      ? / .* /.test(matter) && matter
+      : isSlogan(own) && saysMore(subtitle) && !PUFFERY.test(subtitle) && subtitle;
+  return headlineFrom(lead.text, story) ?? (standIn || own);
+}

@@ -1,0 +1,28 @@
+import { canEndAt, CONDITION, stands } from './shorten.ts';
+import { capitalise } from './words.ts';
+
+const JOINT =
+  /(?:; (?:consequently, |and )?|,? and |,? while |, whereas )(?=(?:the|an?|over|about|more than|₹?\d[\d,.]*) (?:\S+ ){1,24}?(?:is|are|was|were|has|have|shall|will|remains|stands) )/g;
+/** "As on 5 May 2026, " and "Under HARIT, " hold for every clause after them. */
+const SHARED_OPENING =
+  /^(?:(?:As o[nf]|In|During|Since|Till|Under|under|As per) [^,]{3,90}(?:, \d{4})?, )+/;
+const SETS_SCOPE =
+  /\b(?:that|which|whe(?:n|re)|between|both|out of|against)\b|^(?:In|For|Of|Out|During|As o[nf]|According)\b|\b(?:in|during|of|on|for) (?:\S+ ){0,2}20\d\d|\bunder\b/;
+
+/** The two clauses of a sentence as sentences, each only if it is still true by itself. */
+export function clausesOf(sentence: string): string[] {
+  const [opening = ''] = SHARED_OPENING.exec(sentence) ?? [];
+  for (const { 0: joint, index } of sentence.matchAll(JOINT)) {
+    const first = sentence.slice(opening.length, index);
+    const second = sentence.slice(index + joint.length);
+    if (!stands(`${capitalise(first)}.`) || /\b(?:that|which|between|both)\b/.test(first)) continue;
+    const isFree = !CONDITION.test(first) && !SETS_SCOPE.test(first) && stands(capitalise(second));
+    return [
+      ...(canEndAt(sentence, index) || joint.startsWith('; consequently')
+        ? [`${opening}${first}.`]
+        : []),
+      ...(isFree ? [capitalise(opening + second)] : []),
+    ];
+  }
+  return [];
+}
