@@ -79,7 +79,7 @@ export const FIELDS: Field[] = [
     why: 'Cooperative societies are a State subject, while those that work across States are registered and regulated under a central law.',
   },
   {
-    cues: 'farm(?:ers?|ing|s)?, agricultur\\w+, crops?, seeds?, horticultur\\w+, beekeeping',
+    cues: 'farm(?:ers?|ing|s)?, agricultur\\w+, crops?, seeds?, wheat, rice, pulses, horticultur\\w+, beekeeping',
     what: 'Agriculture is a State subject, so the Centre acts mainly by funding schemes, setting support prices and backing research.',
     why: 'Farming employs a far larger share of India’s workers than it contributes to output, so its yields and prices shape rural incomes and food inflation.',
   },
@@ -99,7 +99,7 @@ export const FIELDS: Field[] = [
     why: 'Livestock gives small farmers and landless families a steady income through the year, and cushions them when a crop fails.',
   },
   {
-    cues: 'food processing, cold chain, storage, godowns?, post-harvest',
+    cues: 'food processing, cold chain, (?:cold|grain) storage, godowns?, post-harvest',
     what: 'Storage, cold chains and processing link the farm to the consumer, and cut the produce lost after harvest.',
     why: 'They let farmers wait for a better price instead of selling in a glut, and create rural jobs outside farming.',
   },
@@ -159,7 +159,7 @@ export const FIELDS: Field[] = [
     why: 'Payments, welfare and identity checks now run on mobile networks, so their reach and safety decide who can use public services.',
   },
   {
-    cues: 'health\\w*, diseases?, vaccines?, hospitals?, an?emia, medicines?, drugs?',
+    cues: 'health\\w*, diseases?, vaccines?, hospitals?, an?emia, antenatal, maternal, pregnan\\w+, medicines?, drugs?',
     what: 'Public health and hospitals are State subjects, while drugs and the spread of disease between States are in the Concurrent List.',
     why: 'The Centre works through national programmes and shared funding, and medical bills remain a common reason why households fall into poverty.',
   },

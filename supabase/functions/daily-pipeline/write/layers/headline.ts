@@ -19,22 +19,26 @@ const HEADLINE_STYLE: Rewrite[] = [
     '',
   ],
   [/^Prime Minister Narendra Modi/, 'Prime Minister'],
-  [/ (?:is|are|was|were|ha(?:s|ve) been) (?=(?:\w+ed|held)\b)/, ' '],
+  [/ (?:is|are|was|were|had|ha(?:s|ve) been) (?=(?:\w+ed|held)\b)/, ' '],
 ];
-const ACTIVE_VERB = pattern()`^((?:[A-Z(]\S*|of|and|for|the|&) )+(?:on ${FULL_DATE},? )?(?:ha(?:s|ve) )?(?<verb>${PAST_VERB})(?! (?:by|under|in|on|at)\b)`;
+const ACTIVE_VERB = pattern()`^(?!The \w+ed )(?:(?:[A-Z(]\S*|of|and|for|the|&) )+(?<!(?:['’]s|\bthe|\bof) )(?:on ${FULL_DATE},? )?(?:ha(?:s|ve|d) )?(?<verb>${PAST_VERB})(?! (?:by|under|in|on|at|that)\b)`;
 
 /** "The Cabinet has approved a plan." as "Cabinet approves plan". */
 function inHeadlineStyle(sentence: string): string {
   const match = ACTIVE_VERB.exec(sentence);
   const present = presentOf(match?.groups?.verb ?? '');
   const text =
-    match && present
-      ? match[0].replace(/(?:ha(?:s|ve) )?\w+$/, present) +
+    // The present tense would make an old event look new.
+    match && present && !/ (?:on|in) [\w ]{0,14}\d{4}\b/.test(sentence.slice(match[0].length))
+      ? match[0].replace(/(?:ha(?:s|ve|d) )?\w+$/, present) +
         sentence.slice(match[0].length).replace(/^ (?:the|an?)(?= )/, '')
       : sentence;
   return capitalise(rewrite(text, HEADLINE_STYLE));
 }
 
+/** A title that only says that a scheme or law goes on is better as the name alone. */
+const NO_NEWS =
+  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:\S+ ){2,}?\S+?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|is an?) /;
 const MOST_STOCK_SHARE = 0.55;
 const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
 
@@ -63,7 +67,11 @@ export function writeTitle(story: Story, { used: [lead] }: Read): string {
       : story.title;
   const isSentence =
     /^(?:The|An?|Union Minister|Minister of State) | (?:ha(?:s|ve)|was|were) /.test(named);
-  const own = isSentence && headlineHasVerb(named) ? inHeadlineStyle(named) : named;
+  const own =
+    NO_NEWS.exec(named)?.[1] ??
+    (isSentence && headlineHasVerb(named)
+      ? inHeadlineStyle(named)
+      : named.replace(/^The (?=[A-Z\d])/, ''));
   const hidesTheDecision = SETS_A_RATE.test(lead.text) && !own.includes('%');
   if (own.length <= TITLE_CHARACTERS.best && !isSlogan(own) && !hidesTheDecision) return own;
 

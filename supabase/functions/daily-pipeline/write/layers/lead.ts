@@ -16,6 +16,11 @@ const WORDS = { comfortable: 24, max: 68 };
 const CANDIDATES = 16;
 const DAYS_STILL_NEWS = 7;
 
+const SAYS_WHAT_IT_IS = /[A-Z)]\w* (?:is an?|was (?:launched|approved)|aims to) /;
+/** The doer should come first. */
+const WINDS_UP =
+  /^(?:To|As (?:part|per|India)|At the|In (?:a|order|line)|With|[A-Z][a-z]+ing) [^,]+, /;
+
 const hasDateOfTheNews = (text: string, { date }: Story): boolean =>
   [...text.matchAll(pattern('g')`(?<![Aa]s o[nf] )${FULL_DATE}`)].some(
     ([stated]) => Math.abs(Date.parse(stated) - Date.parse(date)) <= DAYS_STILL_NEWS * DAY_MS,
@@ -30,16 +35,20 @@ function worthAsLead(form: string, sentence: Sentence, story: Story): number {
   const { title, sentences, abbreviations } = story;
   const isNews = headlineHasVerb(title);
   const isFirst = sentence === sentences[0] && sentence.opensParagraph;
+  const echo = shareIn(keywords(title), keywords(introduce(form, abbreviations)));
+  const datesTheNews = hasDateOfTheNews(form, story) && (!isNews || echo > 0.25);
   const merits =
     0.5 * worthOf(form, sentence, story) +
-    (isNews ? 5 : 2.5) * shareIn(keywords(title), keywords(introduce(form, abbreviations))) +
-    2 * Number(hasDateOfTheNews(form, story)) +
+    (isNews ? 6 : 3) * echo +
+    2 * Number(datesTheNews) +
     Number(hasFigureOf(title, form)) +
+    1.5 * Number(!isNews && echo >= 0.5 && SAYS_WHAT_IT_IS.test(form)) +
     6 * Number(SETS_A_RATE.test(form)) +
-    (hasDateOfTheNews(form, story) ? 3 : 1.5) * Number(isFirst) +
+    (datesTheNews ? 3 : 1.5) * Number(isFirst) +
     0.5 * Number(sentence.opensParagraph);
   const faults =
-    0.5 * waffleIn(form) +
+    waffleIn(form) +
+    0.7 * Number(WINDS_UP.test(form)) +
     2 * Number(!isNews && isGenerality(form)) +
     1.5 * Number(isNews && tellsOfAnEarlierYear(form, story)) +
     3 * Number(!isFirst && !clarityOf(sentence, story)('')) +
@@ -47,12 +56,13 @@ function worthAsLead(form: string, sentence: Sentence, story: Story): number {
   return merits - faults;
 }
 
+const OWN_DATE = pattern()`(?<!\b(?:dated|by|till|launch on) )${FULL_DATE}`;
 const UNDATED_EVENT =
   /\b(?:launched|approved|enacted|introduced|notified|established|constituted|started)\b(?!.*\d{4}\b(?<!Act, \d+))/;
 
 /** A sentence with no date of its own gets a dateline, which must not make an old event look new. */
 function dated(form: string, { date, month, house, title }: Story): string {
-  if (FULL_DATE.test(form) || form.includes(month)) return form;
+  if (OWN_DATE.test(form) || form.includes(month)) return form;
   if (house) return `${house} reply, ${date}: ${form}`;
   const isNews = headlineHasVerb(title) && !/\b(?:was|were|has|have)\b/.test(title);
   return `${!isNews && UNDATED_EVENT.test(form) ? 'Status on ' : ''}${date}: ${form}`;

@@ -6,7 +6,7 @@ import { shorterForms } from '../text/shorten.ts';
 import { clarityOf } from './clarity.ts';
 import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
-import { withKindsForNames, withShortForms } from './second-mention.ts';
+import { withKindsForNames, withShortDoer, withShortForms } from './second-mention.ts';
 import { worthOf } from './worth.ts';
 
 const WORDS = { least: 70, best: 80, longestSentence: 48 };
@@ -97,7 +97,7 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
       for (const { form, brief, hasRivals, gist, worth } of isNext ? inContext : alone) {
         if (summary.gists.some((earlier) => repeats(gist, earlier))) continue;
         const added = withShortForms(
-          summary.hasRivals ? form : brief,
+          withShortDoer(summary.hasRivals ? form : brief, summary.text),
           story.abbreviations,
           summary.text,
         );

@@ -11,8 +11,8 @@ import { withShortForms } from './second-mention.ts';
 import { waffleIn } from './waffle.ts';
 import { figuresIn, isGenerality, saysNothing, substanceIn, worthOf } from './worth.ts';
 
-export const FACT_WORDS = { min: 7, comfortable: 20, long: 28, max: 35 };
-const WORTH = { least: 0, ofAnExtraFact: 1.7, ofTheLead: 2, ofANumeral: 1.3 };
+export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35 };
+const WORTH = { least: 0, ofAnExtraFact: 1.4, ofTheLead: 2, ofBeingRead: 0.6, ofANumeral: 1.3 };
 
 /** A fact needs a figure, or else a decision, a rule or a name. */
 function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolean {
@@ -25,6 +25,9 @@ function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolea
   return waffle < 0.3 + 0.45 * (particulars - Number(sentence.isSpoken));
 }
 
+/** The first fact says which ministry, and the rest need not. */
+const MINISTRY_AS_DOER =
+  /^(?:The )?(?:Ministry|Department) of (?:[A-Z(]\S* |and |& )*[A-Z(]\S*(?<!,)(?= (?:has |provides |launched |is implementing ))/;
 const USES_OF_A_KNOWN_SHORT_FORM = 4;
 
 /** A fact spells out its names if it has room. If not, it uses the short forms that Read has taught and the release relies on. */
@@ -50,10 +53,17 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
     .flatMap(({ part, form }) => {
       const fact = isWorthDrilling(form, sentence, story) && asFact(form, sentence, story);
       if (!fact) return [];
-      const text = spelled(fact, story, read);
+      const text = spelled(
+        isLead ? fact : fact.replace(MINISTRY_AS_DOER, 'The Government'),
+        story,
+        read,
+      );
       const words = countWords(text);
       const hasFigure = figuresIn(form) > 0 && /\d/.test(text);
-      const merit = worthOf(form, sentence, story) + WORTH.ofTheLead * Number(isLead);
+      const merit =
+        worthOf(form, sentence, story) +
+        WORTH.ofTheLead * Number(isLead) +
+        WORTH.ofBeingRead * Number(read.used.includes(sentence));
       if (words < FACT_WORDS.min || words > FACT_WORDS.max || merit < WORTH.least) return [];
       const worth =
         merit -

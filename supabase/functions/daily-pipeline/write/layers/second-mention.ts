@@ -19,7 +19,7 @@ export function withShortForms(
     result = result.replaceAll(name, (full, at: number, all: string) => {
       const isInLongerName =
         /(?<!^|: )\b[A-Z]\w*[ -]$/.test(all.slice(0, at)) ||
-        /^(?:[\w-]| [A-Z(–-])/.test(all.slice(at + full.length));
+        /^(?:[\w’'-]| [A-Z(–-])/.test(all.slice(at + full.length));
       return isInLongerName ? full : short;
     });
   }
@@ -38,7 +38,10 @@ export function withKindsForNames(
     const isOnlyOne =
       ofKind(told).length > 0 &&
       ofKind([...told, ...names]).every((other) => isSameName(other, name));
-    const word = LAST_KIND_WORD.exec(name.text)?.[1];
+    const word = LAST_KIND_WORD.exec(name.text)?.[1]?.replace(
+      /.*(?:ojana|ojna|Abhiyaa?n|Scheme)/,
+      'scheme',
+    );
     const at = result.toLowerCase().indexOf(name.text.toLowerCase());
     const rest = result.slice(at + name.text.length);
     if (
@@ -53,4 +56,22 @@ export function withKindsForNames(
       `${result.slice(0, at)}the ${word}${at === 0 ? rest.replace(/^,(?= (?:is|was|has|\w+s) )/, '') : rest}`,
     );
   }, text);
+}
+
+const DATED_BUDGET = /^The Budget 20\d\d-\d\d/;
+const MINISTRY = /\b(?:Ministry|Department) of (?:[A-Z][\w’']*,? |and |& )*[A-Z][\w’']*/g;
+
+/** "The Ministry" or "the Budget" for the one that has been named already. */
+export function withShortDoer(text: string, before: string): string {
+  if (before.includes('Budget') && DATED_BUDGET.test(text))
+    return text.replace(DATED_BUDGET, 'The Budget');
+  const [name, ...others] = new Set(before.match(MINISTRY));
+  const isAgain =
+    name &&
+    others.length === 0 &&
+    text.startsWith(`The ${name} `) &&
+    text.match(MINISTRY)?.[0] === name;
+  return isAgain
+    ? text.replace(name, name.replace(/ .*/, '')).replace(/(?<=^The \w+) \(\S+\)/, '')
+    : text;
 }

@@ -17,7 +17,7 @@ const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 
 const EXPLAINS = wordsLike(
-  `aims?, aimed, objectives?, purpose, seeks?, intended, designed to, expected to, in order to, with a view to, because, matters, so that,
+  `aims?, aimed, objectives?, purpose, seeks?, intended, designed to, expected to, because, matters, so that,
   refers to, (?<!there )(?:is|are) (?:an?|the), will (?:help|enable|reduce|improve|benefit|allow), helps?, enables?, allows?, reasoned, observed that`,
   'gi',
 );
@@ -35,9 +35,10 @@ function explanationsIn(story: Story, read: Read) {
   const suits = (form: string) =>
     countWords(form) <= SENTENCE_WORDS.max &&
     figuresIn(form) < 1 &&
+    !/\d,\d{3}/.test(form) &&
     !saysNothing(form, story) &&
     !PUFFERY.test(form) &&
-    waffleIn(form) <= 1.3 &&
+    waffleIn(form) <= 1.1 &&
     phrasesOf(form).filter((phrase) => told.has(phrase)).length <=
       MOST_SHARED_WITH_READ * (countWords(form) - 4);
 

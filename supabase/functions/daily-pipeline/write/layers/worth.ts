@@ -10,13 +10,13 @@ import { keywords, shareIn } from '../text/words.ts';
 import { tellingWordsIn, waffleIn } from './waffle.ts';
 
 const AMOUNT =
-  /[₹$][\d,.]+(?: [a-z]+)?|\d(?:%|:\d\d?(?!\d)| (?:lakh|crore|[mb]illion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)/g;
+  /[₹$][\d,.]+(?: [a-z]+)?|\b(?:[Oo]ne|two|five|ten|thirty|fifty|ninety|twenty-five) (?:lakh|crore|per cent|days)|\d(?:%|:\d\d?(?!\d)| (?:lakh|crore|[mb]illion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)/g;
 const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/g;
 const DATED_LAW = /\b(?:Act|Code|Sanhita|Rules|Regulations),? (?:19|20)\d\d/;
 const COUNT = pattern()`(?<![\w.,–-])(?!(?:19|20)\d\d\b)\d[\d,.]*(?<!\.0)(?: (?!${MONTH})[A-Za-z]|(?<=\d{3})\.$)`;
 const COUNT_IN_WORDS =
   /(?<!the )\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|(?:twen|thir|for|fif|six|nine)ty|hundred|one(?= (?:year|month)))[ -]/i;
-const YEAR_OR_RANK = pattern()`(?:\b(?:(?<=(?:[a-z]ed|began|set up)(?<!expected|projected)\b.{0,80})(?:in|in \w+|from|year)|[Ss]ince|by|till|(?:law|decision|judge?ment) of) |\()(?:19|20)\d\d\b|\b\d+ ${MONTH}\b(?! \d)|\brank\w* \d`;
+const DATE_OR_RANK = pattern()`${FULL_DATE}|(?:\b(?:(?<=(?:[a-z]ed|began|set up)(?<!expected|projected)\b.{0,80})(?:in|in \w+|from|year)|[Ss]ince|by|till|(?:law|decision|judge?ment) of) |\()(?:19|20)\d\d\b|\b\d+ ${MONTH}\b(?! \d)|\brank\w* \d`;
 
 /** Words that state a decision, a rule or a record. */
 const SUBSTANCE = wordsLike(
@@ -36,9 +36,7 @@ export const figuresIn = (text: string): number =>
   countMatches(text, AMOUNT) +
   countMatches(text, PROVISION) +
   0.5 *
-    [COUNT, COUNT_IN_WORDS, FULL_DATE, YEAR_OR_RANK, DATED_LAW].filter((detail) =>
-      detail.test(text),
-    ).length;
+    [COUNT, COUNT_IN_WORDS, DATE_OR_RANK, DATED_LAW].filter((detail) => detail.test(text)).length;
 
 export const substanceIn = (text: string): number => Math.min(2, countMatches(text, SUBSTANCE));
 
@@ -96,7 +94,7 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
   const merits =
     (OUTLAY.test(form) ? 4.5 : 2.4) * earliness +
     1.5 * shareIn(keywords(story.title), keywords(form)) +
-    0.4 * Number(isOnSubject(form, story)) +
+    0.8 * Number(isOnSubject(form, story)) +
     Math.min(0.8, 3 * shareIn(keywords(form), story.openingWords)) +
     1.3 * Math.min(figures, 1.5) +
     0.7 * substanceIn(form) +

@@ -143,6 +143,8 @@ const PAST_STATISTIC =
 const OWN_PERIOD =
   /\b(?:in|during|for|by|to|on|of|till|until|from|between) (?:\S+ ){0,3}\(?(?:FY ?)?(?:19|20)\d\d\b(?! (?:figure|level|base))|\bFY ?\d\d/i;
 
+const SPAN = /\b(?:[Dd]uring|[Ii]n|[Oo]ver) the (?:last|past|current)\b|^During /;
+
 /** "Exports rose to 90 tonnes" is true only of some period. */
 export const lacksItsPeriod = (text: string): boolean =>
   PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text);
@@ -162,5 +164,16 @@ export function borrowsScope(sentence: string, { before }: Context): boolean {
     /\d/.test(sentence) &&
     !/\bha(?:s|ve)\b/.test(sentence);
   const needsPeriod = lacksItsPeriod(sentence) || (isPastFigure && !OWN_PERIOD.test(sentence));
-  return borrowsPlace || (needsPeriod && OWN_PERIOD.test(earlier));
+  // "In the last five years a target was set. 90 houses have been built."
+  const sharesASpan =
+    SPAN.test(before.at(-1) ?? '') &&
+    /\d/.test(sentence) &&
+    !SPAN.test(sentence) &&
+    !/\b20\d\d\b/.test(sentence) &&
+    /\bha(?:s|ve) been\b/.test(sentence);
+  const lacksItsIndex =
+    /['’]s rank(?:ing)?\b(?! (?:in|on|among) [A-Za-z])/.test(sentence) &&
+    /\d/.test(sentence) &&
+    !/Index|Report/.test(sentence);
+  return sharesASpan || lacksItsIndex || borrowsPlace || (needsPeriod && OWN_PERIOD.test(earlier));
 }

@@ -36,9 +36,40 @@ const isNotItsOwn = ({ text }: Paragraph, at: number, all: Paragraph[]): boolean
 
 /** A breakdown means nothing apart from its total, so the two make one sentence. */
 const BREAKDOWNS: Rewrite[] = [
-  [/(?<=\d[^.]{0,80})\. This includes (?=[^.]{0,20}\d)/g, ', including '],
-  [/(?<=\d[^.]{0,80})\. (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
+  [/\.(?<=\d[^.]{0,80}\.) This includes (?=[^.]{0,20}\d)/g, ', including '],
+  [/\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
 ];
+
+const PLAIN_WORDS: Rewrite[] = [
+  // A reader does not know which ministry is speaking.
+  [/\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)\b(?! of| for| [A-Z(]|\/)/g, '$1he Government'],
+  [/, as (?:amended(?: from time to time)?|applicable)(?:,|(?=\.))/g, ''],
+  [
+    /(?<=under )the powers conferred (?:by|under) (?:(?:sub-section|clause) \(\w+\) (?:of|and) )*/g,
+    '',
+  ],
+];
+
+/** A ban told without the exception that follows it would be false. */
+const EXCEPTION: Rewrite = [
+  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
+  ', with exceptions.',
+];
+
+/** "The Budget" gets its year, when a release speaks of only one. */
+function budgetNamedIn(text: string): Rewrite[] {
+  const [year, ...others] = new Set(
+    text.match(/(?<=Budget,? )20\d\d[–-]\d\d\b/gi)?.map((span) => span.replace('–', '-')),
+  );
+  return year && others.length === 0
+    ? [
+        [
+          /(?<=(?:^|\. )The )(?:Union )?Budget(?= (?:also |further )?(?:has|\w+s) )/g,
+          `Budget ${year}`,
+        ],
+      ]
+    : [];
+}
 
 const SECTION_CUES: [Role | undefined, RegExp][] = [
   [undefined, /^(?:Conclusion|(?:The )?(?:Road|Way) (?:Ahead|Forward)|Looking Ahead)/i],
@@ -74,7 +105,15 @@ export function pressReleaseAccount({ title, text, issuer, source }: Release): A
     .filter(
       (paragraph, at) => !isFlattenedTable(paragraph.text) && !isNotItsOwn(paragraph, at, all),
     )
-    .map((paragraph) => ({ ...paragraph, text: rewrite(paragraph.text, BREAKDOWNS) }));
+    .map((paragraph) => ({
+      ...paragraph,
+      text: rewrite(paragraph.text, [
+        ...BREAKDOWNS,
+        EXCEPTION,
+        ...PLAIN_WORDS,
+        ...budgetNamedIn(`${title} ${text}`),
+      ]),
+    }));
   const prose = proseOf(paragraphs);
   const plain = plainTitle(title, prose);
   const first = paragraphs[0]?.text ?? '';

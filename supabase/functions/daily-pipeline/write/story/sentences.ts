@@ -158,7 +158,10 @@ export function sentencesOf(
       };
       // A speaker's figures are official, but the rest is opinion and must not pass for fact.
       const attributed = (words: string) =>
-        isSpoken && speaker && !/\d/.test(words)
+        isSpoken &&
+        speaker &&
+        !/\d/.test(words) &&
+        (!PROPER_NAME.test(words) || /\b(?:will|would|should|must|can)\b/.test(words))
           ? `The ${speaker} said that ${decapitalise(words)}`
           : words;
       sentences.push({

@@ -17,6 +17,8 @@ const FRAMES: Rewrite[] = [
   [/ ?\((?:updated|revised)[^()]*\)/gi, ''],
   // Of a boast and a figure, the figure is the news.
   [/^[^:\d]*\b(?:heights|milestone|boost|push|leap|era)\b[^:\d]*: (?=[A-Z].*\d)/i, ''],
+  [/\bMemorandum of Understanding(?: \(MoU\))?/i, 'MoU'],
+  [/\bDepartment[- ]related Parliamentary (?=Standing)/i, ''],
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
   [/(?<!of|for),? \b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
@@ -43,7 +45,9 @@ function cutsOf(title: string, ending: RegExp): string[] {
       (cut) =>
         cut.length >= TITLE_CHARACTERS.min &&
         hasClosedBrackets(cut) &&
-        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )/.test(cut) &&
+        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\b(?:steps|a framework|signs? MoU)$/.test(
+          cut,
+        ) &&
         countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
     )
     .filter((cut) => headlineHasVerb(cut) || !headlineHasVerb(title))

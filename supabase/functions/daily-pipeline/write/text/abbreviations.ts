@@ -42,7 +42,7 @@ export function abbreviationsIn(text: string): Abbreviations {
     const clause =
       text
         .slice(Math.max(0, index - 160), index)
-        .split(/[.;:()\n“”‘"]/)
+        .split(/[.;:()\n“”‘"]|(?<= )'/)
         .at(-1) ?? '';
     const words = clause.trim().split(' ').slice(-LONGEST_NAME_WORDS);
     const [best] = words

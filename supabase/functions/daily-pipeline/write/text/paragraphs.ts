@@ -82,7 +82,7 @@ export function runInHeadingOf(
 
 export const proseOf = (paragraphs: Paragraph[]): string =>
   paragraphs
-    .flatMap(({ text }) => (/[.:;]$/.test(text) && !isTitleCased(text) ? [text] : []))
+    .flatMap(({ text }) => (/[.:;]$|[a-z]{3}\. /.test(text) && !isTitleCased(text) ? [text] : []))
     .join(' ');
 
 /** A release's text as whole paragraphs in house style, without their numbers and bullets. */

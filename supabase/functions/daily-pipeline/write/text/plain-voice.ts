@@ -45,7 +45,7 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
+  Yes, Friends, Pursuant thereto, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
   (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
@@ -75,7 +75,6 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [/\b(?:is|are) pleased to announce/, 'announced'],
-  [/^(?=(?:Ministry|Department) of |(?:Central )?Government (?:of India|has|is) )/, 'The '],
   [
     /(?<=[Tt]he Government)(?<!(?:and|of) the Government) of India\b(?! \(| Act| and|, (?:the )?Government)/g,
     '',
@@ -97,21 +96,42 @@ const ORNAMENTS: Rewrite[] = [
     /,? in (?:the )?(?:august )?presence of .{0,300}?,(?= (?:launched|inaugurated|released|unveiled|signed) )/,
     '',
   ],
+  [/^(?=(?:Ministry|Department) of |(?:Central )?Government (?:of India|has|is) )/, 'The '],
+  [/^The Government of India(?= has| is)/, 'The Government'],
   ...PRAISING_WORDS,
   [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
-  [/ further(?= (?:held|provides|noted|clarified|directed|observed|states))/, ''],
+  [/ further(?= (?:held|proposes|provides|noted|clarified|directed|observed|states))/, ''],
   [/ on behalf of the [\w. ]{0,20}people of India/, ''],
   [
     / at (?:around |about )?\d{4} hrs|\bDepartment[- ][Rr]elated (?=Parl)| recently(?=.* on \d+ \w+ \d{4})| in turn(?= has)|(?<=\d) number of/g,
     '',
   ],
+  [
+    / (?:achieved|reached|crossed|marked) (?:an?|another|the) (?:\w+ )?(?:milestone|landmark)(?: in [^,\d]{0,60}?)? (?:by|of) (cross|reach|install|complet|achiev|surpass)ing /,
+    ' $1ed ',
+  ],
+  [
+    /(?<=\bsigned) (?:between|by) (?=.*(?:Secretary|Director|Negotiator))(?:[A-Z]\w+ ){1,2}[A-Z]\w+, .*?,(?= on \d)/,
+    '',
+  ],
+  [
+    / marked an? (?:\w+ )?(?:moment|milestone) .{0,60}? with the (announc|launch)(?:ement)? of /,
+    ' $1ed ',
+  ],
+  [/(?<=^(?:To|In|Keeping|With) [^,]*[a-z], )(?=Ministry of |Government (?:has|is) )/, 'the '],
+  [/ therefore(?= [a-z])/, ''],
+  [/presented\/laid/, 'presented'],
+  [/(?<=\w), GoI\b|^The (?=India['’]s |Mission [A-Z])/g, ''],
   [/^Total(?:ly)? (?=\d)/, ''],
-  [/(?<=^As o[fn] (?:\d+ )?\w+ \d{4}) (?=[\d₹])/, ', '],
+  [/(?<=^As o[fn] (?:\d+ )?\w+ \d{4}) (?=[\d₹]|the )/, ', '],
   [/, a first-of-its-kind \w+,/, ''],
   [/\s+/g, ' '],
   [/(?<=[a-z)]), (?=(?:was|were|has|have) (?:been )?\w+ed\b)(?<!,.*,.*)/, ' '],
-  [/(?<!and|,) (?:hereby|successfully|formally|actively|proactively)\b(?! and|,)/g, ''],
+  [
+    /(?<!and|,) (?:hereby|officially|accordingly(?= \w+(?:s|ed) )|successfully|formally|actively|proactively)\b(?! and|,)/g,
+    '',
+  ],
   [/,? and (?:advance|reali[sz]e|further|fulfil+) the (?:\S+ ){0,3}vision of \D*$/, '.'],
   [/,? (?:in line with|in alignment with|aligned with) the (?:\S+ ){0,3}vision of [^,₹%]*\.$/, '.'],
 ];

@@ -9,6 +9,7 @@ const ALWAYS_CAPITALISED = pattern(
   'i',
 )`^(?:${MONTH}|india|cabinet|parliament|centre|bills?|act|states|union|minister|ministry|budget)$`;
 const OPENS_A_NAME = /(?:(?:Ministry|Department) of |Union |[A-Z]\w+ \()$/;
+const KNOWN_NAME = /\bnew (?:delhi|zealand)\b|\b(?:national|digital)(?: \w+){1,2} mission\b/gi;
 const CAPITALISED_RUN =
   /\b[A-Z][\w’']*(?:(?:[ –-]|,? (?:of|for|on|and|&) |, )[A-Z\d][\w’']*){1,11}/g;
 
@@ -50,6 +51,7 @@ export function inSentenceCase(headline: string, prose: string): string {
     headline.match(WORD) ?? [],
     [prose, ...abbreviationsIn(headline).values()].join('. '),
   );
+  const known = [...headline.matchAll(KNOWN_NAME)];
   let place = -1;
 
   return headline.replace(WORD, (token, at: number) => {
@@ -66,11 +68,13 @@ export function inSentenceCase(headline: string, prose: string): string {
         isShortForm(word)
       )
         return word;
+      if (/^[A-Z]{2,}s$/.test(word)) return word;
       const shortForms = seen.filter(isShortForm);
       if (shortForms.length > seen.length / 2) return shortForms[0];
       if (isFunctionWord(lower) && !(lower === 'may' && /may,? \d/i.test(headline))) return lower;
       if (
         names.has(place) ||
+        known.some(({ 0: name, index }) => at >= index && at < index + name.length) ||
         OPENS_A_NAME.test(headline.slice(0, at)) ||
         ALWAYS_CAPITALISED.test(lower)
       )

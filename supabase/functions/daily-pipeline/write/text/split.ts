@@ -27,6 +27,7 @@ export function splitSentences(paragraph: string): string[] {
   const masked = paragraph
     .replace(STOP_INSIDE_QUOTE, '_.')
     .replace(LETTER_OF_A_PART, (letter) => '0'.repeat(letter.length))
+    .replace(/\betc(?=\. [A-Z])/g, 'end')
     .replace(INITIAL, '_')
     .replace(PAIRED_MARK, ' ');
   const ends = split(masked, OPTIONS).flatMap((node) =>

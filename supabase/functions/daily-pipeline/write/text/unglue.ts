@@ -8,9 +8,13 @@ const SUFFIX =
 const PREFIX =
   /^(?:under|over|inter|micro|multi|non|sub|out|pro|con|dis|mis|per|agro|bio|eco|geo)$/i;
 const NEVER_IN_A_WORD =
-  /^(?:the|has|have|been|from|were|[Cc]rores?|[Ll]akhs?) | (?:the|of|has|have|been|from|with|were|that|which)$/;
+  /^(?:the|has|have|been|from|were|[Cc]rores?|[Ll]akhs?) | (?:the|of|has|have|been|from|with|were|that|which)$|^(?:for|of|to|by) (?:about|over)$/;
 
 const SPACE_AT_PUNCTUATION: Rewrite[] = [
+  [
+    /(?<=Pradhan|Mantri|Deendayal|Rashtriya)(?=[A-Z][a-z])|(?<=[a-z]{3})(?=Yojana|Abhiyan|Janjatiya)/g,
+    ' ',
+  ],
   [/(?<=[a-z]{3}|[\d)%”]|[A-Z]{3}s?)([.?])(?=[A-Z][a-z]|A |[A-Z]{3})/g, '$1 '],
   [/([,;:])(?=[A-Za-z₹“‘])/g, '$1 '],
   [/(?<=[a-z)])([,;:])(?=\d)/g, '$1 '],

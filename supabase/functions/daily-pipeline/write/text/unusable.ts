@@ -32,7 +32,7 @@ const NOT_FOR_STUDY = {
   brokenList:
     /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^(]*:(?!\d)[^(]*:(?!\d)/,
   pointsElsewhere:
-    wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following,
+    wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following(?! (?:\\w+ )?(?:years?|months?|day)),
     (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,4} (?:below|above)(?! \\S*\\d), the above, above[- ]mentioned,
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
@@ -41,7 +41,7 @@ const NOT_FOR_STUDY = {
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction(?!.*\\d)|appreciation), complimented, presided over, (?:was|were) accorded,
     ceremonial welcome, luncheon, testament, proud`),
   reference:
-    /\b[A-Z]+[./][A-Z]+[./][\w.]*\d|\b(?:G\.?S\.?R|S\.O)\.? ?\d|\b(?:[Cc]ircular|[Nn]otification|[Ll]etter|F\.) [Nn]o\b|\w\.(?:gov|nic|org)\.in/,
+    /\b[A-Z]+[./][A-Z]+[./][\w.]*\d|\b(?:G\.?S\.?R|S\.O)\.? ?\d|\b(?:[Cc]ircular|[Nn]otification|[Nn]otice|[Ll]etter|F\.) [Nn]o\b|\w\.(?:gov|nic|org)\.in/,
 };
 
 /** Whether a sentence is whole, is prose, and says something that could be studied. */
