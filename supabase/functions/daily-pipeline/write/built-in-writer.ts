@@ -94,10 +94,10 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;
-      const sampleQuestion = sampleFor(examId);
-      return sampleQuestion
-        ? [{ examId, whyAngle: writeAngle(placement, facts, terms), sampleQuestion }]
-        : [];
+      const sample = sampleFor(examId);
+      if (!sample) return [];
+      const whyAngle = writeAngle(placement, { story, facts, terms }, sample);
+      return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };
 }

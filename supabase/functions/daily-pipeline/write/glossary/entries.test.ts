@@ -26,6 +26,13 @@ Deno.test('each half of an entry is one sentence that leans on no other', () => 
   }
 });
 
+Deno.test('a pointer is one sentence that stands alone, with no figure to go stale', () => {
+  for (const pointer of GLOSSARY.flatMap((entry) => entry.pointer ?? [])) {
+    assert.match(pointer, /^(?!(?:It|They|This|These|Such) )[A-Z][^.\d]+\.$/);
+    assert.deepEqual(pressLanguageIn(pointer), []);
+  }
+});
+
 Deno.test('an entry is long enough to be an Understand layer by itself', () => {
   for (const prose of GLOSSARY.map(proseOf)) assert.ok(prose.split(' ').length >= 40, prose);
 });

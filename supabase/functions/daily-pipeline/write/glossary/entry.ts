@@ -16,4 +16,6 @@ export interface GlossaryEntry {
   what: string;
   /** One sentence on why it matters. It names its subject, so it reads without `what`. */
   why: string;
+  /** One sentence on what candidates get wrong about it. It names its subject and holds no digit. */
+  pointer?: string;
 }

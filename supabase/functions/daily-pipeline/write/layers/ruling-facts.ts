@@ -28,10 +28,13 @@ export function withRulingFacts(facts: string[], story: Story, read: Read): stri
   const keyRules = [...new Set([...read.used, ...story.sentences])].filter(({ isKey }) => isKey);
 
   const longRules: string[] = [];
-  for (const rule of keyRules) {
+  for (const rule of new Set([
+    ...keyRules,
+    ...read.used.filter(({ isBackground }) => !isBackground),
+  ])) {
     const isWanted =
       longRules.length + facts.length < REMEMBER_FACTS.min ||
-      (longRules.length === 0 && read.used.includes(rule));
+      (longRules.length === 0 && rule.isKey && read.used.includes(rule));
     if (!isWanted || isAmong([...longRules, ...facts], rule.text)) continue;
     const form = shorterForms(rule.text).findLast((short) =>
       numbersIn(rule.text).isSubsetOf(numbersIn(short)),

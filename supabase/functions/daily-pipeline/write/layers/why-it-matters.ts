@@ -1,73 +1,154 @@
-import { EXAMS, type ExamId } from '../../../_shared/study/exams.ts';
+import type { ExamId } from '../../../_shared/study/exams.ts';
 import type { Placement } from '../../types.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
+import { type Item, tells } from '../questions/formats.ts';
+import { isJudgmentSummary } from '../story/judgment.ts';
+import { namesIn } from '../story/names.ts';
+import type { Story } from '../story/story.ts';
+import { subjectOf } from '../story/subject.ts';
+import { mentions } from '../text/patterns.ts';
 import { listOf } from '../text/words.ts';
+import { type Detail, detailsIn, earlierFiguresIn } from './exam-details.ts';
 
-/** What a fact offers an examiner. The values stay out, since the sample question follows. */
-const HOOKS = {
-  'what the Court held': /\bCourt (?:\w+ )?(?:held|ruled|struck|declared|upheld)/,
-  'the Article involved': /\bArticles? \d/,
-  'the section relied on': /\b[Ss]ections? \d/,
-  'the precedent it displaced': /\boverrul|\boverturn|\bdeparted from/,
-  'the size of the bench': /\b[Bb]ench of \w+ judges|-judge\b/,
-  'the policy rates': /\b(?:repo|bank) rate\b.*%/i,
-  'the outlay': /\b(?:outlay|corpus|allocat\w+|budget)\b.*₹|₹.*\b(?:outlay|allocated)\b/i,
-  'the cost': /\bcost\b[^,]*₹/,
-  'the target': /\b(?:targets?|goal|aims? to)\b.*\d/i,
-  'the funding pattern': /\b\d0:\d0\b/,
-  'the size of the benefit':
-    /\b(?:subsidy|assistance|incentive|subvention|pension|cover)\b[^,]*(?:₹|\d%)/i,
-  'the limits set':
-    /\b(?:at least|at most|minimum|maximum|limit|ceiling|capped|threshold|not exceed\w*)\b[^,]{0,30}(?:₹|\d%)/i,
-  'the time allowed':
-    /\b(?:within|later than|allows|has|given) \w+ (?:\w+ )?(?:hours|days|months)\b/,
-  'the date it takes effect':
-    /\b(?:takes? effect|took effect|into (?:force|effect)|effective from|with effect from)\b.*\d{4}/,
-  'the inflation reading': /\binflation\b.*%/i,
-  'the rate of growth': /\b(?:growth|grew|grow)\b.*%/i,
-  'the trade figures': /\b(?:exports?|imports?|trade)\b.*\d (?:crore|lakh|billion|million)/i,
-  'the output figures': /\b(?:production|output|produced|grew)\b.*(?:tonnes|MT)\b/i,
-  'the capacity': /\bcapacity\b.*\d [GM]W|\d [GM]W\b.*\bcapacity/i,
-  'the ranking': /\brank(?:s|ed)\b|\b(?:second|third|fourth)[- ]largest/i,
-  'the launch date':
-    /\b(?:launched|began|started|established|set up|introduced)\b[^,]{0,30} (?:in|on) [\w ]{0,14}\d{4}/i,
-  'the money spent so far':
-    /₹.*\b(?:released|disbursed|sanctioned)\b|\b(?:released|disbursed|sanctioned)\b.*₹/,
-  'the coverage':
-    /\d (?:lakh |crore )?(?:\w+ )?(?:States|districts|villages|cities|farmers|beneficiaries|households|families|accounts)\b/i,
-  'the governing law': /\bunder (?:the )?[A-Z][\w ,()-]+ Act\b/,
-  'the latest totals': /\b[Aa]s o[nf] [\w ]+\d{4}|\d (?:lakh|crore) .*\(reported /,
-  'who signed what': /\bsigned\b/,
-};
-const MOST_HOOKS = 3;
+interface Topic {
+  story: Story;
+  facts: string[];
+  terms: GlossaryEntry[];
+}
 
-const HABITS: Record<ExamId, string> = {
-  RBI_B: 'Its questions turn on an exact figure, limit or date, with close options.',
-  SEBI_A: 'Its questions turn on a threshold, a timeline or who regulates what.',
-  NABARD_AB: 'Its questions pair a scheme or sector with its money, target or year.',
-  UPSC_CSE: 'Prelims sets such news as statements to judge, with one detail changed.',
-  CLAT_PG: 'It sets a passage, then asks what was laid down and under which provision.',
+const MOST_DETAILS = 3;
+const COUNT_OF_THINGS =
+  /(?<=^|[a-z,:] )(?!(?:19|20)\d\d )\d[\d,.]* (?:(?!(?:of|to|in|on|for|and|with|by|from|the) )[A-Za-z-]+ ){0,3}?[a-z]{3,}s\b(?<!ss|us|wards|years|days|months)/;
+
+/** What each exam sets, and the sorts of detail that it likes best. */
+const HABITS: Record<ExamId, { sets: string; favours: Detail['sort'][] }> = {
+  RBI_B: { sets: 'an RBI Grade B question', favours: ['rate', 'money'] },
+  SEBI_A: { sets: 'a SEBI Grade A question', favours: ['period', 'money', 'rate'] },
+  NABARD_AB: { sets: 'a NABARD question', favours: ['money', 'date'] },
+  UPSC_CSE: { sets: 'a Prelims statement', favours: ['name', 'provision'] },
+  CLAT_PG: { sets: 'a CLAT PG question', favours: ['provision', 'name'] },
 };
 
-/** The examiner's angle: where the topic sits, what in it can be asked, and what to revise with it. */
+/** The ways in which a topic's own details can be mixed up, the most telling first. */
+function trapsAmong(
+  details: Detail[],
+  { story, facts }: Topic,
+  isAsked: (text: string) => boolean,
+): string[] {
+  const shown = ({ name, value }: Detail) => (isAsked(value) ? name : `${name} (${value})`);
+  const isDistinct = ({ name, isExact }: Detail) =>
+    isExact && details.filter((other) => other.name === name).length === 1;
+  const pairs = details.flatMap((first, at) =>
+    details.slice(at + 1).flatMap((second) => {
+      if (first.sort !== second.sort || /name|provision/.test(first.sort)) return [];
+      if (isDistinct(first) && isDistinct(second))
+        return [`Do not confuse ${shown(first)} with ${shown(second)}.`];
+      return story.citation && first.sort !== 'count'
+        ? [
+            `Both ${first.value} and ${second.value} appear in it, and either can be offered for the other.`,
+          ]
+        : [];
+    }),
+  );
+  const ofRulings = (story.citation ? details : []).flatMap((detail) => {
+    if (detail.name === 'how the bench divided')
+      return [
+        `It was decided ${detail.value}, so a wrong option may offer the minority’s view as the law.`,
+      ];
+    return detail.name === 'the starting date' && detail.value !== story.date
+      ? [`Do not confuse the date of issue (${story.date}) with ${shown(detail)}.`]
+      : [];
+  });
+  const changes = earlierFiguresIn(facts).map(
+    (figure) => `The earlier ${figure} makes a tempting wrong option.`,
+  );
+  return [...changes, ...pairs, ...ofRulings];
+}
+
+/** Releases are sometimes filed under the wrong ministry, so the text must name it too. */
+function ministryTrap({ release: { issuer, text } }: Story): string[] {
+  const ministry = issuer.replace('&', 'and').replace(/,(?! )/g, ', ');
+  return ministry.startsWith('Ministry of ') && mentions(text.replaceAll('&', 'and'), ministry)
+    ? [`Note that the news comes from the ${ministry}, since a wrong option may name another.`]
+    : [];
+}
+
+const nameIn = (text: string, { names, ambiguousNames = [] }: GlossaryEntry): string | undefined =>
+  [...names, ...ambiguousNames].find((name) => mentions(text, name) || mentions(text, `${name}s`));
+
+/** For a headline that is a whole sentence: the one name that the news opens with, or the term in the headline. */
+function nearestSubjectOf({
+  story: { title, sentences, abbreviations },
+  terms,
+}: Topic): string | undefined {
+  const [opening, ...others] = namesIn(sentences[0]?.text ?? '', abbreviations);
+  if (opening && others.length === 0) return opening.text;
+  const [named] = terms.flatMap((term) => {
+    const name = !term.issuer && nameIn(title, term);
+    return name && /^[A-Z]/.test(name)
+      ? [
+          term.what.startsWith(`The ${name}`)
+            ? `the ${/^The ((?:[A-Z]\S* (?:(?:of|for|and) )?)*[A-Z]\w*)/.exec(term.what)?.[1]}`
+            : name,
+        ]
+      : [];
+  });
+  return named;
+}
+
+/** A term that is named once in passing would send the reader to the wrong chapter. */
+function pointersFor({ story, facts, terms }: Topic): string[] {
+  const texts = [story.title, story.title, story.lead ?? story.sentences[0]?.text ?? '', ...facts];
+  const fewest = isJudgmentSummary(story.release) ? 1 : 2;
+  return terms.flatMap((term) =>
+    term.pointer && texts.filter((text) => nameIn(text, term)).length >= fewest
+      ? [term.pointer]
+      : [],
+  );
+}
+
+function broadlyAsked({ story, facts }: Topic, isAsked: (text: string) => boolean): string {
+  if (isJudgmentSummary(story.release)) return 'what the Court held and on what ground';
+  if (story.citation) return 'whom it binds and what it now allows or requires';
+  const figures = facts
+    .flatMap((fact) => COUNT_OF_THINGS.exec(fact)?.[0] ?? [])
+    .filter((figure) => !isAsked(figure));
+  return figures.length > 0
+    ? `exact figures, such as ${listOf(figures.slice(0, 2))}`
+    : 'who acted, when, and what changed';
+}
+
+/** The examiner's angle: what can be asked, what it is confused with, and the concept behind it. It never answers the sample question. */
 export function writeAngle(
-  { examId, subject }: Placement,
-  facts: string[],
-  terms: GlossaryEntry[],
+  { examId, subject: paper }: Placement,
+  topic: Topic,
+  sample: Item,
 ): string {
-  const hooks = Object.entries(HOOKS)
-    .flatMap(([hook, cue]) => (facts.some((fact) => cue.test(fact)) ? [hook] : []))
-    .slice(0, MOST_HOOKS);
-  const basics = terms
-    .slice(0, 2)
-    .flatMap(({ names, generic }) => (generic ? [] : names.slice(0, 1)));
+  const { story, facts } = topic;
+  const { favours, sets } = HABITS[examId];
+  const isAsked = (text: string) =>
+    sample.blanks.some(
+      (blank) => tells(text, blank) || (/\d/.test(blank.answer) && mentions(text, blank.answer)),
+    );
+  const subject = subjectOf(story) ?? nearestSubjectOf(topic);
+  const appeal = ({ sort, isExact }: Detail) =>
+    2 * Number(favours.includes(sort)) + Number(isExact);
+  const details = detailsIn(facts, story, subject).sort((a, b) => appeal(b) - appeal(a));
+  const likeliest = new Set(
+    details.map(({ name, sort, value }) =>
+      sort === 'provision' && !isAsked(value) ? value : name,
+    ),
+  );
+
+  const pointer = pointersFor(topic).find((text) => !isAsked(text));
+  const trap = [
+    ...trapsAmong(details, topic, isAsked),
+    ...(pointer ? [] : ministryTrap(story)),
+  ].find((text) => !isAsked(text));
   return [
-    `${EXAMS[examId].name} covers this under ${subject}. ${HABITS[examId]}`,
-    hooks.length > 0
-      ? `Here, expect to be asked ${listOf(hooks)}.`
-      : 'Here, learn which figure goes with which name.',
-    basics.length > 0 &&
-      `News like this also prompts questions on the basics: ${basics.join('; ')}.`,
+    `Under ${paper}, ${sets} on ${subject ?? 'this news'} is likeliest to turn on ${listOf([...likeliest].slice(0, MOST_DETAILS)) || broadlyAsked(topic, isAsked)}.`,
+    trap,
+    pointer && `Link it to the static syllabus: ${pointer}`,
   ]
     .filter(Boolean)
     .join(' ');

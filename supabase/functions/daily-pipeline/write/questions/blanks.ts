@@ -19,6 +19,8 @@ export interface Blank {
   /** What the answer is, as in "Which amount…?" */
   kind: string;
   wrongOptions: string[];
+  /** The question, where it is not simply the fact with a gap. */
+  stem?: string;
 }
 
 interface Found {
@@ -32,11 +34,31 @@ interface Found {
 
 const NUMBER_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(' ');
 const BENCH_SIZES = 'two three five seven nine eleven thirteen'.split(' ');
-const TIMES = ['once', 'twice', 'thrice', 'four times', 'five times', 'six times'];
+const spans = (counts: string, unit: string) =>
+  counts.split(' ').map((count) => `${count} ${unit}${/^(?:one|1)$/.test(count) ? '' : 's'}`);
+const PERIODS = [
+  [
+    ...spans('one two three', 'week'),
+    ...spans('one two three six nine twelve eighteen twenty-four thirty thirty-six', 'month'),
+  ],
+  [
+    ...spans('three six nine', 'month'),
+    ...spans('one two three four five six seven eight ten twelve fifteen twenty', 'year'),
+  ],
+  [...spans('7 15 21', 'day'), ...spans('1 2 3 6', 'month')],
+  [...spans('3 6 9', 'month'), ...spans('1 2 3 5', 'year')],
+];
+const DAYS_IN_WORDS = 'two three five seven ten fifteen thirty forty-five sixty ninety'.split(' ');
+const TIMES = [
+  ...['five', 'three', 'two'].map((count) => `once in ${count} years`),
+  ...['once', 'twice', 'thrice', 'four times', 'six times'].map((times) => `${times} a year`),
+];
+const MAJORITIES = '2:1 3:2 4:3 4:1 5:2 6:1 7:2 8:1 6:3 5:4 7:6'.split(' ');
+const RANKS = 'second third fourth fifth sixth seventh eighth'.split(' ');
 const RATIOS = '25:75 30:70 40:60 50:50 60:40 70:30 75:25 80:20 85:15 90:10 95:5'.split(' ');
 
 const START =
-  /(?<![\w.,:/+–-]|(?:last|past|next) |\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
+  /(?<![\w.,:/+×=–-]|(?:last|past|next) |\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
 const END = /(?![\w/–]|[.,:]\d|-\d|(?<=\d) (?:to|[–-]) ₹?\d)/;
 const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
 const NOT_IN_A_NAME =
@@ -44,7 +66,7 @@ const NOT_IN_A_NAME =
 const COUNTED = pattern()`(?= (?!${MONTH}|to |and |of |lakh|crore|[mb]illion)[A-Za-z]|(?<=\d{3}|crore|lakh)(?:\.$| \())`;
 const SIZE = /(?: (?:lakh|crore|thousand|million|billion|trillion))*/;
 const MEASURE = anyOf('[GM]W, km, LMT, MMT, MT, tonnes, hectares, basis points');
-const TIME = /(?:working |calendar )?(?:hours|days|weeks|months|years)/;
+const TIME = /(?:working |calendar |trading )?(?:hours|days|weeks|months|years)/;
 
 const onNumbers = ({ value, after, chance }: Found) => numberScales(value, after, chance);
 const onDates = ({ value, publishedOn }: Found) => dateScales(value, publishedOn);
@@ -69,7 +91,23 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
   ['amount', pattern('g')`(?:₹|(?:US)?\$|USD )(${NUMBER})${SIZE}${END}`, onNumbers],
   ['figure', pattern('g')`${START}(${NUMBER})(?:%|${SIZE} ${MEASURE})${END}`, onNumbers],
   ['period', pattern('g')`${START}(${NUMBER}) ${TIME}\b`, onNumbers],
-  ['frequency', /\b(once|twice|thrice)(?= (?:a|in a|every) )/g, onLadders(TIMES)],
+  [
+    'period',
+    pattern('g')`${START}((?:1|[a-z]+) (?:week|month|year)s?)\b(?!-)`,
+    onLadders(...PERIODS),
+  ],
+  [
+    'period',
+    pattern('g')`${START}([a-z]+) (?:working |calendar |trading )?days\b`,
+    onLadders(DAYS_IN_WORDS),
+  ],
+  ['majority', /\b(\d:\d)(?:(?= majority)|(?<=majority of ...))/g, onLadders(MAJORITIES)],
+  [
+    'rank',
+    pattern('g')`\b(${RANKS.join('|')})(?=[ -](?:largest|highest|biggest))`,
+    onLadders(RANKS),
+  ],
+  ['frequency', /\b((?:once|twice|thrice) a year)/g, onLadders(TIMES)],
   ['ratio', /\b(\d\d:\d\d)\b(?! ?[AaPp]\.?[Mm]|:)/g, onLadders(RATIOS)],
   [
     'number',
@@ -138,23 +176,39 @@ function nameBlanks(fact: string, source: string, chance: Chance): Blank[] {
   });
 }
 
-/** A holding that is labelled with its case, as in "Sita Soren case (2024): The Court held…". */
-function caseBlanks(fact: string, source: string, chance: Chance): Blank[] {
-  const [, answer] =
-    /^(.+) case \(\d{4}\): The Court (?:\w+ )?(?:held|ruled|struck|upheld|declared)/.exec(fact) ??
-    [];
-  const uncited = CASES.filter((name) => !source.includes(name));
-  return answer
-    ? [{ fact, index: 0, answer, kind: 'case', wrongOptions: chance.shuffled(uncited).slice(0, 3) }]
-    : [];
+/** Asks which case laid down a holding that is labelled with it, as in "Sita Soren case (2024)". */
+export function caseBlank(
+  holding: string,
+  label: string | undefined,
+  source: string,
+  chance: Chance,
+): Blank | undefined {
+  const [, answer] = /^(.+) case \(\d{4}\)$/.exec(label ?? '') ?? [];
+  const [, rule] =
+    /^The (?:Court|majority)\b.{0,25} (?:held|ruled) that (?!.*\b(?:appellant|petitioner|respondent))(.+)\.$/.exec(
+      holding,
+    ) ?? [];
+  if (!answer || !rule) return undefined;
+  return {
+    fact: `${label}: ${holding}`,
+    stem: `In which case did the Supreme Court hold that ${rule}?`,
+    index: 0,
+    answer,
+    kind: 'case',
+    wrongOptions: chance.shuffled(CASES.filter((name) => !source.includes(name))).slice(0, 3),
+  };
 }
 
 /** The parts of a fact that could be asked for. Some may lack their three wrong options. */
 export const blanksIn = (fact: string, { text, publishedAt }: Release, chance: Chance): Blank[] => [
   ...figureBlanks(fact, publishedAt.slice(0, 10), chance),
   ...nameBlanks(fact, text, chance),
-  ...caseBlanks(fact, text, chance),
 ];
 
 export const filledWith = ({ fact, index, answer }: Blank, text: string): string =>
   fact.slice(0, index) + text + fact.slice(index + answer.length);
+
+export const sidesOf = ({ fact, index, answer }: Blank) => ({
+  before: fact.slice(0, index),
+  after: fact.slice(index + answer.length),
+});

@@ -1,60 +1,160 @@
 import type { Question } from '../../../_shared/study/layers.ts';
+import { isJudgmentSummary } from '../story/judgment.ts';
+import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
+import { inMidSentence, subjectOf, withArticle } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
-import { type Blank, filledWith } from './blanks.ts';
+import { asked } from './asking.ts';
+import { type Blank, filledWith, sidesOf } from './blanks.ts';
 import type { Chance } from './chance.ts';
+import type { Point } from './points.ts';
 
-const GAP = '_____';
+/** A question, with the details that it turns on. */
+export interface Item {
+  question: Question;
+  blanks: Blank[];
+}
+
 const VERDICTS = ['1 only', '2 only', 'Both 1 and 2', 'Neither 1 nor 2'];
+const YEAR = /\b(?:19|20)\d\d\b/;
+const NUMBER = /\d+(?:[.,]\d+)*/g;
 
-/** With no story, the question is on standing knowledge and needs no setting. */
-export function gapQuestion(blank: Blank, chance: Chance, story?: Story): Question {
-  const { fact, answer, kind, wrongOptions } = blank;
-  const options = chance.shuffled([answer, ...wrongOptions]);
-  const gapped = filledWith(blank, GAP).replace(/\b([Aa])n? (?=_)/, '$1(n) ');
-  const stem = story
-    ? `${setting(story, [blank])}, which ${kind} fills the gap?\n${introduce(gapped, story.abbreviations)}`
-    : `Which ${kind} fills the gap?\n${gapped}`;
-  return { stem, options, correctIndex: options.indexOf(answer), explanation: fact };
-}
-
-/** A test mixes topics, so a stem says which news it is about, unless that would tell the answer. */
-function setting({ title, month }: Story, blanks: Blank[]): string {
-  const hasFigure = /(?<![\d-])(?!20\d\d)\d/.test(title);
-  const tells = blanks.some(({ answer, kind }) =>
-    /^\D+$/.test(answer)
-      ? kind === 'name' || kind === 'words' || shareIn(keywords(answer), keywords(title)) > 0
-      : hasFigure || mentions(title, answer),
+/** Whether a text states a blank's answer. A small count is known by what it counts. */
+export function tells(text: string, blank: Blank): boolean {
+  const { answer, kind } = blank;
+  const { before, after } = sidesOf(blank);
+  if (kind === 'words')
+    return answer.startsWith('Central') && /central(?: sector|ly sponsored)/i.test(text);
+  if (kind === 'ministry')
+    return /ministry/i.test(text) && mentions(text, answer.split(' ')[2] ?? answer);
+  if (kind === 'provision') return mentions(text, `${before.trim().split(' ').at(-1)} ${answer}`);
+  return mentions(
+    text,
+    /^(?:\d\d?|[a-z]+)$/.test(answer) ? answer + (/^[ -]\w+/.exec(after) ?? '') : answer,
   );
-  const isNamed = blanks.every(({ fact }) => shareIn(keywords(title), keywords(fact)) >= 0.6);
-  return tells || isNamed ? `From the news of ${month}` : `On “${title}” (${month})`;
 }
 
-/** "Which of these statements is correct?", where a false one has one detail changed. */
-export function statementsQuestion(pair: Blank[], story: Story, chance: Chance): Question {
+/** A headline rounds its figures and changes their unit, so their first digits are compared. */
+export function headlineTells(title: string, blank: Blank): boolean {
+  if (tells(title, blank)) return true;
+  const startsOf = (text: string) =>
+    new Set(
+      text
+        .replace(/\b(?:19|20)\d\d(?:[–-]\d+)?\b/g, '')
+        .match(NUMBER)
+        ?.map((number) => number.replace(/[.,]/g, '').slice(0, 2)),
+    );
+  return /\d/.test(blank.answer)
+    ? !startsOf(title).isDisjointFrom(startsOf(blank.answer))
+    : shareIn(keywords(blank.answer), keywords(title)) >= 0.5;
+}
+
+function itemOf(stem: string, blank: Blank, explanation: string, chance: Chance): Item {
+  const options = chance.shuffled([blank.answer, ...blank.wrongOptions]);
+  return {
+    question: { stem, options, correctIndex: options.indexOf(blank.answer), explanation },
+    blanks: [blank],
+  };
+}
+
+/** A question on standing knowledge, which needs no setting. */
+export const termQuestion = (blank: Blank, chance: Chance): Item =>
+  itemOf(blank.stem ?? asked(blank), blank, blank.fact, chance);
+
+/** A test mixes topics and comes weeks later, so a stem says what it is about and when, unless its own words do. */
+function withSetting(words: string, points: Point[], story: Story): string {
+  const { title, month, citation, abbreviations, subjectWords, release } = story;
+  const rest = inMidSentence(words);
+  const isSafe = (text: string) => !points.some((point) => headlineTells(text, point));
+  if (citation) {
+    const source = isSafe(citation) ? citation : `a ruling of ${month}`;
+    if (points.length > 1) return `With reference to ${source}, ${rest}`;
+    if (!isJudgmentSummary(release)) return `As per ${source}, ${rest}`;
+    return /^the (?:Court|majority)/.test(rest)
+      ? `In ${source}, ${rest.replace(/^the Court/, 'the Supreme Court')}`
+      : `As per the Supreme Court’s judgment in ${source}, ${rest}`;
+  }
+
+  const shortNames = title.match(/\b[A-Z][a-z]?[A-Z]\w*(?<=\w{3})/g) ?? [];
+  const namesItself = ({ fact, claim }: Point) =>
+    !claim.label &&
+    (namesIn(fact, abbreviations).length > 0 ||
+      /^(?:[^,]*, )?India\b/.test(fact) ||
+      shortNames.some((name) => fact.includes(name)) ||
+      subjectWords.intersection(keywords(fact)).size >= Math.min(2, subjectWords.size));
+  const isDated = points.every((point) => YEAR.test(point.fact) && !point.claim.reported);
+  const isLasting = ({ fact, claim }: Point) =>
+    !claim.reported &&
+    namesIn(fact, abbreviations).length > 0 &&
+    !/\b(?:was|were|ha[sv]e?|[a-z]+ed \d)\b/.test(fact);
+  if (points.every(namesItself))
+    return isDated || points.every(isLasting)
+      ? words
+      : `${points.length > 1 ? `With reference to the news of` : points[0]?.claim.reported ? 'As of' : 'As reported in'} ${month}, ${rest}`;
+
+  const [label] = points.map(({ claim }) => claim.label);
+  const isShared = points.every(({ claim }) => claim.label === label);
+  const subject = label && isShared ? withArticle(label) : subjectOf(story);
+  if (subject && isSafe(subject))
+    return `With reference to ${subject}${isDated ? '' : ` (${month})`}, ${rest}`;
+  return isSafe(title)
+    ? `In the news in ${month}: ${title}.\n${words}`
+    : `As reported in ${month}, ${rest}`;
+}
+
+/** The size of a bench and the source of a power are always asked in the same way. */
+function standardStem(point: Point, { citation }: Story): string | undefined {
+  const { before, after } = sidesOf(point);
+  if (after.startsWith('-judge bench of the Supreme Court decided'))
+    return `How many judges sat on the bench that decided ${citation}?`;
+  const act = before.endsWith('its powers under Section ') && /^ of (.+? \d{4})/.exec(after)?.[1];
+  return act ? `Which section of ${act} gave the power for ${citation}?` : undefined;
+}
+
+export function pointQuestion(point: Point, story: Story, chance: Chance): Item {
+  const stem =
+    standardStem(point, story) ??
+    introduce(withSetting(asked(point), [point], story), story.abbreviations);
+  return itemOf(stem, point, point.claim.text, chance);
+}
+
+/** Two statements to judge, where a false one has one detail changed. */
+export function statementsQuestion(pair: Point[], story: Story, chance: Chance): Item {
   const correctIndex = chance.below(VERDICTS.length);
   const isTrue = (at: number) => correctIndex === at || correctIndex === 2;
-  const statements = pair.map((blank, at) => {
+  const subject = subjectOf(story) ?? '';
+  const statements = pair.map((point, at) => {
+    const { label } = point.claim;
+    const isInSetting =
+      !label ||
+      story.citation ||
+      mentions(subject, label) ||
+      pair.every(({ claim }) => claim.label === label);
     const text = isTrue(at)
-      ? blank.fact
-      : filledWith(blank, chance.shuffled(blank.wrongOptions)[0] ?? '');
-    return `${at + 1}. ${text}`;
+      ? point.fact
+      : filledWith(point, chance.shuffled(point.wrongOptions)[0] ?? '');
+    return `${at + 1}. ${isInSetting ? '' : `${label}: `}${text}`;
   });
+  const stem = [
+    withSetting('Consider the following statements:', pair, story),
+    ...statements,
+    'Which of the statements given above is/are correct?',
+  ].join('\n');
+  const explanation = pair
+    .map(
+      ({ fact }, at) =>
+        `Statement ${at + 1} is ${isTrue(at) ? 'correct.' : `wrong. It should read: ${fact}`}`,
+    )
+    .join(' ');
   return {
-    stem: [
-      `${setting(story, pair)}, consider these statements:`,
-      introduce(statements.join('\n'), story.abbreviations),
-      'Which of these statements is/are correct?',
-    ].join('\n'),
-    options: VERDICTS,
-    correctIndex,
-    explanation: pair
-      .map(
-        ({ fact }, at) =>
-          `Statement ${at + 1} is ${isTrue(at) ? 'correct.' : `wrong. It should read: ${fact}`}`,
-      )
-      .join(' '),
+    question: {
+      stem: introduce(stem, story.abbreviations),
+      options: VERDICTS,
+      correctIndex,
+      explanation,
+    },
+    blanks: pair,
   };
 }

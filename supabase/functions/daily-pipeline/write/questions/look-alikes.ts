@@ -24,13 +24,10 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
     list('European Union; United Arab Emirates; United Kingdom; United States; Russian Federation'),
     list('Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia'),
   ],
-  frequency: [
-    list(
-      'daily basis; weekly basis; fortnightly basis; monthly basis; quarterly basis; half-yearly basis',
-    ),
-  ],
+  frequency: [list('weekly; fortnightly; monthly; quarterly; half-yearly')],
   body: [
     list('NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI'),
+    list('AMFI; NISM; NSDL; ICAI; FIMMDA; CCIL'),
     list('ISRO; DRDO; CSIR; ICAR; ICMR; BARC'),
   ],
   law: [

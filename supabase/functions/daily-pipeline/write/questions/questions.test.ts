@@ -1,31 +1,32 @@
 import assert from 'node:assert/strict';
 import { builtInWriter } from '../built-in-writer.ts';
 import { briefFor, releaseWith, sampleReleases } from '../test-releases.ts';
+import { asked } from './asking.ts';
 import { blanksIn, filledWith } from './blanks.ts';
 import { chanceFrom } from './chance.ts';
 import { reversalIn } from './reversals.ts';
 
 // A release's address seeds its questions, so each copy of the samples is a new draw.
 const topics = await Promise.all(
-  [1, 2, 3, 4, 5, 6].flatMap((copy) =>
+  [1, 2, 3, 4, 5, 6, 7, 8, 9].flatMap((copy) =>
     sampleReleases().map((release) =>
       builtInWriter.write(briefFor({ ...release, url: release.url + copy }, 'retry')),
     ),
   ),
 );
 const questions = topics.flatMap((topic) => topic.questions);
-const gaps = questions.filter(({ stem }) => stem.includes('_____'));
+const gaps = questions.filter(({ stem }) => !stem.includes('\n1. '));
 
 /** Always taking the option of one rank, by some measure, must score about one in four. */
-function assertNoRankPays(asked, measure) {
-  assert.ok(asked.length > 200, `only ${asked.length} questions`);
+function assertNoRankPays(some, measure) {
+  assert.ok(some.length > 200, `only ${some.length} questions`);
   for (const rank of [0, 1, 2, 3]) {
-    const marks = asked.map(({ options, correctIndex }) => {
+    const marks = some.map(({ options, correctIndex }) => {
       const sizes = options.map(measure);
       const size = sizes.toSorted((a, b) => a - b)[rank];
       return sizes[correctIndex] === size ? 1 / sizes.filter((other) => other === size).length : 0;
     });
-    const score = marks.reduce((sum, mark) => sum + mark) / asked.length;
+    const score = marks.reduce((sum, mark) => sum + mark) / some.length;
     assert.ok(Math.abs(score - 0.25) < 0.07, `rank ${rank} scores ${score}`);
   }
 }
@@ -125,4 +126,88 @@ Deno.test('a rule is made false at its main verb, and never inside a condition',
     'The Court held that a fee is a tax.',
   );
   assert.equal(reversalIn('A lender that cannot pay loses its licence.'), undefined);
+});
+
+Deno.test('a fact becomes a direct question where its shape allows one', () => {
+  for (const [fact, answer, kind, stem] of [
+    [
+      'The minimum lot size shall be ₹9 lakh.',
+      '₹9 lakh',
+      'amount',
+      'What is the minimum lot size?',
+    ],
+    [
+      'The Pond Mission was launched on 2 May 2021 to revive ponds.',
+      '2 May 2021',
+      'date',
+      'On which date was the Pond Mission launched?',
+    ],
+    [
+      'Over 900 ponds have been dug under HARIT.',
+      '900',
+      'number',
+      'About how many ponds have been dug under HARIT?',
+    ],
+    [
+      'A bank shall return the key within 7 days.',
+      '7 days',
+      'period',
+      'A bank shall return the key within how many days?',
+    ],
+    [
+      'If a key is lost for 7 days, the bank shall act.',
+      '7 days',
+      'period',
+      'If a key is lost for _____, the bank shall act.',
+    ],
+  ]) {
+    assert.equal(asked({ fact, answer, kind, index: fact.indexOf(answer) }), stem);
+  }
+});
+
+const draws = (fields) =>
+  Promise.all(
+    [1, 2, 3, 4, 5, 6].map((copy) =>
+      builtInWriter.write(
+        briefFor(releaseWith({ ...fields, url: `https://news.example/${copy}` })),
+      ),
+    ),
+  );
+const answerOf = ({ options, correctIndex }) => options[correctIndex];
+
+Deno.test('the headline never answers the sample question, even in round figures', async () => {
+  for (const { angles } of await draws({
+    title: 'Cabinet approves over ₹4,200 crore for Village Seed Bank Scheme',
+  })) {
+    const [single, statements] = angles.map(({ sampleQuestion }) => sampleQuestion);
+    assert.notEqual(answerOf(single), '₹4,280 crore');
+    assert.doesNotMatch(statements.stem, /outlay of (?!₹4,280)/);
+  }
+});
+
+Deno.test("no question of a topic states another's answer", async () => {
+  for (const topic of await draws()) {
+    assert.ok(topic.questions.length >= 3);
+    for (const answer of topic.questions.map(answerOf))
+      assert.deepEqual(
+        topic.questions.filter(({ stem }) => ` ${stem}`.includes(` ${answer} `)),
+        [],
+      );
+  }
+});
+
+Deno.test('a stem names its subject without quoting a headline', async () => {
+  for (const { stem } of (await draws()).flatMap((topic) => topic.questions)) {
+    assert.match(stem, /Village Seed Bank|village seed bank/);
+    assert.doesNotMatch(stem, /“|\(reported/);
+  }
+});
+
+Deno.test('the business of a meeting is not asked while there are main facts', async () => {
+  const text = releaseWith().text.replace(
+    '\n\nThe scheme will',
+    '\n\nVSBS has held 640 workshops in 2025.\n\nThe scheme will',
+  );
+  for (const topic of await draws({ text }))
+    assert.ok(!topic.questions.map(answerOf).includes('640'));
 });

@@ -1,13 +1,21 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
-import type { Question } from '../../../_shared/study/layers.ts';
+import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
 import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
 import { introduce, isFamiliar } from '../text/abbreviations.ts';
-import { mentions, wordsLike } from '../text/patterns.ts';
-import { type Blank, blanksIn, filledWith } from './blanks.ts';
+import { wordsLike } from '../text/patterns.ts';
+import { type Blank, caseBlank, sidesOf } from './blanks.ts';
 import { type Chance, chanceFrom } from './chance.ts';
-import { gapQuestion, statementsQuestion } from './formats.ts';
+import {
+  headlineTells,
+  type Item,
+  pointQuestion,
+  statementsQuestion,
+  tells,
+  termQuestion,
+} from './formats.ts';
+import { type Claim, claimOf, isFair, type Point, pointOf, pointsIn } from './points.ts';
 import { reversalIn } from './reversals.ts';
 import { definitionBlank, fullFormBlank, meaningBlank, properNameBlanks } from './terms.ts';
 
@@ -18,110 +26,172 @@ interface Taught {
   terms: GlossaryEntry[];
 }
 
-const QUESTIONS = { least: 2, enough: 4, most: 5 };
+const QUESTIONS = { least: 2, few: 3, enough: 4, most: 5 };
 
 /** "Over 40" is still true when the source says "over 50", so it makes no false statement. */
 const BOUND = wordsLike(
   '(?:over|than|above|below|least|most|up to|within|nearly|about|around|approximately|almost|exceed\\w*|cross\\w*|surpass\\w*|by|before|after|since) $',
 );
+/** A rule sets its bound exactly, so another bound misstates it. */
+const RULE = wordsLike('shall, must', '');
 
-/** The newer of two figures, and one outside brackets, is the one that an examiner asks for. */
-const SIDE_FIGURE =
-  /(?:\b(?:from|against|compared (?:to|with))(?: \w+)? (?<!(?:effect|force|effective) from )|\([^)]*)$/;
-
-/** The same amount again in other units. */
-const RESTATED = /^ \((?:about |approx\S* )?(?:₹|US\S+ ?)?[\d.,]+ (?:lakh|crore|[mb]illion)/;
-
-const comesAfter = (words: RegExp, { fact, index }: Blank): boolean =>
-  words.test(fact.slice(0, index));
-
-const isFair = (blank: Blank | undefined): blank is Blank =>
-  blank?.wrongOptions.length === 3 &&
-  !RESTATED.test(blank.fact.slice(blank.index + blank.answer.length)) &&
-  !mentions(filledWith(blank, ' '), blank.answer);
-
-/** What can be asked of a fact, the best first. The day that it was published is not worth asking. */
-const askable = (fact: string, { release, date }: Story, chance: Chance): Blank[] =>
-  blanksIn(fact, release, chance)
-    .filter((blank) => !date.endsWith(blank.answer) && isFair(blank))
-    .sort((a, b) => Number(comesAfter(SIDE_FIGURE, a)) - Number(comesAfter(SIDE_FIGURE, b)));
-
-/** Figures first. Names, terms and second details follow only while questions are short. */
-function gapQuestions({ facts, read, terms }: Taught, story: Story, chance: Chance): Question[] {
-  const { abbreviations, release, lead = '' } = story;
-  const asked = new Map<string, Question>();
-  const ask = (upTo: number, find: () => (Blank | undefined)[], about?: Story) => {
-    for (const blank of asked.size < upTo ? find().filter(isFair) : []) {
-      if (asked.size < upTo && !asked.has(blank.answer))
-        asked.set(blank.answer, gapQuestion(blank, chance, about));
-    }
-  };
-  // Read's main sentences may be too long for facts, and still hold the figure that matters.
+/** Read's main sentences may be too long for facts, and still hold the figure that matters. */
+function claimsOf({ facts, read }: Taught, { lead }: Story): Claim[] {
   const main = read.used.filter(
     (sentence, at) =>
       (sentence.isKey || (at === 0 && !lead)) &&
       !sentence.leansOnPrevious &&
       read.text.includes(sentence.text.slice(-30, -1)),
   );
-  const blanks = [...facts, ...main.map(({ text }) => text), lead].map((fact) =>
-    askable(fact, story, chance),
-  );
+  return [
+    ...facts.map(claimOf),
+    ...main.map(({ text }) => ({ text })),
+    ...(lead ? [{ text: lead }] : []),
+  ];
+}
+
+/** The two points that make the best short statements, neither of which settles the other. */
+function pairAmong(points: Point[]): Point[] | undefined {
+  const appeal = ({ weight, fact }: Point) => weight - 0.2 * Math.max(0, countWords(fact) - 16);
+  const ranked = points
+    .filter(
+      (point) =>
+        point.weight >= 0 &&
+        (!BOUND.test(sidesOf(point).before) || RULE.test(sidesOf(point).before)),
+    )
+    .sort((a, b) => appeal(b) - appeal(a));
+  return ranked
+    .flatMap((first, at) => ranked.slice(at + 1).map((second) => [first, second] as const))
+    .find(([a, b]) => a.claim.text !== b.claim.text && !tells(a.fact, b) && !tells(b.fact, a))
+    ?.slice();
+}
+
+/** Questions on names and terms, for a topic that is short of figures. Each kind is made only if needed. */
+function reservesOf({ facts, terms }: Taught, claims: Claim[], story: Story, chance: Chance) {
+  const { abbreviations, release } = story;
+  const onTerms = (blanks: (Blank | undefined)[]) =>
+    blanks.filter(isFair).map((blank) => termQuestion(blank, chance));
   const specific = terms.filter(({ generic }) => !generic).slice(0, 2);
-  const definitions = specific.map((term) => definitionBlank(term, chance));
-  const basics = specific.filter((_, at) => !isFair(definitions[at]));
+  const common = terms.filter(({ issuer }) => !issuer).slice(0, 2);
   const shortForms = [...abbreviations].filter(
-    ([short]) =>
+    ([short, name]) =>
       !isFamiliar(short) &&
+      !/^(?:Ministry|Department)/.test(name) &&
       /^.{2,}[A-Z]$/.test(short) &&
       facts.some((fact) => fact.includes(short)),
   );
-
-  ask(QUESTIONS.most, () => blanks.map(([best]) => best), story);
-  ask(QUESTIONS.enough, () => definitions);
-  ask(
-    QUESTIONS.enough - 1,
-    () =>
-      facts.map((fact) =>
-        properNameBlanks(introduce(fact, abbreviations), release.text, chance).find(isFair),
+  return {
+    cases: () =>
+      onTerms(claims.map(({ text, label }) => caseBlank(text, label, release.text, chance))).slice(
+        0,
+        1,
       ),
-    story,
-  );
-  ask(QUESTIONS.enough - 1, () =>
-    shortForms.map(([short, name]) => fullFormBlank(short, name, chance)),
-  );
-  ask(QUESTIONS.least, () => blanks.flat(), story);
-  ask(QUESTIONS.least, () => basics.map((term) => meaningBlank(term, chance)));
-  return [...asked.values()];
+    definitions: () => onTerms(specific.map((term) => definitionBlank(term, chance))),
+    names: () =>
+      claims.flatMap((claim) => {
+        const blank = properNameBlanks(
+          introduce(claim.text, abbreviations),
+          release.text,
+          chance,
+        ).find(isFair);
+        return blank ? [pointQuestion(pointOf(blank, claim, story), story, chance)] : [];
+      }),
+    fullForms: () => onTerms(shortForms.map(([short, name]) => fullFormBlank(short, name, chance))),
+    basics: () =>
+      onTerms(
+        common.flatMap((term) =>
+          [definitionBlank(term, chance), meaningBlank(term, chance)].find(isFair),
+        ),
+      ),
+  };
 }
 
-/** Up to five questions on a topic's facts and terms, and the one that suits each exam best. */
+const givesAway = ({ question }: Item, { blanks }: Item): boolean =>
+  blanks.some((blank) => tells(question.stem, blank));
+
+const answersItself = (item: Item): boolean => item.blanks.length === 1 && givesAway(item, item);
+
+/** Up to five questions on a topic's main facts and terms, and the one that suits each exam best. */
 export function writeQuestions(taught: Taught, story: Story, attempt: string) {
   const chance = chanceFrom(`${story.release.url} ${attempt}`);
-  const gaps = gapQuestions(taught, story, chance);
+  const claims = claimsOf(taught, story);
+  const points = pointsIn(claims, story, chance);
+  const reserves = reservesOf(taught, claims, story, chance);
+  const onPoints = (some: Point[]) =>
+    some.map((point) => pointQuestion(point, story, chance)).filter((item) => !answersItself(item));
+  const turns = claims.flatMap((claim) => {
+    const blank = reversalIn(claim.text, Boolean(story.citation));
+    return blank ? [pointOf(blank, claim, story)] : [];
+  });
+  const onStatements = (isFit: (point: Point) => boolean) => {
+    const pair = pairAmong([...points, ...turns].filter(isFit));
+    return pair ? [statementsQuestion(pair, story, chance)] : [];
+  };
+  const main = onPoints(points.filter(({ weight }) => weight >= 0));
 
-  // The last facts, since the first have the gap questions that are kept.
-  const pair = taught.facts
-    .flatMap(
-      (fact) =>
-        askable(fact, story, chance).find(
-          (blank) => blank.kind !== 'case' && !comesAfter(BOUND, blank),
-        ) ??
-        reversalIn(fact) ??
-        [],
-    )
-    .slice(-2);
-  const statements =
-    pair.length === 2 && pair[0]?.answer !== pair[1]?.answer
-      ? [statementsQuestion(pair, story, chance)]
-      : [];
+  // Two questions of a topic can meet in one test, so one tells the other's answer only as a last resort.
+  const set: Item[] = [];
+  const ask = (upTo: number, find: () => Item[], mayOverlap = false) => {
+    for (const item of set.length < upTo ? find() : []) {
+      const clashes = (other: Item) =>
+        other.question.stem === item.question.stem ||
+        other.blanks.map(({ answer }) => answer).join() ===
+          item.blanks.map(({ answer }) => answer).join() ||
+        (!mayOverlap &&
+          (givesAway(item, other) ||
+            givesAway(other, item) ||
+            item.blanks.some(({ fact }) =>
+              other.blanks.some((blank) => blank.fact.includes(fact) || fact.includes(blank.fact)),
+            )));
+      if (set.length < upTo && !answersItself(item) && !set.some(clashes)) set.push(item);
+    }
+  };
+  const isUnasked = (point: Point) =>
+    set.every(
+      ({ question, blanks }) =>
+        !tells(question.stem, point) &&
+        !blanks.some((blank) => blank.fact === point.fact || tells(point.fact, blank)),
+    );
 
-  const legal = gaps.find(({ stem }) => /which (?:provision|case) /.test(stem));
-  const favourites: Partial<Record<ExamId, Question>> = {
-    UPSC_CSE: statements[0],
-    CLAT_PG: legal ?? statements[0],
+  ask(QUESTIONS.least, () => main);
+  ask(QUESTIONS.most, () => onStatements(isUnasked));
+  ask(QUESTIONS.most, () => main);
+  ask(QUESTIONS.enough, reserves.definitions);
+  ask(QUESTIONS.few, reserves.names);
+  ask(QUESTIONS.few, () => onStatements(isUnasked));
+  // A figure near the end of its scale may draw no wrong options, so it is drawn again.
+  const lastResorts = [
+    () => onStatements(() => true),
+    reserves.cases,
+    () => main,
+    reserves.basics,
+    reserves.fullForms,
+    () => onPoints([...points, ...pointsIn([...claims, ...claims], story, chance)]),
+    reserves.names,
+  ];
+  for (const mayOverlap of [false, true])
+    for (const find of lastResorts) ask(QUESTIONS.least, find, mayOverlap);
+
+  // The reader shows the headline above the sample.
+  const isHidden = (blank: Blank) => !headlineTells(story.title, blank);
+  const [statements] = onStatements(isHidden);
+  const singles = main.filter(({ blanks }) => blanks.every(isHidden));
+  const ofKind = (kinds: RegExp) =>
+    singles.find(({ blanks }) => blanks.every(({ kind }) => kinds.test(kind)));
+  const favourites: Partial<Record<ExamId, Item>> = {
+    UPSC_CSE: statements,
+    CLAT_PG: ofKind(/provision|law/) ?? statements,
   };
   return {
-    questions: [...gaps.slice(0, QUESTIONS.most - statements.length), ...statements],
-    sampleFor: (examId: ExamId) => favourites[examId] ?? gaps[0] ?? statements[0],
+    questions: set.map(({ question }) => question),
+    sampleFor: (examId: ExamId): Item | undefined =>
+      favourites[examId] ??
+      singles[0] ??
+      statements ??
+      [() => set, ...lastResorts]
+        .values()
+        .flatMap((find) => find())
+        .find(({ blanks }) => blanks.every(isHidden)) ??
+      set[0],
   };
 }

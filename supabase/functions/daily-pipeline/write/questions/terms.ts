@@ -1,6 +1,6 @@
 import { GLOSSARY, type GlossaryEntry } from '../glossary/glossary.ts';
-import { isSmallWord, keywords, shareIn } from '../text/words.ts';
-import type { Blank } from './blanks.ts';
+import { decapitalise, isSmallWord, keywords, shareIn } from '../text/words.ts';
+import { type Blank, sidesOf } from './blanks.ts';
 import type { Chance } from './chance.ts';
 
 const NEAREST_TERMS = 6;
@@ -62,17 +62,19 @@ function nameBlank(
 }
 
 /** Asks which term a glossary definition describes. */
-export const definitionBlank = (entry: GlossaryEntry, chance: Chance): Blank | undefined =>
-  entry.what.indexOf(usualName(entry)) <= 'The '.length
-    ? nameBlank(usualName(entry), entry.what, entry.what, chance)
-    : undefined;
+export function definitionBlank(entry: GlossaryEntry, chance: Chance): Blank | undefined {
+  const opensIt = entry.what.indexOf(usualName(entry)) <= 'The '.length;
+  const blank = opensIt ? nameBlank(usualName(entry), entry.what, entry.what, chance) : undefined;
+  const [, predicate] = /^ ([a-z]+s .+)\.$/.exec(blank ? sidesOf(blank).after : '') ?? [];
+  return blank && predicate ? { ...blank, stem: `Which of the following ${predicate}?` } : blank;
+}
 
 const DEFINITION = /^(.{3,90}?) is (the .+)\.$/;
 
 /** Asks what a term is, among the definitions of its nearest neighbours. */
 export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | undefined {
   const meaningOf = ({ what }: GlossaryEntry) =>
-    DEFINITION.exec(what)?.[2]?.replace(/, (?:and|which|with|so) .*/, '');
+    DEFINITION.exec(what)?.[2]?.replace(/, (?:(?<!,.*, )and|which|with|so) .*/, '');
   const [, subject] = DEFINITION.exec(entry.what) ?? [];
   const answer = meaningOf(entry);
   if (
@@ -95,6 +97,7 @@ export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | unde
     fact: `${subject} is ${answer}.`,
     index: `${subject} is `.length,
     answer,
+    stem: `Which of the following best describes ${decapitalise(subject)}?`,
     kind: 'description',
     wrongOptions,
   };
@@ -144,6 +147,7 @@ export function fullFormBlank(short: string, name: string, chance: Chance): Blan
               fact,
               index: fact.lastIndexOf(answer),
               answer,
+              stem: `Which word completes the full form of ${short}?\n${name.replace(answer, '_____')}`,
               kind: 'word',
               wrongOptions: chance.shuffled(others).slice(0, 3),
             },

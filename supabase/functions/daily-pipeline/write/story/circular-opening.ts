@@ -8,7 +8,7 @@ import { lowered } from './circular-wording.ts';
 
 const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])))?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,12}Amendment)?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
-const WORDS = { label: 7, title: 15, lead: 18 };
+const WORDS = { label: 7, citation: 11, title: 15, lead: 18 };
 const FEWEST_USES_OF_A_THEME = 8;
 
 const TITLE_FRAMES: Rewrite[] = [
@@ -121,7 +121,7 @@ export function openingOf(release: Release, regulator: string, prose: string) {
       lead: `On ${date}, ${regulator} ${did} ${within(WORDS.lead, subject)}.`,
       label: `${topic} (${name}, ${year})`,
       shortLabel: `${name} circular (${month})`,
-      citation: `${regulator}’s ${month} circular on ${within(WORDS.title, withoutShortForms(subject))}`,
+      citation: `${regulator}’s ${month} circular on ${within(WORDS.citation, withoutShortForms(subject).replace(PREAMBLE, ''))}`,
       rule: 'The circular',
     };
   }

@@ -161,7 +161,7 @@ export function circularAccount(release: Release): Account {
       ...[isImmediate && commencement, authority, reach].flatMap((fact) =>
         fact ? [`${capitalise(opening.label)}: ${fact}`] : [],
       ),
-      ...(isImmediate ? [] : [opening.lead]),
+      opening.lead,
     ],
     paragraphs: [...rulesIn(paragraphs, plainRules(decider, date)), ...closing],
     skip: FORMALITY,

@@ -15,6 +15,7 @@ const SECTION_HEADING =
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
 const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
 const LONGEST_HEADNOTE = 135;
+const LONGEST_ISSUE_WORDS = 40;
 const LONGEST_PARTY_WORDS = 6;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>
@@ -170,6 +171,8 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
   const headnote = text.slice(0, text.indexOf(parties)).trim().replace(/\.$/, '');
   const size = BENCH_SIZE.exec(decision.slice(0, 60))?.[1]?.toLowerCase();
   const lead = `${size ? `A ${size}-judge bench of the` : 'The'} Supreme Court decided ${name} on ${spellDay(publishedAt.slice(0, 10))}.`;
+  const label = `${knownAs(name)} (${publishedAt.slice(0, 4)})`;
+  const issue = issueIn(head);
 
   return {
     title:
@@ -177,10 +180,15 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
         ? `Supreme Court: ${withoutDignitaries(inHouseStyle(headnote))}`
         : name,
     lead,
-    spareFacts: [lead],
+    spareFacts: [
+      lead,
+      ...issue
+        .filter((words) => countWords(words) <= LONGEST_ISSUE_WORDS)
+        .map((words) => `${label}: ${words}`),
+    ],
     citation: `${name} (${publishedAt.slice(0, 4)})`,
     jargon: [...abbreviationsIn(inHouseStyle(text.replace(/(?<=\w)\(“/g, ' (“')))],
-    label: `${knownAs(name)} (${publishedAt.slice(0, 4)})`,
+    label,
     skip: NOT_THE_COURTS_VIEW,
     paragraphs: [
       ...decisionIn(decision),
@@ -189,7 +197,7 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
         isListItem: false,
         isBackground: !HOLDING.test(text) || (OF_THE_PARTIES.test(text) && !RULING.test(text)),
       })),
-      ...issueIn(head).map((text) => ({ text, isListItem: false, isBackground: true })),
+      ...issue.map((text) => ({ text, isListItem: false, isBackground: true })),
     ],
   };
 }

@@ -7,6 +7,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 14 of the Constitution guarantees every person equality before the law and the equal protection of the laws.',
     why: 'Article 14 permits reasonable classification but forbids arbitrariness, which makes it a common ground for challenging both laws and executive action.',
+    pointer:
+      'The right to equality protects every person, not only citizens, and permits reasonable classification but not arbitrariness.',
   },
   {
     names: ['Article 15 of the Constitution'],
@@ -14,6 +16,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 15 of the Constitution bars the State from discriminating against citizens on grounds only of religion, race, caste, sex or place of birth.',
     why: 'Article 15 also allows special provisions for women, children and disadvantaged groups, and so is the basis of reservation in education.',
+    pointer:
+      'The bar on discrimination protects only citizens, and names religion, race, caste, sex and place of birth, but not residence.',
   },
   {
     names: ['Article 16 of the Constitution'],
@@ -21,6 +25,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 16 of the Constitution guarantees citizens equality of opportunity in matters of employment and appointment under the State.',
     why: 'Article 16 requires fair recruitment to public posts, while allowing reservation for backward classes that are not adequately represented in them.',
+    pointer:
+      'Reservation in public jobs rests on an enabling provision, which is separate from the one for admissions.',
   },
   {
     names: ['Article 19 of the Constitution'],
@@ -28,6 +34,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 19 of the Constitution guarantees citizens the freedoms of speech, assembly, association, movement, residence and occupation.',
     why: 'The freedoms in Article 19 can be limited only by a law that imposes reasonable restrictions on grounds listed in the Constitution itself.',
+    pointer:
+      'The six freedoms belong only to citizens, and can be restricted only by law on the grounds that the Constitution lists.',
   },
   {
     names: ['Article 21 of the Constitution'],
@@ -35,6 +43,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 21 of the Constitution protects every person’s life and personal liberty, which can be taken away only by a fair procedure established by law.',
     why: 'The Supreme Court has read dignity, privacy, livelihood, a speedy trial and a clean environment into Article 21.',
+    pointer:
+      'Life and personal liberty are guaranteed to non-citizens too, and since Maneka Gandhi any procedure that limits them must be fair and reasonable.',
   },
   {
     names: ['Article 22 of the Constitution'],
@@ -42,6 +52,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 22 of the Constitution entitles an arrested person to be told the grounds of arrest, to consult a lawyer and to be produced promptly before a magistrate.',
     why: 'Article 22 guards against arbitrary arrest, and a breach of its safeguards can make the arrest and the custody that follows unlawful.',
+    pointer:
+      'The right to be produced before a magistrate after arrest does not extend to enemy aliens or to preventive detention.',
   },
   {
     names: ['Article 32 of the Constitution'],
@@ -50,6 +62,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     generic: true,
     what: 'Article 32 of the Constitution lets a person go directly to the Supreme Court for a writ to enforce a fundamental right.',
     why: 'The remedy under Article 32 is itself a fundamental right, and is the route for much public interest litigation.',
+    pointer:
+      'The Supreme Court’s writ remedy is for fundamental rights, whereas High Courts can issue writs for other legal rights too.',
   },
   {
     names: ['Article 142 of the Constitution'],
@@ -57,6 +71,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitution/i,
     what: 'Article 142 of the Constitution empowers the Supreme Court to pass any order needed to do complete justice in a case before it.',
     why: 'Article 142 lets the Court fill gaps in the law, and its limits are central to the debate on the separation of powers.',
+    pointer:
+      'The constitutional power to do complete justice belongs to the Supreme Court alone, not to the High Courts.',
   },
   {
     names: ['Article 226 of the Constitution'],
@@ -65,6 +81,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     generic: true,
     what: 'Article 226 of the Constitution empowers High Courts to issue writs to enforce fundamental rights and for any other purpose.',
     why: 'Article 226 reaches ordinary legal rights as well as fundamental ones, which makes it the main route for judicial review of administrative action.',
+    pointer:
+      'A High Court’s writ power is wider than the Supreme Court’s, but is not itself a fundamental right.',
   },
   {
     names: ['basic structure doctrine', 'basic structure of the Constitution'],
@@ -72,11 +90,15 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /constitutional\s+amendment|Kesavananda/i,
     what: 'The basic structure doctrine, laid down in the Kesavananda Bharati case, holds that Parliament cannot amend away the Constitution’s essential features.',
     why: 'The basic structure doctrine lets courts strike down constitutional amendments that damage features such as democracy, secularism, federalism and judicial review.',
+    pointer:
+      'The basic structure doctrine comes from Kesavananda Bharati, and the phrase appears nowhere in the Constitution.',
   },
   {
     names: ['Directive Principles'],
     what: 'The Directive Principles of State Policy are the Constitution’s social and economic goals for governments, which no court can enforce directly.',
     why: 'The Directive Principles guide law-making, and courts read them in harmony with fundamental rights when they judge whether a law is reasonable.',
+    pointer:
+      'Directive Principles cannot be enforced in court, and Minerva Mills made their balance with fundamental rights part of the basic structure.',
   },
   {
     names: [
@@ -90,12 +112,16 @@ export const CONSTITUTION: GlossaryEntry[] = [
     generic: true,
     what: 'The Seventh Schedule of the Constitution divides subjects of law-making between Parliament and the States through the Union, State and Concurrent Lists.',
     why: 'A law outside a legislature’s subjects is invalid, and in a conflict on a concurrent subject the central law generally prevails.',
+    pointer:
+      'Residuary powers lie with Parliament, and a law that strays into another list is tested by its pith and substance.',
   },
   {
     names: ['Constitution Bench'],
     generic: true,
     what: 'A Constitution Bench is a Supreme Court bench of at least five judges, formed to decide a substantial question about the meaning of the Constitution.',
     why: 'A Constitution Bench’s ruling binds all smaller benches and every other court, and only a larger bench can overrule it.',
+    pointer:
+      'A Constitution Bench needs at least five judges, and its ruling binds every smaller bench.',
   },
   {
     names: [
@@ -107,17 +133,23 @@ export const CONSTITUTION: GlossaryEntry[] = [
     ambiguousNames: ['ECI'],
     what: 'The Election Commission of India is the constitutional body that conducts elections to Parliament and State legislatures, under the Representation of the People Acts.',
     why: 'Free and fair elections are part of the Constitution’s basic structure, so courts closely examine anything that affects voters’ choice or information.',
+    pointer:
+      'The Election Commission does not conduct panchayat or municipal polls, which belong to State Election Commissions.',
   },
   {
     names: ['parliamentary privilege', 'legislative privilege', 'breach of privilege'],
     what: 'Parliamentary privileges are the rights and immunities, such as freedom of speech in the House, that legislatures and their members hold under the Constitution.',
     why: 'Privileges exist so that a House can work without fear or obstruction, and courts can examine whether a claimed privilege serves that purpose.',
+    pointer:
+      'Legislators’ immunity covers what they say and how they vote in the House, but Sita Soren held that it does not cover bribery.',
   },
   {
     names: ['natural justice'],
     generic: true,
     what: 'The principles of natural justice require that a person be heard before a decision goes against them, and that the decision-maker be free of bias.',
     why: 'Natural justice binds administrators and regulators as well as courts, and an order made in breach of it can be set aside.',
+    pointer:
+      'Natural justice has two classic rules, against bias and for a fair hearing, and binds administrative bodies as well as courts.',
   },
   {
     names: [
@@ -130,6 +162,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /fundamental\s+right/i,
     what: 'Proportionality is the test of whether a measure pursues a legitimate aim by suitable and necessary means, without harm that outweighs its benefit.',
     why: 'Courts use proportionality to review limits on fundamental rights, and to set aside penalties that are too harsh for the wrong done.',
+    pointer:
+      'Proportionality asks whether a milder measure would have served, which is a closer review than Wednesbury unreasonableness.',
   },
   {
     names: ['Comptroller and Auditor General'],
@@ -137,6 +171,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
     generic: true,
     what: 'The Comptroller and Auditor General (CAG) is the independent constitutional authority that audits the accounts of the Union and the States.',
     why: 'The CAG’s reports go to the legislature and its Public Accounts Committee, and are a main means of holding governments to account for spending.',
+    pointer:
+      'The CAG is a constitutional authority who audits both the Union and the States, and is removed like a Supreme Court judge.',
   },
   {
     names: ['Preamble to the Constitution', 'Preamble of the Constitution'],
@@ -144,16 +180,21 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /\bsecular/i,
     what: 'The Preamble to the Constitution declares India a sovereign, socialist, secular, democratic republic, committed to justice, liberty, equality and fraternity.',
     why: 'The Preamble is part of the Constitution and guides its interpretation, though it cannot by itself be enforced in a court.',
+    pointer:
+      'The Preamble is part of the Constitution, and the words socialist, secular and integrity were added by amendment.',
   },
   {
     names: ['minority educational institution', 'minority institution'],
     what: 'The Constitution gives religious and linguistic minorities the fundamental right to establish and administer educational institutions of their choice.',
     why: 'The State may regulate minority institutions to maintain standards of education, but not in a way that destroys their minority character.',
+    pointer:
+      'The right to run minority institutions belongs to linguistic as well as religious minorities, and the Constitution does not define a minority.',
   },
   {
     names: ['habeas corpus'],
     what: 'Habeas corpus is the writ by which a court orders that a detained person be brought before it, and freed if the detention is unlawful.',
     why: 'Habeas corpus lies against private persons as well as the State, which makes it the most direct remedy for a loss of personal liberty.',
+    pointer: 'Habeas corpus lies against private persons as well as the State.',
   },
   {
     names: ['Supreme Court Collegium', 'appointment of judges'],
@@ -161,11 +202,15 @@ export const CONSTITUTION: GlossaryEntry[] = [
     context: /judges/i,
     what: 'Judges of the Supreme Court and the High Courts are appointed by the President on the recommendation of a collegium of senior judges.',
     why: 'The collegium arose from Supreme Court rulings to protect judicial independence, and is debated for its record on transparency, diversity and vacancies.',
+    pointer:
+      'The collegium comes from the Judges Cases, and is mentioned neither in the Constitution nor in a statute.',
   },
   {
     names: ['Parliamentary Standing Committee'],
     generic: true,
     what: 'Department-related standing committees are panels of members from both Houses of Parliament that examine ministries’ budgets, Bills and policies.',
     why: 'Standing committees allow closer and less partisan scrutiny than debate in the House, though their recommendations do not bind the government.',
+    pointer:
+      'A standing committee’s recommendations are advisory, and referring a Bill to one is not compulsory.',
   },
 ];
