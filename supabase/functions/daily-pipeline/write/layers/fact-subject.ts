@@ -66,7 +66,9 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   if (isBare) return null;
 
   const isComplete = unnamed.length === 0;
-  const alias = [...story.abbreviations].find(([, name]) => matter && name.startsWith(matter))?.[0];
+  const alias = [...story.abbreviations]
+    .find(([, name]) => matter && name.startsWith(matter))?.[0]
+    .replace(/s$/, '');
   const namesItsMatter = [matter, alias].some((name) => name && form.includes(name));
   if (
     isComplete &&
@@ -76,7 +78,8 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   if (law && role === 'provisions') return law.short;
   if (scheme !== undefined) {
     const isApart = isComplete && !OF_A_SCHEME.test(form);
-    if (scheme === null) return isApart && anchors >= 2 ? '' : null;
+    if (scheme === null)
+      return isApart && (anchors >= 2 || isNamed || (opensParagraph && shared > 0)) ? '' : null;
     if (
       isComplete &&
       isNamed &&

@@ -216,7 +216,7 @@ export const FIELDS: Field[] = [
   {
     cues: 'heritage, temples?, monuments?, languages?, manuscripts?, relics, cultur\\w+',
     what: 'The Constitution directs the State to protect monuments of national importance, and gives any section of citizens the right to conserve its language and culture.',
-    why: 'Heritage also supports tourism and ties with other countries, so it is a tool of diplomacy too.',
+    why: 'The Eighth Schedule lists the languages that the Constitution recognises, and the Archaeological Survey of India looks after centrally protected monuments.',
   },
   {
     cues: 'researchers, scientists, study',

@@ -11,8 +11,8 @@ import { withShortForms } from './second-mention.ts';
 import { waffleIn } from './waffle.ts';
 import { figuresIn, isGenerality, saysNothing, substanceIn, worthOf } from './worth.ts';
 
-export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35 };
-const WORTH = { least: 0, ofAnExtraFact: 1.4, ofTheLead: 2, ofBeingRead: 0.6, ofANumeral: 1.3 };
+export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
+const WORTH = { least: 0, ofAnExtraFact: 1.7, ofTheLead: 2, ofBeingRead: 0.6, ofANumeral: 1.6 };
 
 /** A fact needs a figure, or else a decision, a rule or a name. */
 function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolean {
@@ -45,12 +45,17 @@ function spelled(fact: string, { abbreviations, release, law }: Story, read: Rea
   return law ? brief.replace(law.full.slice(4), law.short.slice(4)) : brief;
 }
 
+const lengthCost = (words: number): number =>
+  0.1 * Math.max(0, words - FACT_WORDS.comfortable) + 0.2 * Math.max(0, words - FACT_WORDS.long);
+
 function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
   const isLead = sentence === read.used[0] && !story.lead;
+  const standing =
+    WORTH.ofTheLead * Number(isLead) + WORTH.ofBeingRead * Number(read.used.includes(sentence));
   const isLong = countWords(sentence.text) > FACT_WORDS.comfortable;
   return [sentence.text, ...(isLong ? clausesOf(sentence.text) : [])]
-    .flatMap((part) => shorterForms(part).map((form) => ({ part, form })))
-    .flatMap(({ part, form }) => {
+    .flatMap(shorterForms)
+    .flatMap((form) => {
       const fact = isWorthDrilling(form, sentence, story) && asFact(form, sentence, story);
       if (!fact) return [];
       const text = spelled(
@@ -58,23 +63,18 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
         story,
         read,
       );
-      const words = countWords(text);
-      const hasFigure = figuresIn(form) > 0 && /\d/.test(text);
-      const merit =
-        worthOf(form, sentence, story) +
-        WORTH.ofTheLead * Number(isLead) +
-        WORTH.ofBeingRead * Number(read.used.includes(sentence));
-      if (words < FACT_WORDS.min || words > FACT_WORDS.max || merit < WORTH.least) return [];
-      const worth =
-        merit -
-        0.1 * Math.max(0, words - FACT_WORDS.comfortable) -
-        0.2 * Math.max(0, words - FACT_WORDS.long);
-      const rank = worth + WORTH.ofANumeral * (Number(hasFigure) + Number(/\d/.test(text)));
-      const isExtra =
-        (hasFigure || sentence.role === 'provisions') &&
-        /\d/.test(text) &&
-        worth >= WORTH.ofAnExtraFact;
-      return [{ text, part, sentence, isLead, isExtra, rank, gist: gistOf(form, story.law?.full) }];
+      const [words, figures] = [countWords(text), /\d/.test(text) ? figuresIn(form) : 0];
+      const merit = worthOf(form, sentence, story) + standing + 0.4 * Math.min(3, figures);
+      const longest = figures >= 1 && !story.citation ? FACT_WORDS.asLastResort : FACT_WORDS.max;
+      if (words < FACT_WORDS.min || words > longest || merit < WORTH.least) return [];
+      const worth = merit - lengthCost(words);
+      const rank = worth + WORTH.ofANumeral * (Number(figures > 0) + Number(/\d/.test(text)));
+      const isTelling = figures > 0 || (sentence.role === 'provisions' && /\d/.test(text));
+      const isExtra = isTelling && worth >= WORTH.ofAnExtraFact && words <= FACT_WORDS.long + 3;
+      const gist = gistOf(form, story.law?.full ?? story.matter);
+      return [
+        { text, form, sentence, isLead, isExtra, isTooLong: words > FACT_WORDS.max, rank, gist },
+      ];
     });
 }
 
@@ -82,9 +82,15 @@ type Fact = ReturnType<typeof candidatesFrom>[number];
 
 /** Two clauses of a sentence are two facts, but neither goes with the whole. */
 const overlaps = (a: Fact, b: Fact): boolean =>
-  (a.sentence === b.sentence && [b.part, a.sentence.text].includes(a.part)) ||
-  b.part === a.sentence.text ||
-  repeats(a.gist, b.gist);
+  a.sentence === b.sentence
+    ? a.form.includes(b.form.slice(-30, -1)) ||
+      b.form.includes(a.form.slice(-30, -1)) ||
+      a.gist.numbers.isSubsetOf(b.gist.numbers) ||
+      b.gist.numbers.isSubsetOf(a.gist.numbers)
+    : repeats(a.gist, b.gist);
+
+const placeOf = ({ isLead, sentence, form }: Fact): number =>
+  (isLead ? -1 : sentence.place) + 0.5 * Number(sentence.text.endsWith(form.slice(-20)));
 
 /** Up to six short facts that each stand alone, the news first. `mostWithoutFigure` may lack a numeral. */
 export function writeRemember(story: Story, read: Read, mostWithoutFigure: number): string[] {
@@ -96,13 +102,12 @@ export function writeRemember(story: Story, read: Read, mostWithoutFigure: numbe
   const facts: Fact[] = [];
   for (const fact of candidates) {
     const isAllowed =
-      /\d/.test(fact.text) ||
-      facts.filter(({ text }) => !/\d/.test(text)).length < mostWithoutFigure;
+      (/\d/.test(fact.text) ||
+        facts.filter(({ text }) => !/\d/.test(text)).length < mostWithoutFigure) &&
+      !(fact.isTooLong && facts.some(({ isTooLong }) => isTooLong));
     const room = fact.isExtra ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
     if (isAllowed && facts.length < room && !facts.some((other) => overlaps(fact, other)))
       facts.push(fact);
   }
-  const order = ({ isLead, sentence, part }: Fact) =>
-    (isLead ? -1 : sentence.place) + 0.5 * Number(sentence.text.endsWith(part.slice(-20)));
-  return facts.sort((a, b) => order(a) - order(b)).map(({ text }) => text);
+  return facts.sort((a, b) => placeOf(a) - placeOf(b)).map(({ text }) => text);
 }

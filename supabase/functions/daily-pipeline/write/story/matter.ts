@@ -25,7 +25,7 @@ export function matterOf(title: string, text: string): string | undefined {
     (/ |.[A-Z]/.test(name) || !(isEnglishWord(name) || text.includes(name.toLowerCase())));
   const isPlace = (name: string) =>
     ['in', 'at', 'to', 'from'].some((word) => title.includes(` ${word} ${name}`));
-  const [best] = (title.match(NAME_RUN) ?? [])
+  const [best] = (title.replace(FRAME, headlineHasVerb(title) ? '$&' : '').match(NAME_RUN) ?? [])
     .map((name) => name.replace(/^(?:The|[A-Z][a-z]+ing(?= India)) /, ''))
     .filter((name) => isName(name) && !NOT_A_MATTER.test(name) && !isPerson(name) && !isPlace(name))
     .filter(

@@ -1,13 +1,17 @@
+import { countWords } from '../../../_shared/study/layers.ts';
 import type { Release } from '../../types.ts';
 import { withBulletsAsProse, withWholeListItems } from '../text/lists.ts';
 import { isHeading, type Paragraph, paragraphsOf, proseOf } from '../text/paragraphs.ts';
-import { countMatches, rewrite, type Rewrite } from '../text/patterns.ts';
-import { capitalise } from '../text/words.ts';
+import { countMatches, rewrite } from '../text/patterns.ts';
+import { capitalise, decapitalise } from '../text/words.ts';
 import type { Account, Role } from './account.ts';
+import { wordingFor } from './press-wording.ts';
 import { plainTitle } from './title.ts';
 
 const SIGN_OFF =
   /^\*{3}|^\[?(?:This|The above|The(?= information)) (?:information )?was (?:given|stated|informed|provided|shared|submitted)\b|^(?:Annexure\b.{0,8}|References:?)$/i;
+
+const LONGEST_SUBJECT_WORDS = 7;
 
 const HEADER_ROW =
   /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
@@ -34,43 +38,6 @@ const isNotItsOwn = ({ text }: Paragraph, at: number, all: Paragraph[]): boolean
   ASKED_IN_PARLIAMENT.test(text) ||
   all[at - 1]?.text.replace(REBUTTED, '') === '';
 
-/** A breakdown means nothing apart from its total, so the two make one sentence. */
-const BREAKDOWNS: Rewrite[] = [
-  [/\.(?<=\d[^.]{0,80}\.) This includes (?=[^.]{0,20}\d)/g, ', including '],
-  [/\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
-];
-
-const PLAIN_WORDS: Rewrite[] = [
-  // A reader does not know which ministry is speaking.
-  [/\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)\b(?! of| for| [A-Z(]|\/)/g, '$1he Government'],
-  [/, as (?:amended(?: from time to time)?|applicable)(?:,|(?=\.))/g, ''],
-  [
-    /(?<=under )the powers conferred (?:by|under) (?:(?:sub-section|clause) \(\w+\) (?:of|and) )*/g,
-    '',
-  ],
-];
-
-/** A ban told without the exception that follows it would be false. */
-const EXCEPTION: Rewrite = [
-  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
-  ', with exceptions.',
-];
-
-/** "The Budget" gets its year, when a release speaks of only one. */
-function budgetNamedIn(text: string): Rewrite[] {
-  const [year, ...others] = new Set(
-    text.match(/(?<=Budget,? )20\d\d[–-]\d\d\b/gi)?.map((span) => span.replace('–', '-')),
-  );
-  return year && others.length === 0
-    ? [
-        [
-          /(?<=(?:^|\. )The )(?:Union )?Budget(?= (?:also |further )?(?:has|\w+s) )/g,
-          `Budget ${year}`,
-        ],
-      ]
-    : [];
-}
-
 const SECTION_CUES: [Role | undefined, RegExp][] = [
   [undefined, /^(?:Conclusion|(?:The )?(?:Road|Way) (?:Ahead|Forward)|Looking Ahead)/i],
   [
@@ -95,7 +62,25 @@ function withRoles(paragraphs: Paragraph[]): Account['paragraphs'] {
   });
 }
 
-export function pressReleaseAccount({ title, text, issuer, source }: Release): Account {
+/** A standing committee's release is headed by the report's number, and gives its subject only in the text. */
+function committeeReportIn({ title, publishedAt }: Release, prose: string) {
+  const quoted =
+    /\bReport,? (?:on|titled) (?:the [Ss]ubject,? )?[‘“"']([^”"]{10,200}?)[’”"'](?!s)/.exec(
+      prose,
+    )?.[1];
+  if (!quoted || !/Standing Committee/i.test(title)) return undefined;
+  const subject = decapitalise(
+    plainTitle(quoted.replace(/(?<=.{20})(?:[:,] | [–-] ).*/, ''), prose),
+  );
+  return {
+    title: `Standing Committee reports on ${subject}`,
+    label: `Standing Committee${countWords(subject) <= LONGEST_SUBJECT_WORDS ? ` report on ${subject}` : ' report'} (${publishedAt.slice(0, 4)})`,
+  };
+}
+
+export function pressReleaseAccount(release: Release): Account {
+  const { title, text, issuer, source } = release;
+  const wording = wordingFor(release);
   const all = withBulletsAsProse(
     withWholeListItems(paragraphsOf(text.replace(POST, '').replace(FOOTNOTE_MARK, ''))),
   );
@@ -107,12 +92,7 @@ export function pressReleaseAccount({ title, text, issuer, source }: Release): A
     )
     .map((paragraph) => ({
       ...paragraph,
-      text: rewrite(paragraph.text, [
-        ...BREAKDOWNS,
-        EXCEPTION,
-        ...PLAIN_WORDS,
-        ...budgetNamedIn(`${title} ${text}`),
-      ]),
+      text: rewrite(paragraph.text, wording),
     }));
   const prose = proseOf(paragraphs);
   const plain = plainTitle(title, prose);
@@ -124,6 +104,7 @@ export function pressReleaseAccount({ title, text, issuer, source }: Release): A
       : `${issuer}: ${plain}`,
     subtitle: isHeading(first) ? plainTitle(first, prose) : undefined,
     paragraphs: withRoles(paragraphs),
+    ...committeeReportIn(release, prose),
   };
 }
 

@@ -7,7 +7,7 @@ const JOINT =
 const SHARED_OPENING =
   /^(?:(?:As o[nf]|In|During|Since|Till|Under|under|As per) [^,]{3,90}(?:, \d{4})?, )+/;
 const SETS_SCOPE =
-  /\b(?:that|which|whe(?:n|re)|between|both|out of|against)\b|^(?:In|For|Of|Out|During|As o[nf]|According)\b|\b(?:in|during|of|on|for) (?:\S+ ){0,2}20\d\d|\bunder\b/;
+  /\b(?:that|which|whe(?:n|re)|between|both|out of|against)\b|^(?:In|For|Of|Out|During|As o[nf]|According)\b|\b(?:in|during|of|on|for) (?:\S+ ){0,2}20\d\d|\bunder (?!the Act)/;
 
 /** The two clauses of a sentence as sentences, each only if it is still true by itself. */
 export function clausesOf(sentence: string): string[] {

@@ -10,13 +10,13 @@ const AFTERTHOUGHT =
   anyOf(`thereby, thus, while, whereas, with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|emphasis), aimed at,
   including, covering, comprising, ensuring, enabling, providing, making, bringing, taking, benefit+ing, strengthening,
   promoting, supporting, creating, contributing, registering, indicating, representing, reducing, improving, enhancing,
-  offering, helping, spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
+  offering, helping, (?:prepared|published) by, an? (?:apex|statutory|autonomous|flagship), spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
   namely, (?:out )?of which, which, followed by, towards, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
 const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
   accelerate, advance, build, deepen, expand, increase, achieve, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
 const SETTING =
-  anyOf(`in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
+  anyOf(`after (?:due|detailed), to act as, in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
   at an? (?:\\w+ )?(?:event|function|ceremony), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
   with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|providing|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
@@ -41,7 +41,7 @@ const BRACKETED =
 
 const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, At the invitation of, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, As per (?:the )?(?:information|details|data|Para|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India )`;
 
 export const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',

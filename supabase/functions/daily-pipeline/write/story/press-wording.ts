@@ -1,0 +1,73 @@
+import type { Release } from '../../types.ts';
+import type { Rewrite } from '../text/patterns.ts';
+
+/** A breakdown means nothing apart from its total, so the two make one sentence. */
+const BREAKDOWNS: Rewrite[] = [
+  [/\.(?<=\d[^.]{0,80}\.) This includes (?=[^.]{0,20}\d)/g, ', including '],
+  [/\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
+];
+
+const PLAIN_WORDS: Rewrite[] = [
+  // A reader does not know which ministry is speaking.
+  [
+    /\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)\b(?! of| for| [A-Z(]| related|[/-])/g,
+    '$1he Government',
+  ],
+  [/\bthese \w+ \((\w+ and \w+)\)/g, '$1'],
+  [
+    /\b([Tt])his (category|component|module)\b(?<=\2 (?:of|called|named) (“[^”]{3,40}”)[^“]{0,600})/g,
+    '$1he $3 $2',
+  ],
+  [/, as (?:amended(?: from time to time)?|applicable)(?:,|(?=\.))/g, ''],
+  [
+    /(?<=under )the powers conferred (?:by|under) (?:(?:sub-section|clause) \(\w+\) (?:of|and) )*/g,
+    '',
+  ],
+];
+
+/** A ban told without the exception that follows it would be false. */
+const EXCEPTION: Rewrite = [
+  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
+  ', with exceptions.',
+];
+
+/** "The Budget" gets its year, when a release speaks of only one. */
+function budgetNamedIn(text: string): Rewrite[] {
+  const [year, ...others] = new Set(
+    text.match(/(?<=Budget,? )20\d\d[–-]\d\d\b/gi)?.map((span) => span.replace('–', '-')),
+  );
+  return year && others.length === 0
+    ? [
+        [
+          /(?<=(?:^|\. )The )(?:Union )?Budget(?= (?:also |further )?(?:has|\w+s) )/g,
+          `Budget ${year}`,
+        ],
+      ]
+    : [];
+}
+
+/** "The two leaders" of a joint statement are its two countries. */
+function partiesNamedIn(title: string): Rewrite[] {
+  const other =
+    /\bIndia(?: ?[–-] ?| and )((?:New |Sri |South |Saudi )?[A-Z][a-z]+)\b(?= (?:Joint|[a-z]))/.exec(
+      title,
+    )?.[1];
+  return other
+    ? [
+        [
+          /\b(?:[Tt]he (?:two )?|[Bb]oth )(?:[Ll]eaders|Prime Ministers|[Ss]ides)(?= (?:also |further )?(?:\w+ed|held)\b)/g,
+          `India and ${other}`,
+        ],
+        [new RegExp(`(?<=^India and ${other} [^.]*\\. )They\\b`), `India and ${other}`],
+      ]
+    : [];
+}
+
+/** The rewrites that let a press release's sentences be read one at a time. */
+export const wordingFor = ({ title, text }: Release): Rewrite[] => [
+  ...BREAKDOWNS,
+  EXCEPTION,
+  ...PLAIN_WORDS,
+  ...budgetNamedIn(`${title} ${text}`),
+  ...partiesNamedIn(title),
+];
