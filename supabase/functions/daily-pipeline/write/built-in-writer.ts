@@ -4,10 +4,10 @@ import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
-import { type Field, fieldsOf } from './layers/fields.ts';
+import { type Field, fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
 import { writeRead } from './layers/read.ts';
-import { FACT_WORDS, writeRemember } from './layers/remember.ts';
+import { FACT_WORDS, type Leeway, writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
@@ -34,28 +34,24 @@ function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] 
 const isMajor = ({ placements }: WritingBrief): boolean =>
   placements.some(({ importance }) => importance === 3);
 
-/**
- * How many facts may lack a figure. An event that has stand-ins is dropped rather than written
- * with little to learn by heart.
- */
-function allowanceFor(brief: WritingBrief): number {
-  const { attempt, placements } = brief;
-  if (attempt === 'first') return 1;
-  if (isMajor(brief)) return REMEMBER_FACTS.min;
-  return placements.some(
-    ({ examId, importance }) => importance === 2 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
-  )
-    ? 3
-    : 2;
+const isWanted = ({ placements }: WritingBrief): boolean =>
+  placements.some(
+    ({ examId, importance }) => importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
+  );
+
+/** An event that has stand-ins is dropped rather than written with little to learn by heart. */
+function leewayFor(brief: WritingBrief): Leeway {
+  if (brief.attempt === 'first') return { withoutFigure: 1, tooLong: 0 };
+  if (isMajor(brief)) return { withoutFigure: REMEMBER_FACTS.min, tooLong: 1 };
+  return isWanted(brief) ? { withoutFigure: 3, tooLong: 1 } : { withoutFigure: 1, tooLong: 0 };
 }
 
 /** A retry may count a definition as a fact. Only news that must not be missed is worth two. */
 function sparesFor(brief: WritingBrief, terms: GlossaryEntry[], field?: Field): string[] {
   if (brief.attempt === 'first') return [];
-  const term = terms.find(({ generic }) => !generic);
-  if (!isMajor(brief)) return term ? [term.what] : [];
-  const background = terms[0] ?? field;
-  return background ? [background.what, background.why] : [];
+  const background = isWanted(brief) ? (terms[0] ?? field) : terms.find(({ generic }) => !generic);
+  if (!background) return [];
+  return isMajor(brief) ? [background.what, background.why] : [background.what];
 }
 
 /** Fills a short list with spares, but never with more than it has of substance. */
@@ -68,13 +64,14 @@ function withSpares(facts: string[], allowance: number, spares: string[]): strin
 }
 
 function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
-  const allowance = allowanceFor(brief);
+  const leeway = leewayFor(brief);
   const read = writeRead(story);
   const title = writeTitle(story, read);
-  const facts = withRulingFacts(writeRemember(story, read, allowance), story, read);
+  const facts = withRulingFacts(writeRemember(story, read, leeway), story, read);
   const told = [read.text, ...facts].join(' ');
   const terms = termsOf(story, told);
-  const [field] = fieldsOf(title, `${story.release.issuer} ${told}`);
+  const field =
+    fieldOf(title, `${story.release.issuer} ${told}`) ?? fieldOf(title, story.release.text);
   const { questions, sampleFor } = writeQuestions(
     { facts, read, terms },
     { ...story, title },
@@ -88,7 +85,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     understandText: writeUnderstand(story, read, facts, terms, field),
     rememberFacts: withSpares(
       facts,
-      allowance,
+      leeway.withoutFigure,
       story.citation ? [] : sparesFor(brief, terms, field),
     ),
     questions,

@@ -3,6 +3,7 @@ import { leansOnPrevious } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { PAST_VERB } from '../text/grammar.ts';
 import { pattern, wordsLike } from '../text/patterns.ts';
+import { capitalise } from '../text/words.ts';
 import { withSubject } from './fact-subject.ts';
 
 /** True on the day, but a fact is drilled for months. */
@@ -21,5 +22,10 @@ export function asFact(form: string, sentence: Sentence, story: Story): string |
   const fact = lacksItsPeriod(form) ? undefined : withSubject(form, sentence, story);
   if (!fact || story.lead || /\b(?:19|20)\d\d\b/.test(fact)) return fact;
   const when = (RUNNING_TOTAL.test(form) && 'as of') || (EVENT.test(form) && 'reported');
-  return when ? fact.replace(/\.([”"’]?)$/, `$1 (${when} ${story.month}).`) : fact;
+  return when
+    ? capitalise(fact.replace(/^(?:Currently|Presently|At present), /, '')).replace(
+        /\.([”"’]?)$/,
+        `$1 (${when} ${story.month}).`,
+      )
+    : fact;
 }

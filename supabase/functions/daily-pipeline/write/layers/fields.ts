@@ -223,18 +223,52 @@ export const FIELDS: Field[] = [
     what: 'Most research in India is paid for by the government, through national laboratories, autonomous institutes and grants to universities.',
     why: 'A single study is evidence rather than settled fact, and its use in policy or industry depends on further work that confirms it.',
   },
+  {
+    cues: 'Bill, legislation',
+    what: 'A Bill becomes an Act only after both Houses of Parliament pass it in the same form and the President assents.',
+    why: 'Even then most Acts take effect on a date that the government notifies, and rely on rules that it makes under them.',
+  },
+  {
+    cues: 'lawyers?, advocates?, bar council, legal education, LLB',
+    what: 'The legal profession is regulated under the Advocates Act by the Bar Council of India and the State Bar Councils.',
+    why: 'The councils enrol and discipline advocates, and the Bar Council of India also sets the standards for law degrees and for professional conduct.',
+  },
+  {
+    cues: 'films?, cinema\\w*, broadcast\\w*, OTT',
+    what: 'Films and broadcasts are protected as free speech, which the State may restrict only on grounds that the Constitution lists.',
+    why: 'Approving films for exhibition is a Union subject, and a film needs a certificate before it can be shown in public.',
+  },
+  {
+    cues: 'urban, cities, municipal\\w*, metro',
+    what: 'Municipalities are the elected bodies of urban self-government, and State laws decide their powers and taxes.',
+    why: 'Cities produce most of India’s output but raise little revenue themselves, so their housing, transport and water depend heavily on central and State schemes.',
+  },
+  {
+    cues: 'minorit(?:y|ies)',
+    what: 'The Constitution protects the right of religious and linguistic minorities to keep their culture and to run their own educational institutions.',
+    why: 'The Centre notifies which religious communities count as minorities at the national level, and its welfare schemes follow that list.',
+  },
+  {
+    cues: 'astronom\\w+, stars?, galax\\w+, telescopes?',
+    what: 'Astronomers learn what distant objects are made of, and how they move, by measuring the light that they give out at different wavelengths.',
+    why: 'India’s observatories, from Hanle in Ladakh to the AstroSat satellite, are publicly funded and shared among its research institutes.',
+  },
+  {
+    cues: 'small (?:firms|businesses|enterprises), M?SMEs?, entrepreneurs?',
+    what: 'Small firms make up almost all of India’s enterprises, and are its largest source of jobs after farming.',
+    why: 'Most stay small for want of credit, equity and assured buyers, so policy offers them guarantees, funds and a share of public purchases.',
+  },
 ];
 
 const CUES = FIELDS.map((field) => ({ field, cue: wordsLike(field.cues, 'gi') }));
 const TITLE_WEIGHT = 3;
 const LEAST_EVIDENCE = 2;
 
-/** The fields that a topic's title and text speak of, the nearest first. */
-export const fieldsOf = (title: string, text: string): Field[] =>
-  CUES.map(({ field, cue }) => ({
+/** The field that a title and a text speak of most, if any. */
+export function fieldOf(title: string, text: string): Field | undefined {
+  const [nearest] = CUES.map(({ field, cue }) => ({
     field,
     evidence: TITLE_WEIGHT * countMatches(title, cue) + countMatches(text, cue),
-  }))
-    .filter(({ evidence }) => evidence >= LEAST_EVIDENCE)
-    .sort((a, b) => b.evidence - a.evidence)
-    .map(({ field }) => field);
+  })).sort((a, b) => b.evidence - a.evidence);
+  return nearest && nearest.evidence >= LEAST_EVIDENCE ? nearest.field : undefined;
+}

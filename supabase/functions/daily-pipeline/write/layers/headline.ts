@@ -38,7 +38,7 @@ function inHeadlineStyle(sentence: string): string {
 
 /** A title that only says that a scheme or law goes on is better as the name alone. */
 const NO_NEWS =
-  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:\S+ ){2,}?\S+?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|is an?) /;
+  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:\S+ ){2,}?\S+?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|aims to|is an?) /;
 const MOST_STOCK_SHARE = 0.55;
 const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
 

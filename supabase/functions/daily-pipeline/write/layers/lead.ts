@@ -14,6 +14,7 @@ import { hasFigureOf, isGenerality, SETS_A_RATE, worthOf } from './worth.ts';
 
 const WORDS = { comfortable: 24, max: 68 };
 const CANDIDATES = 16;
+const NEARLY_AS_GOOD = 2.5;
 const DAYS_STILL_NEWS = 7;
 
 const SAYS_WHAT_IT_IS = /[A-Z)]\w* (?:is an?|was (?:launched|approved)|aims to) /;
@@ -71,7 +72,7 @@ function dated(form: string, { date, month, house, title }: Story): string {
 /** The dated sentences that Read could open with, the best first. */
 export function leadsOf(story: Story): { text: string; sentence?: Sentence }[] {
   if (story.lead) return [{ text: story.lead }];
-  return story.sentences
+  const leads = story.sentences
     .filter(
       (sentence, at) =>
         (at < CANDIDATES || SETS_A_RATE.test(sentence.text)) && !sentence.leansOnPrevious,
@@ -86,4 +87,5 @@ export function leadsOf(story: Story): { text: string; sentence?: Sentence }[] {
     )
     .filter(({ text }) => countWords(text) <= WORDS.max)
     .sort((a, b) => b.worth - a.worth);
+  return leads.filter(({ worth }) => worth >= (leads[0]?.worth ?? 0) - NEARLY_AS_GOOD);
 }

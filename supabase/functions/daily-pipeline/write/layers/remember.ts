@@ -4,15 +4,23 @@ import type { Sentence, Story } from '../story/story.ts';
 import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { clausesOf } from '../text/clauses.ts';
 import { shorterForms } from '../text/shorten.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import { asFact } from './fact.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { withShortForms } from './second-mention.ts';
 import { waffleIn } from './waffle.ts';
-import { figuresIn, isGenerality, saysNothing, substanceIn, worthOf } from './worth.ts';
+import {
+  figuresIn,
+  isGenerality,
+  isProvision,
+  saysNothing,
+  substanceIn,
+  worthOf,
+} from './worth.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { least: 0, ofAnExtraFact: 1.7, ofTheLead: 2, ofBeingRead: 0.6, ofANumeral: 1.6 };
+const WORTH = { least: 0, ofAnExtraFact: 1.7, ofTheLead: 1, ofBeingRead: 0.6, ofANumeral: 1.6 };
 
 /** A fact needs a figure, or else a decision, a rule or a name. */
 function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolean {
@@ -21,7 +29,7 @@ function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolea
   if (figures > 0) return waffle <= Math.min(figures, 1) + 0.7;
   if (!story.label && !sentence.role && isGenerality(form)) return false;
   const isNamed = story.label !== undefined || PROPER_NAME.test(form);
-  const particulars = substanceIn(form) + Number(isNamed) + Number(sentence.role === 'provisions');
+  const particulars = substanceIn(form) + Number(isNamed) + Number(isProvision(form, sentence));
   return waffle < 0.3 + 0.45 * (particulars - Number(sentence.isSpoken));
 }
 
@@ -45,8 +53,11 @@ function spelled(fact: string, { abbreviations, release, law }: Story, read: Rea
   return law ? brief.replace(law.full.slice(4), law.short.slice(4)) : brief;
 }
 
+/** An aim is for Understand. */
+const STATES_AN_AIM = /\b(?:aims? (?:to|at)|seeks to|is expected to)\b/;
+
 const lengthCost = (words: number): number =>
-  0.1 * Math.max(0, words - FACT_WORDS.comfortable) + 0.2 * Math.max(0, words - FACT_WORDS.long);
+  0.14 * Math.max(0, words - FACT_WORDS.comfortable) + 0.2 * Math.max(0, words - FACT_WORDS.long);
 
 function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
   const isLead = sentence === read.used[0] && !story.lead;
@@ -64,12 +75,20 @@ function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
         read,
       );
       const [words, figures] = [countWords(text), /\d/.test(text) ? figuresIn(form) : 0];
-      const merit = worthOf(form, sentence, story) + standing + 0.4 * Math.min(3, figures);
+      const merit =
+        worthOf(form, sentence, story) +
+        standing +
+        0.4 * Math.min(3, figures) +
+        (isLead ? 3 * shareIn(keywords(story.title), keywords(form)) : 0);
       const longest = figures >= 1 && !story.citation ? FACT_WORDS.asLastResort : FACT_WORDS.max;
       if (words < FACT_WORDS.min || words > longest || merit < WORTH.least) return [];
-      const worth = merit - lengthCost(words);
-      const rank = worth + WORTH.ofANumeral * (Number(figures > 0) + Number(/\d/.test(text)));
-      const isTelling = figures > 0 || (sentence.role === 'provisions' && /\d/.test(text));
+      const worth =
+        merit - lengthCost(words) - Number(figures === 0 && !isLead && STATES_AN_AIM.test(form));
+      const rank =
+        worth +
+        WORTH.ofANumeral *
+          (Number(figures > 0 || isProvision(form, sentence)) + Number(/\d/.test(text)));
+      const isTelling = figures > 0 || (isProvision(form, sentence) && /\d/.test(text));
       const isExtra = isTelling && worth >= WORTH.ofAnExtraFact && words <= FACT_WORDS.long + 3;
       const gist = gistOf(form, story.law?.full ?? story.matter);
       return [
@@ -92,19 +111,25 @@ const overlaps = (a: Fact, b: Fact): boolean =>
 const placeOf = ({ isLead, sentence, form }: Fact): number =>
   (isLead ? -1 : sentence.place) + 0.5 * Number(sentence.text.endsWith(form.slice(-20)));
 
-/** Up to six short facts that each stand alone, the news first. `mostWithoutFigure` may lack a numeral. */
-export function writeRemember(story: Story, read: Read, mostWithoutFigure: number): string[] {
+/** How many facts may lack a numeral, and how many may run long. */
+export interface Leeway {
+  withoutFigure: number;
+  tooLong: number;
+}
+
+/** Up to six short facts that each stand alone, the news first. */
+export function writeRemember(story: Story, read: Read, leeway: Leeway): string[] {
   const candidates = story.sentences
     .filter((sentence) => !sentence.isBackground)
     .flatMap((sentence) => candidatesFrom(sentence, story, read))
-    .sort((a, b) => b.rank - a.rank);
+    .sort((a, b) => Number(a.isTooLong) - Number(b.isTooLong) || b.rank - a.rank);
 
   const facts: Fact[] = [];
   for (const fact of candidates) {
+    const taken = [...facts, fact];
     const isAllowed =
-      (/\d/.test(fact.text) ||
-        facts.filter(({ text }) => !/\d/.test(text)).length < mostWithoutFigure) &&
-      !(fact.isTooLong && facts.some(({ isTooLong }) => isTooLong));
+      taken.filter(({ text }) => !/\d/.test(text)).length <= leeway.withoutFigure &&
+      taken.filter(({ isTooLong }) => isTooLong).length <= leeway.tooLong;
     const room = fact.isExtra ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
     if (isAllowed && facts.length < room && !facts.some((other) => overlaps(fact, other)))
       facts.push(fact);

@@ -35,7 +35,7 @@ function explanationsIn(story: Story, read: Read) {
   const suits = (form: string) =>
     countWords(form) <= SENTENCE_WORDS.max &&
     figuresIn(form) < 1 &&
-    !/\d,\d{3}/.test(form) &&
+    !/\d,\d{3}|\b\d{1,3} .*\b\d{1,3} /.test(form) &&
     !saysNothing(form, story) &&
     !PUFFERY.test(form) &&
     waffleIn(form) <= 1.1 &&

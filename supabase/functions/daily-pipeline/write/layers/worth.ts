@@ -11,6 +11,7 @@ import { tellingWordsIn, waffleIn } from './waffle.ts';
 
 const AMOUNT =
   /[₹$][\d,.]+(?: [a-z]+)?|\b(?:[Oo]ne|two|five|ten|thirty|fifty|ninety|twenty-five) (?:lakh|crore|per cent|days)|\d(?:%|:\d\d?(?!\d)| (?:lakh|crore|[mb]illion|trillion|[GM]W|km|tonnes|LMT|MMT|hectares|basis points|(?:working |calendar )?days|months|years)\b)/g;
+const SPAN = /\b(?:last|past) \w+ (?:financial )?years/;
 const PROVISION = /\b(?:[Ss]ection|Article|Entry|Rule|Regulation)s? \d/g;
 const DATED_LAW = /\b(?:Act|Code|Sanhita|Rules|Regulations),? (?:19|20)\d\d/;
 const COUNT = pattern()`(?<![\w.,–-])(?!(?:19|20)\d\d\b)\d[\d,.]*(?<!\.0)(?: (?!${MONTH})[A-Za-z]|(?<=\d{3})\.$)`;
@@ -33,10 +34,12 @@ const OUTLAY = /\b(?:outlay|total (?:\w+ )?cost) of ₹/;
 
 /** How much a text holds that can be learnt by heart. An amount counts as 1. */
 export const figuresIn = (text: string): number =>
-  countMatches(text, AMOUNT) +
+  countMatches(text.replace(SPAN, ''), AMOUNT) +
   countMatches(text, PROVISION) +
   0.5 *
-    [COUNT, COUNT_IN_WORDS, DATE_OR_RANK, DATED_LAW].filter((detail) => detail.test(text)).length;
+    [COUNT, COUNT_IN_WORDS, DATE_OR_RANK, DATED_LAW].filter((detail) =>
+      detail.test(text.replace(SPAN, '')),
+    ).length;
 
 export const substanceIn = (text: string): number => Math.min(2, countMatches(text, SUBSTANCE));
 
@@ -53,6 +56,12 @@ export const saysNothing = (text: string, { subjectWords }: Story): boolean =>
 /** It has no figure, names nothing and decides nothing. */
 export const isGenerality = (text: string): boolean =>
   figuresIn(text) === 0 && substanceIn(text) === 0 && !PROPER_NAME.test(text);
+
+const LAW_AT_WORK =
+  /^[^,]*(?:, [^,]*)?\b(?:Bill|Act|Rules|Code|amendments?)(?:,? \d{4},?)? (?:provides? for|proposes to|restricts?|mandates?|empowers?|guarantees?|prohibits?|requires?|replaces?|repeals?|exempts?)\b/;
+
+export const isProvision = (form: string, { role }: Sentence): boolean =>
+  role === 'provisions' || LAW_AT_WORK.test(form);
 
 /** A reply in Parliament adds the figures for the member's own State, which no exam asks. */
 function isLocal(text: string, { house, title }: Story): boolean {
@@ -98,13 +107,13 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
     Math.min(0.8, 3 * shareIn(keywords(form), story.openingWords)) +
     1.3 * Math.min(figures, 1.5) +
     0.7 * substanceIn(form) +
-    1.8 * Number(sentence.role === 'provisions') +
+    1.8 * Number(isProvision(form, sentence)) +
     2 * Number(sentence.isKey || DECIDES.test(form) || hasFigureOf(story.title, form));
   const faults =
     waffleIn(form) +
     3 * Number(!sentence.isKey && saysNothing(form, story)) +
     0.4 * Math.max(0, figures - 6) +
-    0.3 *
+    0.5 *
       Math.min(
         3,
         unexplainedIn(form, story.abbreviations).filter((short) => !story.title.includes(short))

@@ -140,6 +140,8 @@ const STATE = pattern('g')`\b${anyOf(STATES.join(', '))}\b`;
 const WHOLE_COUNTRY = /\b(?:India|country|national(?:ly)?|nationwide|States)\b/;
 const PAST_STATISTIC =
   /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood|rose|grew|fell|increased|declined|climbed|reached|totalled|numbered|amounted)\b.{0,25}\d/;
+const FORECAST =
+  /(?<!\b(?:cost|potential|investment|outlay|reserves?|capacity)\b.*) (?:is|are) (?:estimated|projected|budgeted) (?:at|to (?:grow|be|rise))\b.{0,12}\d/;
 const OWN_PERIOD =
   /\b(?:in|during|for|by|to|on|of|till|until|from|between) (?:\S+ ){0,3}\(?(?:FY ?)?(?:19|20)\d\d\b(?! (?:figure|level|base))|\bFY ?\d\d/i;
 
@@ -147,7 +149,8 @@ const SPAN = /\b(?:[Dd]uring|[Ii]n|[Oo]ver) the (?:last|past|current)\b|^During 
 
 /** "Exports rose to 90 tonnes" is true only of some period. */
 export const lacksItsPeriod = (text: string): boolean =>
-  PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text);
+  (PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text)) ||
+  (FORECAST.test(text) && !/\b20\d\d\b/.test(text));
 
 /** Whether a sentence's figures hold only for a State or a period that was named before it. */
 export function borrowsScope(sentence: string, { before }: Context): boolean {

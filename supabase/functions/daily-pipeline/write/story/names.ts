@@ -58,7 +58,17 @@ function shortNamesIn(text: string, abbreviations: Abbreviations): Name[] {
     const kind = full.split(/[ -]/).map(kindOf).findLast(Boolean);
     const isMentioned = text.includes(full) || pattern()`(?<![\w-])${short}(?![\w-])`.test(text);
     return kind && isMentioned && !NOT_A_NAME.test(full) && !BODY.test(full)
-      ? [{ kind, text: kind === 'Scheme' ? short : `the ${short}` }]
+      ? [
+          {
+            kind,
+            text:
+              full.split(' ').length <= 3
+                ? `the ${full}`
+                : kind === 'Scheme'
+                  ? short
+                  : `the ${short}`,
+          },
+        ]
       : [];
   });
 }

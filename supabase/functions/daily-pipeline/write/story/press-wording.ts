@@ -18,6 +18,7 @@ const PLAIN_WORDS: Rewrite[] = [
     /\b([Tt])his (category|component|module)\b(?<=\2 (?:of|called|named) (“[^”]{3,40}”)[^“]{0,600})/g,
     '$1he $3 $2',
   ],
+  [/(?<=\d{4}\)) (?=(?:Over|More than|Nearly) [\d₹])/g, '. '],
   [/, as (?:amended(?: from time to time)?|applicable)(?:,|(?=\.))/g, ''],
   [
     /(?<=under )the powers conferred (?:by|under) (?:(?:sub-section|clause) \(\w+\) (?:of|and) )*/g,
@@ -39,7 +40,7 @@ function budgetNamedIn(text: string): Rewrite[] {
   return year && others.length === 0
     ? [
         [
-          /(?<=(?:^|\. )The )(?:Union )?Budget(?= (?:also |further )?(?:has|\w+s) )/g,
+          /(?<=(?:^|\. )The |, the )(?:Union )?Budget(?= (?:also |further )?(?:has|\w+s) )/g,
           `Budget ${year}`,
         ],
       ]
@@ -63,6 +64,20 @@ function partiesNamedIn(title: string): Rewrite[] {
     : [];
 }
 
+const DEFINED_PARTY = /((?:[A-Z\d][\w.&-]* ){1,8})\((Target|Acquirer|Seller)\)/g;
+
+/** A merger notice calls each company by its part in the deal. */
+function companiesNamedIn(text: string): Rewrite[] {
+  const parties = new Map(
+    [...text.matchAll(DEFINED_PARTY)].map(([, name = '', part]) => [part, name.trim()]),
+  );
+  return [...parties].flatMap(([part, name]): Rewrite[] => [
+    [new RegExp(` \\(${part}\\)`, 'g'), ''],
+    [new RegExp(`\\b(?:[Tt]he )?${part}\\b(?! [A-Z\\d])`, 'g'), name],
+    [/\bProposed (?:Combination|Transaction)\b/gi, 'deal'],
+  ]);
+}
+
 /** The rewrites that let a press release's sentences be read one at a time. */
 export const wordingFor = ({ title, text }: Release): Rewrite[] => [
   ...BREAKDOWNS,
@@ -70,4 +85,5 @@ export const wordingFor = ({ title, text }: Release): Rewrite[] => [
   ...PLAIN_WORDS,
   ...budgetNamedIn(`${title} ${text}`),
   ...partiesNamedIn(title),
+  ...companiesNamedIn(text),
 ];

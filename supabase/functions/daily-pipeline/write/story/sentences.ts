@@ -137,7 +137,7 @@ export function sentencesOf(
       const text = withNames(inContext, context);
       const leans =
         place > 1 &&
-        (leansOnPrevious(text) ||
+        (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
           /^(?:However|Similar)/.test(original) ||
           borrowsScope(text, context));
       isSpoken ||= claim !== undefined && !isReply;

@@ -71,11 +71,11 @@ export function storyOf(release: Release): Story {
 
 const PLACES_PER_RELEASE = 1000;
 
-/** A story with the sentences of its other releases after its own. A rule reissued for another kind of lender is no such release. */
+/** A story with the sentences of its other releases after its own. A rule reissued for another kind of lender, or a like deal between other firms, is no such release. */
 export function withTellings(story: Story, others: Story[]): Story {
   if (story.label) return story;
-  const more = others.flatMap(({ sentences, label }, at) =>
-    label
+  const more = others.flatMap(({ sentences, label, matter = '' }, at) =>
+    label || !story.release.text.toLowerCase().includes(matter.toLowerCase().replace(/ .*/, ''))
       ? []
       : sentences.map((sentence) => ({
           ...sentence,

@@ -7,14 +7,14 @@ import { withoutDignitaries, withoutPraise } from '../text/plain-voice.ts';
 import { inSentenceCase } from '../text/sentence-case.ts';
 import { capitalise } from '../text/words.ts';
 
-export const TITLE_CHARACTERS = { min: 34, best: 90, long: 115 };
+export const TITLE_CHARACTERS = { min: 30, best: 90, long: 115 };
 
 const FRAMES: Rewrite[] = [
   [
     /^(?:parliament question|press (?:release|note|communique)(?: o[fn])?|english (?:rendering|translation) of)\s*[:–-]*\s*/i,
     '',
   ],
-  [/ ?\((?:updated|revised)[^()]*\)/gi, ''],
+  [/ ?\((?:updated|revised|target\b|acquirer\b)[^()]*\)/gi, ''],
   // Of a boast and a figure, the figure is the news.
   [/^[^:\d]*\b(?:heights|milestone|boost|push|leap|era)\b[^:\d]*: (?=[A-Z].*\d)/i, ''],
   [/\bMemorandum of Understanding(?: \(MoU\))?/i, 'MoU'],
@@ -28,7 +28,7 @@ const FRAMES: Rewrite[] = [
 /** The places where a long headline can end, the cleanest first. */
 const ENDINGS = [
   /; | \| |\. (?=[A-Z][a-z]+ )(?<![A-Z]\. )/g,
-  /: | [–—-] |—|, (?=[a-z]+(?:s|ing) |as |with )/g,
+  /: | [–—-] |—|, (?=[a-z]+(?:s|ing) |as |with |compared )/g,
   pattern(
     'g',
   )` ${anyOf(`to (?:strengthen|boost|promote|enhance|support|ensure|improve|advance|accelerate|drive|enable|facilitate|provide|expand|build),
@@ -68,6 +68,8 @@ function shortened(title: string): string {
     within(TITLE_CHARACTERS.long, rough) ??
     within(TITLE_MAX_CHARACTERS, rough) ??
     title
+      .slice(0, TITLE_CHARACTERS.long)
+      .replace(/(.*) (?:of|and|in|for|by|to|with|through) .*/, '$1')
   );
 }
 

@@ -17,7 +17,7 @@ const VERBS =
   reduce refer reflect register regulate reiterate reject release remain remove replace report represent require restore restrict retain reveal
   review revise rise rule run sanction say secure seek serve set show sign simplify span specify stand start state stay stipulate
   strengthen strike submit suggest supply support surge take target total touch track train transfer treat undertake unveil uphold use
-  attain chart counter derive distribute earmark enact enforce enrol equip feature formulate fund function install manage manufacture mobilise oversee prepare procure
+  attain chart counter derive distribute earmark enact encompass enforce enrol equip feature formulate fund function install manage manufacture mobilise oversee prepare procure
   repeal resolve save select shift supplement surpass test utilise utilize
   violate visit vote welcome widen win witness work`.split(/\s+/);
 
@@ -84,7 +84,7 @@ export function isWholeSentence(text: string): boolean {
   return (
     (ACTIVE_PAST_VERB.test(mainClause) && !/^[\d₹]/.test(text)) ||
     hasUnlistedVerb(text) ||
-    VERB_AFTER_CLAUSE.test(text)
+    VERB_AFTER_CLAUSE.test(text.replace(/,(?= \d{4}\b)/g, ''))
   );
 }
 

@@ -31,6 +31,7 @@ function continues(previous: string, line: string, isWrapped: boolean): boolean 
   if (SENTENCE_END.test(previous))
     return /^[a-z]/.test(line) || (isWrapped && previous.endsWith('.'));
   if (/^[a-z(]/.test(line) || (isWrapped && previous.length >= PDF_LINE.shortest)) return true;
+  if (/^[a-z]/.test(previous) && /^[‘“]/.test(line)) return true;
   const lastWord = previous.split(' ').at(-1) ?? '';
   if (isFunctionWord(lastWord) || /[,.(&“‘₹–-]$|^Shri$/.test(lastWord)) return true;
   return (
@@ -64,7 +65,7 @@ export const isHeading = (paragraph: string): boolean =>
 const TITLE_WORDS =
   /(?!(?:The|An?|In|On|Under|As|By|For|From|With|At|Since|During|After|Through|Till|Of|Out|Across|To) )[A-Z]\S*(?<!,) (?:(?:[A-Z(]\S*(?<!,)|of|for|and|to|in|on|the|&) ){0,10}?/;
 /** A heading that lost its line break shows by the start of a sentence in mid-sentence. */
-const GLUED_HEADING = pattern()`^${TITLE_WORDS}(?<! (?:of|for|and|to|in|on|the|&) )(?:[–-] ?(?=[A-Z][a-z]+ (?!(?:is|was|has|scheme|and|for)\b)[a-z]+ [a-z]|(?:The|Although|In|Under) )|(?=(?:The|This|These|Both|Since|Under|Launched) |(?:An?|In|To|It|As|Over|With) [a-z\d](?<!(?:Part|Group|Grade|Category|Class|Schedule|Form|Vitamin) A .))|(?<=(?:\)|Programme|Scheme|Mission|Yojana) )(?=(?!(?:19|20)\d\d|\d\.0)[\d₹][\d,.]* [a-z]))`;
+const GLUED_HEADING = pattern()`^${TITLE_WORDS}(?<! (?:of|for|and|to|in|on|the|&) )(?:[–-] ?(?=[A-Z][a-z]+ (?!(?:is|was|has|scheme|and|for)\b)[a-z]+ [a-z]|(?:The|Although|In|Under) )|(?=(?:The|This|These|Both|India and(?= [A-Z]\w+ \w+ed )|Since|Under|Launched) |(?:An?|In|To|It|As|Over|With) [a-z\d](?<!(?:Part|Group|Grade|Category|Class|Schedule|Form|Vitamin) A .))|(?<=(?:\)|Programme|Scheme|Mission|Yojana) )(?=(?!(?:19|20)\d\d|\d\.0)[\d₹][\d,.]* [a-z]))`;
 
 /** The "Heading: " that a sentence starts with. Empty when it has none. */
 export function runInHeadingOf(

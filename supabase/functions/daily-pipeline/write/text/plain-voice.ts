@@ -45,7 +45,7 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, Friends, Pursuant thereto, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
+  Yes, Friends, As per (?:the )?available information, Pursuant thereto, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
   (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
@@ -101,7 +101,10 @@ const ORNAMENTS: Rewrite[] = [
   ...PRAISING_WORDS,
   [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [/\b(has|have) further\b/, '$1'],
-  [/ further(?= (?:held|proposes|provides|noted|clarified|directed|observed|states))/, ''],
+  [
+    / further(?= (?:held|recommends|notes|proposes|provides|noted|clarified|directed|observed|states))/,
+    '',
+  ],
   [/ on behalf of the [\w. ]{0,20}people of India/, ''],
   [
     / at (?:around |about )?\d{4} hrs|\bDepartment[- ][Rr]elated (?=Parl)| recently(?=.* on \d+ \w+ \d{4})| in turn(?= has)|(?<=\d) number of/g,
@@ -120,7 +123,12 @@ const ORNAMENTS: Rewrite[] = [
     ' $1ed ',
   ],
   [/(?<=^(?:To|In|Keeping|With) [^,]*[a-z], )(?=Ministry of |Government (?:has|is) )/, 'the '],
-  [/ therefore(?= [a-z])/, ''],
+  [/,? (?:therefore|accordingly),(?= [a-z])| therefore(?= [a-z])/, ''],
+  [/\bis of the (?:considered )?(?:view|opinion) that/, 'holds that'],
+  [
+    /^At the invitation of .{0,120}?, Narendra Modi, Prime Minister of (?:the Republic of )?India,/,
+    'Prime Minister Narendra Modi',
+  ],
   [/presented\/laid/, 'presented'],
   [/(?<=\w), GoI\b|^The (?=India['’]s |Mission [A-Z])/g, ''],
   [/^Total(?:ly)? (?=\d)/, ''],

@@ -39,9 +39,9 @@ const EXAMPLES = / such as (?:[^,\d]+, ){2,}[^,\d]+? and [^,\d]+?(?= (?:for|to) 
 const BRACKETED =
   / \((?:all|an?|which is|formerly|earlier|particularly|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
 
-const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, At the invitation of, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
+const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the |available )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India )`;
 
 export const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',

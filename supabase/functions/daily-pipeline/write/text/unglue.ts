@@ -12,7 +12,7 @@ const NEVER_IN_A_WORD =
 
 const SPACE_AT_PUNCTUATION: Rewrite[] = [
   [
-    /(?<=Pradhan|Mantri|Deendayal|Rashtriya)(?=[A-Z][a-z])|(?<=[a-z]{3})(?=Yojana|Abhiyan|Janjatiya)/g,
+    /(?<=Pradhan|Mantri|Deendayal|Lakhpati|Rashtriya)(?=[A-Z][a-z])|(?<=[a-z]{3})(?=Yojana|Abhiyan|Janjatiya)/g,
     ' ',
   ],
   [/(?<=[a-z]{3}|[\d)%”]|[A-Z]{3}s?)([.?])(?=[A-Z][a-z]|A |[A-Z]{3})/g, '$1 '],
@@ -84,8 +84,8 @@ function splitAtCaseOrDigit(text: string, uses: Uses): string {
 
 /** A page may also set a word's first letter apart, as in "t he". */
 const withFirstLetters = (text: string): string =>
-  text.replace(/(?<=^|\s)([b-zB-HJ-Z]) ([a-z]{2,})\b/g, (apart, letter, rest) =>
-    isEnglishWord(letter + rest) && (/^(?:he|ut)$/.test(rest) || !isEnglishWord(rest))
+  text.replace(/(?<=^|\s)([b-zB-HJ-Z]) ([a-z]{2,}|(?<=b )y)\b/g, (apart, letter, rest) =>
+    isEnglishWord(letter + rest) && (/^(?:he|ut|y)$/.test(rest) || !isEnglishWord(rest))
       ? letter + rest
       : apart,
   );

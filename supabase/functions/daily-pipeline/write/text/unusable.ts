@@ -7,7 +7,7 @@ const SENTENCE_WORDS = { min: 6, max: 95 };
 
 const NOT_FOR_STUDY = {
   unfinished: /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e)\.$/,
-  quotation: /^[“"”][^”"]{60}|[“"][^”"]{160}/,
+  quotation: /[,:] ['‘]The [^'’]*$|^[“"”][^”"]{60}|[“"][^”"]{160}/,
   firstPerson:
     /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|shall|have|would|will|[a-z]+ed)\b/,
   speech:
@@ -24,6 +24,7 @@ const NOT_FOR_STUDY = {
   // A digit or letter cut off from the rest, or an area that has lost its superscript.
   damagedFigure:
     /(?<![\w.,-])\d \d(?!\d{3})|\d, 0\d\d|(?:\b[b-z]|^[B-HJ-Z]) [a-z]{3,}\b(?<!['’.-]\w \w+| [vx] \w+)|\d[.,] \d\d? (?:lakh|crore)|\b(?:area of|covering|spread over) [\d,.]+ km(?! of)\b/,
+  lostUnit: /₹\d[\d,]{4,}\.\d\d (?!lakh|crore|[mb]illion|per|to|and|in)[a-z]/,
   otherScript: /[\u0900-\u0dff]|\p{Extended_Pictographic}/u,
   tableRow:
     /\||(?:(?<!\S)-?\d[\d.,]*%?(?<!,) ){3}|\bS[lr]?\. ?No\b|^(?:Table|Fig(?:ure)?|Note|Source)\b/,
@@ -35,7 +36,7 @@ const NOT_FOR_STUDY = {
     wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following(?! (?:\\w+ )?(?:years?|months?|day)),
     (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,4} (?:below|above)(?! \\S*\\d), the above, above[- ]mentioned,
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
-    available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
+    ^details are, available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
     wordsLike(`graced, dignitaries, congratulat\\w+, thanked(?!.*(?:\\d%|₹)), gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction(?!.*\\d)|appreciation), complimented, presided over, (?:was|were) accorded,
