@@ -93,7 +93,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
       const { examId } = placement;
       const sample = sampleFor(examId);
       if (!sample) return [];
-      const whyAngle = writeAngle(placement, { story, facts, terms }, sample);
+      const whyAngle = writeAngle(placement, { story: { ...story, title }, facts, terms }, sample);
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

@@ -26,14 +26,14 @@ const MEASURE = pattern()`${HEDGE}${NUMBER}(?:%| (?:[GM]W|km|tonnes|LMT|MMT|hect
 const VALUE = pattern()`(?<value>${MONEY}|${MEASURE}|${HEDGE}${PERIOD})(?![\d–-]|[.,]\d| to [₹\d])`;
 const WHEN = pattern()`(?<value>${FULL_DATE}|(?:${MONTH} )?(?:19|20)\d\d(?:[–-]\d\d)?)\b`;
 const WORD =
-  /(?!(?:the|an?|of|in|to|for|and|with|its|by|at|on|from|has|have|is|are|was|were|that|which|under|or|as|be|been|shall|will|may|their|this|such|any|all|no|over|about|per|lakh|crore|[mb]illion|India|country|s|\w+(?<!install|regist.r|estimat|approv)ed|\w+(?<!manufactur|lend|process|generat|borrow|work)ing|increase|reduce|enhance|provides?|extend|accept|maintain|raise|boost|receive)\b)(?<![\w’'-])(?:[a-z][a-z-]+|[A-Z]{3,4})/;
+  /(?!(?:the|an?|of|in|to|for|and|with|its|by|at|on|from|has|have|is|are|was|were|that|which|under|or|as|be|been|shall|will|may|their|this|such|any|all|no|over|about|per|lakh|crore|[mb]illion|India|country|\w*(?<!s|ic|service|good|custom)s|\w+(?<!install|regist.r|estimat|approv)ed|\w+(?<!manufactur|lend|process|generat|borrow|work)ing|increase|reduce|enhance|provides?|extend|accept|maintain|raise|boost|receive)\b)(?<![\w’'-])(?:[a-z][a-z-]+|[A-Z]{3,6})/;
 const QUANTITY =
   anyOf(`outlay, corpus, cost, allocation, budget, target, limit, ceiling, threshold, grant, subsidy, subvention, assistance, incentive, pension, cover, coverage,
-  capacity, net[ -]worth, tenure, tenor, (?<=maturity |lock-in )period, penalty, fine, fee, growth, investment, share, rate, ratio, size, turnover, income, area, length, production, exports, imports, deficit, inflation`);
+  capacity, net[ -]worth, tenure, tenor, (?<=maturity |lock-in )period, penalty, fine, fee, growth, investment, share, rate, ratio, size, turnover, income, area, length, production, exports, imports, deficit, inflation, shareholding, stake, tax, duty, tariff, weight, commission, output, reserves`);
 /** "Rate" or "limit" says little without the word before it. */
 const NAMED_QUANTITY = pattern()`(?:${WORD} ){1,2}${QUANTITY}(?! ${QUANTITY})|outlay|corpus|allocation|exports|imports|inflation|subsidy|penalty|investment(?! [a-z]+s)|target`;
 const COUNTED = anyOf(
-  'beneficiaries, farmers, households, families, districts, villages, cities, towns, countries, projects, houses, accounts, transactions, startups, centres, courts, species, sites, societies, members, Bills, sectors, schools, cases',
+  'beneficiaries, farmers, households, families, districts, villages, cities, towns, countries, projects, houses, accounts, transactions, startups, centres, courts, species, sites, societies, members, Bills, sectors, schools, cases, enterprises, jobs, users, workers, students, sellers, phases',
 );
 const EMPTY_WORD =
   /\b(?:total|overall|positive|financial(?= outlay)|estimated|approved(?= outlay)|record|strong|stellar|key|present|robust|healthy|impressive|significant) /g;
@@ -62,7 +62,20 @@ const DETAILS: [RegExp, name: string][] = [
     'the time allowed to $<what>',
   ],
   [pattern('g')`\b(?:shall|must)\b[^.]*? within (?<value>${PERIOD})`, 'the time limit'],
-  [pattern('g')`\b(?:not exceed|capped at)(?: \w+ for)? ${VALUE}`, 'the ceiling'],
+  [pattern('g')`\b(?:has|given|allows|later than) (?<value>${PERIOD})`, 'the time limit'],
+  [
+    pattern(
+      'g',
+    )`\b(?:until|(?:shall|must) [^.]* by|(?:extend|defer)\w* [^.]* (?:to|till)) (?<value>${FULL_DATE})`,
+    'the deadline',
+  ],
+  [pattern('g')`\bat least ${VALUE}`, 'the minimum'],
+  [
+    pattern(
+      'g',
+    )`\b(?:not exceed|not? more than|at most|as much as|capped at)(?: \w+ for)? ${VALUE}`,
+    'the ceiling',
+  ],
   [
     pattern('g')`\b(?<what>loan|deposit|grant|subsidy)s? (?:of )?up to (?<value>${MONEY})`,
     'the $<what> limit',
@@ -91,7 +104,7 @@ const DETAILS: [RegExp, name: string][] = [
     pattern('g')`\b(?:takes effect|into (?:force|effect)|effective) (?:on|from) ${WHEN}`,
     'the starting date',
   ],
-  [pattern('g')`\b[Ll]aunched (?:in|on) ${WHEN}`, 'the launch date'],
+  [pattern('g')`\b[Ll]aunched (?:under [^,]{3,50}? )?(?:in|on) ${WHEN}`, 'the launch date'],
   [pattern('g')`\bapproved (?:by the \w+ )?(?:in|on) ${WHEN}`, 'the date of approval'],
   [
     /\bIndia\b[^,]{0,40}\b(?<value>(?:second|third|fourth|fifth|sixth)[ -]largest)/g,
@@ -107,6 +120,10 @@ const DETAILS: [RegExp, name: string][] = [
   [/(?<!powers under .*)\b(?<value>[Ss]ection \d+[A-Z]*(?:\(\w+\))*)/g, 'the section that applies'],
   [/(?<!powers )\bunder the (?<value>[A-Z][\w ()]{3,60} Act)\b/g, 'the parent Act'],
   [/\b\d[:-]\d(?= majority)|(?<=majority of )\d:\d/g, 'how the bench divided'],
+  [
+    /\b(?<value>(?:Ministry|Department) of [\w ]+?) (?:is|has been) implementing/g,
+    'the ministry in charge',
+  ],
   [/\b(?<value>overruled)\b/g, 'the precedent overruled'],
 ];
 
@@ -131,7 +148,7 @@ const LOOSE_DETAILS: typeof DETAILS = [
   ],
   [
     pattern(
-      'g',
+      'gi',
     )`(?<=^|[a-z,] )(?!(?:19|20)\d\d )(?<value>${NUMBER}) (?<what>(?:${WORD} )?${COUNTED})\b`,
     'the number of $<what>',
   ],
@@ -140,9 +157,9 @@ const LOOSE_DETAILS: typeof DETAILS = [
 const CHANGE = pattern()`\b(${NAMED_QUANTITY})\b(?:(?!${QUANTITY})[^.;\d]){0,60}?\b(?:increas|rais|reduc|ris|rose|grew|grown|fell|fallen|declin|enhanc|revis|cut)\w*(?: \w+ly| by [\w ]{3,20})? from (?:just |about |around )?((?:₹|US\$)?${NUMBER}(?:%| [A-Za-z]+)??(?: in (?:FY ?)?\d{4}(?:[–-]\d+)?)?) to `;
 
 /** The figures that the news replaces, as in "turnover limit (₹90 crore)". */
-export const earlierFiguresIn = (facts: string[]): string[] =>
+export const earlierFiguresIn = (facts: string[], story: Story): string[] =>
   facts.flatMap((fact) => {
-    const [, what, value] = CHANGE.exec(inMidSentence(claimOf(fact).text)) ?? [];
+    const [, what, value] = CHANGE.exec(inMidSentence(claimOf(fact, story).text)) ?? [];
     return what ? [`${what.replace(EMPTY_WORD, '')} (${value})`] : [];
   });
 
@@ -156,13 +173,10 @@ function sortOf(value: string): Detail['sort'] {
 }
 
 /** The details of a topic's facts, in order. One that belongs to another scheme or to one State says so. */
-export function detailsIn(
-  facts: string[],
-  { title, abbreviations, citation }: Story,
-  subject = '',
-): Detail[] {
+export function detailsIn(facts: string[], story: Story, subject = ''): Detail[] {
+  const { title, abbreviations, citation } = story;
   const details = facts.flatMap((fact) => {
-    const { text } = claimOf(fact);
+    const { text } = claimOf(fact, story);
     const owners = citation
       ? []
       : [
@@ -193,7 +207,8 @@ export function detailsIn(
           sort,
           isExact:
             at < DETAILS.length &&
-            (/ .* /.test(name) || (isOwned && !/growth|share|rat|size|area|limit/.test(name))),
+            ((sort !== 'date' && / .* /.test(name)) ||
+              (isOwned && !/growth|share|rat|size|area|limit/.test(name))),
         };
       }),
     );

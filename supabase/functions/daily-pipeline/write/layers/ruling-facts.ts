@@ -25,15 +25,17 @@ export function withRulingFacts(facts: string[], story: Story, read: Read): stri
         numbersIn(told).isSubsetOf(numbersIn(rule))
       );
     });
-  const keyRules = [...new Set([...read.used, ...story.sentences])].filter(({ isKey }) => isKey);
+  const sentences = [...new Set([...read.used, ...story.sentences])];
+  const keyRules = sentences.filter(({ isKey }) => isKey);
 
   const longRules: string[] = [];
   for (const rule of new Set([
     ...keyRules,
-    ...read.used.filter(({ isBackground }) => !isBackground),
+    ...sentences.filter(({ isBackground }) => !isBackground),
   ])) {
     const isWanted =
-      longRules.length + facts.length < REMEMBER_FACTS.min ||
+      longRules.length + facts.length + (rule.isKey ? 0 : Math.min(2, spareFacts.length)) <
+        REMEMBER_FACTS.min ||
       (longRules.length === 0 && rule.isKey && read.used.includes(rule));
     if (!isWanted || isAmong([...longRules, ...facts], rule.text)) continue;
     const form = shorterForms(rule.text).findLast((short) =>

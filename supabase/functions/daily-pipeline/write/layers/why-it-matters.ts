@@ -18,7 +18,7 @@ interface Topic {
 
 const MOST_DETAILS = 3;
 const COUNT_OF_THINGS =
-  /(?<=^|[a-z,:] )(?!(?:19|20)\d\d )\d[\d,.]* (?:(?!(?:of|to|in|on|for|and|with|by|from|the) )[A-Za-z-]+ ){0,3}?[a-z]{3,}s\b(?<!ss|us|wards|years|days|months)/;
+  /(?<=^|[a-z,:] )(?!(?:19|20)\d\d )\d[\d,.]*(?:% of)? (?:(?!(?:of|to|in|on|for|and|with|by|from|the) )[A-Za-z-]+ ){0,3}?[A-Za-z]{3,}s\b(?<!ss|us|wards)/;
 
 /** What each exam sets, and the sorts of detail that it likes best. */
 const HABITS: Record<ExamId, { sets: string; favours: Detail['sort'][] }> = {
@@ -59,7 +59,7 @@ function trapsAmong(
       ? [`Do not confuse the date of issue (${story.date}) with ${shown(detail)}.`]
       : [];
   });
-  const changes = earlierFiguresIn(facts).map(
+  const changes = earlierFiguresIn(facts, story).map(
     (figure) => `The earlier ${figure} makes a tempting wrong option.`,
   );
   return [...changes, ...pairs, ...ofRulings];
@@ -96,14 +96,25 @@ function nearestSubjectOf({
   return named;
 }
 
-/** A term that is named once in passing would send the reader to the wrong chapter. */
+/** A term that is named once in passing would send the reader to the wrong chapter, and a common one would repeat all day. */
 function pointersFor({ story, facts, terms }: Topic): string[] {
   const texts = [story.title, story.title, story.lead ?? story.sentences[0]?.text ?? '', ...facts];
-  const fewest = isJudgmentSummary(story.release) ? 1 : 2;
-  return terms.flatMap((term) =>
-    term.pointer && texts.filter((text) => nameIn(text, term)).length >= fewest
-      ? [term.pointer]
-      : [],
+  const isCentral = (term: GlossaryEntry) => {
+    const count = texts.filter((text) => nameIn(text, term)).length;
+    if (isJudgmentSummary(story.release)) return count > 0;
+    return term.generic ? nameIn(subjectOf(story) ?? '', term) : count > 1;
+  };
+  return terms.filter(isCentral).flatMap(({ pointer }) => pointer ?? []);
+}
+
+/** The first few names, without one that another makes more exact, and with a shared scheme named once. */
+function inBrief(names: string[]): string {
+  const distinct = [...new Set(names)].filter(
+    (name) => !names.some((other) => other !== name && other.endsWith(name.replace(/^the/, ''))),
+  );
+  return listOf(distinct.slice(0, MOST_DETAILS)).replace(
+    / under (.+?)(?=(?:,| and) the [\w -]+? under \1)/g,
+    '',
   );
 }
 
@@ -134,7 +145,7 @@ export function writeAngle(
   const appeal = ({ sort, isExact }: Detail) =>
     2 * Number(favours.includes(sort)) + Number(isExact);
   const details = detailsIn(facts, story, subject).sort((a, b) => appeal(b) - appeal(a));
-  const likeliest = new Set(
+  const likeliest = inBrief(
     details.map(({ name, sort, value }) =>
       sort === 'provision' && !isAsked(value) ? value : name,
     ),
@@ -146,7 +157,7 @@ export function writeAngle(
     ...(pointer ? [] : ministryTrap(story)),
   ].find((text) => !isAsked(text));
   return [
-    `Under ${paper}, ${sets} on ${subject ?? 'this news'} is likeliest to turn on ${listOf([...likeliest].slice(0, MOST_DETAILS)) || broadlyAsked(topic, isAsked)}.`,
+    `Under ${paper}, ${sets} on ${subject ?? 'this news'} is likeliest to turn on ${likeliest || broadlyAsked(topic, isAsked)}.`,
     trap,
     pointer && `Link it to the static syllabus: ${pointer}`,
   ]

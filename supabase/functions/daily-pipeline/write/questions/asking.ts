@@ -13,21 +13,24 @@ const SIDE_CLAUSE =
   /\b(?:which|who|whose|where|when|if|unless|while|whether|provided|except|but)\b|\([^)]*$|[;:“‘]/i;
 const SUBJECT =
   /(?<opening>(?:(?:As|In|Under|For|During|From)\b[^,]{3,70}, )*)(?<subject>(?:(?!\b(?:that|has|have|had|is|are|was|were|will|shall|may|and the)\b)(?:[^,]|, (?=\d{4})))+?)/;
-const STATES_A_VALUE = pattern()`^${SUBJECT} (?:(?<verb>is|was|are|were)(?: (?<guess>estimated|projected) at)?|shall be|will be|stands at|(?<past>stood at)) $`;
+const STATES_A_VALUE = pattern()`^${SUBJECT} (?:(?<verb>is|was|are|were)(?: (?<guess>estimated|projected) at| a provisional)?|shall be|will be|sta(?:nd|y)s at|(?<past>stood at)) $`;
 const STATES_A_DATE = pattern()`^${SUBJECT},? (?<verb>was|were) (?<done>(?:\w+ed|set up)(?: by the \w+)?) (?<preposition>on|in) $`;
 const ADDS_A_VALUE =
   /^(?<event>.* (?:approved|launched|notified|implemented) .*?),? with an? (?<what>(?:[a-z]+ ){0,2}(?:outlay|corpus|allocation)) of $/;
-const COMPARISON =
-  /^(?: \(Provisional\))?(?:,? (?:as )?(?:compared (?:to|with)|against|up from) .*)?\.$/;
+const HAS_A_VALUE = pattern()`^${SUBJECT} (?:has|(?:shall|will) have) an? (?<what>(?:[a-z-]+ ){0,2}[a-z-]+) of $`;
+/** What may follow a value that is asked for plainly: its period, and a comparison that can go. */
+const AFTER_A_VALUE =
+  /^(?: \(Provisional\))?( (?:in|for|during|by|as o[nf]) [^,]{0,25}?\d{4}(?:[–-]\d+)?)?(?:,? (?:as )?(?:compared (?:to|with)|against|(?:up|down) from) .*)?\.$/;
 const AFTER_PREPOSITION =
   /\b(?:on|in|by|from|till|until|to|at|under|with|within|for|of|since|after) (?:the )?$/;
 
 /** The sentence up to and including its question word, for the gaps that can take one. */
 function withQuestionWord(
-  { kind, answer }: Blank,
+  { kind, answer, wrongOptions }: Blank,
   before: string,
   after: string,
 ): string | undefined {
+  const unit = answer.replace(/^\S+ |s$/g, '');
   const endsPhrase =
     /^(?:\.$| (?:in|on|for|from|to(?= [A-Z]| the)|by|under|across|during|as|at|till|with|before|after)\b)/.test(
       after,
@@ -39,7 +42,11 @@ function withQuestionWord(
       ? `${before}how many`
       : undefined;
   if (kind === 'period' && /\b(?:within|for|least|exceed|every|than|up to) $/.test(before))
-    return `${before}how many ${answer.replace(/^\S+ /, '').replace(/s?$/, 's')}`;
+    return (
+      before +
+      (wrongOptions.every((option) => option.includes(unit)) ? `how many ${unit}s` : 'what period')
+    );
+  if (kind === 'amount' && before.endsWith(' worth ') && endsPhrase) return `${before}how much`;
   if (
     kind === 'amount' &&
     !/\b(?:of|worth|an?|additional|total|amounting to|is|was|be) $/.test(
@@ -72,11 +79,15 @@ function withQuestionWord(
 function turnedRound(blank: Blank): string | undefined {
   const { before, after } = sidesOf(blank);
   const rest = after.replace(/\.$/, '?');
-  const value = COMPARISON.test(after) && STATES_A_VALUE.exec(before)?.groups;
+  const [endsPlainly, period = ''] = AFTER_A_VALUE.exec(after) ?? [];
+  const owned = endsPlainly && HAS_A_VALUE.exec(before)?.groups;
+  if (owned)
+    return `${owned.opening}what is the ${owned.what} of ${inMidSentence(owned.subject ?? '')}${period}?`;
+  const value = endsPlainly && STATES_A_VALUE.exec(before)?.groups;
   if (value) {
     const { opening, subject = '', past, guess, verb = past ? 'was' : 'is' } = value;
     const thing = inMidSentence(subject).replace(/^(?!the |an? |each |every )(?=[a-z])/, 'the ');
-    return `${opening}what ${verb} ${thing}${guess ? ` ${guess} to be` : ''}?`;
+    return `${opening}what ${verb} ${thing}${guess ? ` ${guess} to be` : ''}${period}?`;
   }
   const date = /date|year/.test(blank.kind) && STATES_A_DATE.exec(before)?.groups;
   if (date) {

@@ -61,6 +61,7 @@ const START =
   /(?<![\w.,:/+×=–-]|(?:last|past|next) |\d (?:to|[–-]) |\b(?:one|two|three|four|five|six|seven|eight|nine|ten|\w+teen|\w+ty) \()/;
 const END = /(?![\w/–]|[.,:]\d|-\d|(?<=\d) (?:to|[–-]) ₹?\d)/;
 const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
+const CITED = /\b(?:Article|[Ss]ection|Entry)s? (\d+[A-Z]*(?:\(\w+\))*)/g;
 const NOT_IN_A_NAME =
   /(?<![₹$]|[A-Z][\w.]* (?<!\b(?:Over|About|Around|Nearly|Almost|Approximately|Only|All|Total|With|Of|The) ))/;
 const COUNTED = pattern()`(?= (?!${MONTH}|to |and |of |lakh|crore|[mb]illion)[A-Za-z]|(?<=\d{3}|crore|lakh)(?:\.$| \())`;
@@ -136,7 +137,11 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
   ],
 ];
 
-function figureBlanks(fact: string, publishedOn: string, chance: Chance): Blank[] {
+function figureBlanks(fact: string, { text, publishedAt }: Release, chance: Chance): Blank[] {
+  const publishedOn = publishedAt.slice(0, 10);
+  // Another provision that the release cites may be right too.
+  const isCited = (provision: string) =>
+    [...text.matchAll(CITED)].some(([, cited]) => cited === provision);
   const taken: [from: number, to: number][] = [];
   return FIGURES.flatMap(([kind, figure, scalesFor]) =>
     [...fact.matchAll(figure)].flatMap(({ 0: answer, 1: value = '', index }) => {
@@ -148,7 +153,8 @@ function figureBlanks(fact: string, publishedOn: string, chance: Chance): Blank[
       const scales = scalesFor({ value, after, publishedOn, chance });
       const wrongOptions = neighboursOn(
         scales,
-        (other) => !mentions(fact, asOption(other)),
+        (other) =>
+          !mentions(fact, asOption(other)) && !(kind === 'provision' && isCited(asOption(other))),
         chance,
       ).map(asOption);
       return [{ fact, index, answer, kind, wrongOptions }];
@@ -200,9 +206,9 @@ export function caseBlank(
 }
 
 /** The parts of a fact that could be asked for. Some may lack their three wrong options. */
-export const blanksIn = (fact: string, { text, publishedAt }: Release, chance: Chance): Blank[] => [
-  ...figureBlanks(fact, publishedAt.slice(0, 10), chance),
-  ...nameBlanks(fact, text, chance),
+export const blanksIn = (fact: string, release: Release, chance: Chance): Blank[] => [
+  ...figureBlanks(fact, release, chance),
+  ...nameBlanks(fact, release.text, chance),
 ];
 
 export const filledWith = ({ fact, index, answer }: Blank, text: string): string =>

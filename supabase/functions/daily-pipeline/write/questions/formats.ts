@@ -1,8 +1,9 @@
 import type { Question } from '../../../_shared/study/layers.ts';
 import { isJudgmentSummary } from '../story/judgment.ts';
 import { namesIn } from '../story/names.ts';
+import { unnamedIn } from '../story/references.ts';
 import type { Story } from '../story/story.ts';
-import { inMidSentence, subjectOf, withArticle } from '../story/subject.ts';
+import { inMidSentence, namesAMatter, subjectOf, withArticle } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
@@ -77,14 +78,16 @@ function withSetting(words: string, points: Point[], story: Story): string {
       : `As per the Supreme Court’s judgment in ${source}, ${rest}`;
   }
 
-  const shortNames = title.match(/\b[A-Z][a-z]?[A-Z]\w*(?<=\w{3})/g) ?? [];
+  const shortNames = title.match(/\b[A-Z][a-z]?[A-Z]\w*(?<=\w{3})/g)?.filter(namesAMatter) ?? [];
+  const isDated = points.every((point) => YEAR.test(point.fact) && !point.claim.reported);
   const namesItself = ({ fact, claim }: Point) =>
     !claim.label &&
     (namesIn(fact, abbreviations).length > 0 ||
       /^(?:[^,]*, )?India\b/.test(fact) ||
       shortNames.some((name) => fact.includes(name)) ||
-      subjectWords.intersection(keywords(fact)).size >= Math.min(2, subjectWords.size));
-  const isDated = points.every((point) => YEAR.test(point.fact) && !point.claim.reported);
+      (isDated &&
+        subjectWords.intersection(keywords(fact)).size >= 2 &&
+        unnamedIn(fact).length === 0));
   const isLasting = ({ fact, claim }: Point) =>
     !claim.reported &&
     namesIn(fact, abbreviations).length > 0 &&
@@ -96,12 +99,12 @@ function withSetting(words: string, points: Point[], story: Story): string {
 
   const [label] = points.map(({ claim }) => claim.label);
   const isShared = points.every(({ claim }) => claim.label === label);
-  const subject = label && isShared ? withArticle(label) : subjectOf(story);
+  const subject = label && namesAMatter(label) && isShared ? withArticle(label) : subjectOf(story);
   if (subject && isSafe(subject))
     return `With reference to ${subject}${isDated ? '' : ` (${month})`}, ${rest}`;
   return isSafe(title)
     ? `In the news in ${month}: ${title}.\n${words}`
-    : `As reported in ${month}, ${rest}`;
+    : `${label ? `With reference to ${label} (${month})` : `As reported in ${month}`}, ${rest}`;
 }
 
 /** The size of a bench and the source of a power are always asked in the same way. */
@@ -129,6 +132,7 @@ export function statementsQuestion(pair: Point[], story: Story, chance: Chance):
     const { label } = point.claim;
     const isInSetting =
       !label ||
+      !namesAMatter(label) ||
       story.citation ||
       mentions(subject, label) ||
       pair.every(({ claim }) => claim.label === label);

@@ -25,10 +25,14 @@ export interface Point extends Blank {
 
 const COMFORTABLE_WORDS = 22;
 
-export function claimOf(fact: string): Claim {
-  const [, label, text = fact, reported] =
-    /^(?:([^:]{2,130}): (?=[A-Z\d₹“‘]))?(.*?)(?: \(reported (\w+ \d{4})\))?\.?$/s.exec(fact) ?? [];
-  return { label, text: /[”’"]$/.test(text) && !fact.endsWith('.') ? text : `${text}.`, reported };
+export function claimOf(fact: string, { release }: Story): Claim {
+  const [start = '', label, lastWord, next] =
+    /^([^:]{0,130}?(\S+)): (?=([A-Z\d₹“‘]\w*))/.exec(fact) ?? [];
+  // Some names hold a colon.
+  const isLabelled = label !== undefined && !release.text.includes(`${lastWord}: ${next}`);
+  const [when = '', reported] = / \((?:reported|as of) (\w+ \d{4})\)(?=\.$)/.exec(fact) ?? [];
+  const text = fact.slice(isLabelled ? start.length : 0).replace(when, '');
+  return { text, reported, label: isLabelled ? label : undefined };
 }
 
 /** An answer that the rest of the sentence restates, adds up, lists or dates. */

@@ -4,6 +4,8 @@ import { briefFor, releaseWith, sampleReleases } from '../test-releases.ts';
 import { asked } from './asking.ts';
 import { blanksIn, filledWith } from './blanks.ts';
 import { chanceFrom } from './chance.ts';
+import { pairAmong } from './pairs.ts';
+import { claimOf } from './points.ts';
 import { reversalIn } from './reversals.ts';
 
 // A release's address seeds its questions, so each copy of the samples is a new draw.
@@ -161,7 +163,10 @@ Deno.test('a fact becomes a direct question where its shape allows one', () => {
       'If a key is lost for _____, the bank shall act.',
     ],
   ]) {
-    assert.equal(asked({ fact, answer, kind, index: fact.indexOf(answer) }), stem);
+    assert.equal(
+      asked({ fact, answer, kind, index: fact.indexOf(answer), wrongOptions: [] }),
+      stem,
+    );
   }
 });
 
@@ -210,4 +215,41 @@ Deno.test('the business of a meeting is not asked while there are main facts', a
   );
   for (const topic of await draws({ text }))
     assert.ok(!topic.questions.map(answerOf).includes('640'));
+});
+
+Deno.test('a statement with "over" is made false only by a far larger figure', () => {
+  const pointFor = (fact, answer, wrongOptions) => ({
+    fact,
+    answer,
+    wrongOptions,
+    index: fact.indexOf(answer),
+    kind: 'number',
+    weight: 1,
+    claim: { text: fact },
+  });
+  const [bounded] = pairAmong([
+    pointFor('HARIT has dug over 500 ponds.', '500', ['400', '550', '750']),
+    pointFor('HARIT runs in 14 districts.', '14', ['10', '12', '16']),
+  ]);
+  assert.deepEqual(bounded.wrongOptions, ['750']);
+});
+
+Deno.test('a provision that the release cites is never a wrong option', () => {
+  const release = releaseWith({ text: 'The ban offends Article 14. It also offends Article 15.' });
+  const options = Array.from({ length: 20 }, (_, seed) =>
+    blanksIn('The ban offends Article 14.', release, chanceFrom(`${seed}`)).flatMap(
+      ({ wrongOptions }) => wrongOptions,
+    ),
+  ).flat();
+  assert.ok(options.includes('16') && !options.includes('15'));
+});
+
+Deno.test('a label leaves a claim, but the colon in a name stays', () => {
+  const story = { release: releaseWith({ text: 'Work under PM Talab: Har Gaon goes on.' }) };
+  assert.deepEqual(claimOf('HARIT: 90 ponds have been dug (as of May 2026).', story), {
+    label: 'HARIT',
+    text: '90 ponds have been dug.',
+    reported: 'May 2026',
+  });
+  assert.equal(claimOf('Under PM Talab: Har Gaon, 90 ponds were dug.', story).label, undefined);
 });

@@ -1,11 +1,9 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
-import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
 import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
 import { introduce, isFamiliar } from '../text/abbreviations.ts';
-import { wordsLike } from '../text/patterns.ts';
-import { type Blank, caseBlank, sidesOf } from './blanks.ts';
+import { type Blank, caseBlank } from './blanks.ts';
 import { type Chance, chanceFrom } from './chance.ts';
 import {
   headlineTells,
@@ -15,6 +13,7 @@ import {
   tells,
   termQuestion,
 } from './formats.ts';
+import { pairAmong } from './pairs.ts';
 import { type Claim, claimOf, isFair, type Point, pointOf, pointsIn } from './points.ts';
 import { reversalIn } from './reversals.ts';
 import { definitionBlank, fullFormBlank, meaningBlank, properNameBlanks } from './terms.ts';
@@ -28,42 +27,21 @@ interface Taught {
 
 const QUESTIONS = { least: 2, few: 3, enough: 4, most: 5 };
 
-/** "Over 40" is still true when the source says "over 50", so it makes no false statement. */
-const BOUND = wordsLike(
-  '(?:over|than|above|below|least|most|up to|within|nearly|about|around|approximately|almost|exceed\\w*|cross\\w*|surpass\\w*|by|before|after|since) $',
-);
-/** A rule sets its bound exactly, so another bound misstates it. */
-const RULE = wordsLike('shall, must', '');
-
 /** Read's main sentences may be too long for facts, and still hold the figure that matters. */
-function claimsOf({ facts, read }: Taught, { lead }: Story): Claim[] {
+function claimsOf({ facts, read }: Taught, story: Story): Claim[] {
+  const { lead } = story;
   const main = read.used.filter(
     (sentence, at) =>
-      (sentence.isKey || (at === 0 && !lead)) &&
+      (sentence.isKey ||
+        (lead ? !sentence.isBackground || sentence.text.includes('its powers under') : at === 0)) &&
       !sentence.leansOnPrevious &&
       read.text.includes(sentence.text.slice(-30, -1)),
   );
   return [
-    ...facts.map(claimOf),
+    ...facts.map((fact) => claimOf(fact, story)),
     ...main.map(({ text }) => ({ text })),
     ...(lead ? [{ text: lead }] : []),
   ];
-}
-
-/** The two points that make the best short statements, neither of which settles the other. */
-function pairAmong(points: Point[]): Point[] | undefined {
-  const appeal = ({ weight, fact }: Point) => weight - 0.2 * Math.max(0, countWords(fact) - 16);
-  const ranked = points
-    .filter(
-      (point) =>
-        point.weight >= 0 &&
-        (!BOUND.test(sidesOf(point).before) || RULE.test(sidesOf(point).before)),
-    )
-    .sort((a, b) => appeal(b) - appeal(a));
-  return ranked
-    .flatMap((first, at) => ranked.slice(at + 1).map((second) => [first, second] as const))
-    .find(([a, b]) => a.claim.text !== b.claim.text && !tells(a.fact, b) && !tells(b.fact, a))
-    ?.slice();
 }
 
 /** Questions on names and terms, for a topic that is short of figures. Each kind is made only if needed. */

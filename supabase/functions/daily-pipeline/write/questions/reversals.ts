@@ -5,7 +5,7 @@ const OPPOSITES =
   `shall not be/shall be, shall not apply/shall apply, shall not/may, must not/may, should not/should, could not/could, cannot/can, is not/is, are not/are, was not/was, were not/were, will not/will,
   does not violate/violates, does not apply/applies, unconstitutional/constitutionally valid, struck down/upheld,
   overruled/affirmed, mandatory/optional, voluntary/compulsory, ineligible/eligible, minimum/maximum, at least/at most,
-  Central Sector Scheme/Centrally Sponsored Scheme, need not/must, permitted/forbidden, exempt from/subject to`
+  Central Sector Scheme/Centrally Sponsored Scheme, need not/must, illegal/lawful, insufficient/sufficient, permitted/forbidden, exempt from/subject to`
     .split(/,\s+/)
     .map((pair) => pair.split('/'));
 
@@ -24,7 +24,7 @@ const SIDE_CLAUSE =
 
 /** The word on which a rule or a holding turns, for facts that have no figure to change. */
 export function reversalIn(fact: string, isRule = false): Blank | undefined {
-  const isHolding = /\b(?:held|ruled|found|clarified) that\b/.test(fact);
+  const isHolding = /\b(?:held|ruled|found|clarified|observed|noted) that\b/.test(fact);
   const [first] = [...REVERSALS]
     .filter(
       ([word]) => isHolding || !COMMON_VERB.test(word) || (isRule && /will|should|may/.test(word)),
@@ -41,6 +41,7 @@ export function reversalIn(fact: string, isRule = false): Blank | undefined {
   const isUnsafe =
     SIDE_CLAUSE.test(fact.slice(0, index).replace(/\([^()]*\)/g, '')) ||
     /\ban? $/.test(fact.slice(0, index)) ||
-    /^ (?:no|not|only|neither|also|now|\w+ and)\b/.test(fact.slice(index + answer.length));
+    /^ (?:no|not|only|neither|also|now)\b/.test(fact.slice(index + answer.length)) ||
+    /^(?:is|are|was|were) \w+ and /.test(fact.slice(index));
   return isUnsafe ? undefined : { fact, index, answer, kind: 'words', wrongOptions: [opposite] };
 }

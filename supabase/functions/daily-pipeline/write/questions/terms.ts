@@ -4,6 +4,7 @@ import { type Blank, sidesOf } from './blanks.ts';
 import type { Chance } from './chance.ts';
 
 const NEAREST_TERMS = 6;
+const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
 const SORTS = [
   /\b(?:Act|(?<=Bankruptcy |Penal |Civil )Code|Code (?:on|of)|Sanhita|Adhiniyam|Rules|Regulations)\b/,
   /\b(?:Yojana|Mission|Scheme|Programme|Abhiyan)\b|^PM\b/,
@@ -13,6 +14,10 @@ const SORTS = [
 
 const sortOf = (name: string) => SORTS.find((sort) => sort.test(name.replace(/ \(\w+\)$/, '')));
 const usualName = ({ names }: GlossaryEntry): string => names[0] ?? '';
+
+const fullName = (entry: GlossaryEntry): string =>
+  entry.what.match(PROPER_NAME)?.find((name) => name.includes(usualName(entry))) ??
+  usualName(entry);
 
 /** Three of the entries that are closest in meaning to a text. */
 function nearest(entries: GlossaryEntry[], text: string, chance: Chance): GlossaryEntry[] {
@@ -34,7 +39,9 @@ function rivalsOf(answer: string, fact: string, known: string, chance: Chance): 
   const rivals = GLOSSARY.filter(
     (entry) => sort && sortOf(usualName(entry)) === sort && !entry.names.some(mayBeRight),
   );
-  return nearest(rivals, fact, chance).map(usualName);
+  // A full official name would stand out among short ones.
+  const isUsual = GLOSSARY.some((entry) => usualName(entry) === answer);
+  return nearest(rivals, fact, chance).map(isUsual ? usualName : fullName);
 }
 
 /** A blank for a name, unless the rest of the sentence echoes it. */
@@ -102,8 +109,6 @@ export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | unde
     wrongOptions,
   };
 }
-
-const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
 
 /** Asks for a law or scheme that a fact names. */
 export const properNameBlanks = (

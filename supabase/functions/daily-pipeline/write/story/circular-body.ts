@@ -8,6 +8,7 @@ const SALUTATION = /^[^]{0,2000}?\b(?:Dear )?(?:Madam|Sir)s?\b[ /,](?:\s|[/,]|De
 const SIGNATURE = /^Yours (?:faithfully|sincerely)|^\(?(?:Chief |Deputy )?General Manager/im;
 /** A covering letter may carry the rulebook itself. Any other annex is a form, or sets old rules beside new. */
 const ENCLOSED_RULEBOOK = /^\W*(?:\w{1,2}\W+)?Short title\b/im;
+const ENCLOSES_RULEBOOK = /\bguidelines\b[^.]{0,30} are enclosed/;
 
 const PAGE_MATTER: Rewrite[] = [
   // A footnote runs from its number, alone on a line, to the foot of the page.
@@ -30,15 +31,16 @@ const PAGE_MATTER: Rewrite[] = [
 function withoutCoveringMatter(text: string): string {
   const [letter = '', ...rest] = text.replace(SALUTATION, '').split(SIGNATURE);
   const enclosure = rest.join('');
-  const start = enclosure.search(ENCLOSED_RULEBOOK);
+  const start = ENCLOSES_RULEBOOK.test(letter) ? 0 : enclosure.search(ENCLOSED_RULEBOOK);
   return start < 0 ? letter : `${letter}\n${enclosure.slice(start)}`;
 }
 
 const EDIT =
-  /\b(?:shall|stands?|is|are) (?:be |stand |hereby )?(?:partially )?(?:substituted|inserted|added|replaced|amended|modified|revised|deleted|omitted|repealed)\b/;
+  /\b(?:shall|stands?|is|are) (?:be |stand |hereby )?(?:partially )?(?:substituted|inserted|added|replaced|amended|modified|revised|deleted|omitted|repealed|come into)\b/;
 /** Struck-out words lose their line in plain text, so a partial edit reads as old and new at once. */
+const PARTIAL_EDIT = /\bpartially modified\b(?!.*\b(?:insertion|adding)\b)/;
 const OPENS_OLD_WORDING =
-  /\bpartially modified\b|\b(?:deleted|omitted|repealed|withdrawn|(?<!and |to |be |shall |now )reads? as (?:under|follows)|(?:was|were) (?:mandated|specified|prescribed|advised)|(?:states|provides|stated|specifies|stipulates) (?:that|as \w+|the following.*))\W*:$/;
+  /\b(?:deleted|omitted|repealed|withdrawn|(?<!and |to |be |shall |now )reads? as (?:under|follows)|(?:was|were) (?:mandated|specified|prescribed|advised)|(?:states|provides|stated|specifies|stipulates) (?:that|as \w+|the following.*))\W*:$/;
 const NEW_WORDING =
   /(?:substituted|inserted|added|replaced|amended|modified|^Para\w* [\d.]+)[^:“]{0,80}: ?[“"‘](.{40,})$|“(.{80,})” shall be (?:inserted|added)/;
 const OWN_NUMBER = /^(?:\(?\d+[A-Z]*(?:\.\d+)*[.)] ?|\(\w{1,4}\) ?)+/;
@@ -48,8 +50,8 @@ function withNewWording(paragraphs: Paragraph[]): Paragraph[] {
   let oldWording: 'next' | 'listed' | 'quoted' | undefined;
   return paragraphs.flatMap((paragraph) => {
     const { text, isListItem } = paragraph;
-    if (OPENS_OLD_WORDING.test(text)) {
-      oldWording = 'next';
+    if (PARTIAL_EDIT.test(text) || OPENS_OLD_WORDING.test(text)) {
+      oldWording = PARTIAL_EDIT.test(text) ? 'quoted' : 'next';
       return [paragraph];
     }
     if (EDIT.test(text) || (oldWording === 'listed' && !isListItem)) oldWording = undefined;

@@ -77,6 +77,11 @@ const WITHOUT_POINTERS: Rewrite[] = [
     )`\b([Tt]he) ((?:[a-z-]+ )?[A-Za-z-]+)(?<! as) \(?(?:as )?${POINTED_AT} (?:under|in|at) ${PARAGRAPH}\)?(?! of)(?=[ ,.])`,
     '$1 specified $2',
   ],
+  [
+    /(?<=subject to the )((?:[a-z]+ ){1,3})specified in (?:the )?\w+ Schedule of [\w ()]+ Regulations, \d{4}/,
+    'specified $1',
+  ],
+  [/ ,/g, ','],
   [/,? as (?:stated|mentioned) above(?=[,.])/g, ''],
   [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
   [/\bthe said (timelines?|[Cc]ircular)\b/g, 'the $1'],
@@ -113,6 +118,9 @@ const PLAIN_WORDS: Rewrite[] = [
   [pattern('g')`\b(?:latest by|not later than|on or before) (?=\d+ ${MONTH})`, 'by '],
   [pattern('g')`\bpost (?=${FULL_DATE})`, 'after '],
   [/, however, /, ', but '],
+  // A press release can lose these words as ornament, but a rule can't.
+  [/\bactively managed\b/g, 'active'],
+  [/\bmore robust\b/g, 'stronger'],
   [/\bshall stand (?=\w+(?:ed|awn)\b)/g, 'shall be '],
   [/\bstands (?=\w+(?:ed|awn)\b)/g, 'has been '],
   [/\bstand (?=\w+(?:ed|awn)\b)/g, 'have been '],

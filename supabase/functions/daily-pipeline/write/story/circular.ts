@@ -23,7 +23,8 @@ const WORDS = { ruleWithProviso: 31, keyRule: 62 };
 const DECISION =
   /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
 const OLD_RULE = wordsLike(
-  '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing, mandates, specifies, provides, allowed',
+  '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing, mandates, specifies, provides, allowed, Currently, Existing, directed',
+  '',
 );
 /** A circular recites the old rule in the present or past tense, and gives the new one as an order. */
 const ORDERS = wordsLike(

@@ -15,7 +15,7 @@ const SECTION_HEADING =
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
 const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
 const LONGEST_HEADNOTE = 135;
-const LONGEST_ISSUE_WORDS = 40;
+const LONGEST_ISSUE_WORDS = 55;
 const LONGEST_PARTY_WORDS = 6;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>

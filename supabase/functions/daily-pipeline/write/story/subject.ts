@@ -1,20 +1,20 @@
-import { countWords } from '../../../_shared/study/layers.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
-import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions } from '../text/patterns.ts';
 import { isFunctionWord, keywords, shareIn } from '../text/words.ts';
+import { themeOf } from './matter.ts';
 import { namesIn } from './names.ts';
 import type { Story } from './story.ts';
 
-const LONGEST_WORDS = 8;
 const EDITION = /\b(?:[IVX]+|\d\.0)$/;
-const FRAME =
-  /^(?:(?:status|progress|implementation|impact|summary|objectives?|and) )+(?:of|under) /i;
 /** A name before a colon, or in quotation marks. */
 const SET_APART = /^([A-Z]{3}[\w-]*(?: \d\.0)?):|[“‘]((?:[A-Z]\w+ ){0,3}[A-Z]\w+)[”’]/;
 const NOT_A_PHRASE = /[:;₹%“‘]|^(?:No|Over|From|Where|\d\S*|\w+ing) |[A-Z]\S* [a-z]+(?:s|ed) /;
 const TAKES_THE =
-  /^(?!The )[A-Z][a-z].*\b(?:Scheme|Mission|Programme|Yojana|Fund|Bill|Act|Index|Survey|Budget|Framework)\b|^(?:Mission|[a-z]+) (?:of|for|on|in) /;
+  /^(?!The )[A-Z][a-z].*\b(?:Scheme|Mission|Programme|Yojana|Fund|Bill|Act|Index|Survey|Budget|Framework|Card)\b|^(?:Mission|[a-z]+) (?:of|for|on|in) /;
+
+/** Who acted, or half of a name, does not say what the news is about. */
+export const namesAMatter = (name = ''): boolean =>
+  !/^(?:|RBI|SEBI|NABARD|CCI|MSME|Supreme Court|Pradhan Mantri)$|Limited/.test(name);
 
 export const withArticle = (name: string): string => (TAKES_THE.test(name) ? `the ${name}` : name);
 
@@ -33,13 +33,9 @@ export function inMidSentence(words: string): string {
 }
 
 /** What a topic is about, as a sentence would name it. Undefined when only its headline can say. */
-export function subjectOf({
-  citation,
-  title,
-  sentences,
-  abbreviations,
-}: Story): string | undefined {
-  if (citation) return citation;
+export function subjectOf(story: Story): string | undefined {
+  const { citation, law, matter, title, sentences, abbreviations } = story;
+  if (citation || law) return citation ?? law?.short;
   const isInTitle = (name = '') =>
     mentions(title, name.replace(/^the /, '')) ||
     (keywords(name).size > 1 && shareIn(keywords(name), keywords(title)) >= 0.75);
@@ -50,10 +46,10 @@ export function subjectOf({
     .find(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text.replace(/^the /, ''))));
   if (named) return named.text;
 
-  const phrase = title.replace(FRAME, '');
-  const isPhrase =
-    countWords(phrase) <= LONGEST_WORDS && !headlineHasVerb(title) && !NOT_A_PHRASE.test(phrase);
-  return isPhrase
-    ? withArticle(inMidSentence(phrase))
-    : SET_APART.exec(title)?.slice(1).find(Boolean);
+  const theme = NOT_A_PHRASE.test(title) ? undefined : themeOf(title);
+  const name =
+    (namesAMatter(matter) ? matter : undefined) ??
+    (theme && inMidSentence(theme)) ??
+    SET_APART.exec(title)?.slice(1).find(Boolean);
+  return name && withArticle(name);
 }
