@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Body, Header, Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { AccountContext, useAccount, useAccountState } from '@/lib/account/use-account';
 import { useUpkeep } from '@/lib/account/use-upkeep';
-import { selectSettings } from '@/store/account-state';
+import { type AccountState, selectSettings } from '@/store/account-state';
 import { signOut, useSignedIn } from '@/store/signed-in';
 import { Reminders } from './Reminders';
 import { SyncNotice } from './SyncNotice';
@@ -20,6 +21,11 @@ const AFTER_ONBOARDING = [
 ];
 /** In these a sideways swipe changes the layer, so only one from the edge goes back. */
 const READERS = ['topic/[id]', 'session'];
+
+const FIRST_PAINT_MS = 100;
+
+const selectIsOnboarded = (state: AccountState) =>
+  !!state.profile && !!selectSettings(state).examId;
 
 /** Shown once on a device, until the server has said whether this account is new. */
 function FirstSync() {
@@ -44,28 +50,39 @@ function FirstSync() {
   );
 }
 
-function AccountScreens() {
+function Upkeep() {
   useUpkeep(useAccount());
+  return useAccountState(selectIsOnboarded) && <Reminders />;
+}
+
+/** Syncing and scheduling are slow to begin, so they wait until the first screen is drawn. */
+function AfterFirstPaint({ children }: { children: ReactNode }) {
+  const [isPainted, setPainted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPainted(true), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isPainted && children;
+}
+
+function AccountScreens() {
   const hasProfile = useAccountState(({ profile }) => !!profile);
-  const isOnboarded = useAccountState((state) => !!selectSettings(state).examId);
+  const isOnboarded = useAccountState(selectIsOnboarded);
   if (!hasProfile) return <FirstSync />;
   return (
-    <>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isOnboarded}>
-          {AFTER_ONBOARDING.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
-          {READERS.map((name) => (
-            <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!isOnboarded}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
-      {isOnboarded && <Reminders />}
-    </>
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isOnboarded}>
+        {AFTER_ONBOARDING.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+        {READERS.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ fullScreenGestureEnabled: false }} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
   );
 }
 
@@ -76,6 +93,9 @@ export function AccountLayout() {
       <AccountContext key={account.user.id} value={account}>
         <QueryClientProvider client={account.queries}>
           <AccountScreens />
+          <AfterFirstPaint>
+            <Upkeep />
+          </AfterFirstPaint>
         </QueryClientProvider>
       </AccountContext>
     )

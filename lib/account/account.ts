@@ -29,7 +29,7 @@ export async function openAccount(
   user: User,
   onSignedOut: () => void,
 ): Promise<Account> {
-  const device = openDeviceStore(host, user.id, () => giveUpTexts(workspace));
+  const device = openDeviceStore(host.disk, user.id, () => giveUpTexts(workspace));
   const state = await loadState(device, host.now());
   const workspace: Workspace = {
     host,

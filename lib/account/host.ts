@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
 import { openTestStore } from '@/lib/billing/test-store';
+import { disk } from '@/lib/storage/disk';
 import type { Host } from './workspace';
 
 export const host: Host = {
@@ -10,9 +9,7 @@ export const host: Host = {
     key: process.env.EXPO_PUBLIC_SUPABASE_KEY?.trim() ?? '',
   },
   fetch: (input, init) => fetch(input, init),
-  storage: AsyncStorage,
-  // Browsers allow about 5 MB and Android 6 MB. The margin is for the outbox.
-  capacityBytes: Platform.OS === 'web' ? 4_800_000 : 5_600_000,
+  disk,
   now: () => Date.now(),
   newId: randomUUID,
   // A real store's Billing goes in place of this null.

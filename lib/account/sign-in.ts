@@ -46,7 +46,7 @@ export function createSignIn(host: Host) {
       const { data, error } = await auth.verifyOtp({ email, token, type: 'email' });
       if (error) throw explain(error);
       const user = userSchema.parse(data.user);
-      await openDeviceStore(host, user.id, async () => false).write([...pending]);
+      await openDeviceStore(host.disk, user.id, async () => false).write([...pending]);
       pending.clear();
       await auth.dispose();
       return user;

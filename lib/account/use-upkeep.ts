@@ -26,13 +26,11 @@ export function useUpkeep({ host, store, refresh, report }: Account): void {
       wasConnected = isConnected !== false;
     });
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
-    // The first sync waits for the first screen to be drawn.
-    const first = requestAnimationFrame(() => setTimeout(wake));
     const timers = [setInterval(tick, CLOCK_MS), setInterval(wake, REFRESH_MS)];
+    wake();
     return () => {
       stopWatchingNetwork();
       foreground.remove();
-      cancelAnimationFrame(first);
       timers.forEach(clearInterval);
     };
   }, [host, store, refresh, report]);

@@ -7,7 +7,8 @@ import type { DeviceStore, Disk } from '@/lib/storage/device-store';
 import type { AccountState } from '@/store/account-state';
 
 /** All that an account needs of the device that it runs on. */
-export interface Host extends Network, Disk {
+export interface Host extends Network {
+  disk: Disk;
   now(): number;
   newId(): string;
   openBilling(device: DeviceStore): Billing | null;

@@ -3,10 +3,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 /** Every key starts with the version of the stored formats. */
 export const FORMAT_PREFIX = 'v1/';
 
-export interface Disk {
-  storage: Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
-  capacityBytes: number;
-}
+export type Disk = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
 
 export type StoredRecord = [key: string, value: string];
 
@@ -16,15 +13,9 @@ export class DiskFullError extends Error {
   }
 }
 
-export const accountPrefix = (userId: string) => `${FORMAT_PREFIX}${userId}/`;
-
 /** One account's records. `makeRoom` gives up something that can be fetched again, if it can. */
-export function openDeviceStore(
-  { storage }: Disk,
-  userId: string,
-  makeRoom: () => Promise<boolean>,
-) {
-  const prefix = accountPrefix(userId);
+export function openDeviceStore(disk: Disk, userId: string, makeRoom: () => Promise<boolean>) {
+  const prefix = `${FORMAT_PREFIX}${userId}/`;
   const sizes = new Map<string, number>();
   let isClosed = false;
 
@@ -32,14 +23,14 @@ export function openDeviceStore(
     sizes.set(key, prefix.length + key.length + value.length);
 
   async function keys(): Promise<string[]> {
-    const all = await storage.getAllKeys();
+    const all = await disk.getAllKeys();
     return all.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
   async function read(wanted: string[]): Promise<StoredRecord[]> {
     const records: StoredRecord[] = [];
     if (wanted.length === 0) return records;
-    for (const [key, value] of await storage.multiGet(wanted.map((key) => prefix + key))) {
+    for (const [key, value] of await disk.multiGet(wanted.map((key) => prefix + key))) {
       if (value !== null) records.push([key.slice(prefix.length), value]);
     }
     records.forEach(measure);
@@ -50,7 +41,7 @@ export function openDeviceStore(
     if (isClosed) throw new Error('This account has signed out.');
     if (records.length === 0) return;
     try {
-      await storage.multiSet(records.map(([key, value]) => [prefix + key, value]));
+      await disk.multiSet(records.map(([key, value]) => [prefix + key, value]));
     } catch (error) {
       throw new DiskFullError(error);
     }
@@ -67,7 +58,7 @@ export function openDeviceStore(
   }
 
   async function erase(unwanted: string[]): Promise<void> {
-    if (unwanted.length > 0) await storage.multiRemove(unwanted.map((key) => prefix + key));
+    if (unwanted.length > 0) await disk.multiRemove(unwanted.map((key) => prefix + key));
     unwanted.forEach((key) => sizes.delete(key));
   }
 

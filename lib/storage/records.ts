@@ -1,18 +1,20 @@
+import type { Day } from '@study/days';
 import { attemptSchema, entrySchema, type ReviewEvent } from '@study/entries';
-import { EXAM_IDS } from '@study/exams';
-import { RATINGS } from '@study/schedule';
+import { EXAM_IDS, type Importance } from '@study/exams';
+import { type Rating, RATINGS } from '@study/schedule';
 import { profileSchema } from '@study/sync-messages';
 import * as z from 'zod/mini';
-import { headingSchema, importanceSchema, topicTextSchema } from '@/lib/topics/topic';
+import { type Heading, topicTextSchema } from '@/lib/topics/topic';
 import type { StoredRecord } from './device-store';
 
 /** A kind of record: JSON under `name`, or under `name/id` where there are many. */
 export function recordKind<T>(name: string, schema: z.ZodMiniType<T>) {
-  const keyOf = (id?: string) => (id ? `${name}/${id}` : name);
+  const prefix = `${name}/`;
+  const keyOf = (id?: string) => (id ? prefix + id : name);
   return {
     name,
     keyOf,
-    owns: (key: string) => key === name || key.startsWith(`${name}/`),
+    owns: (key: string) => key === name || key.startsWith(prefix),
     encode: (value: T, id?: string): StoredRecord => [keyOf(id), JSON.stringify(value)],
     /** Undefined when the record is damaged. */
     decode(stored: string): T | undefined {
@@ -27,12 +29,18 @@ export function recordKind<T>(name: string, schema: z.ZodMiniType<T>) {
 }
 
 // Events are the bulk of a year's records, so they are stored as rows without field names.
-const eventRowSchema = z.union([
-  z.tuple([z.string(), z.number(), z.string(), z.enum(RATINGS), importanceSchema]),
-  z.tuple([z.string(), z.number(), z.string(), z.literal(['read', 'rest'])]),
-  z.tuple([z.string(), z.number(), z.string(), z.literal('undo'), z.string()]),
-]);
-type EventRow = z.infer<typeof eventRowSchema>;
+type EventRow = [
+  id: string,
+  at: number,
+  on: Day,
+  ...([Rating, Importance] | ['read' | 'rest'] | ['undo', string]),
+];
+const ROW_KINDS = new Set<unknown>([...RATINGS, 'read', 'rest', 'undo']);
+
+// A start reads thousands of events and headings. Each was fully checked when it arrived, and
+// doing so again would take longer than all the rest of loading.
+const listOf = <T>(looksRight: (item: Partial<T> | null) => boolean) =>
+  z.custom<T[]>((list) => Array.isArray(list) && list.every(looksRight));
 
 export function toEventRow(event: ReviewEvent): EventRow {
   const { id, at, on } = event;
@@ -87,11 +95,19 @@ export const RECORDS = {
     'sync',
     z.object({ cursor: z.number(), profile: profileSchema, topicCount: z.number() }),
   ),
-  events: recordKind('events', z.array(eventRowSchema)),
+  events: recordKind(
+    'events',
+    listOf<EventRow>((row) => ROW_KINDS.has(row?.[3])),
+  ),
   attempt: recordKind('attempt', attemptSchema),
   download: recordKind('download', downloadSchema),
   /** A bare id marks an unpublished topic. */
-  headings: recordKind('headings', z.array(z.union([headingSchema, z.string()]))),
+  headings: recordKind(
+    'headings',
+    listOf<Heading | string>(
+      (heading) => typeof heading === 'string' || !!heading?.placements?.[0]?.publishedOn,
+    ),
+  ),
   text: recordKind('text', topicTextSchema),
   session: recordKind('session', sessionSchema),
 };

@@ -9,6 +9,8 @@ import { shownPlacement, topicTextSchema } from '@/lib/topics/topic';
 import type { AccountState } from '@/store/account-state';
 import { storeDownload } from './download-headings';
 
+/** Android allows 6 MB in all. The margin is for the outbox and the database's own pages. */
+const CAPACITY_BYTES = 5_400_000;
 const TEXT_BUDGET_BYTES = 4_000_000;
 const TEXTS_A_CALL = 40;
 /** Room for one more call's texts, however long they are. */
@@ -30,12 +32,12 @@ function isCurrent({ texts, headings, profile }: AccountState, topicId: string, 
   return !getsProLayers || stored.variant === shownPlacement(heading, examId).examId;
 }
 
-function roomLeft({ host, device, store }: Workspace): number {
+function roomLeft({ device, store }: Workspace): number {
   let otherBytes = 0;
   let textBytes = 0;
   device.sizes.forEach((bytes, key) => (otherBytes += RECORDS.text.owns(key) ? 0 : bytes));
   store.getState().texts.forEach(({ bytes }) => (textBytes += bytes));
-  return Math.min(TEXT_BUDGET_BYTES, host.capacityBytes - otherBytes) - textBytes;
+  return Math.min(TEXT_BUDGET_BYTES, CAPACITY_BYTES - otherBytes) - textBytes;
 }
 
 /** Gives up texts from the end of `candidates` until `bytes` more fit. False if they never do. */

@@ -7,13 +7,11 @@ export const LAST_LAYER = 3;
 export const LAST_FREE_LAYER = 1;
 export type Layer = (typeof EVERY_LAYER)[number];
 
-export const importanceSchema = z.literal([1, 2, 3]);
-
 const placementSchema = z.object({
   examId: z.enum(EXAM_IDS),
   publishedOn: z.string(),
   subject: z.string(),
-  importance: importanceSchema,
+  importance: z.literal([1, 2, 3]),
 });
 
 /** What lists and the plan need of a topic. */

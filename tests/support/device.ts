@@ -20,7 +20,7 @@ export function newDevice() {
   const host = {
     project: { url: stack.apiUrl, key: stack.publishableKey },
     fetch: (url, init) => device.network(() => fetch(url, init), String(url), init),
-    storage: {
+    disk: {
       getAllKeys: async () => [...disk.keys()],
       multiGet: async (keys) => keys.map((key) => [key, disk.get(key) ?? null]),
       multiRemove: async (keys) => keys.forEach((key) => disk.delete(key)),
@@ -34,7 +34,6 @@ export function newDevice() {
         }
       },
     },
-    capacityBytes: 5_600_000,
     now: () => Date.now() + device.clockErrorMs,
     newId: randomUUID,
     openBilling: (store) => openTestStore(store, Date.now),

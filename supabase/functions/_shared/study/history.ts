@@ -24,7 +24,7 @@ const trustedDay = ({ on, at }: ReviewEvent, today: Day): Day =>
 
 /** Null until the topic has a rating. The events may come in any order. */
 export function foldEvents(events: readonly ReviewEvent[], today: Day): TopicHistory | null {
-  const voided = new Set(events.flatMap((event) => (event.kind === 'undo' ? event.voids : [])));
+  const voided = new Set(events.filter((event) => event.kind === 'undo').map(({ voids }) => voids));
   const standing = events
     .filter(({ kind, id }) => (kind === 'rate' || kind === 'rest') && !voided.has(id))
     .sort(oldestFirst);
