@@ -28,11 +28,12 @@ export function withRulingFacts(facts: string[], story: Story, read: Read): stri
   const sentences = [...new Set([...read.used, ...story.sentences])];
   const keyRules = sentences.filter(({ isKey }) => isKey);
 
+  const holdings = sentences.filter(
+    ({ isBackground, text }) => !isBackground && /\b(?:Court|majority)\b/.test(text),
+  );
+
   const longRules: string[] = [];
-  for (const rule of new Set([
-    ...keyRules,
-    ...sentences.filter(({ isBackground }) => !isBackground),
-  ])) {
+  for (const rule of new Set([...keyRules, ...holdings])) {
     const isWanted =
       longRules.length + facts.length + (rule.isKey ? 0 : Math.min(2, spareFacts.length)) <
         REMEMBER_FACTS.min ||

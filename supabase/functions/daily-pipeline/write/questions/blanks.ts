@@ -94,7 +94,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
   ['period', pattern('g')`${START}(${NUMBER}) ${TIME}\b`, onNumbers],
   [
     'period',
-    pattern('g')`${START}((?:1|[a-z]+) (?:week|month|year)s?)\b(?!-)`,
+    pattern('g')`${START}((?:1|[a-z]{3,}) (?:week|month|year)s?)\b(?!-)`,
     onLadders(...PERIODS),
   ],
   [

@@ -37,7 +37,7 @@ export function claimOf(fact: string, { release }: Story): Claim {
 
 /** An answer that the rest of the sentence restates, adds up, lists or dates. */
 const TOLD_AFTERWARDS =
-  /^ \([^()]*\d (?:lakh|crore|[mb]illion)|^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely)|^,? i\.e\b/;
+  /^ \([^()]*\d (?:lakh|crore|[mb]illion)|^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely)|^,? (?:i\.e|that is)\b/;
 
 export const isFair = (blank: Blank | undefined): blank is Blank =>
   blank?.wrongOptions.length === 3 &&

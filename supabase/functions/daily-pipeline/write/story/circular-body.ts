@@ -15,7 +15,13 @@ const PAGE_MATTER: Rewrite[] = [
   [/^\d\n(?:.+\n){1,8}?(?=Page \d+ of \d+$)/gm, ''],
   [pattern('g')`(?<=${MONTH}\s\d\d?,\s\d{4})\d\b|(?<=[a-z]{4})\d(?=[ ,.]\D)| \(link\)`, ''],
   [/^.*[\u0900-\u097f].*\n+(?:Securities and Exchange Board of India\n)?/gm, ''],
+  [/^ *Page \d+ of \d+ *\n/gm, ''],
   [/\bDy\. ?/g, 'Deputy '],
+  [/‘([^‘’]{3,60})’(?=\s\([A-Z])/g, '$1'],
+  [
+    /(?:^|(?<=[.)] ))(?:(?:Illustration|Example)\b[ \dIV-]*: *\S|For (?:example|instance)|Suppose|Assume).*$/gm,
+    '',
+  ],
   [/(?<=\w-)\n(?=\w)/g, ''],
   [/^(?=Chapter[ –-]+[IVX]+\b[ –:-]+[A-Z])/gm, '• '],
   // A heading in a PDF would run on from the sentence before it.

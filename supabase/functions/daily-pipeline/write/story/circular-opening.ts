@@ -9,7 +9,7 @@ import { lowered } from './circular-wording.ts';
 const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])))?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,12}Amendment)?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
 const WORDS = { label: 7, citation: 11, title: 15, lead: 18 };
-const FEWEST_USES_OF_A_THEME = 8;
+const FEWEST_USES_OF_A_THEME = 12;
 
 const TITLE_FRAMES: Rewrite[] = [
   [/^(?:Measures? for )?Ease of Doing [\w ]+?(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i, ''],
@@ -60,7 +60,9 @@ function within(limit: number, subject: string): string {
     .filter(
       (start) =>
         start === subject ||
-        !/(?: to be \w+|ed|held|given|falling| and| prior| respect|\([^)]*)$/.test(start),
+        !/(?: to be \w+|ed|held|given|taken|falling| [–-] \w+| and| prior| respect|\([^)]*)$/.test(
+          start,
+        ),
     );
   return (
     starts.findLast((start) => countWords(start) <= limit && start.includes(' ')) ??
@@ -87,7 +89,12 @@ function themeOf(prose: string, title: string): string | undefined {
 const withoutShortForms = (words: string): string => words.replace(/ \([A-Z]\w*[A-Z]s?\)/g, '');
 
 /** A title, a dated first sentence and labels, none of which a circular has in plain words. */
-export function openingOf(release: Release, regulator: string, prose: string) {
+export function openingOf(
+  release: Release,
+  regulator: string,
+  prose: string,
+  bindsOnlySome: boolean,
+) {
   const date = spellDay(release.publishedAt.slice(0, 10));
   const [month, year] = [date.replace(/^\d+ /, ''), release.publishedAt.slice(0, 4)];
   const name = release.source.toUpperCase();
@@ -134,7 +141,9 @@ export function openingOf(release: Release, regulator: string, prose: string) {
       .replace(/^Miscellaneous$/, '$& matters')
       .replace(/^Prudential Norms on /, ''),
   );
-  const whom = lenders && lowered(lenders.replace('Non-Banking Financial Companies', 'NBFCs'));
+  const whom =
+    lenders &&
+    `${bindsOnlySome ? 'certain ' : ''}${lowered(lenders.replace('Non-Banking Financial Companies', 'NBFCs').replace('All India', 'All-India'))}`;
   const scope = whom ? ` for ${whom}` : '';
   const theme = amends && themeOf(prose, release.title);
   const [does, did] = !amends

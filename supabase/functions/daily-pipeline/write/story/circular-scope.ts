@@ -13,7 +13,7 @@ const NAMES_NO_MATTER = wordsLike(
 
 /** The words that put a rule under its heading, if that heading limits whom or what it is for. */
 function scopeOf(heading: string): string | undefined {
-  const name = heading.replace(CHAPTER, '').replace(/ \(\w+\)$|:$/, '');
+  const name = heading.replace(CHAPTER, '').replace(/^\(\w\)[ –:-]*| \(\w+\)$|:$/g, '');
   const [, kind] = CLASS.exec(name) ?? [];
   if (kind) return `For ${lowered(kind)}`;
   if (heading.endsWith(':') && NARROWS.test(name)) return `In case of ${decapitalise(name)}`;

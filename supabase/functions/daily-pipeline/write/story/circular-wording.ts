@@ -13,7 +13,7 @@ export const lowered = (words: string): string =>
     /(?:[A-Z][a-z]+ )+(?:Act|Card|Scheme)\b|Bank Rate|\b(?!India)[A-Z][a-z]+\b/g,
     (word) =>
       isEnglishWord(word) ||
-      /^(?:Co|Non|Re|Pre|Micro)$|(?:tion|ial|[eo]r|or(?:y|ie)|it(?:y|ie)|ing|ment|line|ure|ive|[sz]ed|nce|able|man)s?$/.test(
+      /^(?:Co|Non|Re|Pre|Micro|Rupee|Standalone)$|(?:tion|ial|[eo]r|or(?:y|ie)|it(?:y|ie)|ing|ment|line|ure|ive|[sz]ed|nce|able|man)s?$/.test(
         word,
       )
         ? word.toLowerCase()
@@ -85,6 +85,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
   [/,? as (?:stated|mentioned) above(?=[,.])/g, ''],
   [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
   [/\bthe said (timelines?|[Cc]ircular)\b/g, 'the $1'],
+  [/\b[Ss]uch (?:an? )?(?=(?:policy|certificate|pledge|register)\b)/g, 'the '],
   [/^The above provisions\b/, 'The new rules'],
   [/^((?:[A-Z][\w-]+ ){1,4}([A-Z][a-z]+)): This \2\b/i, 'The $1'],
 ];
@@ -118,6 +119,9 @@ const PLAIN_WORDS: Rewrite[] = [
   [pattern('g')`\b(?:latest by|not later than|on or before) (?=\d+ ${MONTH})`, 'by '],
   [pattern('g')`\bpost (?=${FULL_DATE})`, 'after '],
   [/, however, /, ', but '],
+  [/^In (?:case|(?:cases|scenarios|situations),? where), |^In (?:scenarios|cases), where /, 'If '],
+  [/ shall denote /, ' refers to '],
+  [/,? i\.e\.?,? (?=(?:till |by )?\d)/, ', that is, '],
   // A press release can lose these words as ornament, but a rule can't.
   [/\bactively managed\b/g, 'active'],
   [/\bmore robust\b/g, 'stronger'],

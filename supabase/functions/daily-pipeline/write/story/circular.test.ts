@@ -40,6 +40,7 @@ Deno.test('old, struck-out and footnoted wording and worked examples are never r
       '(a) A bank shall charge ₹50 for a visit.',
       '(b) A bank shall allow 12 visits in a year.',
     ],
+    ['Illustration 1: A holder who owes ₹4 lakh will pay ₹400 in a month.'],
     ['The rate on a locker loan shall not exceed 9% in a year^1.'],
     [
       'The fee falls in steps, as illustrated below:',
@@ -182,3 +183,21 @@ Deno.test(
     );
   },
 );
+
+Deno.test('a rulebook that binds only larger lenders is never said to bind them all', () => {
+  const { title, shortLabel } = storyOf(
+    circular(
+      ['These Directions shall be applicable to banks having 50 or more branches.'],
+      'Reserve Bank of India (Payments Banks – Locker Loans) Directions, 2026',
+    ),
+  );
+  assert.equal(title, 'RBI issues rules for certain payments banks on locker loans');
+  assert.match(shortLabel, /certain payments banks/);
+});
+
+Deno.test("a PDF's page number is not taken for an item of a list", () => {
+  assert.deepEqual(
+    rulesOf('Banks are advised to:\n1.1. return a key within 7 days.\nPage 2 of 3\n2. The end.'),
+    ['Banks are advised to return a key within 7 days.'],
+  );
+});

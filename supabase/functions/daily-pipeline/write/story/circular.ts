@@ -1,6 +1,7 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { abbreviationsIn } from '../text/abbreviations.ts';
 import { type Paragraph, proseOf } from '../text/paragraphs.ts';
 import { wordsLike } from '../text/patterns.ts';
 import { splitSentences } from '../text/split.ts';
@@ -18,10 +19,10 @@ export const isCircular = ({ text }: Release): boolean =>
     text.slice(0, 1500),
   );
 
-const WORDS = { ruleWithProviso: 31, keyRule: 62 };
+const WORDS = { ruleWithProviso: 31, withFigureInProviso: 52, keyRule: 62 };
 
 const DECISION =
-  /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
+  /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\b(?:it|following) is (?:being |hereby )?(?:specified|stipulated|clarified)\b|\bexercise of (?:the )?powers\b.*\bissues\b|\b(?:is|are|stands?) (?:being |hereby )?(?:modified|revised|amended)\b/i;
 const OLD_RULE = wordsLike(
   '\\d+(?<!(?:19|20)\\d\\d)(?! [A-Z]), one, two, three, six, required?, requires, can, may, shall, must, currently, existing, mandates, specifies, provides, allowed, Currently, Existing, directed',
   '',
@@ -40,8 +41,11 @@ const HOLLOW =
   /\bdecided to (?:\w+ )?(?:modify|amend|revise|review|issue|make|specify the)\b\D*$|\b(?:on the subject|issued herewith|in this regard)\.$/;
 /** Good practice that every rulebook asks for, and no examiner does. */
 const HOUSEKEEPING = wordsLike(
-  'appropriate(?:ly)?, suitabl[ey], adequate(?:ly)?, all (?:relevant|applicable), be guided by, shall include, be read, wherever applicable, as (?:may be )?(?:specified|prescribed) by',
+  'appropriate(?:ly)?, suitabl[ey], adequate(?:ly)?, all (?:relevant|applicable), be guided by, put in place .*polic(?:y|ies), the spirit, shall include, be read, wherever applicable, as (?:may be )?(?:specified|prescribed) by',
 );
+/** A rulebook for a kind of lender may bind only those above some size. */
+const LIMITED_REACH =
+  /[Dd]irections shall (?:be applicable|apply) (?:only )?to [^.]*(?:₹|\b(?:having|or more|more than|following|Layers?|only)\b)/;
 const PROVISO = /^(?:However,?|Provided(?: further| also)?(?:,? that)?,?) /;
 const DEFINITION =
   /^(?:For the purpose of [\w ]+, )?(?:[Tt]he )?[“‘"]([^”’"]{3,50})[”’"] (?:shall mean|means) /;
@@ -53,7 +57,7 @@ const FORMALITY =
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
   (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, unless the context, directions shall apply to(?!.*\\d), as per the (?:extant|existing), as hitherto,
   issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:intimated|conveyed|uploaded|communicated separately), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration,
-  (?:shall )?means?, shall refer to, (?:be|is) as defined, such repeal, existing directions, available (?:on|at) .*website, (?:has|have) (?:received|requested|represented|submitted a), in receipt of, representations?,
+  (?:shall )?means?, (?:shall|will) refer to, (?<=^‘.{3,60}’ - )\\w+, above referred, remain repealed, final and binding, (?:be|is) as defined, such repeal, being updated, have been reviewed, however decide to implement, Nos?\\. \\d+, existing directions, available (?:on|at) .*website, (?:has|have) (?:received|requested|represented|submitted a), in receipt of, representations?,
   (?:public|for) comments, consultation paper, competent authority, same meanings?, (?:circular|directions|provisions|amendments?|instructions) (?:(?:shall|will|would) )?(?:come in ?to|be (?:effective|applicable (?:from|with)))`);
 
 /** Short forms that regulators use without spelling them out. */
@@ -74,13 +78,16 @@ const JARGON =
 /** A rule with its proviso if both fit in a sentence, or else with a sign that it has one. */
 function qualified(rule: string, proviso: string): string {
   const joined = `${rule.replace(/[.:;]$/, '')}, ${proviso.startsWith('However') ? 'but' : 'provided that'} ${decapitalise(proviso.replace(PROVISO, ''))}`;
-  if (countWords(joined) <= WORDS.ruleWithProviso && !FORMALITY.test(joined)) return joined;
+  const room = THRESHOLD.test(proviso) ? WORDS.withFigureInProviso : WORDS.ruleWithProviso;
+  if (countWords(joined) <= room && !FORMALITY.test(joined)) return joined;
   return / may (?!be)/.test(rule)
     ? rule.replace(
         /[.:;]$/,
         rule.includes('subject to') ? ', among other conditions.' : ', subject to conditions.',
       )
-    : `As a general rule, ${decapitalise(rule).replace(/[:;]$/, '.')}`;
+    : `As a general rule, ${decapitalise(rule)
+        .replace(/^as a principle, /, '')
+        .replace(/[:;]$/, '.')}`;
 }
 
 /** Each sentence in plain words, marked as the decision, another rule or background. */
@@ -106,7 +113,8 @@ function rulesIn(paragraphs: Paragraph[], inPlainWords: (sentence: string) => st
     if (/\^\d| = /.test(text) || (isOld && (OLD_RULE.test(text) || asFormerRule(text))))
       return [{ text: (!next && asFormerRule(text)) || '…', isListItem, isBackground: true }];
     return inPlainWords(text).map((rule) => {
-      const hasThreshold = THRESHOLD.test(rule);
+      const hasThreshold =
+        THRESHOLD.test(next ? qualified(rule, next) : rule) || LIMITED_REACH.test(rule);
       const decides =
         /\bdecided\b/.test(text) ||
         at === newFrom ||
@@ -132,7 +140,12 @@ export function circularAccount(release: Release): Account {
   const date = spellDay(release.publishedAt.slice(0, 10));
   const paragraphs = provisionsOf(release.text);
   const whole = paragraphs.map(({ text }) => text).join('\n');
-  const { rule, ...opening } = openingOf(release, regulator, proseOf(paragraphs));
+  const { rule, ...opening } = openingOf(
+    release,
+    regulator,
+    proseOf(paragraphs),
+    LIMITED_REACH.test(whole),
+  );
   // A regulator also passes on what the Government has decided.
   const decider = /Government of India has (?:approved|decided)/.test(whole)
     ? 'the Government'
@@ -166,8 +179,12 @@ export function circularAccount(release: Release): Account {
     ],
     paragraphs: [...rulesIn(paragraphs, plainRules(decider, date)), ...closing],
     skip: FORMALITY,
-    jargon: JARGON.filter(
-      ([short]) => !short.startsWith('CI') || /credit information/i.test(release.title),
-    ),
+    jargon: [
+      ...JARGON.filter(
+        ([short]) => !short.startsWith('CI') || /credit information/i.test(release.title),
+      ),
+      // A short form is often defined in the old rule, which is left out.
+      ...abbreviationsIn(whole),
+    ],
   };
 }

@@ -9,12 +9,17 @@ import { withoutDignitaries } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/split.ts';
 import { capitalise, isSmallWord } from '../text/words.ts';
 import type { Account } from './account.ts';
+import { plainTitle } from './title.ts';
 
 const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
+const ACT_WITH_SHORT_NAME =
+  /\bthe ((?:[A-Z(][\w()]* |(?:of|and) ){1,9}Act),? \d{4} ?\(“(?:the )?((?:\d{4} )?Act)”\)/g;
 const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
-const LONGEST_HEADNOTE = 135;
+const LONGEST_HEADNOTE = 140;
+/** A deeper cut may lose what the ruling is limited to. */
+const SHORTEST_CUT_HEADNOTE = 85;
 const LONGEST_ISSUE_WORDS = 55;
 const LONGEST_PARTY_WORDS = 6;
 
@@ -53,7 +58,7 @@ const inNameCase = (parties: string): string =>
   parties
     .toLowerCase()
     .replace(
-      / @ .*?(?= v\.? |$)| \.(?= |$)| v\.?$| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g,
+      / (?:@|through|\(jv\)) .*?(?= v\.? |$)| (?= )| co\. ?ltd\.?| \.(?= |$)| v\.?$| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g,
       '',
     )
     .replace(/[a-z]+/g, (word) =>
@@ -85,15 +90,30 @@ function withSpacedCases(text: string): string {
   return names
     .reduce(
       (spaced, name) =>
-        spaced.replace(pattern('g')`${name}(?:s(?=had|was|is|to|in|and|\b))?`, ' $& '),
+        spaced.replace(
+          pattern('g')`${name.replaceAll(' ', ' ?')}(s(?=had|was|is|to|in|and|\b))?`,
+          ` ${name}$1 `,
+        ),
       text,
     )
+    .replace(/\bAct(?=[a-z]{3})(?!io|ua|iv|in|or|res)/g, 'Act ')
     .replace(/\bCr\. ?P\. ?C\b\.?(?! [A-Z])/g, 'CrPC')
     .replace(
       /(?<=\b(?:doctrine|principle|maxim) of)(?=[a-z]{3})|(?<=[a-z]{3})(?=\([a-z]+ )|(?<=\b\d{4})(?=[A-Z]{2})/g,
       ' ',
     );
 }
+
+/** "The 1996 Act" means nothing in a fact that is read by itself. */
+const withNamedActs = (text: string): string =>
+  [...text.matchAll(ACT_WITH_SHORT_NAME)].reduce(
+    (named, [, name = '', short = '']) =>
+      named.replace(
+        pattern('g')`(?<=${short === 'Act' ? '[\\d)] of the' : '[Tt]he'} )${short}\b`,
+        name,
+      ),
+    text,
+  );
 
 const sentencesIn = (section: string): string[] =>
   paragraphsOf(section.replace(RUN_IN_HEADING, '\n\n•'))
@@ -162,13 +182,19 @@ function decisionIn(section: string): Account['paragraphs'] {
 export function judgmentAccount({ text, publishedAt }: Release): Account {
   const { parties = '' } = CASE_LINE.exec(text)?.groups ?? {};
   if (!parties) throw new Error('The judgment summary does not name its case.');
-  const [head = '', , decision = '', reasons = ''] = withSpacedCases(text).split(SECTION_HEADING);
+  const [head = '', , decision = '', reasons = ''] = withNamedActs(withSpacedCases(text)).split(
+    SECTION_HEADING,
+  );
   const name = capitalise(
     inNameCase(parties.trim())
       .replace(/^the /, '')
       .replace(/^in Re:? /, 'in re '),
   );
-  const headnote = text.slice(0, text.indexOf(parties)).trim().replace(/\.$/, '');
+  const note = withoutDignitaries(inHouseStyle(text.slice(0, text.indexOf(parties)))).replace(
+    /\.$/,
+    '',
+  );
+  const headnote = note.length <= LONGEST_HEADNOTE ? note : plainTitle(note, text);
   const size = BENCH_SIZE.exec(decision.slice(0, 60))?.[1]?.toLowerCase();
   const lead = `${size ? `A ${size}-judge bench of the` : 'The'} Supreme Court decided ${name} on ${spellDay(publishedAt.slice(0, 10))}.`;
   const label = `${knownAs(name)} (${publishedAt.slice(0, 4)})`;
@@ -176,8 +202,10 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
 
   return {
     title:
-      headnote && headnote.length <= LONGEST_HEADNOTE
-        ? `Supreme Court: ${withoutDignitaries(inHouseStyle(headnote))}`
+      headnote &&
+      headnote.length <= LONGEST_HEADNOTE &&
+      headnote.length >= Math.min(note.length, SHORTEST_CUT_HEADNOTE)
+        ? `Supreme Court: ${headnote}`
         : name,
     lead,
     spareFacts: [
@@ -197,7 +225,11 @@ export function judgmentAccount({ text, publishedAt }: Release): Account {
         isListItem: false,
         isBackground: !HOLDING.test(text) || (OF_THE_PARTIES.test(text) && !RULING.test(text)),
       })),
-      ...issue.map((text) => ({ text, isListItem: false, isBackground: true })),
+      ...issue.map((words) => ({
+        text: words.replace('The case', 'The case matters because it'),
+        isListItem: false,
+        isBackground: true,
+      })),
     ],
   };
 }

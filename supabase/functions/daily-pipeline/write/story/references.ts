@@ -6,13 +6,13 @@ import { KIND_WORD, kindOf } from './names.ts';
 
 const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both(?! sides| countries), Other, All other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
   Corresponding, Beyond, In reality, Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
-  For (?:example|instance|other), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
+  For (?:example|instance|other|remaining), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
 const POINTS_BACK =
   wordsLike(`(?<=^.{0,30})(?:among|of|for|to) them, since then, that (?:year|period|date|day|right|case),
-  the (?:same(?! (?:period|month|quarter) (?:of|in|last)| (?:group|investor|client|borrower|entity))(?<!(?:shall|must) .{30,})|said|latter|former|remaining|rest|balance(?! of| sheet)|present case),
-  (?:during|in|over|for) the (?:corresponding |reporting )?(?:period|year|month|quarter|visit)(?! (?:of|from|to|between|end|last|FY|\\d|${MONTH}))`);
+  the (?:same(?! (?:period|month|quarter) (?:of|in|last)| (?:group|investor|client|borrower|entity))(?<!(?:shall|must) .{30,})|said|latter|former|remaining|residual|rest|balance(?! of| sheet)|present case),
+  (?:during|in|over|for) the (?:corresponding |reporting )?(?:period|year|month|quarter|visit)(?! (?:of|from|to|in which|between|end|last|FY|\\d|${MONTH}))`);
 const DEMONSTRATIVE =
-  /\b(?:this(?! year| regard)|these|such(?! as| that| of| \w+ as| (?:\w+ ){1,2}who))\b(?= ?(\S* ?\S*))/gi;
+  /\b(?:this(?! year| regard)|these|such(?! (?:as|that|of|\w+ as)\b| (?:\w+ ){1,2}who))\b(?= ?(\S* ?\S*))/gi;
 
 /** Whether a sentence makes sense only straight after the one before it. */
 export function leansOnPrevious(sentence: string): boolean {

@@ -388,4 +388,18 @@ export const BANKING: GlossaryEntry[] = [
     what: 'The RBI’s dividend norms set the conditions that a lender must meet before paying a dividend, and limit the share of profit that it may pay out.',
     why: 'Profit that a lender retains adds to its capital, so limits on dividends stop weak lenders from rewarding owners at the cost of safety.',
   },
+  {
+    names: ['Vostro account'],
+    what: 'A Vostro account is one that a bank in India keeps in rupees for a bank abroad, and a special form of it is used to settle foreign trade.',
+    why: 'Settling trade through Vostro accounts reduces the need for dollars and widens the international use of the rupee.',
+    pointer:
+      'A Vostro account is a foreign bank’s account with an Indian bank, whereas a Nostro account is an Indian bank’s account abroad.',
+  },
+  {
+    names: ['credit derivative', 'Credit Default Swap'],
+    what: 'A credit derivative is a contract that moves the risk of a borrower’s default from one party to another without a sale of the bond or loan itself.',
+    why: 'Credit derivatives let investors hedge corporate bonds, which helps lower-rated firms to raise money.',
+    pointer:
+      'In a credit default swap the protection buyer pays the premium, and the seller pays only after a credit event.',
+  },
 ];

@@ -94,7 +94,7 @@ export const CONSTITUTION: GlossaryEntry[] = [
       'The basic structure doctrine comes from Kesavananda Bharati, and the phrase appears nowhere in the Constitution.',
   },
   {
-    names: ['Directive Principles'],
+    names: ['Directive Principles', 'Article 39'],
     what: 'The Directive Principles of State Policy are the Constitution’s social and economic goals for governments, which no court can enforce directly.',
     why: 'The Directive Principles guide law-making, and courts read them in harmony with fundamental rights when they judge whether a law is reasonable.',
     pointer:
@@ -212,5 +212,12 @@ export const CONSTITUTION: GlossaryEntry[] = [
     why: 'Standing committees allow closer and less partisan scrutiny than debate in the House, though their recommendations do not bind the government.',
     pointer:
       'A standing committee’s recommendations are advisory, and referring a Bill to one is not compulsory.',
+  },
+  {
+    names: ['legitimate expectation'],
+    what: 'Legitimate expectation is the principle that a public authority should honour its promises and settled practice unless an overriding public interest requires a change.',
+    why: 'Courts use legitimate expectation to test sudden changes of policy for fairness, as part of the rule against arbitrariness.',
+    pointer:
+      'A legitimate expectation is a ground for judicial review, and not an enforceable right in itself.',
   },
 ];

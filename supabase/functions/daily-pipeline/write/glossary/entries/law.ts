@@ -256,4 +256,11 @@ export const LAW: GlossaryEntry[] = [
     pointer:
       'The workplace harassment law grew out of Vishaka, and has Internal Committees for employers and Local Committees for districts.',
   },
+  {
+    names: ['Motor Vehicles Act'],
+    what: 'The Motor Vehicles Act is the central law on driving licences, vehicle registration, permits, traffic offences and compensation for road accidents.',
+    why: 'The Motor Vehicles Act makes third-party insurance compulsory, so its reading decides whether accident victims are paid by an insurer.',
+    pointer:
+      'Third-party motor insurance is compulsory, whereas cover for damage to one’s own vehicle is optional.',
+  },
 ];

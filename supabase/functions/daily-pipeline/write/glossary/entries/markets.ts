@@ -168,7 +168,6 @@ export const MARKETS: GlossaryEntry[] = [
       'commodity derivative',
       'interest rate derivative',
       'OTC derivative',
-      'credit derivative',
       'derivatives contract',
       'futures and options',
     ],
@@ -268,5 +267,19 @@ export const MARKETS: GlossaryEntry[] = [
     why: 'Under the NPS, a pension depends on contributions and returns, which limits the burden on public budgets but leaves market risk with the subscriber.',
     pointer:
       'The NPS is a defined contribution scheme, whereas the Atal Pension Yojana guarantees a minimum pension; the PFRDA oversees both.',
+  },
+  {
+    names: ['block deal'],
+    what: 'A block deal is a single large trade in a share, done in a separate window of the stock exchange within a narrow band around the market price.',
+    why: 'The separate window for block deals lets big investors trade without jolting prices for everyone else.',
+    pointer:
+      'A block deal uses a separate window and has a minimum order value, whereas a bulk deal is defined by the share of a company’s equity traded in a day.',
+  },
+  {
+    names: ['settlement cycle', 'upfront margin'],
+    what: 'The settlement cycle is the time between a trade and the exchange of its money and securities, during which margins cover the risk of default.',
+    why: 'A shorter settlement cycle frees investors’ money sooner and leaves less time for either side to fail.',
+    pointer:
+      'The clearing corporation, not the exchange or the broker, guarantees settlement as the central counterparty to every trade.',
   },
 ];
