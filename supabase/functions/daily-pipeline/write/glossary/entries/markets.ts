@@ -276,7 +276,7 @@ export const MARKETS: GlossaryEntry[] = [
       'A block deal uses a separate window and has a minimum order value, whereas a bulk deal is defined by the share of a company’s equity traded in a day.',
   },
   {
-    names: ['settlement cycle', 'upfront margin'],
+    names: ['settlement cycle'],
     what: 'The settlement cycle is the time between a trade and the exchange of its money and securities, during which margins cover the risk of default.',
     why: 'A shorter settlement cycle frees investors’ money sooner and leaves less time for either side to fail.',
     pointer:
