@@ -6,7 +6,7 @@ import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { type Field, fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
-import { writeRead } from './layers/read.ts';
+import { withDefinition, writeRead } from './layers/read.ts';
 import { FACT_WORDS, type Leeway, writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
@@ -65,13 +65,15 @@ function withSpares(facts: string[], allowance: number, spares: string[]): strin
 
 function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const leeway = leewayFor(brief);
-  const read = writeRead(story);
-  const title = writeTitle(story, read);
-  const facts = withRulingFacts(writeRemember(story, read, leeway), story, read);
-  const told = [read.text, ...facts].join(' ');
+  const news = writeRead(story);
+  const title = writeTitle(story, news);
+  const facts = withRulingFacts(writeRemember(story, news, leeway), story, news);
+  const told = [news.text, ...facts].join(' ');
   const terms = termsOf(story, told);
   const field =
     fieldOf(title, `${story.release.issuer} ${told}`) ?? fieldOf(title, story.release.text);
+  const spares = story.citation ? [] : sparesFor(brief, terms, field);
+  const read = withDefinition(news, spares[0]);
   const { questions, sampleFor } = writeQuestions(
     { facts, read, terms },
     { ...story, title },
@@ -83,11 +85,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     eventDate: story.release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText: writeUnderstand(story, read, facts, terms, field),
-    rememberFacts: withSpares(
-      facts,
-      leeway.withoutFigure,
-      story.citation ? [] : sparesFor(brief, terms, field),
-    ),
+    rememberFacts: withSpares(facts, leeway.withoutFigure, spares),
     questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;

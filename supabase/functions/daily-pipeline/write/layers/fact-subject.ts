@@ -63,7 +63,7 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
       ? null
       : (shared >= 2 && story.shortLabel) || story.label;
   }
-  if (isBare || /\bth(?:is|ese)\b/.test(form)) return null;
+  if (sentence !== story.sentences[0] && (isBare || /\bth(?:is|ese)\b/.test(form))) return null;
 
   const isComplete = unnamed.length === 0;
   const alias = [...story.abbreviations]
@@ -78,6 +78,7 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   if (law && role === 'provisions') return law.short;
   if (scheme !== undefined) {
     const isApart = isComplete && !OF_A_SCHEME.test(form);
+    if (isApart && anchors >= 2 && /\bIndia|the country/i.test(form)) return '';
     if (scheme === null)
       return isApart && (anchors >= 2 || isNamed || (opensParagraph && shared > 0)) ? '' : null;
     if (
@@ -107,13 +108,15 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
 }
 
 /** The name goes in place of "the scheme" or "the survey" where it can, and otherwise in front. */
-function labelled(fact: string, label: string, { scheme }: Sentence): string {
+function labelled(fact: string, label: string, { scheme }: Sentence, { title }: Story): string {
   const name = label.replace(/^the /, '');
   if (!label || mentions(fact, name)) return fact;
   if (label === scheme?.text && THE_SCHEME.test(fact))
     return capitalise(
       fact.replace(THE_SCHEME, (_, proposed) => (proposed ? `the proposed ${name}` : label)),
     );
+  if (mentions(title, `${name} scheme`) && THE_SCHEME.test(fact))
+    return capitalise(fact.replace(THE_SCHEME, () => `the ${name} scheme`));
   const isProperName = /^[A-Z]\S* [A-Z].*[^)]$/.test(name) && !headlineHasVerb(name);
   const noun = unnamedIn(fact).find((word) => isProperName && mentions(name, word));
   if (!noun) return `${capitalise(name)}: ${fact}`;
@@ -126,5 +129,5 @@ export function withSubject(form: string, sentence: Sentence, story: Story): str
   const { law } = story;
   const fact = law ? form.replace(THE_AMENDMENT, () => capitalise(law.short)) : form;
   const label = labelFor(fact, sentence, story);
-  return label === null ? undefined : labelled(fact, label, sentence);
+  return label === null ? undefined : labelled(fact, label, sentence, story);
 }

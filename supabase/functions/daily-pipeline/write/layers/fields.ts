@@ -194,7 +194,7 @@ export const FIELDS: Field[] = [
     why: 'The cost and speed of moving goods decide whether Indian products can compete abroad, and most foreign trade by volume travels by sea.',
   },
   {
-    cues: 'manufactur\\w+, industr(?:y|ial), textiles?, steel',
+    cues: 'manufactur\\w+, industr(?:y|ial), textiles?, steel, electronics',
     what: 'Manufacturing’s share of India’s output has stayed nearly flat for decades, while that of services has grown.',
     why: 'Factories can absorb workers who leave farming and can replace imports, which is why policy backs them with incentives, industrial parks and easier rules.',
   },
@@ -204,7 +204,7 @@ export const FIELDS: Field[] = [
     why: 'Formal savings, credit and insurance protect households from moneylenders and sudden shocks, and turn the country’s savings into the investment on which growth depends.',
   },
   {
-    cues: 'tax\\w*, budget, fiscal',
+    cues: 'tax\\w*, fiscal',
     what: 'No tax may be levied except by authority of law, and no money may leave the Consolidated Fund without Parliament’s appropriation.',
     why: 'Tax and spending proposals therefore take effect only when enacted, and the gap between the two sets how much the government must borrow.',
   },

@@ -9,7 +9,7 @@ import { leadsOf } from './lead.ts';
 import { withKindsForNames, withShortDoer, withShortForms } from './second-mention.ts';
 import { worthOf } from './worth.ts';
 
-const WORDS = { least: 70, best: 80, longestSentence: 48 };
+const WORDS = { leastOfNews: 45, least: 70, best: 80, longestSentence: 48 };
 const LEADS_TRIED = 4;
 const CANDIDATES = 16;
 const LEAST_WORTH = -4;
@@ -141,4 +141,12 @@ export function writeRead(story: Story): Read {
     if (best.text.length > longest.text.length) longest = best;
   }
   return longest;
+}
+
+/** A brief announcement is completed with one sentence on what its subject is. */
+export function withDefinition(read: Read, definition?: string): Read {
+  const words = countWords(read.text);
+  return definition && words >= WORDS.leastOfNews && words < READ_WORDS.min
+    ? { ...read, text: `${read.text} ${definition}` }
+    : read;
 }

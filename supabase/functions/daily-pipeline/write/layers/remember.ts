@@ -1,5 +1,5 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
-import { PROPER_NAME } from '../story/names.ts';
+import { isSameName, namesIn, PROPER_NAME } from '../story/names.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { clausesOf } from '../text/clauses.ts';
@@ -20,13 +20,14 @@ import {
 } from './worth.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { least: 0, ofAnExtraFact: 1.7, ofTheLead: 1, ofBeingRead: 0.6, ofANumeral: 1.6 };
+const WORTH = { least: 0, ofAnExtraFact: 1.7, ofANumeral: 1.6 };
 
 /** A fact needs a figure, or else a decision, a rule or a name. */
-function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolean {
+function isWorthDrilling(form: string, sentence: Sentence, story: Story, read: Read): boolean {
   const [figures, waffle] = [figuresIn(form), waffleIn(form)];
   if (!sentence.isKey && saysNothing(form, story)) return false;
-  if (figures > 0) return waffle <= Math.min(figures, 1) + 0.7;
+  if (figures > 0)
+    return waffle <= Math.min(figures, 1) + (read.used.includes(sentence) ? 1.5 : 0.7);
   if (!story.label && !sentence.role && isGenerality(form)) return false;
   const isNamed = story.label !== undefined || PROPER_NAME.test(form);
   const particulars = substanceIn(form) + Number(isNamed) + Number(isProvision(form, sentence));
@@ -35,7 +36,7 @@ function isWorthDrilling(form: string, sentence: Sentence, story: Story): boolea
 
 /** The first fact says which ministry, and the rest need not. */
 const MINISTRY_AS_DOER =
-  /^(?:The )?(?:Ministry|Department) of (?:[A-Z(]\S* |and |& )*[A-Z(]\S*(?<!,)(?= (?:has |provides |launched |is implementing ))/;
+  /^(?:The )?(?:Ministry|Department) of (?:[A-Z(]\S* |and |& )*[A-Z(]\S*(?<!,)(?= (?:(?:has )?(?:launched|notified|issued|introduced|established|set up|developed|revised|signed)|is implementing) )/;
 const USES_OF_A_KNOWN_SHORT_FORM = 4;
 
 /** A fact spells out its names if it has room. If not, it uses the short forms that Read has taught and the release relies on. */
@@ -50,7 +51,13 @@ function spelled(fact: string, { abbreviations, release, law }: Story, read: Rea
     ),
   );
   const brief = withShortForms(abbreviate(full, known), known, read.text);
-  return law ? brief.replace(law.full.slice(4), law.short.slice(4)) : brief;
+  const longName =
+    law &&
+    namesIn(brief, abbreviations).find(
+      ({ kind, text }) =>
+        law.full.includes(kind) && isSameName({ kind, text }, { kind, text: law.full }),
+    );
+  return longName ? brief.replace(longName.text.slice(4), law.short.slice(4)) : brief;
 }
 
 /** An aim is for Understand. */
@@ -59,53 +66,61 @@ const STATES_AN_AIM = /\b(?:aims? (?:to|at)|seeks to|is expected to)\b/;
 const lengthCost = (words: number): number =>
   0.14 * Math.max(0, words - FACT_WORDS.comfortable) + 0.2 * Math.max(0, words - FACT_WORDS.long);
 
-function candidatesFrom(sentence: Sentence, story: Story, read: Read) {
+/** Weighs a fact, given the form of its sentence that it was made from. */
+function weighed(text: string, form: string, sentence: Sentence, story: Story, read: Read) {
   const isLead = sentence === read.used[0] && !story.lead;
-  const standing =
-    WORTH.ofTheLead * Number(isLead) + WORTH.ofBeingRead * Number(read.used.includes(sentence));
+  const [words, hasNumeral] = [countWords(text), /\d/.test(text)];
+  const figures = hasNumeral ? figuresIn(form) : 0;
+  const isExact = figures > 0 || isProvision(form, sentence);
+  const merit =
+    worthOf(form, sentence, story) +
+    0.4 * Math.min(3, figures) +
+    0.6 * Number(read.used.includes(sentence)) +
+    (isLead ? 1 + 3 * shareIn(keywords(story.title), keywords(form)) : 0);
+  const worth = merit - lengthCost(words) - Number(!isExact && !isLead && STATES_AN_AIM.test(form));
+  const longest = figures >= 1 && !story.citation ? FACT_WORDS.asLastResort : FACT_WORDS.max;
+  return {
+    text,
+    form,
+    sentence,
+    isLead,
+    isFit: words >= FACT_WORDS.min && words <= longest && merit >= WORTH.least,
+    isExtra: isExact && hasNumeral && worth >= WORTH.ofAnExtraFact && words <= FACT_WORDS.long + 2,
+    isTooLong: words > FACT_WORDS.max,
+    rank: worth + WORTH.ofANumeral * (Number(isExact) + Number(hasNumeral)),
+    gist: gistOf(form, story.law?.full ?? story.matter),
+  };
+}
+
+type Fact = ReturnType<typeof weighed>;
+
+function candidatesFrom(sentence: Sentence, story: Story, read: Read): Fact[] {
   const isLong = countWords(sentence.text) > FACT_WORDS.comfortable;
+  const doer = sentence === read.used[0] ? '$&' : 'The Government';
   return [sentence.text, ...(isLong ? clausesOf(sentence.text) : [])]
     .flatMap(shorterForms)
     .flatMap((form) => {
-      const fact = isWorthDrilling(form, sentence, story) && asFact(form, sentence, story);
+      const fact = isWorthDrilling(form, sentence, story, read) && asFact(form, sentence, story);
       if (!fact) return [];
-      const text = spelled(
-        isLead ? fact : fact.replace(MINISTRY_AS_DOER, 'The Government'),
+      return weighed(
+        spelled(fact.replace(MINISTRY_AS_DOER, doer), story, read),
+        form,
+        sentence,
         story,
         read,
       );
-      const [words, figures] = [countWords(text), /\d/.test(text) ? figuresIn(form) : 0];
-      const merit =
-        worthOf(form, sentence, story) +
-        standing +
-        0.4 * Math.min(3, figures) +
-        (isLead ? 3 * shareIn(keywords(story.title), keywords(form)) : 0);
-      const longest = figures >= 1 && !story.citation ? FACT_WORDS.asLastResort : FACT_WORDS.max;
-      if (words < FACT_WORDS.min || words > longest || merit < WORTH.least) return [];
-      const worth =
-        merit - lengthCost(words) - Number(figures === 0 && !isLead && STATES_AN_AIM.test(form));
-      const rank =
-        worth +
-        WORTH.ofANumeral *
-          (Number(figures > 0 || isProvision(form, sentence)) + Number(/\d/.test(text)));
-      const isTelling = figures > 0 || (isProvision(form, sentence) && /\d/.test(text));
-      const isExtra = isTelling && worth >= WORTH.ofAnExtraFact && words <= FACT_WORDS.long + 3;
-      const gist = gistOf(form, story.law?.full ?? story.matter);
-      return [
-        { text, form, sentence, isLead, isExtra, isTooLong: words > FACT_WORDS.max, rank, gist },
-      ];
-    });
+    })
+    .filter(({ isFit }) => isFit);
 }
-
-type Fact = ReturnType<typeof candidatesFrom>[number];
 
 /** Two clauses of a sentence are two facts, but neither goes with the whole. */
 const overlaps = (a: Fact, b: Fact): boolean =>
   a.sentence === b.sentence
-    ? a.form.includes(b.form.slice(-30, -1)) ||
-      b.form.includes(a.form.slice(-30, -1)) ||
-      a.gist.numbers.isSubsetOf(b.gist.numbers) ||
-      b.gist.numbers.isSubsetOf(a.gist.numbers)
+    ? [[a, b] as const, [b, a] as const].some(
+        ([part, whole]) =>
+          whole.form.includes(part.form.slice(-30, -1)) ||
+          part.gist.numbers.isSubsetOf(whole.gist.numbers),
+      )
     : repeats(a.gist, b.gist);
 
 const placeOf = ({ isLead, sentence, form }: Fact): number =>

@@ -2,7 +2,7 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
-import { countMatches, wordsLike } from '../text/patterns.ts';
+import { countMatches, mentions, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { clarityOf } from './clarity.ts';
 import type { Field } from './fields.ts';
@@ -81,7 +81,15 @@ export function writeUnderstand(
   [main, second]: GlossaryEntry[],
   field?: Field,
 ): string {
-  const standing = main ? [main.what, main.why] : [];
+  const unread = (background?: Field | GlossaryEntry) =>
+    background ? [background.what, background.why].filter((text) => !read.text.includes(text)) : [];
+  // A wide term that the title does not dwell on says less of why the news matters than its field does.
+  const isTooWide =
+    field &&
+    !story.citation &&
+    main?.generic &&
+    !main.names.some((name) => mentions(story.title, name) && !name.includes('Budget'));
+  const standing = unread(isTooWide ? field : main);
   const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
     gistOf(text, story.law?.full),
   );
@@ -108,7 +116,7 @@ export function writeUnderstand(
   );
   if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
     standing.push(second.what);
-  if (field && lengthWith(...standing) < WORDS.least) standing.push(field.what, field.why);
+  if (field && !isTooWide && lengthWith(...standing) < WORDS.least) standing.push(...unread(field));
   take(() => lengthWith(...standing) < WORDS.least);
 
   const context = chosen

@@ -13,12 +13,12 @@ export const PUFFERY =
 const PROCEDURE = wordsLike(
   `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
   interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meetings?), took note, met on, celebrat\\w+, workshops?, press release,
-  compiled, details, his, her, modalities, provision has been made, regular intervals, detailed, consistently, issued (?:an advisory|communications), continuous process, held an? (?:\\w+ )?meeting, press (?:conference|interaction), engaged with, (?:No|no specific) proposals?, periodically, reference period, notification was issued, reviews the, letters?, requested, advisories, circulated, uploaded`,
+  compiled, details, his, her, modalities, [Nn]ecessary amendments, (?:many|various) provisions, regularly, provision has been made, regular intervals, detailed, consistently, issued (?:an advisory|communications), continuous process, held an? (?:\\w+ )?meeting, press (?:conference|interaction), engaged with, (?:No|no specific) proposals?, periodically, reference period, notification was issued, reviews the, letters?, requested, advisories, circulated, uploaded`,
   'gi',
 );
 export const TRIVIA = wordsLike(
   `pre-bid, request for proposals?, RFP, technical bids?, last date, was floated, response rate, will be released on, data (?:are|is) collected, (?:was|were) surveyed,
-  heard the views, (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
+  heard the views, was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
 );
 
 /** Words that fit any release on any subject. */

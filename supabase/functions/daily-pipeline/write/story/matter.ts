@@ -47,7 +47,7 @@ export function matterOf(title: string, text: string): string | undefined {
 
 /** A short title without a verb names a theme, as "Cooperative sugar mills" does. */
 export function themeOf(title: string): string | undefined {
-  const [theme = ''] = title.replace(FRAME, '').split(': ');
+  const [theme = ''] = title.replace(FRAME, '').split(/: | in (?=[A-Z])/);
   const isPhrase = !headlineHasVerb(title) && !/^(?:The |\w+ing )/.test(theme);
   return isPhrase && countWords(theme) <= LONGEST_WORDS - 2 ? theme : undefined;
 }

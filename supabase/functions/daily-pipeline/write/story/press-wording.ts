@@ -8,11 +8,14 @@ const BREAKDOWNS: Rewrite[] = [
 ];
 
 const PLAIN_WORDS: Rewrite[] = [
-  // A reader does not know which ministry is speaking.
+  // A reader does not know which ministry is speaking. Its money, though, is not the whole government's.
   [
-    /\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)\b(?! of| for| [A-Z(]| related|[/-])/g,
+    /\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)(?<!\b(?:of|to|for|under|with|in) th\w+ \w+)(?=,? [a-z]|\.)(?! of| for| related)(?<!(?:budget|allocat|expenditure)[^.]{0,200})(?![^.]{0,200}(?:budget|allocat|expenditure|received|spent))/g,
     '$1he Government',
   ],
+  [/(?<=^|\. )As per (?:the )?information (?:provided by|received from) [^,]{3,70}, the /g, 'The '],
+  [/\bwith effect from\b/g, 'from'],
+  [/\b([Tt]he) the\b/g, '$1'],
   [/\bthese \w+ \((\w+ and \w+)\)/g, '$1'],
   [
     /\b([Tt])his (category|component|module)\b(?<=\2 (?:of|called|named) (“[^”]{3,40}”)[^“]{0,600})/g,

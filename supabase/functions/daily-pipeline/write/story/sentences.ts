@@ -47,6 +47,9 @@ const CAPTION = /^(?:Fig(?:ure)?|Note|Source|Table|Photo|Image)\b/;
 /** A release has only one of these, if it opens with one. */
 const THIS_EVENT =
   /\b([Tt])his (agreement|framework|report|study|exercise|MoU|amendment|visit|arrangement|technology)\b/;
+/** A law told as in force, without the next words that say it fell, would be false. */
+const UNDOES =
+  /^ (?:However|But|Subsequently|Later)\b.{0,250}\b(?:struck down|unconstitutional|quashed|set aside|stayed|withdrawn|repealed|discontinued|lapsed)/;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
@@ -121,7 +124,8 @@ export function sentencesOf(
       if (
         whole.length > LONGEST_SENTENCE_CHARACTERS ||
         CAPTION.test(heading) ||
-        isInsideQuotation(whole, paragraph)
+        isInsideQuotation(whole, paragraph) ||
+        UNDOES.test(paragraph.slice(paragraph.indexOf(whole) + whole.length))
       )
         continue;
 

@@ -22,7 +22,20 @@ const FRAMES: Rewrite[] = [
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
   [/(?<!of|for),? \b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
+  // A ministry's word for its own efforts leaves only the theme.
+  [
+    /^(?:central )?government (?:(?:gives|attaches|accords) \w+ (?:priority|importance) (?:to|for)(?: the matter of| ensuring| the)?|strengthens) (?=.{25})| and has (?:taken|undertaken) (?:various|several) .*| in the country\.?$| this month\b/gi,
+    '',
+  ],
+  [/ under (?:PM|Prime Minister) [\w ’']+ leadership/i, ''],
+  [/^Minister of State, (?:Shri|Smt\.?) (?:[A-Z]\w+ )+(?=[a-z])/, 'Minister '],
   [/: \d+ \w+ \d{4}$|[.\s]+$/, ''],
+];
+
+const BREVITY: Rewrite[] = [
+  [/^Ministry of (?:[A-Z]\w+,? |and |& )+(?=has |is |[a-z]+s )/, 'Centre '],
+  [/\bGovernment of India\b/, 'Centre'],
+  [/ in New Delhi| representatives of| successful(?:ly)?\b/g, ''],
 ];
 
 /** The places where a long headline can end, the cleanest first. */
@@ -45,12 +58,12 @@ function cutsOf(title: string, ending: RegExp): string[] {
       (cut) =>
         cut.length >= TITLE_CHARACTERS.min &&
         hasClosedBrackets(cut) &&
-        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\b(?:steps|a framework|signs? MoU)$/.test(
+        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\b(?:steps|a framework|signs? MoU|aims?|seeks?|able|affected|effort|committed)$/.test(
           cut,
         ) &&
         countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
     )
-    .filter((cut) => headlineHasVerb(cut) || !headlineHasVerb(title))
+    .filter((cut) => headlineHasVerb(cut) || title[cut.length] === ';' || !headlineHasVerb(title))
     .reverse();
 }
 
@@ -103,5 +116,7 @@ export function plainTitle(headline: string, prose: string): string {
   );
   const brief =
     plain.length > TITLE_CHARACTERS.best ? abbreviate(plain, abbreviationsIn(plain)) : plain;
-  return capitalise(shortened(brief));
+  return capitalise(
+    shortened(brief.length > TITLE_CHARACTERS.best ? rewrite(brief, BREVITY) : brief),
+  );
 }

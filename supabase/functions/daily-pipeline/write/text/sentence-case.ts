@@ -77,7 +77,8 @@ export function inSentenceCase(headline: string, prose: string): string {
         names.has(place) ||
         known.some(({ 0: name, index }) => at >= index && at < index + name.length) ||
         OPENS_A_NAME.test(headline.slice(0, at)) ||
-        ALWAYS_CAPITALISED.test(lower)
+        (ALWAYS_CAPITALISED.test(lower) &&
+          !/^(?:centre stage|act against)/i.test(headline.slice(at)))
       )
         return capitalise(lower);
       if (

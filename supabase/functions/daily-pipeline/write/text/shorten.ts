@@ -10,7 +10,7 @@ const AFTERTHOUGHT =
   anyOf(`thereby, thus, while, whereas, with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|emphasis), aimed at,
   including, covering, comprising, ensuring, enabling, providing, making, bringing, taking, benefit+ing, strengthening,
   promoting, supporting, creating, contributing, registering, indicating, representing, reducing, improving, enhancing,
-  offering, helping, (?:prepared|published) by, an? (?:apex|statutory|autonomous|flagship), spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
+  offering, helping, becoming, placing, maintaining, (?:prepared|published) by, an? (?:apex|statutory|autonomous|flagship), spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
   namely, (?:out )?of which, which, followed by, towards, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
 const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
@@ -35,6 +35,9 @@ const ASIDE = pattern()`,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:a
 
 /** A run of examples in mid-sentence, which ends where the sentence says whom they are for. */
 const EXAMPLES = / such as (?:[^,\d]+, ){2,}[^,\d]+? and [^,\d]+?(?= (?:for|to) (?:\S+ ){0,4}\d)/;
+
+const VENUE =
+  /(?<=^On \d+ \w+ \d{4},) (?:in|at|during) (?:an?|the) .{10,160}?,(?= (?:the|India|“))/;
 
 const BRACKETED =
   / \((?:all|an?|which is|formerly|earlier|particularly|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
@@ -82,6 +85,9 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
     (LISTS_EXAMPLES.test(cut) &&
       /(?<!which|who|that) (?:is|are|was|were|has|have|can|may|shall|will)\b/.test(cut)),
   losesWhichOne: (kept, cut) => cut.startsWith(' which') && !/\d[^,]{0,30}$/.test(kept),
+  breaksAList: (kept, cut) =>
+    cut.startsWith(' and ') &&
+    /\w+ed [^,]*, the (?![^,]* (?:and|is|was|has|will) )[^,]*$/.test(kept),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 
@@ -110,7 +116,7 @@ export function shorterForms(sentence: string): string[] {
   const starts = new Set([
     sentence,
     direct,
-    ...[ASIDE, EXAMPLES, BRACKETED].map((aside) =>
+    ...[ASIDE, EXAMPLES, VENUE, BRACKETED].map((aside) =>
       direct.replace(aside, (words) =>
         CONDITION.test(words) ? words : words.startsWith(', while') ? ',' : '',
       ),

@@ -30,9 +30,10 @@ type Uses = Map<string, number>;
 function splitPair(token: string, uses: Uses): string {
   if (token.length > LONGEST_GLUED_PAIR || isEnglishWord(token)) return token;
   const isName = /^[A-Z]/.test(token);
-  const [, word = '', tail] = /^(\w{5,}?)(the|of|has|have|were|which|(?<=e)and)$/.exec(token) ?? [];
+  const [, word = '', tail] =
+    /^(\w{5,}?)(the|of|has|have|were|which|(?<=e)and|(?<=[^s]s)to)$/.exec(token) ?? [];
   if (isEnglishWord(word)) return `${word} ${tail}`;
-  if ((uses.get(token) ?? 0) > (isName ? 1 : 2)) return token;
+  if ((uses.get(token) ?? 0) > (isName ? 1 : 4)) return token;
   const isPart = (part: string) =>
     isFunctionWord(part) || (part.length > 2 && (isEnglishWord(part) || uses.has(part)));
   const isLikely = ([left = '', right = '']: string[]) => {
