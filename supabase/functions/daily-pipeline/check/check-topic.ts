@@ -4,6 +4,7 @@ import { claimsMissingFrom } from './claims.ts';
 import { pressLanguageIn } from './press-language.ts';
 
 export const TITLE_MAX_CHARACTERS = 160;
+export const FEWEST_QUESTIONS = 2;
 
 const isBlank = (text: string): boolean => text.trim() === '';
 
@@ -59,7 +60,7 @@ export function checkTopic(draft: TopicDraft, event: NewsEvent): string[] {
     ...Object.values(lengthProblems(draft)),
     ...(draft.rememberFacts.some(isBlank) ? ['A Remember fact is empty.'] : []),
     ...(draft.angles.some((angle) => isBlank(angle.whyAngle)) ? ['An exam angle is empty.'] : []),
-    ...(draft.questions.length < 2 ? ['A topic needs two or more questions.'] : []),
+    ...(draft.questions.length < FEWEST_QUESTIONS ? ['A topic needs two or more questions.'] : []),
     ...questions.flatMap(questionProblems),
     ...parts.flatMap(([part, text]) => [
       ...missingClaims(text).map((claim) => `${part} gives "${claim}", which no source states.`),

@@ -1,11 +1,12 @@
 import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
-import { checkTopic } from '../check/check-topic.ts';
+import { checkTopic, FEWEST_QUESTIONS } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { type Field, fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
+import { nameQuestions } from './layers/name-questions.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
 import { FACT_WORDS, type Leeway, writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
@@ -13,6 +14,7 @@ import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf, withTellings } from './story/story.ts';
+import { splitSentences } from './text/split.ts';
 import { keywords, shareIn } from './text/words.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
@@ -74,11 +76,14 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     fieldOf(title, `${story.release.issuer} ${told}`) ?? fieldOf(title, story.release.text);
   const spares = story.citation ? [] : sparesFor(brief, terms, field);
   const read = withDefinition(news, spares[0]);
-  const { questions, sampleFor } = writeQuestions(
-    { facts, read, terms },
-    { ...story, title },
-    brief.attempt,
-  );
+  const titled = { ...story, title };
+  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, titled, brief.attempt);
+  const lacking =
+    brief.attempt === 'retry' && isWanted(brief) ? FEWEST_QUESTIONS - questions.length : 0;
+  const onNames =
+    lacking > 0
+      ? nameQuestions([...facts, ...splitSentences(news.text)], questions, titled).slice(0, lacking)
+      : [];
 
   return {
     title,
@@ -86,12 +91,12 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     readText: read.text,
     understandText: writeUnderstand(story, read, facts, terms, field),
     rememberFacts: withSpares(facts, leeway.withoutFigure, spares),
-    questions,
+    questions: [...questions, ...onNames.map(({ question }) => question)],
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;
-      const sample = sampleFor(examId);
+      const sample = sampleFor(examId) ?? onNames[0];
       if (!sample) return [];
-      const whyAngle = writeAngle(placement, { story: { ...story, title }, facts, terms }, sample);
+      const whyAngle = writeAngle(placement, { story: titled, facts, terms }, sample);
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

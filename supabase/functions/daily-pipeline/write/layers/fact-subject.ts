@@ -53,6 +53,20 @@ function isItsOwn(noun: string, { title, sentences }: Story): boolean {
   );
 }
 
+/** "The Commission" is sure when the release names only one. */
+function onlyBodyCalled([noun = '', ...others]: string[], { release }: Story): string | undefined {
+  if (
+    !/^(?:commission|council|board|authority)$/.test(noun) ||
+    others.some((other) => other !== noun)
+  )
+    return undefined;
+  const named = pattern(
+    'g',
+  )`\b(?!The |An? |New )(?:[A-Z][a-z]+ ){1,5}${capitalise(noun)}\b(?: (?:of|for) [A-Z])?|\b${capitalise(noun)} (?:of|for) [A-Z]`;
+  const [name, ...rivals] = new Set(release.text.match(named));
+  return rivals.length === 0 && name?.endsWith(capitalise(noun)) ? name : undefined;
+}
+
 /** The name that a sentence needs beside it: none, a name, or null if it is not sure which. */
 function labelFor(form: string, sentence: Sentence, story: Story): string | null {
   const { scheme, opensParagraph, isListItem, role } = sentence;
@@ -75,6 +89,8 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
     (namesItsMatter || /^India\b/.test(form) || namesIn(form, story.abbreviations).length > 0)
   )
     return '';
+  const body = unnamed.length > 0 && onlyBodyCalled(unnamed, story);
+  if (body) return body;
   if (law && role === 'provisions') return law.short;
   if (scheme !== undefined) {
     const isApart = isComplete && !OF_A_SCHEME.test(form);
@@ -100,7 +116,12 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   }
   const lacksItsScheme =
     unnamed.some((noun) => SCHEME_NOUN.test(noun)) && (!matter || namesItsMatter);
-  if (isListItem || lacksItsScheme || !unnamed.every((noun) => isItsOwn(noun, story))) return null;
+  if (
+    isListItem ||
+    lacksItsScheme ||
+    !unnamed.every((noun) => role === 'provisions' || isItsOwn(noun, story))
+  )
+    return null;
   return (
     topic ??
     (countWords(title) <= LONGEST_LABEL_WORDS ? title : isNamed && anchors >= 2 ? '' : null)

@@ -20,7 +20,7 @@ import {
 } from './worth.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { least: 0, ofAnExtraFact: 1.7, ofANumeral: 1.6 };
+const WORTH = { least: 0, ofAnExtraFact: 1.4, ofANumeral: 1.6 };
 
 /** A fact needs a figure, or else a decision, a rule or a name. */
 function isWorthDrilling(form: string, sentence: Sentence, story: Story, read: Read): boolean {

@@ -63,14 +63,17 @@ function withRoles(paragraphs: Paragraph[]): Account['paragraphs'] {
 }
 
 /** A standing committee's release is headed by the report's number, and gives its subject only in the text. */
-function committeeReportIn({ title, publishedAt }: Release, prose: string) {
+function committeeReportIn({ title, text, publishedAt }: Release, prose: string) {
   const quoted =
     /\bReport,? (?:on|titled) (?:the [Ss]ubject,? )?[‘“"']([^”"]{10,200}?)[’”"'](?!s)/.exec(
-      prose,
+      text.replace(/\s+/g, ' '),
     )?.[1];
   if (!quoted || !/Standing Committee/i.test(title)) return undefined;
   const subject = decapitalise(
-    plainTitle(quoted.replace(/(?<=.{20})(?:[:,] | [–-] ).*/, ''), prose),
+    plainTitle(
+      quoted.replace(/^Review of (?:the )?/i, '').replace(/(?<=.{20})(?:[:,] | [–-] ).*/, ''),
+      prose,
+    ),
   );
   return {
     title: `Standing Committee reports on ${subject}`,

@@ -45,7 +45,7 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, Friends, As per (?:the )?available information, Pursuant thereto, In fact, In reality, On (?:this|the) occasion, To(?:wards)? this end,
+  Yes, Friends, As per (?:the )?available information, Pursuant thereto, In fact, In reality, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
   (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
@@ -147,7 +147,7 @@ const ORNAMENTS: Rewrite[] = [
 const SAID =
   anyOf(`said, stated, informed, noted, added, highlighted, emphasi[sz]ed, underlined, underscored, observed, mentioned,
   pointed out, remarked, stressed, reiterated, explained, asserted, told, laid a statement, shared, recalled, announced`);
-const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker|Sabha|House)\b|^The (?:Government|reply) (?:has )?(?:further |also )?(?:stated|informed)|${HONORIFIC}`;
+const SPEAKER = pattern()`\b(?:[Hh]e|[Ss]he|Minister|Secretary|President|Speaker|Chair(?:man|person)|Sabha|House)\b|^The (?:Government|reply) (?:has )?(?:further |also )?(?:stated|informed)|${HONORIFIC}`;
 const ATTRIBUTION = pattern()`^(.{0,330}?)\b${SAID}\b(?:(?:[^,.]|,(?= in (?:the )?(?:Lok|Rajya))){0,70}? that,?|,|(?<=(?<!the )said)(?! (?:in|on|at|to|while|here|today|during)\b)) `;
 const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|(?:the )?(?:Union )?Minister\b.{0,330}?|${HONORIFIC}${PERSON}) (?:further )?${SAID}(?: (?:in|here|today)\b.{0,70})?\.$`;
 const IN_A_REPLY = /^(?:In (?:a |his |her )?(?:written )?reply|Replying to)[^,]*, /;
