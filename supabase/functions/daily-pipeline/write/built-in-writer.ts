@@ -76,20 +76,25 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     fieldOf(title, `${story.release.issuer} ${told}`) ?? fieldOf(title, story.release.text);
   const spares = story.citation ? [] : sparesFor(brief, terms, field);
   const read = withDefinition(news, spares[0]);
+  const understandText = writeUnderstand(story, read, facts, terms, field);
   const titled = { ...story, title };
   const { questions, sampleFor } = writeQuestions({ facts, read, terms }, titled, brief.attempt);
   const lacking =
     brief.attempt === 'retry' && isWanted(brief) ? FEWEST_QUESTIONS - questions.length : 0;
   const onNames =
     lacking > 0
-      ? nameQuestions([...facts, ...splitSentences(news.text)], questions, titled).slice(0, lacking)
+      ? nameQuestions(
+          [...facts, ...[news.text, ...understandText.split('\n\n')].flatMap(splitSentences)],
+          questions,
+          titled,
+        ).slice(0, lacking)
       : [];
 
   return {
     title,
     eventDate: story.release.publishedAt.slice(0, 10),
     readText: read.text,
-    understandText: writeUnderstand(story, read, facts, terms, field),
+    understandText,
     rememberFacts: withSpares(facts, leeway.withoutFigure, spares),
     questions: [...questions, ...onNames.map(({ question }) => question)],
     angles: brief.placements.flatMap((placement) => {

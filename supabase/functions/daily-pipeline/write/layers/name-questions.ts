@@ -5,83 +5,15 @@ import { headlineTells, type Item, termQuestion } from '../questions/formats.ts'
 import type { Story } from '../story/story.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
 import { LARGER_STATES } from '../text/places.ts';
+import { FAMILIES } from './name-families.ts';
 
-/** Names that an examiner would offer in place of one another. */
-const FAMILIES = [
-  [
-    'body',
-    'National Judicial Academy, National Legal Services Authority, Law Commission of India, Bar Council of India, National Human Rights Commission, National Commission for Women',
-  ],
-  [
-    'body',
-    'National Productivity Council, Quality Council of India, Bureau of Indian Standards, NITI Aayog, National Statistics Office, Bureau of Energy Efficiency, Competition Commission of India',
-  ],
-  [
-    'tribunal',
-    'National Company Law Tribunal, National Green Tribunal, Securities Appellate Tribunal, Income Tax Appellate Tribunal, Central Administrative Tribunal, Railway Claims Tribunal',
-  ],
-  [
-    'department',
-    'Department of Legal Affairs, Department of Justice, Legislative Department, Department of Revenue, Department of Expenditure, Department of Economic Affairs',
-  ],
-  ['agency', 'UNIDO, UNCTAD, UNDP, UNEP, UNESCO, UNICEF, FAO, ILO'],
-  ['grouping', 'BRICS, ASEAN, BIMSTEC, SAARC, SCO, IORA'],
-  [
-    'pact',
-    'Bilateral Trade Agreement, Bilateral Investment Treaty, Comprehensive Economic Partnership Agreement, Double Taxation Avoidance Agreement, Social Security Agreement',
-  ],
-  [
-    'country',
-    'United States of America, United Kingdom, United Arab Emirates, Republic of Korea, Russian Federation',
-  ],
-  [
-    'country',
-    'United States, United Kingdom, United Arab Emirates, Netherlands, Philippines, Maldives',
-  ],
-  [
-    'country',
-    'Australia, Brazil, Canada, France, Germany, Israel, Italy, Japan, New Zealand, Russia, South Africa',
-  ],
-  [
-    'country',
-    'Bangladesh, Bhutan, Indonesia, Malaysia, Myanmar, Nepal, Singapore, Sri Lanka, Thailand, Vietnam',
-  ],
-  ['country', 'Kazakhstan, Kyrgyzstan, Mongolia, Tajikistan, Uzbekistan'],
-  [
-    'country',
-    'Egypt, Kenya, Mauritius, Namibia, Nigeria, Oman, Qatar, Saudi Arabia, Seychelles, Tanzania',
-  ],
-  [
-    'city',
-    'Bengaluru, Bhopal, Bhubaneswar, Chennai, Dehradun, Gandhinagar, Guwahati, Hyderabad, Indore, Jaipur, Kochi, Kolkata, Lucknow, Mumbai, Pune, Varanasi',
-  ],
-  ['sea', 'Bay of Bengal, Arabian Sea, Andaman Sea, Laccadive Sea, Gulf of Mannar'],
-  [
-    'committee',
-    'Committee on Finance, Committee on Commerce, Committee on Home Affairs, Committee on Industry, Committee on External Affairs',
-  ],
-  ['State', LARGER_STATES.join(', ')],
-].map(([kind = '', list = '']) => ({
-  kind,
-  names: list.split(', '),
-  pattern: pattern('g')`(?<![\w–-])${anyOf(list)}(?![\w–-]| of [A-Z])`,
-}));
 const DATELINE = /^[^:]{0,40} \d{4}: /;
 const SHORT_FORM = /^ \([A-Z]+\)/;
 const STATE_OF_A_CITY = pattern()`(?<=\b(?:at|in) [A-Z]\w+), ${anyOf(LARGER_STATES.join(', '))},?`;
-const PETITIONER = /(?<=\b[Ii]n )(?:[A-Z][\w.]* ){0,4}[A-Z]\w+(?= vs?\.? Union of India)/g;
-const KNOWN_PETITIONERS = [
-  'Common Cause',
-  'Association for Democratic Reforms',
-  'Lily Thomas',
-  'Shreya Singhal',
-  'Vineet Narain',
-  'Centre for Public Interest Litigation',
-];
 const YEAR_OF_A_LAW = /(?<=\b(?:Act|Rules|Code),? )(?:19|20)\d\d\b/g;
 
 function familyBlanks(sentence: string, { release }: Story, chance: Chance): Blank[] {
-  return FAMILIES.flatMap(({ kind, names, pattern: member }) => {
+  return FAMILIES.flatMap(({ kind, names, member }) => {
     const [match, ...others] = sentence.matchAll(member);
     if (!match || others.length > 0) return [];
     const { 0: answer, index } = match;
@@ -92,18 +24,6 @@ function familyBlanks(sentence: string, { release }: Story, chance: Chance): Bla
       .slice(0, 3);
     return wrongOptions.length === 3 ? [{ fact, index, answer, kind, wrongOptions }] : [];
   });
-}
-
-function caseBlanks(fact: string, chance: Chance): Blank[] {
-  return [...fact.matchAll(PETITIONER)].map(({ 0: answer, index }) => ({
-    fact,
-    index,
-    answer,
-    kind: 'name',
-    wrongOptions: chance
-      .shuffled(KNOWN_PETITIONERS.filter((name) => !answer.includes(name)))
-      .slice(0, 3),
-  }));
 }
 
 function lawYearBlanks(fact: string, { date }: Story, chance: Chance): Blank[] {
@@ -125,7 +45,6 @@ export function nameQuestions(sentences: string[], asked: Question[], story: Sto
     .map((sentence) => sentence.replace(DATELINE, '').replace(STATE_OF_A_CITY, ''))
     .flatMap((sentence) => [
       ...familyBlanks(sentence, story, chance),
-      ...caseBlanks(sentence, chance),
       ...lawYearBlanks(sentence, story, chance),
     ])
     .filter(({ answer }) =>

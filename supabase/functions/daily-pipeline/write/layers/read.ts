@@ -3,6 +3,7 @@ import { isSameName, type Name, namesIn } from '../story/names.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { clausesOf } from '../text/clauses.ts';
 import { shorterForms } from '../text/shorten.ts';
+import { shareIn } from '../text/words.ts';
 import { clarityOf } from './clarity.ts';
 import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
@@ -103,13 +104,16 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
           story.abbreviations,
           summary.text,
         );
+        const freshness =
+          1 -
+          0.6 * Math.max(0, ...summary.gists.map(({ words }) => shareIn(gist.words, words))) ** 2;
         const longer = {
           text: `${summary.text} ${added}`,
           words: summary.words + countWords(added),
           used: [...summary.used, sentence],
           gists: [...summary.gists, gist],
           hasRivals: summary.hasRivals || hasRivals,
-          worth: summary.worth + worth,
+          worth: summary.worth + (worth > 0 ? worth * freshness : worth),
         };
         const isBest = longer.worth > (byLength.get(longer.words)?.worth ?? -Infinity);
         if (isBest && longer.words <= READ_WORDS.max) byLength.set(longer.words, longer);

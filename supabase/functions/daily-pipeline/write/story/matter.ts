@@ -11,7 +11,7 @@ const FRAME =
   /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|update|salient|features?|achievements|and) )+o[fn]|.* under) (?:the )?/i;
 const NAME_RUN =
   /(?:e-?)?[A-Z][\w–-]*(?: (?:(?:for|of|on|[–-]) )?(?:[A-Z][\w–-]*|\([A-Z][a-z][\w ]+\)))*(?:,? \d{4}(?![\d–-])| \d\.0)?/g;
-const NOT_A_MATTER = pattern()`\b(?:Minist|Budget|Department|Government|Cabinet|President|Parliament|Sabha|Secretary|Modi|${MONTH})|^${anyOf(`India, Indian, Centre, PM, FY.*, USD?, New Delhi, ${STATES.join(', ')}`)}$`;
+const NOT_A_MATTER = pattern()`\b(?:Minist|Budget|Supreme Court|Department|Government|Cabinet|President|Parliament|Sabha|Secretary|Modi|${MONTH})|^${anyOf(`India, Indian, Centre, PM, FY.*, USD?, New Delhi, ${STATES.join(', ')}`)}$`;
 const LONGEST_WORDS = 8;
 const FEWEST_MENTIONS = 2;
 

@@ -88,6 +88,7 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   breaksAList: (kept, cut) =>
     cut.startsWith(' and ') &&
     /\w+ed [^,]*, the (?![^,]* (?:and|is|was|has|will) )[^,]*$/.test(kept),
+  splitsAName: (kept) => /‘[^’]*$/.test(kept),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 
