@@ -43,7 +43,8 @@ const MOST_STOCK_SHARE = 0.55;
 const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
 
 const isSlogan = (title: string): boolean =>
-  !/\d/.test(title) && (PUFFERY.test(title) || stockShareOf(title) > MOST_STOCK_SHARE);
+  !/\d/.test(title.replace(/\b20\d\d(?:[–-]\d\d)?\b/g, '')) &&
+  (PUFFERY.test(title) || stockShareOf(title) > MOST_STOCK_SHARE);
 
 /** Only an opening in which someone did something makes a headline. */
 function headlineFrom(lead: string, { abbreviations }: Story): string | undefined {

@@ -34,30 +34,33 @@ function isWorthDrilling(form: string, sentence: Sentence, story: Story, read: R
   return waffle < 0.3 + 0.45 * (particulars - Number(sentence.isSpoken));
 }
 
+const USES_OF_A_KNOWN_SHORT_FORM = 4;
 /** The first fact says which ministry, and the rest need not. */
 const MINISTRY_AS_DOER =
   /^(?:The )?(?:Ministry|Department) of (?:[A-Z(]\S* |and |& )*[A-Z(]\S*(?<!,)(?= (?:(?:has )?(?:launched|notified|issued|introduced|established|set up|developed|revised|signed)|is implementing) )/;
-const USES_OF_A_KNOWN_SHORT_FORM = 4;
 
-/** A fact spells out its names if it has room. If not, it uses the short forms that Read has taught and the release relies on. */
+/** A fact spells out its names if it has room. If not, it shortens those that Read has taught, the most used first. */
 function spelled(fact: string, { abbreviations, release, law }: Story, read: Read): string {
-  const full = introduce(fact, abbreviations);
-  if (countWords(full) <= FACT_WORDS.comfortable) return full;
-  const known = new Map(
-    [...abbreviations].filter(
-      ([short]) =>
-        countWords(full) > FACT_WORDS.long ||
-        release.text.split(short).length > USES_OF_A_KNOWN_SHORT_FORM,
-    ),
-  );
-  const brief = withShortForms(abbreviate(full, known), known, read.text);
+  let text = introduce(fact, abbreviations);
+  if (countWords(text) <= FACT_WORDS.comfortable) return text;
   const longName =
     law &&
-    namesIn(brief, abbreviations).find(
-      ({ kind, text }) =>
-        law.full.includes(kind) && isSameName({ kind, text }, { kind, text: law.full }),
+    namesIn(text, abbreviations).find(
+      (name) => law.full.includes(name.kind) && isSameName(name, { ...name, text: law.full }),
     );
-  return longName ? brief.replace(longName.text.slice(4), law.short.slice(4)) : brief;
+  if (longName)
+    text = text.replace(longName.text.slice('the '.length), law.short.slice('the '.length));
+
+  const byUse = [...abbreviations]
+    .filter(([, name]) => text.includes(name))
+    .map((entry) => ({ one: new Map([entry]), uses: release.text.split(entry[0]).length - 1 }))
+    .sort((a, b) => b.uses - a.uses);
+  for (const [at, { one, uses }] of byUse.entries()) {
+    const room =
+      at < 2 && uses >= USES_OF_A_KNOWN_SHORT_FORM ? FACT_WORDS.comfortable : FACT_WORDS.long;
+    if (countWords(text) > room) text = withShortForms(abbreviate(text, one), one, read.text);
+  }
+  return text;
 }
 
 /** An aim is for Understand. */
@@ -137,7 +140,7 @@ export function writeRemember(story: Story, read: Read, leeway: Leeway): string[
   const candidates = story.sentences
     .filter((sentence) => !sentence.isBackground)
     .flatMap((sentence) => candidatesFrom(sentence, story, read))
-    .sort((a, b) => Number(a.isTooLong) - Number(b.isTooLong) || b.rank - a.rank);
+    .sort((a, b) => b.rank - a.rank);
 
   const facts: Fact[] = [];
   for (const fact of candidates) {

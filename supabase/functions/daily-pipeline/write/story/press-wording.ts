@@ -15,7 +15,7 @@ const PLAIN_WORDS: Rewrite[] = [
   ],
   [/(?<=^|\. )As per (?:the )?information (?:provided by|received from) [^,]{3,70}, the /g, 'The '],
   [/\bwith effect from\b/g, 'from'],
-  [/\b([Tt]he) the\b/g, '$1'],
+  [/\b([Tt]he) the\b|(?<= )([a-z]{5,}) \2\b/g, '$1$2'],
   [/\bthese \w+ \((\w+ and \w+)\)/g, '$1'],
   [
     /\b([Tt])his (category|component|module)\b(?<=\2 (?:of|called|named) (“[^”]{3,40}”)[^“]{0,600})/g,

@@ -50,6 +50,7 @@ const THIS_EVENT =
 /** A law told as in force, without the next words that say it fell, would be false. */
 const UNDOES =
   /^ (?:However|But|Subsequently|Later)\b.{0,250}\b(?:struck down|unconstitutional|quashed|set aside|stayed|withdrawn|repealed|discontinued|lapsed)/;
+const THEM_WITHOUT_A_PLURAL = /^(?:(?!\w+s\b|people|women|children)\S+ ){1,10}them\b/;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
@@ -143,6 +144,7 @@ export function sentencesOf(
         place > 1 &&
         (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
           /^(?:However|Similar)/.test(original) ||
+          THEM_WITHOUT_A_PLURAL.test(text) ||
           borrowsScope(text, context));
       isSpoken ||= claim !== undefined && !isReply;
       speaker = speakerIn(original) ?? speaker;

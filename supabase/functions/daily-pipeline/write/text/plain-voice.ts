@@ -57,6 +57,7 @@ const FLOURISH = anyOf(
 );
 
 const PRAISING_WORDS: Rewrite[] = [
+  [pattern('g')`\ban? ${PRAISE} (?=US[D$]|[₹\d])`, ''],
   [pattern('g')`\b([Aa])n? ${PRAISE} (?!and|of|in |for)(?=[aeioAEIO])`, '$1n '],
   [pattern('g')`\b([Aa])n? ${PRAISE} (?!for)(?=[^aeiouAEIOU])`, '$1 '],
   [

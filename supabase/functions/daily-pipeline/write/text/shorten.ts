@@ -18,7 +18,7 @@ const PURPOSE =
 const SETTING =
   anyOf(`after (?:due|detailed), to act as, in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
   at an? (?:\\w+ )?(?:event|function|ceremony), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
-  with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|providing|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
+  with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
 const AFTER_THE_EVENT =
   /(?<=\b(?:approved|launched|notified|signed)\b.{0,200}(?:\d{4}|\d{4}-\d\d)),? for (?!(?:the |a )?(?:period|year|first))| in the States(?:\/UTs?)? of (?:[^,]+, ){3}/;
@@ -26,7 +26,7 @@ const AFTER_THE_EVENT =
 const MANNER = pattern(
   'g',
 )`,? ${anyOf(`through (?:the|an?|its|\\w+-\\w+), under the (?:supervision|aegis|chairmanship), with the (?:\\w+ )?(?:assistance|support|help), in the form of, located (?:at|in),
-  in (?:line|collaboration|consultation|partnership) with, according to the, by \\w{4,}ing (?:the|an?|its|\\w+-\\w+), to enable it`)} |, (?:where|with an?) |,? and (?:\w+ly )?(?=${FINITE_VERB} (?:the|an?|\w+ (?:of|for)|being|been) )`;
+  in (?:line|collaboration|consultation|partnership) with, according to the, by providing, by \\w{4,}ing (?:the|an?|its|\\w+-\\w+), to enable it`)} |, (?:where|with an?) |,? and (?:\w+ly )?(?=${FINITE_VERB} (?:the|an?|\w+ (?:of|for)|being|been) )`;
 const ADDED_CLAUSE = pattern(
   'g',
 )`, ${AFTERTHOUGHT} |;(?= (?:the|it|this|\w+ly,|however,) )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;
@@ -127,7 +127,7 @@ export function shorterForms(sentence: string): string[] {
     text,
     ...[...text.matchAll(ADDED_CLAUSE), ...mannersIn(text)]
       .filter(({ index }) => canEndAt(text, index))
-      .map(({ index }) => `${text.slice(0, index).replace(/,$/, '')}.`),
+      .map(({ index }) => `${text.slice(0, index).replace(/[,;]$/, '')}.`),
   ]);
   return forms
     .filter((form) => form === sentence || stands(form))

@@ -32,6 +32,8 @@ function splitPair(token: string, uses: Uses): string {
   const isName = /^[A-Z]/.test(token);
   const [, word = '', tail] =
     /^(\w{5,}?)(the|of|has|have|were|which|(?<=e)and|(?<=[^s]s)to)$/.exec(token) ?? [];
+  const [, noun = '', after] = /^a([a-z]{4,}?)(as|under|of|in|to|for)$/.exec(token) ?? [];
+  if (uses.has(noun) && isEnglishWord(noun)) return `a ${noun} ${after}`;
   if (isEnglishWord(word)) return `${word} ${tail}`;
   if ((uses.get(token) ?? 0) > (isName ? 1 : 4)) return token;
   const isPart = (part: string) =>

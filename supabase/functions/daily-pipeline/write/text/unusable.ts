@@ -11,7 +11,7 @@ const NOT_FOR_STUDY = {
   firstPerson:
     /\b(?:[Ww]e|[Oo]ur|[Mm]y|us|me|[Yy]ou|[Yy]our)\b|(?:^|[a-z,] )I (?:am|shall|have|would|will|[a-z]+ed)\b/,
   speech:
-    /\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
+    /^S?[Hh]e (?!shall)|\b(?:[Hh]e|[Ss]he|Minister) (?:\w+ )?(?:said|asked|added|noted|stated|told|informed|called|described|expressed|assured)\b/,
   rollCall:
     /(?:\b(?:Chair(?:man|person)|Director|Secretary|CEO|CMD|Commissioner|Ambassador)\b(?<=, (?:\w+ ){0,2}\w+).*){2}/,
   formField: /^\S+(?: \S+)?: [a-z]|[—–] \w+:/,
