@@ -33,7 +33,7 @@ const QUANTITY =
 /** "Rate" or "limit" says little without the word before it. */
 const NAMED_QUANTITY = pattern()`(?:${WORD} ){1,2}${QUANTITY}(?! ${QUANTITY})|outlay|corpus|allocation|exports|imports|inflation|subsidy|penalty|investment(?! [a-z]+s)|target`;
 const COUNTED = anyOf(
-  'beneficiaries, farmers, households, families, districts, villages, cities, towns, countries, projects, houses, accounts, transactions, startups, centres, courts, species, sites, societies, members, Bills, sectors, schools, cases, enterprises, jobs, users, workers, students, sellers, phases',
+  'beneficiaries, farmers, households, families, districts, villages, cities, towns, countries, projects, houses, accounts, transactions, startups, centres, courts, species, sites, societies, members, Bills, sectors, schools, cases, enterprises, jobs, users, workers, students, sellers, phases, groups, SHGs, women, candidates, vehicles, habitations, cooperatives',
 );
 const EMPTY_WORD =
   /\b(?:total|overall|positive|financial(?= outlay)|estimated|approved(?= outlay)|record|strong|stellar|key|present|robust|healthy|impressive|significant) /g;
@@ -69,12 +69,12 @@ const DETAILS: [RegExp, name: string][] = [
     )`\b(?:until|(?:shall|must) [^.]* by|(?:extend|defer)\w* [^.]* (?:to|till)) (?<value>${FULL_DATE})`,
     'the deadline',
   ],
-  [pattern('g')`\bat least ${VALUE}`, 'the minimum'],
+  [pattern('g')`\bat least ${VALUE}`, 'the minimum required'],
   [
     pattern(
       'g',
     )`\b(?:not exceed|not? more than|at most|as much as|capped at)(?: \w+ for)? ${VALUE}`,
-    'the ceiling',
+    'the upper limit',
   ],
   [
     pattern('g')`\b(?<what>loan|deposit|grant|subsidy)s? (?:of )?up to (?<value>${MONEY})`,
@@ -149,7 +149,7 @@ const LOOSE_DETAILS: typeof DETAILS = [
   [
     pattern(
       'gi',
-    )`(?<=^|[a-z,] )(?!(?:19|20)\d\d )(?<value>${NUMBER}) (?<what>(?:${WORD} )?${COUNTED})\b`,
+    )`(?<=^|[a-z,] )(?!(?:19|20)\d\d )(?<value>${NUMBER}) (?<what>(?:${WORD} ){0,2}${COUNTED})\b`,
     'the number of $<what>',
   ],
 ];
@@ -190,7 +190,9 @@ export function detailsIn(facts: string[], story: Story, subject = ''): Detail[]
             .map((name) => `under ${name.text}`),
           ...STATES.filter((state) => text.includes(state) && !title.includes(state)).map(() => ''),
         ];
-    if (owners.length > 1 || owners[0] === '' || /response rate/.test(text)) return [];
+    if (owners.length > 1 || owners[0] === '' || /response rate|respectively/.test(text)) return [];
+    // "The PLI Scheme for…" is one of many that share a short name.
+    const isOfAFamily = owners.length > 0 && /Scheme for [a-z]/.test(text);
     const isOwned = Boolean(citation) || namesIn(fact, abbreviations).length === 1;
     return [...DETAILS, ...LOOSE_DETAILS].flatMap(([cue, naming], at) =>
       [...inMidSentence(text).matchAll(cue)].map(({ 0: words, groups = {} }) => {
@@ -200,13 +202,14 @@ export function detailsIn(facts: string[], story: Story, subject = ''): Detail[]
           .replace(EMPTY_WORD, '');
         const sort = sortOf(value);
         return {
-          name: [name, ...(sort === 'name' ? [] : owners)]
+          name: [name, ...(/name|provision/.test(sort) ? [] : owners)]
             .join(' ')
             .replace(/(?<=date|approval) under/, ' of'),
           value,
           sort,
           isExact:
             at < DETAILS.length &&
+            !isOfAFamily &&
             ((sort !== 'date' && / .* /.test(name)) ||
               (isOwned && !/growth|share|rat|size|area|limit/.test(name))),
         };

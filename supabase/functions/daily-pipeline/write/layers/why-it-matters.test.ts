@@ -50,6 +50,13 @@ Deno.test("another scheme's figure says whose it is, and one State's is left out
   );
 });
 
+Deno.test('figures that are given "respectively" are never tied to a name', () => {
+  assert.doesNotMatch(
+    angleOf([MONEY[0], 'VSBS gives a loan and a grant of ₹5 lakh and ₹2 lakh respectively.']),
+    /₹5 lakh/,
+  );
+});
+
 Deno.test('a figure that the news replaces is named as a trap', () => {
   assert.match(
     angleOf(['The loan limit under VSBS was raised from ₹2 lakh to ₹3 lakh.']),

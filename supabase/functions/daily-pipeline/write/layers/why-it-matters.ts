@@ -1,7 +1,10 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
 import type { Placement } from '../../types.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
+import { blanksIn, sidesOf } from '../questions/blanks.ts';
+import { chanceFrom } from '../questions/chance.ts';
 import { type Item, tells } from '../questions/formats.ts';
+import { claimOf } from '../questions/points.ts';
 import { isJudgmentSummary } from '../story/judgment.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
@@ -17,8 +20,19 @@ interface Topic {
 }
 
 const MOST_DETAILS = 3;
-const COUNT_OF_THINGS =
-  /(?<=^|[a-z,:] )(?!(?:19|20)\d\d )\d[\d,.]*(?:% of)? (?:(?!(?:of|to|in|on|for|and|with|by|from|the) )[A-Za-z-]+ ){0,3}?[A-Za-z]{3,}s\b(?<!ss|us|wards)/;
+const THINGS_COUNTED =
+  /^ (?:(?!(?:of|to|in|on|for|and|with|by|from|the|ha[sv]e?|is|are) )[A-Za-z-]+ ){0,2}?[A-Za-z]{3,}s\b(?<!ss|us|wards|officers|participants|workshops)/;
+const BY_KIND: Record<string, string> = {
+  amount: 'the sum named',
+  figure: 'the exact figure',
+  period: 'the period',
+  date: 'the date',
+  ministry: 'the ministry named',
+  body: 'the body named',
+  law: 'the Act named',
+  country: 'the country involved',
+  city: 'the place',
+};
 
 /** What each exam sets, and the sorts of detail that it likes best. */
 const HABITS: Record<ExamId, { sets: string; favours: Detail['sort'][] }> = {
@@ -100,6 +114,17 @@ function nearestSubjectOf({
 function pointersFor({ story, facts, terms }: Topic): string[] {
   const texts = [story.title, story.title, story.lead ?? story.sentences[0]?.text ?? '', ...facts];
   const isCentral = (term: GlossaryEntry) => {
+    // An entry may cover several schemes, and its pointer only one of them.
+    const pointedAt = term.names.filter((name) => mentions(term.pointer ?? '', name));
+    if (
+      pointedAt.length > 0 &&
+      !nameIn([story.release.text, ...facts].join(' '), {
+        ...term,
+        names: pointedAt,
+        ambiguousNames: [],
+      })
+    )
+      return false;
     const count = texts.filter((text) => nameIn(text, term)).length;
     if (isJudgmentSummary(story.release)) return count > 0;
     return term.generic ? nameIn(subjectOf(story) ?? '', term) : count > 1;
@@ -121,12 +146,16 @@ function inBrief(names: string[]): string {
 function broadlyAsked({ story, facts }: Topic, isAsked: (text: string) => boolean): string {
   if (isJudgmentSummary(story.release)) return 'what the Court held and on what ground';
   if (story.citation) return 'whom it binds and what it now allows or requires';
-  const figures = facts
-    .flatMap((fact) => COUNT_OF_THINGS.exec(fact)?.[0] ?? [])
-    .filter((figure) => !isAsked(figure));
-  return figures.length > 0
-    ? `exact figures, such as ${listOf(figures.slice(0, 2))}`
-    : 'who acted, when, and what changed';
+  const blanks = facts.flatMap((fact) =>
+    blanksIn(claimOf(fact, story).text, story.release, chanceFrom(fact)),
+  );
+  const names = blanks.flatMap((blank) => {
+    const things = blank.kind === 'number' && THINGS_COUNTED.exec(sidesOf(blank).after);
+    if (things) return `the number of${things[0]}`;
+    const name = blanks.find(({ kind }) => kind === blank.kind) === blank && BY_KIND[blank.kind];
+    return name ? name + (isAsked(blank.answer) ? '' : ` (${blank.answer})`) : [];
+  });
+  return inBrief(names) || 'who acted and what changed';
 }
 
 /** The examiner's angle: what can be asked, what it is confused with, and the concept behind it. It never answers the sample question. */

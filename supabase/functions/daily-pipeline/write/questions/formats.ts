@@ -78,11 +78,15 @@ function withSetting(words: string, points: Point[], story: Story): string {
       : `As per the Supreme Court’s judgment in ${source}, ${rest}`;
   }
 
+  const [label] = points.map(({ claim }) => claim.label);
+  const isShared = points.every(({ claim }) => claim.label === label);
+  const subject = label && namesAMatter(label) && isShared ? withArticle(label) : subjectOf(story);
   const shortNames = title.match(/\b[A-Z][a-z]?[A-Z]\w*(?<=\w{3})/g)?.filter(namesAMatter) ?? [];
   const isDated = points.every((point) => YEAR.test(point.fact) && !point.claim.reported);
   const namesItself = ({ fact, claim }: Point) =>
-    !claim.label &&
+    (!claim.label || mentions(fact, claim.label)) &&
     (namesIn(fact, abbreviations).length > 0 ||
+      (subject !== undefined && mentions(fact, subject)) ||
       /^(?:[^,]*, )?India\b/.test(fact) ||
       shortNames.some((name) => fact.includes(name)) ||
       (isDated &&
@@ -97,11 +101,8 @@ function withSetting(words: string, points: Point[], story: Story): string {
       ? words
       : `${points.length > 1 ? `With reference to the news of` : points[0]?.claim.reported ? 'As of' : 'As reported in'} ${month}, ${rest}`;
 
-  const [label] = points.map(({ claim }) => claim.label);
-  const isShared = points.every(({ claim }) => claim.label === label);
-  const subject = label && namesAMatter(label) && isShared ? withArticle(label) : subjectOf(story);
   if (subject && isSafe(subject))
-    return `With reference to ${subject}${isDated ? '' : ` (${month})`}, ${rest}`;
+    return `With reference to ${subject}${isDated || YEAR.test(subject) ? '' : ` (${month})`}, ${rest}`;
   return isSafe(title)
     ? `In the news in ${month}: ${title}.\n${words}`
     : `${label ? `With reference to ${label} (${month})` : `As reported in ${month}`}, ${rest}`;

@@ -6,10 +6,17 @@ const list = (items: string): string[] => items.split(/;\s+/);
 export const LOOK_ALIKES: Record<string, string[][]> = {
   State: [LARGER_STATES, NORTH_EASTERN_STATES],
   ministry: [
-    list(`Finance; Corporate Affairs; Home Affairs; Rural Development; Cooperation; Panchayati Raj; Tribal Affairs;
-      Jal Shakti; Education; Power; Mines; Textiles; Heavy Industries; Earth Sciences; Labour and Employment;
-      Commerce and Industry; Law and Justice; Food Processing Industries`).map(
-      (name) => `Ministry of ${name}`,
+    'Finance; Corporate Affairs; Commerce and Industry; Heavy Industries; Textiles; Steel; Mines',
+    'Rural Development; Cooperation; Panchayati Raj; Jal Shakti; Food Processing Industries; Agriculture and Farmers Welfare',
+    'Education; Labour and Employment; Tribal Affairs; Minority Affairs; Social Justice and Empowerment; Women and Child Development; Health and Family Welfare',
+    'Home Affairs; Law and Justice; External Affairs; Defence; Parliamentary Affairs; Information and Broadcasting',
+    'Power; New and Renewable Energy; Earth Sciences; Science and Technology; Petroleum and Natural Gas; Electronics and Information Technology',
+  ].map((names) => list(names).map((name) => `Ministry of ${name}`)),
+  committee: [
+    list(`Finance; Commerce; Home Affairs; Industry; Health and Family Welfare; Transport, Tourism and Culture;
+      Personnel, Public Grievances, Law and Justice; Education, Women, Children, Youth and Sports;
+      Science and Technology, Environment, Forests and Climate Change`).map(
+      (name) => `Parliamentary Standing Committee on ${name}`,
     ),
   ],
   city: [
@@ -28,6 +35,16 @@ export const LOOK_ALIKES: Record<string, string[][]> = {
   body: [
     list('NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI'),
     list('AMFI; NISM; NSDL; ICAI; FIMMDA; CCIL'),
+    list(`Indian Council of Agricultural Research; Indian Council of Medical Research; Council of Scientific and Industrial Research;
+      Indian Institute of Science; Bhabha Atomic Research Centre; National Productivity Council`),
+    list(`Central Electricity Regulatory Commission; Central Electricity Authority; Bureau of Energy Efficiency; Central Pollution Control Board;
+      Solar Energy Corporation of India; Grid Controller of India`),
+    list(`National Cooperative Development Corporation; National Dairy Development Board; National Fisheries Development Board;
+      Food Corporation of India; National Horticulture Board; Central Warehousing Corporation`),
+    list(`National Commission for Women; National Commission for Scheduled Tribes; National Commission for Scheduled Castes;
+      National Commission for Protection of Child Rights; National Human Rights Commission; National Legal Services Authority`),
+    list(`Competition Commission of India; National Company Law Tribunal; Insolvency and Bankruptcy Board of India;
+      National Financial Reporting Authority; Serious Fraud Investigation Office`),
     list('ISRO; DRDO; CSIR; ICAR; ICMR; BARC'),
   ],
   law: [

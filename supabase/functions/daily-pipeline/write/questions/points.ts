@@ -37,7 +37,7 @@ export function claimOf(fact: string, { release }: Story): Claim {
 
 /** An answer that the rest of the sentence restates, adds up, lists or dates. */
 const TOLD_AFTERWARDS =
-  /^ \([^()]*\d (?:lakh|crore|[mb]illion)|^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely)|^,? (?:i\.e|that is)\b/;
+  /^ \([^()]*\d (?:lakh|crore|[mb]illion)|^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely)|^,? (?:i\.e|that is)\b|^ from [\d.]+% to \d/;
 
 export const isFair = (blank: Blank | undefined): blank is Blank =>
   blank?.wrongOptions.length === 3 &&
@@ -69,7 +69,7 @@ const CUES: [RegExp, weight: number][] = [
     -3,
   ],
   [
-    /_ (?:\w+ ){0,2}(?:participants|delegates|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|mm|cm)\b|\bresponse rate\b/i,
+    /_ (?:\w+ ){0,2}(?:participants|delegates|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|mm|cm)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_|_ (?:told|informed|explained|said)\b|^\w* ?workshops\b/i,
     -3,
   ],
 ];

@@ -105,6 +105,11 @@ Deno.test('wrong options look like the answer and could be true', () => {
   assertWrongOptions('The rate is 6.25%.', '6.25%', (option) =>
     /^\d\.(00|25|50|75)%$/.test(option),
   );
+  assertWrongOptions(
+    'The rate is 5.00%.',
+    '5.00%',
+    (option) => Math.abs(parseFloat(option) - 5) < 1,
+  );
   assertWrongOptions('It covers 97.4% of homes.', '97.4%', (option) => parseFloat(option) <= 100);
   assertWrongOptions('It runs in 27 States.', '27', (option) => option <= 28);
   assertWrongOptions('It began in 2024.', '2024', (option) => option <= 2026);

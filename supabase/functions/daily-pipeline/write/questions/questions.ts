@@ -50,7 +50,7 @@ function reservesOf({ facts, terms }: Taught, claims: Claim[], story: Story, cha
   const onTerms = (blanks: (Blank | undefined)[]) =>
     blanks.filter(isFair).map((blank) => termQuestion(blank, chance));
   const specific = terms.filter(({ generic }) => !generic).slice(0, 2);
-  const common = terms.filter(({ issuer }) => !issuer).slice(0, 2);
+  const common = terms.filter(({ issuer }) => !issuer).slice(0, 3);
   const shortForms = [...abbreviations].filter(
     ([short, name]) =>
       !isFamiliar(short) &&
@@ -98,7 +98,10 @@ export function writeQuestions(taught: Taught, story: Story, attempt: string) {
   const onPoints = (some: Point[]) =>
     some.map((point) => pointQuestion(point, story, chance)).filter((item) => !answersItself(item));
   const turns = claims.flatMap((claim) => {
-    const blank = reversalIn(claim.text, Boolean(story.citation));
+    const blank = reversalIn(
+      claim.text,
+      Boolean(story.citation) || claim.text.includes('recommend'),
+    );
     return blank ? [pointOf(blank, claim, story)] : [];
   });
   const onStatements = (isFit: (point: Point) => boolean) => {
@@ -160,16 +163,16 @@ export function writeQuestions(taught: Taught, story: Story, attempt: string) {
     UPSC_CSE: statements,
     CLAT_PG: ofKind(/provision|law/) ?? statements,
   };
+  const usual =
+    singles[0] ??
+    statements ??
+    [() => set, ...lastResorts]
+      .values()
+      .flatMap((find) => find())
+      .find(({ blanks }) => blanks.every(isHidden));
   return {
-    questions: set.map(({ question }) => question),
-    sampleFor: (examId: ExamId): Item | undefined =>
-      favourites[examId] ??
-      singles[0] ??
-      statements ??
-      [() => set, ...lastResorts]
-        .values()
-        .flatMap((find) => find())
-        .find(({ blanks }) => blanks.every(isHidden)) ??
-      set[0],
+    // A topic that teaches nothing beyond its headline is left without questions, and so fails its checks.
+    questions: usual ? set.map(({ question }) => question) : [],
+    sampleFor: (examId: ExamId): Item | undefined => favourites[examId] ?? usual,
   };
 }

@@ -20,7 +20,7 @@ const REVERSALS = new Map(
 const COMMON_VERB = /^(?:is|are|was|were|will|could|should|may|subject to)$/;
 /** Turning a word inside a condition or an aside may leave the statement true. */
 const SIDE_CLAUSE =
-  /\b(?:which|who|where|when|if|unless|whether|because|since|as|no|not|neither|only)\b|\(|(?<!held|ruled|found|noted|observed|clarified|decided|stated) that\b/i;
+  /\b(?:which|who|where|when|if|unless|whether|because|since|as|no|not|neither|only)\b|\(|(?<!held|ruled|found|noted|observed|clarified|decided|stated|recommended|recommends) that\b/i;
 
 /** The word on which a rule or a holding turns, for facts that have no figure to change. */
 export function reversalIn(fact: string, isRule = false): Blank | undefined {
@@ -41,7 +41,9 @@ export function reversalIn(fact: string, isRule = false): Blank | undefined {
   const isUnsafe =
     SIDE_CLAUSE.test(fact.slice(0, index).replace(/\([^()]*\)/g, '')) ||
     /\ban? $/.test(fact.slice(0, index)) ||
-    /^ (?:no|not|only|neither|also|now)\b/.test(fact.slice(index + answer.length)) ||
+    /^ (?:no|not|only|neither|also|now)\b| (?:as it|because) /.test(
+      fact.slice(index + answer.length),
+    ) ||
     /^(?:is|are|was|were) \w+ and /.test(fact.slice(index));
   return isUnsafe ? undefined : { fact, index, answer, kind: 'words', wrongOptions: [opposite] };
 }

@@ -3,12 +3,14 @@ import { decapitalise, isSmallWord, keywords, shareIn } from '../text/words.ts';
 import { type Blank, sidesOf } from './blanks.ts';
 import type { Chance } from './chance.ts';
 
-const NEAREST_TERMS = 6;
+const NEAREST_TERMS = 5;
+const NEIGHBOURS = 12;
+const DEFINITION_WORDS = GLOSSARY.map(({ what }) => keywords(what));
 const PROPER_NAME = /\b(?!The |Under )[A-Z][a-z]+(?: (?:(?:of|for|and) )?[A-Z][a-z]+){2,7}/g;
 const SORTS = [
   /\b(?:Act|(?<=Bankruptcy |Penal |Civil )Code|Code (?:on|of)|Sanhita|Adhiniyam|Rules|Regulations)\b/,
   /\b(?:Yojana|Mission|Scheme|Programme|Abhiyan)\b|^PM\b/,
-  /^[a-z]/,
+  /^[a-z]{2}/,
   /\b(?:Commission|Council|Board|Authority|Committee|Tribunal|Bank|Corporation|Organi[sz]ation|Agency|Academy|Bureau)(?: of | for | on |$)/,
 ];
 
@@ -19,11 +21,15 @@ const fullName = (entry: GlossaryEntry): string =>
   entry.what.match(PROPER_NAME)?.find((name) => name.includes(usualName(entry))) ??
   usualName(entry);
 
-/** Three of the entries that are closest in meaning to a text. */
+/** Three of the entries that are closest to a text. The glossary is in order of field, so neighbours are akin. */
 function nearest(entries: GlossaryEntry[], text: string, chance: Chance): GlossaryEntry[] {
   const words = keywords(text);
+  const overlaps = DEFINITION_WORDS.map((defining) => shareIn(words, defining));
+  const home = overlaps.indexOf(Math.max(...overlaps));
+  const nearnessAt = (at: number) =>
+    (overlaps[at] ?? 0) + 0.3 * Number(Math.abs(at - home) <= NEIGHBOURS);
   const ranked = entries
-    .map((entry) => ({ entry, nearness: shareIn(words, keywords(entry.what)) }))
+    .map((entry) => ({ entry, nearness: nearnessAt(GLOSSARY.indexOf(entry)) }))
     .sort((a, b) => b.nearness - a.nearness);
   return chance
     .shuffled(ranked.slice(0, NEAREST_TERMS))
@@ -76,7 +82,7 @@ export function definitionBlank(entry: GlossaryEntry, chance: Chance): Blank | u
   return blank && predicate ? { ...blank, stem: `Which of the following ${predicate}?` } : blank;
 }
 
-const DEFINITION = /^(.{3,90}?) is (the .+)\.$/;
+const DEFINITION = /^(.{3,90}?),? is (the .+)\.$/;
 
 /** Asks what a term is, among the definitions of its nearest neighbours. */
 export function meaningBlank(entry: GlossaryEntry, chance: Chance): Blank | undefined {
@@ -120,7 +126,8 @@ export const properNameBlanks = (
     .filter(
       (name) =>
         SORTS.slice(0, 2).some((sort) => sort.test(name)) &&
-        !/^(?:Central(?:ly)? S|Ministry|Department)/.test(name),
+        [`The ${name}`, `the ${name}`].some((named) => fact.includes(named)) &&
+        !/^(?:Central(?:ly)? S[ep]|Ministry|Department)/.test(name),
     )
     .map((name) => nameBlank(name, fact, source, chance));
 

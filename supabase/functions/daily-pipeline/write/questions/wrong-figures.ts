@@ -91,7 +91,10 @@ export function numberScales(digits: string, unit: string, chance: Chance): Scal
       ? grain
       : grain * Math.max(1, Math.round((room * (0.09 + chance.below(70) / 1000)) / grain));
   return [
-    (steps) => (usual.includes(value) ? spell(usual[usual.indexOf(value) + steps]) : undefined),
+    (steps) =>
+      usual.includes(value) && grain !== 0.25
+        ? spell(usual[usual.indexOf(value) + steps])
+        : undefined,
     (steps) => spell(value + steps * step),
   ];
 }

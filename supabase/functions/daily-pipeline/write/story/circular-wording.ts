@@ -129,7 +129,6 @@ const PLAIN_WORDS: Rewrite[] = [
   [/\bstands (?=\w+(?:ed|awn)\b)/g, 'has been '],
   [/\bstand (?=\w+(?:ed|awn)\b)/g, 'have been '],
   [/y\(ies\)/g, 'ies'],
-  [/\bthe above (?=two|three|four)/g, 'these '],
   [/ \(as (?:provided|prescribed|specified) in [^()]*\)/g, ''],
 ];
 
@@ -162,6 +161,14 @@ export function plainRules(decider: string, date: string): (sentence: string) =>
   return (sentence) =>
     apart(rules.reduce((text, rule) => capitalise(rewrite(text, [rule])), sentence));
 }
+
+/** Spells out "the above three limits" from the list in the sentence before. */
+export const withNamedItems = (paragraph: string): string =>
+  paragraph.replace(
+    /(\(i\) [^.]{10,200})\. ([^.]*)\bthe above (?:two|three|four) [a-z]+s\b/,
+    (_, items: string, start: string) =>
+      `${items}. ${start}the ${items.replace(/\([ivx]+\) /g, '')}`,
+  );
 
 const OLD_RULE_OPENING =
   /^(?:At present|Presently|Currently|(?:As per|Under) the (?:existing|current) [\w ]{3,30}), /;

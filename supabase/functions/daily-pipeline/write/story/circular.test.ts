@@ -201,3 +201,12 @@ Deno.test("a PDF's page number is not taken for an item of a list", () => {
     ['Banks are advised to return a key within 7 days.'],
   );
 });
+
+Deno.test('"the above two limits" are named', () => {
+  assert.deepEqual(
+    rulesOf(
+      'At present, loans are subject to (i) age limit and (ii) size limit. It has been decided to withdraw the above two limits.',
+    ),
+    ['The RBI has decided to withdraw the age limit and size limit.'],
+  );
+});

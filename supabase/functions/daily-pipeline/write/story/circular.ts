@@ -11,7 +11,7 @@ import { provisionsOf } from './circular-body.ts';
 import { addresseesOf, legalBasisOf, startOf } from './circular-force.ts';
 import { openingOf } from './circular-opening.ts';
 import { inScope, withScopes } from './circular-scope.ts';
-import { asFormerRule, plainRules } from './circular-wording.ts';
+import { asFormerRule, plainRules, withNamedItems } from './circular-wording.ts';
 import { leansOnPrevious } from './references.ts';
 
 export const isCircular = ({ text }: Release): boolean =>
@@ -57,7 +57,7 @@ const FORMALITY =
   issued under sections?, para(?:graph)?s? ?\\(?\\d[\\w.]*, (?:sub-)?(?:para(?:graph)?|clause)s? (?:\\(\\w+|\\d[\\w.]*), chapter[ -][\\dIVX]+, the words,
   (?:be|stands?|is|are) (?:inserted|substituted|deleted|omitted|renumbered), published in the gazette, mutatis, unless the context, directions shall apply to(?!.*\\d), as per the (?:extant|existing), as hitherto,
   issue (?:\\w+ ){1,2}guidelines, (?:be|are) (?:intimated|conveyed|uploaded|communicated separately), captioned, (?:all )?other (?:provisions|instructions|terms), therein, ongoing basis, here ?under, explanation, illustration,
-  (?:shall )?means?, (?:shall|will) refer to, (?<=^‘.{3,60}’ - )\\w+, above referred, remain repealed, final and binding, (?:be|is) as defined, such repeal, being updated, have been reviewed, however decide to implement, Nos?\\. \\d+, existing directions, available (?:on|at) .*website, (?:has|have) (?:received|requested|represented|submitted a), in receipt of, representations?,
+  (?:shall )?means?, (?:shall|will) refer to, (?<=^‘.{3,60}’ - )\\w+, above referred, remain repealed, final and binding, (?:be|is) as defined, such repeal, rounded off, being updated, have been reviewed, however decide to implement, Nos?\\. \\d+, existing directions, available (?:on|at) .*website, (?:has|have) (?:received|requested|represented|submitted a), in receipt of, representations?,
   (?:public|for) comments, consultation paper, competent authority, same meanings?, (?:circular|directions|provisions|amendments?|instructions) (?:(?:shall|will|would) )?(?:come in ?to|be (?:effective|applicable (?:from|with)))`);
 
 /** Short forms that regulators use without spelling them out. */
@@ -93,7 +93,7 @@ function qualified(rule: string, proviso: string): string {
 /** Each sentence in plain words, marked as the decision, another rule or background. */
 function rulesIn(paragraphs: Paragraph[], inPlainWords: (sentence: string) => string[]) {
   const sentences = withScopes(paragraphs).flatMap(({ text, isListItem, scope }) =>
-    splitSentences(text).map((sentence, at) => ({
+    splitSentences(withNamedItems(text)).map((sentence, at) => ({
       text: THRESHOLD.test(sentence)
         ? sentence.replace(DEFINITION, 'The term “$1” shall denote ')
         : sentence,

@@ -4,24 +4,22 @@ import type { Release } from '../../types.ts';
 import { abbreviationsIn } from '../text/abbreviations.ts';
 import { inHouseStyle } from '../text/house-style.ts';
 import { paragraphsOf } from '../text/paragraphs.ts';
-import { pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
+import { rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
 import { withoutDignitaries } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/split.ts';
-import { capitalise, isSmallWord } from '../text/words.ts';
+import { capitalise } from '../text/words.ts';
 import type { Account } from './account.ts';
+import { inNameCase, knownAs, withNamedActs, withSpacedCases } from './judgment-names.ts';
 import { plainTitle } from './title.ts';
 
 const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
-const ACT_WITH_SHORT_NAME =
-  /\bthe ((?:[A-Z(][\w()]* |(?:of|and) ){1,9}Act),? \d{4} ?\(“(?:the )?((?:\d{4} )?Act)”\)/g;
 const BENCH_SIZE = /\b(two|three|five|seven|nine)[ -]?judge/i;
 const LONGEST_HEADNOTE = 140;
 /** A deeper cut may lose what the ruling is limited to. */
 const SHORTEST_CUT_HEADNOTE = 85;
 const LONGEST_ISSUE_WORDS = 55;
-const LONGEST_PARTY_WORDS = 6;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>
   text.split(SECTION_HEADING).length > 3;
@@ -54,22 +52,6 @@ const PLAIN_COURT: Rewrite[] = [
   [/(?<=\b[Tt]he )Respondent/g, 'respondent'],
 ];
 
-const inNameCase = (parties: string): string =>
-  parties
-    .toLowerCase()
-    .replace(
-      / (?:@|through|\(jv\)) .*?(?= v\.? |$)| (?= )| co\. ?ltd\.?| \.(?= |$)| v\.?$| etc\b\.?|m\/s\.? | (?:&|and) (?:ors|anr)\b\.?/g,
-      '',
-    )
-    .replace(/[a-z]+/g, (word) =>
-      isSmallWord(word) && word !== 'a'
-        ? word
-        : /[aeiouy]|^md$/.test(word)
-          ? capitalise(word)
-          : word.toUpperCase(),
-    )
-    .replace(/ V\.? (?:the )?(?!.* V\.? )/, ' v ');
-
 const SPEAKS_FOR_THE_COURT = /^(?:\w+, )?[Tt]he (?:Court|majority)\b/;
 const IT_HELD =
   /^It(?= (?:also |further )?(?:held|ruled|overruled|struck|upheld|clarified|directed|declared)\b)/;
@@ -81,39 +63,6 @@ const RULING =
 const OF_THE_PARTIES = /\b(?:appellant|petitioner|respondent|witnesses)/i;
 const HOLDING =
   /\b(?:Court|majority,?) (?:\w+ ){0,2}(?:\w+ed|held|found|struck|upheld|set aside|laid)\b|\b(?:Article|Section)s? \d/;
-
-/** An earlier case's short name is set in italics, which lose the spaces around them. */
-function withSpacedCases(text: string): string {
-  const names = [...text.matchAll(/ v\. [^“]{5,120}\(“([\w .]{4,50})”\)/g)].map(([, name = '']) =>
-    name.trim(),
-  );
-  return names
-    .reduce(
-      (spaced, name) =>
-        spaced.replace(
-          pattern('g')`${name.replaceAll(' ', ' ?')}(s(?=had|was|is|to|in|and|\b))?`,
-          ` ${name}$1 `,
-        ),
-      text,
-    )
-    .replace(/\bAct(?=[a-z]{3})(?!io|ua|iv|in|or|res)/g, 'Act ')
-    .replace(/\bCr\. ?P\. ?C\b\.?(?! [A-Z])/g, 'CrPC')
-    .replace(
-      /(?<=\b(?:doctrine|principle|maxim) of)(?=[a-z]{3})|(?<=[a-z]{3})(?=\([a-z]+ )|(?<=\b\d{4})(?=[A-Z]{2})/g,
-      ' ',
-    );
-}
-
-/** "The 1996 Act" means nothing in a fact that is read by itself. */
-const withNamedActs = (text: string): string =>
-  [...text.matchAll(ACT_WITH_SHORT_NAME)].reduce(
-    (named, [, name = '', short = '']) =>
-      named.replace(
-        pattern('g')`(?<=${short === 'Act' ? '[\\d)] of the' : '[Tt]he'} )${short}\b`,
-        name,
-      ),
-    text,
-  );
 
 const sentencesIn = (section: string): string[] =>
   paragraphsOf(section.replace(RUN_IN_HEADING, '\n\n•'))
@@ -153,18 +102,6 @@ function issueIn(head: string): string[] {
       head.trim(),
     ) ?? [];
   return issue ? sentencesIn(`The case raised the question whether ${issue}.`) : [];
-}
-
-/** A case goes by the name of its private party, if that is short. */
-function knownAs(name: string): string {
-  const parties = name
-    .replace(/^In re /, '')
-    .split(' v ')
-    .filter((party) => countWords(party) <= LONGEST_PARTY_WORDS);
-  const party =
-    parties.find((other) => !/^(?:The )?(?:State|Union|Government|Office)\b/.test(other)) ??
-    parties[0];
-  return party ? `${party} case` : 'Supreme Court';
 }
 
 /** The decision's rulings on the law, or else its first sentence. The rest settles only this dispute. */

@@ -14,7 +14,9 @@ const TAKES_THE =
 
 /** Who acted, or half of a name, does not say what the news is about. */
 export const namesAMatter = (name = ''): boolean =>
-  !/^(?:|RBI|SEBI|NABARD|CCI|MSME|Supreme Court|Pradhan Mantri)$|Limited/.test(name);
+  !/^(?:|RBI|SEBI|NABARD|CCI|MSME|Supreme Court|Pradhan Mantri)$|Limited|^(?:the )?(?:First|Second|Third|\w+th) \w+$/.test(
+    name,
+  );
 
 export const withArticle = (name: string): string => (TAKES_THE.test(name) ? `the ${name}` : name);
 
@@ -42,6 +44,7 @@ export function subjectOf(story: Story): string | undefined {
   const named = sentences
     .slice(0, 4)
     .flatMap(({ text }) => namesIn(text, abbreviations))
+    .filter(({ text }) => namesAMatter(text))
     .filter(({ text }) => mentions(title, EDITION.exec(text)?.[0] ?? title))
     .find(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text.replace(/^the /, ''))));
   if (named) return named.text;
