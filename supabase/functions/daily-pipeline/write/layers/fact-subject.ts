@@ -77,7 +77,11 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
       ? null
       : (shared >= 2 && story.shortLabel) || story.label;
   }
-  if (sentence !== story.sentences[0] && (isBare || /\bth(?:is|ese)\b/.test(form))) return null;
+  if (
+    !(opensParagraph && sentence === story.sentences[0]) &&
+    (isBare || /\bth(?:is|ese)\b/.test(form))
+  )
+    return null;
 
   const isComplete = unnamed.length === 0;
   const alias = [...story.abbreviations]

@@ -96,17 +96,17 @@ export const FIELDS: Field[] = [
   {
     cues: 'dairy, livestock, milk, cattle, poultry',
     what: 'India is the world’s largest producer of milk, most of it from households that keep only a few animals.',
-    why: 'Livestock gives small farmers and landless families a steady income through the year, and cushions them when a crop fails.',
+    why: 'Livestock gives small farmers and landless families a steady income through the year, and cushions them when a crop fails or its price falls.',
   },
   {
     cues: 'food processing, cold chain, (?:cold|grain) storage, godowns?, post-harvest',
     what: 'Storage, cold chains and processing link the farm to the consumer, and cut the produce lost after harvest.',
-    why: 'They let farmers wait for a better price instead of selling in a glut, and create rural jobs outside farming.',
+    why: 'Good storage and processing let farmers wait for a better price instead of selling in a glut, and create rural jobs outside farming.',
   },
   {
     cues: 'wildlife, forests?, biodiversity, species, lions?, tigers?, elephants?, habitats?, wetlands?',
     what: 'Forests and the protection of wild animals are in the Concurrent List, so both Parliament and the States legislate on them.',
-    why: 'The Constitution makes their protection a directive principle for the State and a fundamental duty of every citizen.',
+    why: 'The Constitution makes the protection of forests and wildlife a directive principle for the State and a fundamental duty of every citizen.',
   },
   {
     cues: 'emissions?, carbon, climate',
@@ -166,7 +166,7 @@ export const FIELDS: Field[] = [
   {
     cues: 'skill\\w*, vocational, ITIs?, schools?, education, students',
     what: 'Education, including vocational and technical training, is in the Concurrent List, so the Centre and the States share it.',
-    why: 'India’s large young population is an economic gain only if it is schooled and trained for the jobs on offer.',
+    why: 'India’s large young population is an economic gain only if it is schooled and trained for the jobs that employers have on offer.',
   },
   {
     cues: 'labour, workers, wages, employment, social security',
@@ -200,7 +200,7 @@ export const FIELDS: Field[] = [
   },
   {
     cues: 'banks?, credit, loans?, insurance, pensions?',
-    what: 'Banking and insurance are Union subjects, each with a statutory regulator of its own.',
+    what: 'Banking and insurance are Union subjects, and each has a regulator of its own that was set up by law.',
     why: 'Formal savings, credit and insurance protect households from moneylenders and sudden shocks, and turn the country’s savings into the investment on which growth depends.',
   },
   {

@@ -12,10 +12,14 @@ import { PUFFERY, stockShareOf, tellingWordsIn } from './waffle.ts';
 import { SETS_A_RATE } from './worth.ts';
 
 const HEADLINE_STYLE: Rewrite[] = [
-  [pattern('g')`^On ${FULL_DATE},? |,? on ${FULL_DATE},?(?= \w+ed\b)`, ''],
+  [pattern('g')`^On ${FULL_DATE},? |,? on ${FULL_DATE},?(?= \w+(?:ed|s)\b)`, ''],
   [/^(?:[Tt]he|An?) |\.$/g, ''],
   [
     /^(?:Union Minister|Minister of State) (?=[A-Z])|^(?:Union (?=Cabinet)|Central (?=Government))/,
+    '',
+  ],
+  [
+    / unanimously| with immediate effect| under the (?:LAF|liquidity adjustment facility)| the policy(?= repo)/g,
     '',
   ],
   [/^Prime Minister Narendra Modi/, 'Prime Minister'],
@@ -38,7 +42,7 @@ function inHeadlineStyle(sentence: string): string {
 
 /** A title that only says that a scheme or law goes on is better as the name alone. */
 const NO_NEWS =
-  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:\S+ ){2,}?\S+?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|aims to|is an?) /;
+  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:(?:\S*[A-Z\d]\S*|of|and|for|from|at) ){2,}?\S*[A-Z\d]\S*?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|aims to|is an?) /;
 const MOST_STOCK_SHARE = 0.55;
 const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
 

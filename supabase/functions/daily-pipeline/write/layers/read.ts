@@ -9,7 +9,7 @@ import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
 import { withKindsForNames, withShortDoer, withShortForms } from './second-mention.ts';
 import { TRIVIA } from './waffle.ts';
-import { worthOf } from './worth.ts';
+import { saysNothing, worthOf } from './worth.ts';
 
 const WORDS = { leastOfNews: 45, least: 70, best: 80, longestSentence: 48 };
 const LEADS_TRIED = 4;
@@ -32,7 +32,9 @@ interface Summary extends Read {
 /** The sentences most worth telling, in the release's order. */
 const candidatesOf = (story: Story): Sentence[] =>
   story.sentences
-    .filter(({ text }) => !TRIVIA.test(text))
+    .filter(
+      ({ text, isKey }) => isKey || story.lead || !(TRIVIA.test(text) || saysNothing(text, story)),
+    )
     .map((sentence) => ({
       sentence,
       worth: worthOf(sentence.text, sentence, story) - 2 * Number(sentence.leansOnPrevious),

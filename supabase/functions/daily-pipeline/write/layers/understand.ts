@@ -4,6 +4,7 @@ import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { countMatches, mentions, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import { clarityOf } from './clarity.ts';
 import type { Field } from './fields.ts';
 import { gistOf, repeats } from './gist.ts';
@@ -88,7 +89,11 @@ export function writeUnderstand(
     field &&
     !story.citation &&
     main?.generic &&
-    !main.names.some((name) => mentions(story.title, name) && !name.includes('Budget'));
+    !main.names.some(
+      (name) =>
+        (mentions(story.title, name) || shareIn(keywords(name), keywords(story.title)) >= 0.5) &&
+        !name.includes('Budget'),
+    );
   const standing = unread(isTooWide ? field : main);
   const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
     gistOf(text, story.law?.full),

@@ -29,7 +29,8 @@ const SUBSTANCE = wordsLike(
   'gi',
 );
 export const SETS_A_RATE = /\b(?:voted|decided)\b.*\d%/;
-const DECIDES = pattern()`${SETS_A_RATE}|\b(?:shall|must|may)\b.*(?:₹\d|\d%)|\bdecided to .* stance\b|\b(?:GDP|CPI inflation)\b.* (?:projected at|growth of) \d`;
+const STANCE = /\bdecided to .* stance\b/;
+const DECIDES = pattern()`${SETS_A_RATE}|\b(?:shall|must|may)\b.*(?:₹\d|\d%)|${STANCE}|\b(?:GDP|CPI inflation)\b.* (?:projected at|growth of) \d`;
 const OUTLAY = /\b(?:outlay|total (?:\w+ )?cost) of ₹/;
 
 /** How much a text holds that can be learnt by heart. An amount counts as 1. */
@@ -61,7 +62,7 @@ const LAW_AT_WORK =
   /^[^,]*(?:, [^,]*)?\b(?:Bill|Act|Rules|Code|amendments?)(?:,? \d{4},?)? (?:provides? for|proposes to|restricts?|mandates?|empowers?|guarantees?|prohibits?|requires?|replaces?|repeals?|exempts?)\b/;
 
 export const isProvision = (form: string, { role }: Sentence): boolean =>
-  role === 'provisions' || LAW_AT_WORK.test(form);
+  role === 'provisions' || LAW_AT_WORK.test(form) || STANCE.test(form);
 
 /** A reply in Parliament adds the figures for the member's own State, which no exam asks. */
 function isLocal(text: string, { house, title }: Story): boolean {

@@ -14,7 +14,7 @@ const SIGN_OFF =
 const LONGEST_SUBJECT_WORDS = 7;
 
 const HEADER_ROW =
-  /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:The|An?|1\.?) )/;
+  /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:(?<=(?:\S+ ){5})(?:The|An?)|1\.?) )/;
 const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
 
 /** A table run into one line can't be read safely: its columns may set the old rule beside the new. */

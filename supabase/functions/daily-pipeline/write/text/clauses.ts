@@ -16,11 +16,11 @@ export function clausesOf(sentence: string): string[] {
     const first = sentence.slice(opening.length, index);
     const second = sentence.slice(index + joint.length);
     if (!stands(`${capitalise(first)}.`) || /\b(?:that|which|between|both)\b/.test(first)) continue;
-    const isFree = !CONDITION.test(first) && !SETS_SCOPE.test(first) && stands(capitalise(second));
+    const follows = joint.includes('consequently');
+    const isFree =
+      (follows || !(CONDITION.test(first) || SETS_SCOPE.test(first))) && stands(capitalise(second));
     return [
-      ...(canEndAt(sentence, index) || joint.startsWith('; consequently')
-        ? [`${opening}${first}.`]
-        : []),
+      ...(canEndAt(sentence, index) || follows ? [`${opening}${first}.`] : []),
       ...(isFree ? [capitalise(opening + second)] : []),
     ];
   }
