@@ -132,7 +132,7 @@ const FIGURES: [kind: string, RegExp, (found: Found) => Scale[]][] = [
     'number',
     pattern(
       'g',
-    )`(?<![\w-]|(?:[Tt]he|last|past|next|and) )(${NUMBER_WORDS.join('|')})(?= (?!judges|hundred)(?:[A-Za-z]+ )?[A-Za-z]+s\b)`,
+    )`(?<![\w-]|(?:[Tt]he|last|past|next|and) )(${NUMBER_WORDS.join('|')})(?= (?!judges|hundred)(?:[a-z]+ed )?(?:[A-Za-z]+ )?[A-Za-z]+s\b)`,
     onLadders(NUMBER_WORDS),
   ],
 ];

@@ -163,10 +163,12 @@ export function writeQuestions(taught: Taught, story: Story, attempt: string) {
     UPSC_CSE: statements,
     CLAT_PG: ofKind(/provision|law/) ?? statements,
   };
+  const onItsDate = () =>
+    onPoints(pointsIn([...claims, ...claims], { ...story, date: '' }, chance));
   const usual =
     singles[0] ??
     statements ??
-    [() => set, ...lastResorts]
+    [() => set, ...lastResorts, onItsDate]
       .values()
       .flatMap((find) => find())
       .find(({ blanks }) => blanks.every(isHidden));
