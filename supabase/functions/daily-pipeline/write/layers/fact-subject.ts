@@ -14,6 +14,9 @@ const OF_A_SCHEME = wordsLike(
   `sanctioned, released, disbursed, allocat\\w+, approved, covered, benefit\\w*, beneficiaries, eligible, assistance, subsidy, incentives?, grants?, outlay, target\\w*,
   penalty, premium, provided, supported, trained, completed, applications, projects, proposals`,
 );
+/** A label would credit a scheme with the whole country's figure. */
+const OF_THE_NATION =
+  /\bIndia['’]s|\bcountry['’]s|\b(?:exports|imports|production|output) (?:stood|rose|grew|increased|reached)|\b(?:are|is) (?:functioning|operating|registered)\b.*\b(?:the country|India)\b|\bin India\b/;
 const SCHEME_NOUN = /^(?:scheme|mission|yojana|programme|abhiyan)$/;
 const THE_SCHEME =
   /\bthe (proposed )?(?:scheme|mission|programme|yojana|abhiyan)\b(?! \w+ (?:basket|period))/i;
@@ -28,7 +31,7 @@ const PART_OF_SOMETHING =
 function bearingsOf(form: string, { subjectWords, openingWords }: Story) {
   const words = keywords(form);
   const shared = subjectWords.intersection(words).size;
-  const unnamed = unnamedIn(form);
+  const unnamed = unnamedIn(form.replace(/\bthe (?=District and|[Ss]tate legislatures)/, ''));
   // "The amount" is whatever the sentences before it spoke of.
   const isBare =
     PART_OF_SOMETHING.test(form) ||
@@ -96,9 +99,9 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   const body = unnamed.length > 0 && onlyBodyCalled(unnamed, story);
   if (body) return body;
   if (law && role === 'provisions') return law.short;
+  const isApart = isComplete && !OF_A_SCHEME.test(form);
+  if (isApart && OF_THE_NATION.test(form)) return anchors > 0 ? '' : null;
   if (scheme !== undefined) {
-    const isApart = isComplete && !OF_A_SCHEME.test(form);
-    if (isApart && anchors >= 2 && /\bIndia|the country/i.test(form)) return '';
     if (scheme === null)
       return isApart && (anchors >= 2 || isNamed || (opensParagraph && shared > 0)) ? '' : null;
     if (
@@ -128,7 +131,11 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
     return null;
   return (
     topic ??
-    (countWords(title) <= LONGEST_LABEL_WORDS ? title : isNamed && anchors >= 2 ? '' : null)
+    (countWords(title) <= LONGEST_LABEL_WORDS && !headlineHasVerb(title)
+      ? title
+      : isNamed && anchors >= 2
+        ? ''
+        : null)
   );
 }
 

@@ -1,5 +1,5 @@
-import { lacksItsPeriod } from '../story/context.ts';
 import { leansOnPrevious } from '../story/references.ts';
+import { lacksItsPeriod } from '../story/scope.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { pattern, wordsLike } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';

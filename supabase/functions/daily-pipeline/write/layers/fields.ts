@@ -258,6 +258,11 @@ export const FIELDS: Field[] = [
     what: 'Small firms make up almost all of India’s enterprises, and are its largest source of jobs after farming.',
     why: 'Most stay small for want of credit, equity and assured buyers, so policy offers them guarantees, funds and a share of public purchases.',
   },
+  {
+    cues: 'sports?, athletes?, khelo',
+    what: 'Sport is a State subject, and national federations, which are not government bodies, run each game.',
+    why: 'The Centre adds money for grounds, coaching and the search for young talent, since few children otherwise have a path from school sport to the national team.',
+  },
 ];
 
 const CUES = FIELDS.map((field) => ({ field, cue: wordsLike(field.cues, 'gi') }));

@@ -30,6 +30,10 @@ export const FAMILIES = [
     'department',
     'Department of Legal Affairs, Department of Justice, Legislative Department, Department of Revenue, Department of Expenditure, Department of Economic Affairs',
   ),
+  family(
+    'office',
+    'Chief Justice of India, President of India, Attorney General for India, Vice-President of India, Union Law Minister',
+  ),
   family('agency', 'UNIDO, UNCTAD, UNDP, UNEP, UNESCO, UNICEF, FAO, ILO'),
   family('grouping', 'BRICS, ASEAN, BIMSTEC, SAARC, SCO, IORA'),
   family(

@@ -7,13 +7,13 @@ export const PUFFERY =
   vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, (?:the|its|\\w+[’']s) resolve, new (?:era|chapter|heights|dimensions?), cornerstone, backbone,
   game.changer, paradigm, marks an?, (?:significant|major|important) (?:step|boost|push), (?:several|various|multiple|\\w+ of) (?:\\w+ )?(?:steps|measures|initiatives|schemes|programmes),
   (?<!Narendra )Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready,
-  strides, strives?, hails, continues to strengthen, (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
+  strides, strives?, hails, continues to (?:strengthen|work), (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
 
 /** The business of meetings, tenders and data collection. */
 const PROCEDURE = wordsLike(
   `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
   interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meetings?), took note, met on, celebrat\\w+, workshops?, press release,
-  compiled, details, his, her, modalities, briefed, clarifications, presented the (?:Union )?Budget, submitted its proposal, (?:initiatives|steps|measures) have been taken, adequate, [Nn]ecessary amendments, (?:many|various) provisions, regularly, provision has been made, regular intervals, detailed, consistently, issued (?:an advisory|communications), continuous process, held an? (?:\\w+ )?meeting, press (?:conference|interaction), engaged with, (?:No|no specific) proposals?, periodically, reference period, notification was issued, reviews the, letters?, requested, advisories, circulated, uploaded`,
+  compiled, details, his, her, modalities, briefed, clarifications, presented the (?:Union )?Budget, submitted its proposal, (?:initiatives|steps|measures) have been (?:taken|introduced), outreach, adequate, [Nn]ecessary amendments, (?:many|various) provisions, regularly, provision has been made, regular intervals, detailed, consistently, issued (?:an advisory|communications), continuous process, held an? (?:\\w+ )?meeting, press (?:conference|interaction), engaged with, (?:No|no specific) proposals?, periodically, reference period, notification was issued, reviews the, letters?, requested, advisories, circulated, uploaded`,
   'gi',
 );
 export const TRIVIA = wordsLike(
@@ -33,7 +33,8 @@ const STOCK_WORDS =
   nation necessary need objective opportunities opportunity outcome overall participation partnership pathway pillar pivotal position potential practices priorities priority progress
   promising promote promotion prosperity provide quality range recognise reflect reinforce relevant reliance reliant remain reshape resilience resilient responsive revolution role sector self shape shared
   significant significantly specific stability steady step strategic streamline strength strengthen strong stronger substantial success suitable support sustainable sustained synergy
-  targeted term timely transparency transparent trust undertake undertaken unlock various vital wide wider horizon`);
+  targeted term timely transparency transparent trust undertake undertaken unlock various vital wide wider horizon
+  accordance applicable assistance close coordinate financial implement implementation manner monitoring phased prescribed provision related respective`);
 const USUAL_STOCK_SHARE = 0.25;
 
 /** The words of a text that say something particular. A name does, whatever it is made of. */

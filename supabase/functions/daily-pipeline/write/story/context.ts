@@ -1,7 +1,6 @@
 import type { Abbreviations } from '../text/abbreviations.ts';
 import { FINITE_VERB } from '../text/grammar.ts';
-import { anyOf, pattern } from '../text/patterns.ts';
-import { STATES } from '../text/places.ts';
+import { pattern } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
 import { isSameName, KIND_WORD, kindOf, type Name, namesIn } from './names.ts';
 
@@ -134,49 +133,4 @@ export function withNames(sentence: string, context: Context): string {
     return (!hasOwnName && referentOf(word, context)?.text) || phrase;
   });
   return capitalise(withoutIt(named, context.before.at(-1)));
-}
-
-const STATE = pattern('g')`\b${anyOf(STATES.join(', '))}\b`;
-const WHOLE_COUNTRY = /\b(?:India|country|national(?:ly)?|nationwide|States)\b/;
-const PAST_STATISTIC =
-  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood|rose|grew|fell|increased|declined|climbed|reached|totalled|numbered|amounted)\b.{0,25}\d/;
-const FORECAST =
-  /(?<!\b(?:cost|potential|investment|outlay|reserves?|capacity)\b.*) (?:is|are) (?:estimated|projected|budgeted) (?:at|to (?:grow|be|rise))\b.{0,12}\d/;
-const OWN_PERIOD =
-  /\b(?:in|during|for|by|to|on|of|till|until|from|between) (?:\S+ ){0,3}\(?(?:FY ?)?(?:19|20)\d\d\b(?! (?:figure|level|base))|\bFY ?\d\d/i;
-
-const SPAN = /\b(?:[Dd]uring|[Ii]n|[Oo]ver) the (?:last|past|current)\b|^During /;
-
-/** "Exports rose to 90 tonnes" is true only of some period. */
-export const lacksItsPeriod = (text: string): boolean =>
-  (PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text)) ||
-  (FORECAST.test(text) && !/\b20\d\d\b/.test(text));
-
-/** Whether a sentence's figures hold only for a State or a period that was named before it. */
-export function borrowsScope(sentence: string, { before }: Context): boolean {
-  const earlier = before.join(' ');
-  const states = new Set(earlier.match(STATE)).size;
-  const borrowsPlace =
-    states > 0 &&
-    states <= 3 &&
-    /\d/.test(sentence) &&
-    !sentence.match(STATE) &&
-    !WHOLE_COUNTRY.test(sentence);
-  const isPastFigure =
-    /\b(?:was|were|recorded|registered)\b/.test(sentence) &&
-    /\d/.test(sentence) &&
-    !/\bha(?:s|ve)\b/.test(sentence);
-  const needsPeriod = lacksItsPeriod(sentence) || (isPastFigure && !OWN_PERIOD.test(sentence));
-  // "In the last five years a target was set. 90 houses have been built."
-  const sharesASpan =
-    SPAN.test(before.at(-1) ?? '') &&
-    /\d/.test(sentence) &&
-    !SPAN.test(sentence) &&
-    !/\b20\d\d\b/.test(sentence) &&
-    /\bha(?:s|ve) been\b/.test(sentence);
-  const lacksItsIndex =
-    /['’]s rank(?:ing)?\b(?! (?:in|on|among) [A-Za-z])/.test(sentence) &&
-    /\d/.test(sentence) &&
-    !/Index|Report/.test(sentence);
-  return sharesASpan || lacksItsIndex || borrowsPlace || (needsPeriod && OWN_PERIOD.test(earlier));
 }

@@ -10,7 +10,7 @@ import { isSameName, namesIn } from './names.ts';
 const FRAME =
   /^(?:(?:(?:status|progress|implementation|impact|promotion|strengthening|objectives?|update|salient|features?|achievements|and) )+o[fn]|.* under) (?:the )?/i;
 const NAME_RUN =
-  /(?:e-?)?[A-Z][\w–-]*(?: (?:(?:for|of|on|[–-]) )?(?:[A-Z][\w–-]*|\([A-Z][a-z][\w ]+\)))*(?:,? \d{4}(?![\d–-])| \d\.0)?/g;
+  /(?:e-?)?[A-Z][\w/–-]*(?: (?:(?:for|of|on|[–-]) )?(?:[A-Z][\w/–-]*|\([A-Z][a-z][\w ]+\)))*(?:,? \d{4}(?![\d–-])| \d\.0)?/g;
 const NOT_A_MATTER = pattern()`\b(?:Minist|Budget|Supreme Court|Department|Government|Cabinet|President|Parliament|Sabha|Secretary|Modi|${MONTH})|^${anyOf(`India, Indian, Centre, PM, FY.*, USD?, New Delhi, ${STATES.join(', ')}`)}$`;
 const LONGEST_WORDS = 8;
 const FEWEST_MENTIONS = 2;
@@ -47,7 +47,9 @@ export function matterOf(title: string, text: string): string | undefined {
 
 /** A short title without a verb names a theme, as "Cooperative sugar mills" does. */
 export function themeOf(title: string): string | undefined {
-  const [theme = ''] = title.replace(FRAME, '').split(/: | in (?=[A-Z])/);
+  const [theme = ''] = title
+    .replace(FRAME, '')
+    .split(pattern()`: | in ${anyOf(STATES.join(', '))}`);
   const isPhrase = !headlineHasVerb(title) && !/^(?:The |\w+ing )/.test(theme);
   return isPhrase && countWords(theme) <= LONGEST_WORDS - 2 ? theme : undefined;
 }

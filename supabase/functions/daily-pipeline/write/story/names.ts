@@ -35,7 +35,7 @@ export interface Name {
 export const PROPER_NAME =
   /(?<!^)\b(?!Kharif|Rabi|Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
 
-const NAME_WORD = /\b(?:e-?)?[A-Z][\w’-]*|\([A-Z][a-z][\w ]+\)/;
+const NAME_WORD = /\b(?:e-?)?[A-Z][\w’/–-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(
   'g',
 )`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z]\w+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;

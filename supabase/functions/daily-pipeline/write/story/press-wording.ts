@@ -13,7 +13,12 @@ const PLAIN_WORDS: Rewrite[] = [
     /\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)(?<!\b(?:of|to|for|under|with|in) th\w+ \w+)(?=,? [a-z]|\.)(?! of| for| related)(?<!(?:budget|allocat|expenditure)[^.]{0,200})(?![^.]{0,200}(?:budget|allocat|expenditure|received|spent))/g,
     '$1he Government',
   ],
-  [/(?<=^|\. )As per (?:the )?information (?:provided by|received from) [^,]{3,70}, the /g, 'The '],
+  [/(?<=^|\. )(?:An? s|S)um of (?=₹)|(?<=^|\. )An amount of (?=₹)|\ba sum of (?=₹)/g, ''],
+  [
+    /(?<=implementing )an? (?:flagship|dedicated) (?:scheme|fund)(?: of the|,? namely,?(?: the)?)? (?=[“‘A-Z])/g,
+    'the ',
+  ],
+  [/\bunion budget\b/g, 'Union Budget'],
   [/\bwith effect from\b/g, 'from'],
   [/\b([Tt]he) the\b|(?<= )([a-z]{5,}) \2\b/g, '$1$2'],
   [/\bthese \w+ \((\w+ and \w+)\)/g, '$1'],

@@ -11,17 +11,11 @@ import { splitSentences } from '../text/split.ts';
 import { isUsable } from '../text/unusable.ts';
 import { decapitalise, keywords, shareIn } from '../text/words.ts';
 import type { Account, Role } from './account.ts';
-import {
-  afterReading,
-  atNewParagraph,
-  borrowsScope,
-  type Context,
-  schemeOf,
-  withNames,
-} from './context.ts';
+import { afterReading, atNewParagraph, type Context, schemeOf, withNames } from './context.ts';
 import { type Name, namesIn, PROPER_NAME } from './names.ts';
 import { houseOf } from './press-release.ts';
 import { leansOnPrevious } from './references.ts';
+import { borrowsScope } from './scope.ts';
 
 export interface Sentence {
   /** As it reads straight after the sentence before it. */

@@ -40,7 +40,7 @@ const BASE = `(?:${VERBS.join('|')})`;
 export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR_PAST].join('|')})\b`;
 
 const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]| \w+ed (?:by|under|in)\b)|consists|(?<=[a-zA-Z]s\)? |[Tt]hey |, \d{4} )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
-const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) |(?<!\b(?:the|an?|every|all|of|for|to|with)|^[^,]*,(?= \w+ [io]n )) ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for)\b)`;
+const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) |(?<!\b(?:the|an?|every|all|of|for|to|with)|^[^,]*,(?= \w+ [io]n )) ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for|(?<=received )from)\b)`;
 const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
 const SUBORDINATE_CLAUSE =
   /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when|before)\b.*?(?:,|$)/g;

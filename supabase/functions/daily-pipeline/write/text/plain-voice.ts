@@ -45,7 +45,7 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, Friends, As per (?:the )?available information, Pursuant thereto, In fact, In reality, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
+  Yes, Friends, \\w+ years later(?=, in \\d), As per (?:the )?available information, Pursuant thereto, In fact, In reality, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
   (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
@@ -129,6 +129,15 @@ const ORNAMENTS: Rewrite[] = [
   [
     /^At the invitation of .{0,120}?, Narendra Modi, Prime Minister of (?:the Republic of )?India,/,
     'Prime Minister Narendra Modi',
+  ],
+  [
+    /^As per (?:the )?information (?:provided by|received from|made available by) (?![^,]*(?:Government|State) of)[^,]{3,70}, (?=the |as o[nf] )/,
+    '',
+  ],
+  [/^(?:The )?\w+ (?:has been|is|are) (?:clear|simple|substantial|evident): /, ''],
+  [
+    /,? while presenting the (Union Budget \S+) in (?:the )?Parliament( on \d+ \w+ \d{4})?,/,
+    ', presenting the $1$2,',
   ],
   [/presented\/laid/, 'presented'],
   [/(?<=\w), GoI\b|^The (?=India['’]s |Mission [A-Z])/g, ''],

@@ -17,6 +17,7 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   const month = spellDay(publishedOn).replace(/^\d+ /, '');
   const text = sentence
     .replace(NOWADAYS, '')
+    .replace(/^As on date\b/, `As of ${month}`)
     .replace(/^Today['’]s /, 'The ')
     .replace(/^So far (?=\d)/, 'So far, ')
     .replace(UP_TO_NOW, /\b20\d\d\b/.test(sentence) ? '$&' : `as of ${month}`);

@@ -29,7 +29,7 @@ const NOT_FOR_STUDY = {
   tableRow:
     /\||(?:(?<!\S)-?\d[\d.,]*%?(?<!,) ){3}|\bS[lr]?\. ?No\b|^(?:Table|Fig(?:ure)?|Note|Source)\b/,
   runOn:
-    /^[^:]{0,45}\b[a-z]+: [A-Z]|[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
+    /^[^:]{0,45}\b[a-z]+: [A-Z]|[a-z\d)%] (?:The|This|These|It|In|Under|As|To|A|An) [a-z]|\), The Gov|[a-z]{3}\. [A-Z][a-z]+ [a-z].{25}/,
   brokenList:
     /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^(]*:(?!\d)[^(]*:(?!\d)/,
   pointsElsewhere:
