@@ -29,7 +29,7 @@ export const FIELDS: Field[] = [
     why: 'Foreign affairs and treaties are Union subjects, and leaders’ visits set the agenda that officials then follow up in trade, defence and technology.',
   },
   {
-    cues: '(?:joint|military|naval|bilateral) exercise, special forces, army, navy, air force',
+    cues: '(?:joint|military|naval|bilateral) exercise, special forces, army, navy, INS, air force',
     what: 'Defence is a Union subject, and the supreme command of the armed forces is vested in the President.',
     why: 'Joint exercises, port calls and equipment made at home all serve readiness, and show which countries India treats as its security partners.',
   },
@@ -114,7 +114,7 @@ export const FIELDS: Field[] = [
     why: 'India frames its pledges around emissions per unit of GDP, non-fossil power and forest sinks, which leaves room for its economy and energy use to grow.',
   },
   {
-    cues: 'non-fossil, renewable, solar, wind, electricity, power',
+    cues: 'non-fossil, renewable, solar, wind, electricity, power (?:demand|generation|capacity|plants?)',
     what: 'Installed capacity is the most that power plants can produce, and non-fossil capacity covers solar, wind, hydro, bio-energy and nuclear plants.',
     why: 'Solar and wind plants run only part of the time, so their share of generation is well below their share of capacity.',
   },
@@ -174,7 +174,7 @@ export const FIELDS: Field[] = [
     why: 'Most Indian workers are informal, with no written contract or pension, which limits how far any labour law or benefit reaches.',
   },
   {
-    cues: 'tribal, tribes, PVTGs?',
+    cues: 'tribal, tribes, forest rights, FRA, PVTGs?',
     what: 'Scheduled Tribes are notified for each State by the President, and only Parliament can alter the list.',
     why: 'The Fifth and Sixth Schedules give tribal areas special forms of government, since land and forests are the basis of most tribal livelihoods.',
   },
@@ -189,7 +189,7 @@ export const FIELDS: Field[] = [
     why: 'Courts cannot enforce those principles directly, so they take effect through laws and welfare schemes that the Centre and the States fund.',
   },
   {
-    cues: 'ports?, shipping, ships?, railways?, highways?, logistics, waterways, containers?',
+    cues: '(?<!international )ports?(?! call), shipping, ships?, railways?, highways?, logistics, waterways, containers?',
     what: 'Railways, national highways, national waterways and major ports are Union subjects, built largely with public capital spending.',
     why: 'The cost and speed of moving goods decide whether Indian products can compete abroad, and most foreign trade by volume travels by sea.',
   },
@@ -204,7 +204,7 @@ export const FIELDS: Field[] = [
     why: 'Formal savings, credit and insurance protect households from moneylenders and sudden shocks, and turn the country’s savings into the investment on which growth depends.',
   },
   {
-    cues: 'tax\\w*, fiscal',
+    cues: 'tax(?:es|ation|payers?)?, fiscal',
     what: 'No tax may be levied except by authority of law, and no money may leave the Consolidated Fund without Parliament’s appropriation.',
     why: 'Tax and spending proposals therefore take effect only when enacted, and the gap between the two sets how much the government must borrow.',
   },
@@ -263,17 +263,35 @@ export const FIELDS: Field[] = [
     what: 'Sport is a State subject, and national federations, which are not government bodies, run each game.',
     why: 'The Centre adds money for grounds, coaching and the search for young talent, since few children otherwise have a path from school sport to the national team.',
   },
+  {
+    cues: 'elections?, electoral, voters?, electors?',
+    what: 'The Election Commission is the constitutional body that prepares the rolls and runs the elections for Parliament and the State legislatures.',
+    why: 'Every adult citizen who is not disqualified has the right to be enrolled, so the accuracy of the rolls decides who can vote.',
+  },
+  {
+    cues: 'pollut\\w+, effluents?, waste, plastics?',
+    what: 'The Centre sets pollution standards under the environment, water and air laws, and State Pollution Control Boards enforce them.',
+    why: 'The Supreme Court treats a clean environment as part of the right to life, and holds that the polluter must pay for the damage.',
+  },
 ];
 
 const CUES = FIELDS.map((field) => ({ field, cue: wordsLike(field.cues, 'gi') }));
-const TITLE_WEIGHT = 3;
-const LEAST_EVIDENCE = 2;
+const EVIDENCE = { ofTheTitle: 5, mostOfTheText: 6, least: 2, sure: 5 };
+
+export interface FoundField extends Field {
+  /** False when the topic only mentions it, so that it serves as a last resort. */
+  isSure: boolean;
+}
 
 /** The field that a title and a text speak of most, if any. */
-export function fieldOf(title: string, text: string): Field | undefined {
+export function fieldOf(title: string, text: string): FoundField | undefined {
   const [nearest] = CUES.map(({ field, cue }) => ({
     field,
-    evidence: TITLE_WEIGHT * countMatches(title, cue) + countMatches(text, cue),
+    evidence:
+      (countMatches(title, cue) > 0 ? EVIDENCE.ofTheTitle : 0) +
+      Math.min(EVIDENCE.mostOfTheText, countMatches(text, cue)),
   })).sort((a, b) => b.evidence - a.evidence);
-  return nearest && nearest.evidence >= LEAST_EVIDENCE ? nearest.field : undefined;
+  return nearest && nearest.evidence >= EVIDENCE.least
+    ? { ...nearest.field, isSure: nearest.evidence >= EVIDENCE.sure }
+    : undefined;
 }

@@ -6,7 +6,7 @@ import { countMatches, mentions, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import { clarityOf } from './clarity.ts';
-import type { Field } from './fields.ts';
+import type { Field, FoundField } from './fields.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { PUFFERY, waffleIn } from './waffle.ts';
@@ -80,13 +80,13 @@ export function writeUnderstand(
   read: Read,
   facts: string[],
   [main, second]: GlossaryEntry[],
-  field?: Field,
+  field?: FoundField,
 ): string {
   const unread = (background?: Field | GlossaryEntry) =>
     background ? [background.what, background.why].filter((text) => !read.text.includes(text)) : [];
   // A wide term that the title does not dwell on says less of why the news matters than its field does.
   const isTooWide =
-    field &&
+    field?.isSure &&
     !story.citation &&
     main?.generic &&
     !main.names.some(
@@ -121,8 +121,11 @@ export function writeUnderstand(
   );
   if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
     standing.push(second.what);
-  if (field && !isTooWide && lengthWith(...standing) < WORDS.least) standing.push(...unread(field));
+  if (field?.isSure && !isTooWide && lengthWith(...standing) < WORDS.least)
+    standing.push(...unread(field));
   take(() => lengthWith(...standing) < WORDS.least);
+  if (field && !field.isSure && lengthWith(...standing) < WORDS.least)
+    standing.push(...unread(field));
 
   const context = chosen
     .sort((a, b) => a.place - b.place)

@@ -113,11 +113,13 @@ Deno.test('the Budget, a commission and the parties to a merger get their names'
   );
 });
 
-Deno.test('a fact never speaks of an unnamed amount, rank, span or year', () => {
+Deno.test('a fact never speaks of an unnamed amount, rank, span, group or year', () => {
   for (const text of [
     'Banks met in Pune. The amount will flow to 90 villages of small farmers.',
     'Courts are faster. India’s rank has gone up from 120 to 90 in 2019.',
     'During the last five years, 400 ponds were planned under HARIT. 90 ponds have been dug under HARIT.',
+    'Sales on the portal are up.\n\nStart-ups:\nOrders have grown to ₹90 crore in the country.',
+    'Out of the 400 houses cleared this week, 300 have been given to women. 90 houses have been given to elders in India.',
     'India’s indirect taxes are estimated at ₹90 lakh crore.',
   ])
     assert.equal(lastAsFact(text), undefined, text);
