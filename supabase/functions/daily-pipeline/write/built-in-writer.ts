@@ -1,23 +1,21 @@
-import type { ExamId } from '../../_shared/study/exams.ts';
-import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import { checkTopic, FEWEST_QUESTIONS } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
-import { type Field, fieldOf } from './layers/fields.ts';
+import { fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
 import { nameQuestions } from './layers/name-questions.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
-import { FACT_WORDS, type Leeway, writeRemember } from './layers/remember.ts';
+import { writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { writeAngle } from './layers/why-it-matters.ts';
+import { isWanted, leewayFor, sparesFor, withSpares } from './leeway.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf, withTellings } from './story/story.ts';
 import { splitSentences } from './text/split.ts';
 import { keywords, shareIn } from './text/words.ts';
 
-const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 const MOST_RETELLINGS = 2;
 
 /** The glossary's entries for what the topic says, or else for related matter in its release. */
@@ -31,38 +29,6 @@ function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] 
   return entries.filter(
     ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
   );
-}
-
-const isMajor = ({ placements }: WritingBrief): boolean =>
-  placements.some(({ importance }) => importance === 3);
-
-const isWanted = ({ placements }: WritingBrief): boolean =>
-  placements.some(
-    ({ examId, importance }) => importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
-  );
-
-/** An event that has stand-ins is dropped rather than written with little to learn by heart. */
-function leewayFor(brief: WritingBrief): Leeway {
-  if (brief.attempt === 'first') return { withoutFigure: 1, tooLong: 0 };
-  if (isMajor(brief)) return { withoutFigure: REMEMBER_FACTS.min, tooLong: 1 };
-  return isWanted(brief) ? { withoutFigure: 3, tooLong: 1 } : { withoutFigure: 2, tooLong: 0 };
-}
-
-/** A retry may count a definition as a fact. Only news that must not be missed is worth two. */
-function sparesFor(brief: WritingBrief, terms: GlossaryEntry[], field?: Field): string[] {
-  if (brief.attempt === 'first') return [];
-  const background = isWanted(brief) ? (terms[0] ?? field) : terms.find(({ generic }) => !generic);
-  if (!background) return [];
-  return isMajor(brief) ? [background.what, background.why] : [background.what];
-}
-
-/** Fills a short list with spares, but never with more than it has of substance. */
-function withSpares(facts: string[], allowance: number, spares: string[]): string[] {
-  const unusedAllowance = allowance - facts.filter((fact) => !/\d/.test(fact)).length;
-  const ofSubstance = facts.filter((fact) => !/takes effect on [\w ]+\.$/.test(fact)).length;
-  const count = Math.min(REMEMBER_FACTS.min - facts.length, unusedAllowance, ofSubstance);
-  const short = spares.filter((spare) => countWords(spare) <= FACT_WORDS.max);
-  return [...facts, ...short.slice(0, Math.max(0, count))];
 }
 
 function draftFrom(story: Story, brief: WritingBrief): TopicDraft {

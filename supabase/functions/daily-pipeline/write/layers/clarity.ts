@@ -1,9 +1,13 @@
 import { kindOf, namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
+import { mentions } from '../text/patterns.ts';
 
 /** Returns a test of whether a reader who has seen only some text would take the sentence as meant. */
-export function clarityOf(sentence: Sentence, { abbreviations }: Story): (seen: string) => boolean {
+export function clarityOf(
+  sentence: Sentence,
+  { abbreviations, lead, title, sentences }: Story,
+): (seen: string) => boolean {
   const { text, scheme, leansOnPrevious } = sentence;
   const unnamed = unnamedIn(text);
   const isUnderScheme = scheme !== undefined && namesIn(text, abbreviations).length === 0;
@@ -15,7 +19,16 @@ export function clarityOf(sentence: Sentence, { abbreviations }: Story): (seen: 
     !sentence.opensParagraph &&
     /^The (?:[a-z]+ ){1,2}(?:is|are|was|were|will|shall|has|have)\b/.test(text) &&
     unnamed.length === 0;
-  if (leansOnPrevious || continuesItsParagraph || (needsScheme && !scheme)) return () => false;
+  // "The Bill" far into a release is some other Bill, unless the release opens with one.
+  const opening = `${title} ${sentences[0]?.text}`;
+  const meansAnother =
+    !lead &&
+    unnamed.some(
+      (noun) =>
+        /^(?:bill|act|sector|project|portal|platform)$/.test(noun) && !mentions(opening, noun),
+    );
+  if (leansOnPrevious || continuesItsParagraph || meansAnother || (needsScheme && !scheme))
+    return () => false;
 
   const needed = [
     ...unnamed.map((noun) =>

@@ -1,6 +1,7 @@
 import { leansOnPrevious } from '../story/references.ts';
 import { lacksItsPeriod } from '../story/scope.ts';
 import type { Sentence, Story } from '../story/story.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
 import { pattern, wordsLike } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
 import { withSubject } from './fact-subject.ts';
@@ -20,7 +21,10 @@ export function asFact(form: string, sentence: Sentence, story: Story): string |
   if ((sentence.leansOnPrevious && !leaningWasCut) || GOES_STALE.test(form)) return undefined;
   const fact = lacksItsPeriod(form) ? undefined : withSubject(form, sentence, story);
   if (!fact || story.lead || /\b(?:19|20)\d\d\b/.test(fact)) return fact;
-  const when = (RUNNING_TOTAL.test(form) && 'as of') || (EVENT.test(form) && 'reported');
+  const isTheNews =
+    sentence === story.sentences[0] && headlineHasVerb(story.title) && EVENT.test(form);
+  const when =
+    (!isTheNews && RUNNING_TOTAL.test(form) && 'as of') || (EVENT.test(form) && 'reported');
   return when
     ? capitalise(fact.replace(/^(?:Currently|Presently|At present), /, '')).replace(
         /\.([”"’]?)$/,

@@ -57,6 +57,7 @@ function headlineFrom(lead: string, { abbreviations }: Story): string | undefine
     .map((form) => capitalise(form.replace(pattern()`^On ${FULL_DATE},? `, '')))
     .filter((form) => ACTIVE_VERB.test(form))
     .flatMap((form) => cleanCutsOf(inHeadlineStyle(abbreviate(form, abbreviations))))
+    .flatMap((headline) => [headline, headline.replace(/ (?:the|an?|its)(?= )/g, '')])
     .find((headline) => headline.length <= TITLE_CHARACTERS.best && !isSlogan(headline));
 }
 

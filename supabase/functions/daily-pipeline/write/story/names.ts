@@ -33,7 +33,7 @@ export interface Name {
 
 /** Any name that tells a reader what a sentence is about. */
 export const PROPER_NAME =
-  /(?<!^)\b(?!Kharif|Rabi|Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
+  /(?<!^)\b(?!Kharif|Rabi|Government|Ministry|State|Union|Central|Department)[A-Z][a-z]+ [A-Z]|\b(?!UTs?\b|AI\b|FY|USD?\b)[A-Z]\w*[A-Z]/;
 
 const NAME_WORD = /\b(?:e-?)?[A-Z][\w’/–-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(

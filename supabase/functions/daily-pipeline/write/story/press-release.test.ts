@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { clarityOf } from '../layers/clarity.ts';
 import { asFact } from '../layers/fact.ts';
 import { releaseWith } from '../test-releases.ts';
 import { storyOf, withTellings } from './story.ts';
@@ -151,4 +152,12 @@ Deno.test('a like deal between other firms lends no sentences', () => {
     );
   assert.equal(withTellings(deal('Delta'), [deal('Gamma')]).sentences.length, 2);
   assert.equal(withTellings(deal('Delta'), [deal('Delta')]).sentences.length, 4);
+});
+
+Deno.test('"the Bill" is not told in news of many Bills', () => {
+  const session = story(
+    'The two Houses have passed 12 Bills.\n\nThe Bill provides for a fine of ₹900.',
+    'Session ends',
+  );
+  assert.equal(clarityOf(session.sentences[1], session)(session.sentences[0].text), false);
 });

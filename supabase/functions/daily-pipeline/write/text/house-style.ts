@@ -46,7 +46,7 @@ const DATES: Rewrite[] = [
     '$1',
   ],
   ...MONTHS.map((name): Rewrite => [
-    pattern('g')`(?<=\d${ORDINAL} )${name.slice(0, 3)},? (?:20)?(?=\d\d\b)`,
+    pattern('g')`(?<=\d${ORDINAL} |\b(?:on|of|in|till) )${name.slice(0, 3)},? (?:20)?(?=\d\d\b)`,
     `${name} 20`,
   ]),
   [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}(?:, ?| )(\d{4})`, '$2 $1 $3'],

@@ -33,3 +33,13 @@ Deno.test('a second clause stands alone only when the first sets no scope', () =
   );
   assert.equal(clausesOf(`For small banks, ${clauses}`)[1], undefined);
 });
+
+Deno.test('no cut ends on "which"', () => {
+  const forms = shorterForms(
+    'The panel has released a long report on the ports, which after studying them names ten to close.',
+  );
+  assert.ok(
+    forms.every((form) => !form.endsWith('which.')),
+    forms.join('|'),
+  );
+});

@@ -54,7 +54,7 @@ const PERIOD = /\b(?:19|20)\d\d\b/;
 const MAIN_CLAUSE_RESUMES =
   /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed|(?:continue|remain|account|include)s?))\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
-const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
+const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, which, that, who, or, the, of, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
   (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, strategy, approach, framework, mechanism, potential, powers?, \\w+ility, capacity,
   rights?, opportunit\\w+, duty, obligation, decision, proposal, plans?, attempts?, permission, authority, time, option, ready, able, set, used, serves?, works?`)}$`;
 
