@@ -15,6 +15,8 @@ import { Themed } from './Themed';
 const settingsProblem = projectProblem(host.project);
 
 void SplashScreen.preventAutoHideAsync();
+// The device is read while the router is still setting up.
+if (!settingsProblem) void restoreSignIn();
 
 export function RootLayout() {
   const [hasFonts, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold, ...FontAwesome.font });
@@ -23,9 +25,6 @@ export function RootLayout() {
   const canDraw = Platform.OS === 'web' || hasFonts || !!fontError;
   const isReady = canDraw && (isRestored || !!settingsProblem);
 
-  useEffect(() => {
-    if (!settingsProblem && !useSignedIn.getState().isRestored) void restoreSignIn();
-  }, []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
     if (fontError) console.warn('A font did not load.', fontError);

@@ -3,7 +3,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { useSignedIn } from '@/store/signed-in';
+import { restoreSignIn, useSignedIn } from '@/store/signed-in';
 import { system } from '../support/system-notifications';
 // What version 1 of the stored formats holds. Every later version must still open it.
 import stored from './stored-v1.json';
@@ -18,6 +18,7 @@ async function launch(day = '2027-03-10') {
   useSignedIn.setState(useSignedIn.getInitialState());
   renderRouter('./app');
   jest.setSystemTime(new Date(`${day}T12:30Z`));
+  await act(restoreSignIn);
 }
 
 const press = async (name, role = 'button') => {

@@ -17,6 +17,8 @@ export interface Calendar {
   carried: Review[];
   /** No day before the exam has room for these. */
   ifTimeAllows: Review[];
+  /** What could be revised beyond the first day's own: carried ones, then those that the cap left. */
+  waiting: Review[];
 }
 
 const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
@@ -38,7 +40,6 @@ function place({ days }: Calendar, day: Day, reviews: Review[]): void {
 /** Fills the cap day, then as few days before it as the excess needs. Returns what is left. */
 function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Day): Review[] {
   const stretchStart = shiftDay(capDay, -BRING_FORWARD_DAYS);
-  held.sort(longestUnseenFirst);
   const unrevised = held.filter(({ lastRatedOn }) => lastRatedOn < stretchStart);
   const revised = held.filter(({ lastRatedOn }) => lastRatedOn >= stretchStart);
 
@@ -80,16 +81,18 @@ export function layOut(
 ): Calendar {
   const capDay = capDayFor(examDate, today);
   const isCapAhead = capDay !== null && capDay >= firstDay;
-  const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [] };
+  const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [], waiting: [] };
   const held: Review[] = [];
   for (const review of reviews) {
     if (isHeldByCap(review, capDay)) held.push(review);
     else if (review.dueOn < firstDay) calendar.carried.push(review);
     else place(calendar, review.dueOn, [review]);
   }
+  held.sort(longestUnseenFirst);
   const lastDay = capDay && today > capDay ? examDate : capDay;
-  calendar.ifTimeAllows = placeCarried(calendar, firstDay, lastDay).concat(
-    isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held,
-  );
+  const unplaced = placeCarried(calendar, firstDay, lastDay);
+  const leftByCap = isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held;
+  calendar.ifTimeAllows = unplaced.concat(leftByCap);
+  calendar.waiting = calendar.carried.slice(MOVED_A_DAY).concat(leftByCap);
   return calendar;
 }

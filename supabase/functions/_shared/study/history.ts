@@ -24,20 +24,20 @@ const trustedDay = ({ on, at }: ReviewEvent, today: Day): Day =>
 
 /** Null until the topic has a rating. The events may come in any order. */
 export function foldEvents(events: readonly ReviewEvent[], today: Day): TopicHistory | null {
-  const voided = new Set(events.filter((event) => event.kind === 'undo').map(({ voids }) => voids));
-  const standing = events
-    .filter(({ kind, id }) => (kind === 'rate' || kind === 'rest') && !voided.has(id))
-    .sort(oldestFirst);
-  const ratings = standing.filter((event) => event.kind === 'rate');
-  const [first] = ratings;
-  const last = standing.at(-1);
-  if (!first || !last) return null;
-  return {
-    importance: first.importance,
-    ratings: ratings.map((event) => ({ on: trustedDay(event, today), rating: event.rating })),
-    restedOn: last.kind === 'rest' ? trustedDay(last, today) : null,
-    lastEventId: last.id,
-  };
+  const voided = new Set<string>();
+  for (const event of events) if (event.kind === 'undo') voided.add(event.voids);
+
+  let history = null as TopicHistory | null;
+  for (const event of [...events].sort(oldestFirst)) {
+    if (voided.size > 0 && voided.has(event.id)) continue;
+    if (event.kind === 'rate') {
+      history ??= { importance: event.importance, ratings: [], restedOn: null, lastEventId: '' };
+      history.ratings.push({ on: trustedDay(event, today), rating: event.rating });
+    } else if (event.kind !== 'rest' || !history) continue;
+    history.restedOn = event.kind === 'rest' ? trustedDay(event, today) : null;
+    history.lastEventId = event.id;
+  }
+  return history;
 }
 
 export interface QueueItem {

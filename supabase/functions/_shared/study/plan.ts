@@ -49,20 +49,21 @@ const idsOf = (items: { topicId: string }[]) => items.map(({ topicId }) => topic
 export function planDay(input: PlanInput): DayPlan {
   const { queue, today } = input;
   const ratedToday = queue.filter(({ now }) => now && now.lastRatedOn >= today);
-  const settled = new Set(idsOf(ratedToday.concat(queue.filter(({ now }) => !now))));
+  const rated = new Set(idsOf(ratedToday));
+  const settled = new Set([...rated, ...idsOf(queue.filter(({ now }) => !now))]);
   const open = (reviews: Review[]) => idsOf(reviews).filter((id) => !settled.has(id));
 
   // The portion comes from the queue as it stood at dawn, so that working cannot refill it.
   const dawn = layOut(reviewsOf(queue, 'atDawn'), today, input);
   const dawnPortion = (dawn.days.get(today) ?? []).sort(mostPressingFirst);
-  const offered = new Set(idsOf(dawnPortion.concat(dawn.carried, dawn.ifTimeAllows)));
-  const reviewed = ratedToday.filter(({ topicId }) => offered.has(topicId)).length;
+  const offered = dawnPortion.concat(dawn.waiting);
+  const reviewed = offered.filter(({ topicId }) => rated.has(topicId)).length;
   const allowance = input.hasFullAccess ? Infinity : Math.max(0, FREE_REVIEWS_A_DAY - reviewed);
 
   const portion = open(dawnPortion).slice(0, allowance);
   const repeats = idsOf(ratedToday.filter(({ now }) => now && now.dueOn <= today));
   const forToday = new Set([...portion, ...repeats]);
-  const waiting = [...offered].filter((id) => !settled.has(id));
+  const waiting = open(offered);
   const extra = portion.length > 0 ? 0 : Math.min(MOVED_A_DAY, allowance);
 
   const later = reviewsOf(queue, 'now').filter(({ topicId }) => !forToday.has(topicId));
