@@ -30,7 +30,7 @@ export function sparesFor(
 ): string[] {
   if (brief.attempt === 'first') return [];
   const background = isWanted(brief)
-    ? (terms[0] ?? (field?.isSure && field))
+    ? (terms[0] ?? ((field?.isSure || isMajor(brief)) && field))
     : terms.find(({ generic }) => !generic);
   if (!background) return [];
   return isMajor(brief) ? [background.what, background.why] : [background.what];

@@ -18,9 +18,6 @@ const NEARLY_AS_GOOD = 2.5;
 const DAYS_STILL_NEWS = 7;
 
 const SAYS_WHAT_IT_IS = /[A-Z)]\w* (?:is an?|was (?:launched|approved)|aims to) /;
-/** The doer should come first. */
-const WINDS_UP =
-  /^(?:To|As (?:part|per|India)|At the|In (?:a|order|line)|With|[A-Z][a-z]+ing) [^,]+, /;
 
 const hasDateOfTheNews = (text: string, { date }: Story): boolean =>
   [...text.matchAll(pattern('g')`(?<![Aa]s o[nf] )${FULL_DATE}`)].some(
@@ -49,7 +46,6 @@ function worthAsLead(form: string, sentence: Sentence, story: Story): number {
     0.5 * Number(sentence.opensParagraph);
   const faults =
     waffleIn(form) +
-    0.7 * Number(WINDS_UP.test(form)) +
     2 * Number(!isNews && isGenerality(form)) +
     1.5 * Number(isNews && tellsOfAnEarlierYear(form, story)) +
     3 * Number(!isFirst && !clarityOf(sentence, story)('')) +

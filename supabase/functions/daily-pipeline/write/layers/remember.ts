@@ -67,7 +67,8 @@ function spelled(fact: string, { abbreviations, release, law }: Story, read: Rea
 const STATES_AN_AIM = /\b(?:aims? (?:to|at)|seeks to|is expected to)\b/;
 
 const lengthCost = (words: number): number =>
-  0.14 * Math.max(0, words - FACT_WORDS.comfortable) + 0.2 * Math.max(0, words - FACT_WORDS.long);
+  0.14 * Math.max(0, words - FACT_WORDS.comfortable) +
+  0.3 * Math.max(0, Math.min(words, FACT_WORDS.max) - FACT_WORDS.long);
 
 /** Weighs a fact, given the form of its sentence that it was made from. */
 function weighed(text: string, form: string, sentence: Sentence, story: Story, read: Read) {

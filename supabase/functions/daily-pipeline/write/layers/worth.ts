@@ -58,6 +58,10 @@ export const saysNothing = (text: string, { subjectWords }: Story): boolean =>
 export const isGenerality = (text: string): boolean =>
   figuresIn(text) === 0 && substanceIn(text) === 0 && !PROPER_NAME.test(text);
 
+/** The doer should come first. */
+const WINDS_UP =
+  /^(?:To|As (?:part|India)|At the|In (?:a|order|line)|With the|(?!During|According|Excluding)[A-Z][a-z]+ing) [^,\d]+, /;
+
 const LAW_AT_WORK =
   /^[^,]*(?:, [^,]*)?\b(?:Bill|Act|Rules|Code|amendments?)(?:,? \d{4},?)? (?:provides? for|proposes to|restricts?|mandates?|empowers?|guarantees?|prohibits?|requires?|replaces?|repeals?|exempts?)\b/;
 
@@ -121,6 +125,7 @@ export function worthOf(form: string, sentence: Sentence, story: Story): number 
           .length,
       ) +
     Number(digresses(sentence, story)) +
+    Number(WINDS_UP.test(form)) +
     2 * Number(isLocal(form, story)) +
     Number(!story.lead && !sentence.role && isGenerality(form)) +
     0.8 * Number(isLongList) +

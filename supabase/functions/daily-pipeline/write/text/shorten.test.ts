@@ -18,6 +18,7 @@ Deno.test('no cut loses a condition, period, scheme, purpose, object or verb', (
     'The Centre has written to all the States and has asked them to ensure prompt payment.',
     'A rich donor in a closely fought election has a greater ability to support a party.',
     'The old terms of bail were too harsh and milder ones, such as a weekly visit, can be set.',
+    'About 28% of all the toll payments that private cars make on the long national highways of the country in a usual week are now being made through the yearly pass.',
     'The exchanges have changed their hours and from now on are permitted to provide a window.',
   ]) {
     assert.deepEqual(shorterForms(sentence), [sentence]);

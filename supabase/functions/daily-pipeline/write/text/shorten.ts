@@ -44,7 +44,7 @@ const BRACKETED =
 
 const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
-  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the |available )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India )`;
+  As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the |available )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India |(?<=^To .*)(?!and |or |which |includ|such |especially|particularly)[a-z][^,]{3,50} (?:has|have) been )`;
 
 export const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively',
@@ -54,7 +54,7 @@ const PERIOD = /\b(?:19|20)\d\d\b/;
 const MAIN_CLAUSE_RESUMES =
   /, (?:is|are|was|were|has|have|shall|will|must|\w+s the|(?:found|\w+ed|\w+s) that|(?:found|recorded|reported|showed|(?:continue|remain|account|include)s?))\b/;
 /** Words that promise more, so that a sentence can't stop at them. */
-const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, which, that, who, or, the, of, be, been, \\w+ly, initiatives?, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
+const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, which, that, who, or, the, of, be, been, \\w+ly, initiatives?, objectives, reforms, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
   (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, strategy, approach, framework, mechanism, potential, powers?, \\w+ility, capacity,
   rights?, opportunit\\w+, duty, obligation, decision, proposal, plans?, attempts?, permission, authority, time, option, ready, able, set, used, serves?, works?`)}$`;
 
@@ -89,6 +89,9 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
     cut.startsWith(' and ') &&
     /\w+ed [^,]*, the (?![^,]* (?:and|is|was|has|will) )[^,]*$/.test(kept),
   splitsAName: (kept) => /‘[^’]*$/.test(kept),
+  losesWhatWasCounted: (kept, cut) =>
+    /^,? (?:through|by|in the form)\b/.test(cut) &&
+    /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 
