@@ -19,7 +19,7 @@ export const isWanted = ({ placements }: WritingBrief): boolean =>
 export function leewayFor(brief: WritingBrief): Leeway {
   if (brief.attempt === 'first') return { withoutFigure: 1, tooLong: 0 };
   if (isMajor(brief)) return { withoutFigure: REMEMBER_FACTS.min, tooLong: 1 };
-  return isWanted(brief) ? { withoutFigure: 3, tooLong: 1 } : { withoutFigure: 2, tooLong: 0 };
+  return isWanted(brief) ? { withoutFigure: 3, tooLong: 1 } : { withoutFigure: 1, tooLong: 0 };
 }
 
 /** A retry may count a definition as a fact. Only news that must not be missed is worth two. */

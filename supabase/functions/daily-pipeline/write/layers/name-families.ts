@@ -16,7 +16,7 @@ const family = (
 export const FAMILIES = [
   family(
     'body',
-    'National Judicial Academy, National Legal Services Authority, Law Commission of India, Bar Council of India, National Human Rights Commission, National Commission for Women',
+    'Supreme Court Collegium, National Judicial Academy, National Legal Services Authority, Law Commission of India, Bar Council of India, National Human Rights Commission, National Commission for Women',
   ),
   family(
     'body',
@@ -33,6 +33,11 @@ export const FAMILIES = [
   family(
     'office',
     'Chief Justice of India, President of India, Attorney General for India, Vice-President of India, Union Law Minister',
+  ),
+  family('tribunal', 'NCLAT, TDSAT, APTEL, CESTAT, ITAT'),
+  family(
+    'phrase',
+    'directive principles, fundamental rights, fundamental duties, emergency provisions',
   ),
   family('agency', 'UNIDO, UNCTAD, UNDP, UNEP, UNESCO, UNICEF, FAO, ILO'),
   family('grouping', 'BRICS, ASEAN, BIMSTEC, SAARC, SCO, IORA'),

@@ -26,9 +26,9 @@ const WORTH = { least: 0, ofAnExtraFact: 1.4, ofANumeral: 1.6 };
 function isWorthDrilling(form: string, sentence: Sentence, story: Story, read: Read): boolean {
   const [figures, waffle] = [figuresIn(form), waffleIn(form)];
   if (!sentence.isKey && saysNothing(form, story)) return false;
+  if (!story.label && !sentence.role && isGenerality(form)) return false;
   if (figures > 0)
     return waffle <= Math.min(figures, 1) + (read.used.includes(sentence) ? 1.5 : 0.7);
-  if (!story.label && !sentence.role && isGenerality(form)) return false;
   const isNamed = story.label !== undefined || PROPER_NAME.test(form);
   const particulars = substanceIn(form) + Number(isNamed) + Number(isProvision(form, sentence));
   return waffle < 0.3 + 0.45 * (particulars - Number(sentence.isSpoken));
@@ -90,6 +90,7 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
     isLead,
     isFit: words >= FACT_WORDS.min && words <= longest && merit >= WORTH.least,
     isExtra: isExact && hasNumeral && worth >= WORTH.ofAnExtraFact && words <= FACT_WORDS.long + 2,
+    hasFigure: hasNumeral || figuresIn(form) > 0,
     isTooLong: words > FACT_WORDS.max,
     rank: worth + WORTH.ofANumeral * (Number(isExact) + Number(hasNumeral)),
     gist: gistOf(form, story.law?.full ?? story.matter),
@@ -130,7 +131,7 @@ const overlaps = (a: Fact, b: Fact): boolean =>
 const placeOf = ({ isLead, sentence, form }: Fact): number =>
   (isLead ? -1 : sentence.place) + 0.5 * Number(sentence.text.endsWith(form.slice(-20)));
 
-/** How many facts may lack a numeral, and how many may run long. */
+/** How many facts may lack a figure, and how many may run long. */
 export interface Leeway {
   withoutFigure: number;
   tooLong: number;
@@ -147,7 +148,7 @@ export function writeRemember(story: Story, read: Read, leeway: Leeway): string[
   for (const fact of candidates) {
     const taken = [...facts, fact];
     const isAllowed =
-      taken.filter(({ text }) => !/\d/.test(text)).length <= leeway.withoutFigure &&
+      taken.filter(({ hasFigure }) => !hasFigure).length <= leeway.withoutFigure &&
       taken.filter(({ isTooLong }) => isTooLong).length <= leeway.tooLong;
     const room = fact.isExtra ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
     if (isAllowed && facts.length < room && !facts.some((other) => overlaps(fact, other)))

@@ -74,6 +74,21 @@ function explanationsIn(story: Story, read: Read) {
     .sort((a, b) => Number(b.isClear) - Number(a.isClear) || b.worth - a.worth);
 }
 
+/** A term that Read never names, or a wide one that the title does not dwell on, explains less than the field does. */
+function isBesideThePoint(
+  { names, ambiguousNames = [], generic }: GlossaryEntry,
+  { title }: Story,
+  read: Read,
+): boolean {
+  const isIn = (text: string) => (name: string) =>
+    mentions(text, name) || shareIn(keywords(name), keywords(title)) >= 0.5;
+  return generic
+    ? !names.filter((name) => !name.includes('Budget')).some(isIn(title))
+    : ![...names, ...ambiguousNames].some(
+        isIn(`${title} ${read.text.replace(/(?<=[A-Z])s\b/g, '')}`),
+      );
+}
+
 /** What the subject is and why it matters, from the glossary; then why this was done, from the release. */
 export function writeUnderstand(
   story: Story,
@@ -84,17 +99,9 @@ export function writeUnderstand(
 ): string {
   const unread = (background?: Field | GlossaryEntry) =>
     background ? [background.what, background.why].filter((text) => !read.text.includes(text)) : [];
-  // A wide term that the title does not dwell on says less of why the news matters than its field does.
-  const isTooWide =
-    field?.isSure &&
-    !story.citation &&
-    main?.generic &&
-    !main.names.some(
-      (name) =>
-        (mentions(story.title, name) || shareIn(keywords(name), keywords(story.title)) >= 0.5) &&
-        !name.includes('Budget'),
-    );
-  const standing = unread(isTooWide ? field : main);
+  const prefersField =
+    field?.isSure && !story.citation && main && isBesideThePoint(main, story, read);
+  const standing = unread(prefersField ? field : main);
   const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
     gistOf(text, story.law?.full),
   );
@@ -121,7 +128,7 @@ export function writeUnderstand(
   );
   if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
     standing.push(second.what);
-  if (field?.isSure && !isTooWide && lengthWith(...standing) < WORDS.least)
+  if (field?.isSure && !prefersField && lengthWith(...standing) < WORDS.least)
     standing.push(...unread(field));
   take(() => lengthWith(...standing) < WORDS.least);
   if (field && !field.isSure && lengthWith(...standing) < WORDS.least)

@@ -56,7 +56,9 @@ export const saysNothing = (text: string, { subjectWords }: Story): boolean =>
 
 /** It has no figure, names nothing and decides nothing. */
 export const isGenerality = (text: string): boolean =>
-  figuresIn(text) === 0 && substanceIn(text) === 0 && !PROPER_NAME.test(text);
+  figuresIn(text.replace(/\b[Ss]ince \d{4}/, '')) === 0 &&
+  substanceIn(text) === 0 &&
+  !PROPER_NAME.test(text);
 
 /** The doer should come first. */
 const WINDS_UP =

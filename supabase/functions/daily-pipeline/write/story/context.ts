@@ -88,7 +88,8 @@ const DOER =
   /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $/;
 
 function withoutIt(sentence: string, previous = ''): string {
-  const [, subject] = NAMED_SUBJECT.exec(previous) ?? [];
+  const [, subject] =
+    NAMED_SUBJECT.exec(previous.replace(/^The implementation of the /, 'The ')) ?? [];
   const isSure =
     subject &&
     !DOER.test(subject) &&

@@ -18,6 +18,7 @@ const PLAIN_WORDS: Rewrite[] = [
     /(?<=implementing )an? (?:flagship|dedicated) (?:scheme|fund)(?: of the|,? namely,?(?: the)?)? (?=[“‘A-Z])/g,
     'the ',
   ],
+  [/(?<=^|\. )Ministry(?= has (?:set|launched|issued) )/g, 'The Government'],
   [/\bunion budget\b/g, 'Union Budget'],
   [/\bwith effect from\b/g, 'from'],
   [/\b([Tt]he) the\b|(?<= )([a-z]{5,}) \2\b/g, '$1$2'],

@@ -78,7 +78,7 @@ const OFFICIALESE: Rewrite[] = [
     /\b[a-z]+(?:-[a-z]+)? \(0?(\d{1,3})\)(?<=\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w+ty) \(\d+\))/g,
     '$1',
   ],
-  [/(?<=[A-Za-z]) ?\/ (?=[A-Za-z])/g, '/'],
+  [/(?<=[A-Za-z)]) ?\/ (?=[A-Za-z])/g, '/'],
   [/,? \binter[- ]?alia\b,?/gi, ''],
   [/\bw\.e\.f\b\.?/gi, 'from'],
   [/\bw\.r\.t\b\.?/gi, 'on'],
