@@ -2,6 +2,7 @@ import { checkTopic, FEWEST_QUESTIONS } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
+import { withDecisionFact } from './layers/decision-fact.ts';
 import { fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
 import { nameQuestions } from './layers/name-questions.ts';
@@ -35,7 +36,11 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const leeway = leewayFor(brief);
   const news = writeRead(story);
   const title = writeTitle(story, news);
-  const facts = withRulingFacts(writeRemember(story, news, leeway), story, news);
+  const facts = withRulingFacts(
+    withDecisionFact(writeRemember(story, news, leeway), story),
+    story,
+    news,
+  );
   const told = [news.text, ...facts].join(' ');
   const terms = termsOf(story, told);
   const field =

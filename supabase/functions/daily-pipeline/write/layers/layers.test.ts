@@ -149,3 +149,16 @@ Deno.test("a field's background passes the checks beside any release", () => {
     assert.ok(countWords(`${what} ${why}`) >= 40, what);
   }
 });
+
+Deno.test(
+  "a Cabinet decision's first fact has its outlay, wherever the release puts it",
+  async () => {
+    const { rememberFacts } = await write(
+      'Cabinet approves continuation of the Pond Revival Mission',
+      'The Union Cabinet has approved continuation of the Pond Revival Mission till 2031. An outlay of Rs 900 crore has been approved for this period.',
+    );
+    assert.deepEqual(rememberFacts, [
+      'In March 2026, the Cabinet approved continuation of the Pond Revival Mission, with an outlay of ₹900 crore.',
+    ]);
+  },
+);

@@ -61,7 +61,9 @@ const UNDATED_EVENT =
 function dated(form: string, { date, month, house, title }: Story): string {
   if (OWN_DATE.test(form) || form.includes(month)) return form;
   if (house) return `${house} reply, ${date}: ${form}`;
-  const isNews = headlineHasVerb(title) && !/\b(?:was|were|has|have)\b/.test(title);
+  const isNews =
+    title.startsWith('Cabinet') ||
+    (headlineHasVerb(title) && !/\b(?:was|were|has|have)\b/.test(title));
   return `${!isNews && UNDATED_EVENT.test(form) ? 'Status on ' : ''}${date}: ${form}`;
 }
 

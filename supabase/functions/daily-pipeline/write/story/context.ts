@@ -83,7 +83,7 @@ const REFERENCE = pattern(
 )`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented|repo|rate|cost)\b| [(\d]|[-'’])`;
 /** Anything at all may be called an initiative or a platform. */
 const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
-const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|scheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
+const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|scheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
 const DOER =
   /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $/;
 

@@ -45,7 +45,7 @@ const ENDINGS = [
   pattern(
     'g',
   )` ${anyOf(`to (?:strengthen|boost|promote|enhance|support|ensure|improve|advance|accelerate|drive|enable|facilitate|provide|expand|build),
-    on the (?:occasion|sidelines), in the presence, with an? , aimed at, as (?:an?|another|part), through, during(?= (?:the|his|her)), at(?= (?:the )?[A-Z][a-z]), amid, and (?:has|is|addresses)`)} `,
+    on the (?:occasion|sidelines), in the presence, with an?(?= (?:\\w+ ){0,3}(?:outlay|cost|focus|aim|view)), aimed at, as (?:an?|another|part), through, during(?= (?:the|his|her)), at(?= (?:the )?[A-Z][a-z]), amid, and (?:has|is|addresses)`)} `,
 ];
 
 const LAST_RESORT =
@@ -58,7 +58,7 @@ function cutsOf(title: string, ending: RegExp): string[] {
       (cut) =>
         cut.length >= TITLE_CHARACTERS.min &&
         hasClosedBrackets(cut) &&
-        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\b(?:steps|a framework|signs? MoU|aims?|seeks?|able|affected|effort|committed)$/.test(
+        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b(?:steps|a framework|signs? MoU|aims?|seeks?|able|affected|effort|committed)$/.test(
           cut,
         ) &&
         countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),

@@ -36,17 +36,17 @@ const AUXILIARY = anyOf(
   'is, are, was, were, has, have, had, will, shall, would, should, may, must, can, cannot, could, does, do, did',
 );
 const PRESENT = `(?:${VERBS.map(thirdPerson).join('|')})`;
-const BASE = `(?:${VERBS.join('|')})`;
+export const BASE_VERB = `(?:${VERBS.join('|')})`;
 export const PAST_VERB = pattern()`\b(?:${[...VERBS.map(pastTense), ...IRREGULAR_PAST].join('|')})\b`;
 
-const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]| \w+ed (?:by|under|in)\b)|consists|(?<=[a-zA-Z]s\)? |[Tt]hey |, \d{4} )${BASE}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
+const PRESENT_VERB = pattern()`(?<!\b(?:the|of|and|for|to|in|on)|,) (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]| \w+ed (?:by|under|in)\b)|consists|(?<=[a-zA-Z]s\)? |[Tt]hey |, \d{4} )${BASE_VERB}(?! of\b|[,.]))\b|, (?:${AUXILIARY}|${PRESENT}(?! of\b| and\b|[,.]))\b`;
 const ACTIVE_PAST_VERB = pattern()` (?:grew|a?rose|fell) |(?<!\b(?:the|an?|every|all|of|for|to|with)|^[^,]*,(?= \w+ [io]n )) ${PAST_VERB}(?! (?:by (?!\d|about|over|nearly)|under|through|for|(?<=received )from)\b)`;
-const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
+const VERB_BY_ITS_OBJECT = pattern()`(?: (?!across|towards|besides|thus|plus|versus|whereas)[a-z]{3,}(?:s|ed)|, ${BASE_VERB}) (?:the|an?|its|their) |\b(?:Bill|Act|Court|Rules?) [a-z]{3,}s [A-Z\d]`;
 const SUBORDINATE_CLAUSE =
   /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when|before)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
-)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|develops|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
+)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE_VERB}|${PAST_VERB}) (?:the|a|an|that|all|their)\b|(?:provides|promotes|ensures|enables|encourages|develops|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|whether)\b)`;
 const OPENS_WITH_PHRASE = /^(?:To|For|By|With|[A-Z][a-z]+ing(?= (?:the|of|a|an|up|and)\b)) [^,]*$/;
 const OPENS_WITH_ACTIVITY = /^(?!The |An? )(?:\w+ )?\w+(?:[ts]ion|ment) of /;
 const HAS_AUXILIARY = pattern()` ${AUXILIARY} `;
@@ -108,7 +108,7 @@ export const presentOf = (past: string): string | undefined => PRESENT_OF.get(pa
 /** Any verb that can follow a singular subject. */
 export const FINITE_VERB = pattern()`(?:${AUXILIARY}|${PRESENT}|${PAST_VERB})\b`;
 
-const HEADLINE_VERB = pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE}\b`;
+const HEADLINE_VERB = pattern()`${PRESENT_VERB} |(?<=\S+ \S+) ${PAST_VERB}(?: (?:by|in|to|for|under|on|at|with|between|across)\b|$)| to ${BASE_VERB}\b`;
 
 /** Headlines capitalise their verbs and may drop the auxiliary. */
 export const headlineHasVerb = (headline: string): boolean =>

@@ -1,5 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { FINITE_VERB, hasClosedBrackets, isWholeSentence } from './grammar.ts';
+import { BASE_VERB, FINITE_VERB, hasClosedBrackets, isWholeSentence } from './grammar.ts';
 import { anyOf, pattern, wordsLike } from './patterns.ts';
 import { capitalise } from './words.ts';
 
@@ -26,7 +26,7 @@ const AFTER_THE_EVENT =
 const MANNER = pattern(
   'g',
 )`,? ${anyOf(`through (?:the|an?|its|\\w+-\\w+), under the (?:supervision|aegis|chairmanship), with the (?:\\w+ )?(?:assistance|support|help), in the form of, located (?:at|in),
-  in (?:line|collaboration|consultation|partnership) with, according to the, by providing, by \\w{4,}ing (?:the|an?|its|\\w+-\\w+), to enable it`)} |, (?:where|with an?) |,? and (?:\w+ly )?(?=${FINITE_VERB} (?:the|an?|\w+ (?:of|for)|being|been) )`;
+  in (?:line|collaboration|consultation|partnership) with, according to the, by providing, by \\w{4,}ing (?:the|an?|its|\\w+-\\w+), to enable it`)} |, (?:where|with an?) |, (?<=\b(?:expected|aims|seeks) to [^,]*\d[^,]*, )(?:\w+ly )?${BASE_VERB} |,? and (?:\w+ly )?(?=${FINITE_VERB} (?:the|an?|\w+ (?:of|for)|being|been) )`;
 const ADDED_CLAUSE = pattern(
   'g',
 )`, ${AFTERTHOUGHT} |;(?= (?:the|it|this|\w+ly,|however,) )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;

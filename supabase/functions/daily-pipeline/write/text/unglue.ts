@@ -11,6 +11,7 @@ const NEVER_IN_A_WORD =
   /^(?:the|has|have|been|from|were|[Cc]rores?|[Ll]akhs?) | (?:the|of|has|have|been|from|with|were|that|which)$|^(?:for|of|to|by) (?:about|over)$/;
 
 const SPACE_AT_PUNCTUATION: Rewrite[] = [
+  [/(?<=[a-z]’s)(?=[A-Z])/g, ' '],
   [/(?<=[a-z]{3}i) ([sz]) (?=(?:ed|ing|ation)\b)/g, '$1'],
   [
     /(?<=Pradhan|Mantri|Deendayal|Lakhpati|Rashtriya)(?=[A-Z][a-z])|(?<=[a-z]{3})(?=Yojana|Abhiyan|Janjatiya)/g,
