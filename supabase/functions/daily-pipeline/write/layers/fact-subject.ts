@@ -25,7 +25,7 @@ const SETTING = /^(?:sector|state|region|district|city)$/;
 const PARTIES = /^(?:sides|leaders|countries)$/;
 const BARE_SUBJECT = pattern()`^(?:[^,]{0,40}, t|T)he (?!government|country)(?:[a-z-]+ ){1,3}${FINITE_VERB}`;
 const PART_OF_SOMETHING =
-  /(?:^T|, t)he (?:\w+ )?(?:amounts?|funds|payments?|subsidy|assistance|benefits?|aim|focus|launch|rollout|signing|move|decision|approval|discussions|changes|beneficiaries|concessions|helpline|centre|tool|State Government|Ministry|Department|Society|Corporation|Plan|works?|results?),? (?!of \D(?<!₹)|for|under)/;
+  /(?:^T|, t)he (?:\w+ )?(?:amounts?|funds|payments?|subsidy|assistance|benefits?|aim|focus|launch|rollout|signing|move|decision|approval|discussions|changes|beneficiaries|concessions|Acquirers?|Target|winner|reform|helpline|centre|tool|State Government|Ministry|Department|Society|Corporation|Plan|works?|results?),? (?!of \D(?<!₹)|for|under)/;
 
 /** How far a sentence says by itself what it is about. */
 function bearingsOf(form: string, { subjectWords, openingWords }: Story) {
@@ -82,7 +82,7 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | null
   }
   if (
     !(opensParagraph && sentence === story.sentences[0]) &&
-    (isBare || /\bth(?:is|ese)\b/.test(form))
+    (isBare || /\bth(?:is|ese)\b|^It (?!is mandatory)/.test(form))
   )
     return null;
 

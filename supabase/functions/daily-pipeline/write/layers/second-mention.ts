@@ -20,7 +20,7 @@ export function withShortForms(
       const isInLongerName =
         /(?<!^|: )\b[A-Z]\w*[ -]$/.test(all.slice(0, at)) ||
         /^(?:[\w’'-]| [A-Z(–-])/.test(all.slice(at + full.length));
-      return isInLongerName ? full : short;
+      return isInLongerName || all[at - 1] === '(' ? full : short;
     });
   }
   return result;

@@ -7,7 +7,7 @@ export const PUFFERY =
   vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, (?:the|its|\\w+[’']s) resolve, new (?:era|chapter|heights|dimensions?), cornerstone, backbone,
   game.changer, paradigm, marks an?, (?:significant|major|important) (?:step|boost|push), (?:several|various|multiple|\\w+ of) (?:\\w+ )?(?:steps|measures|initiatives|schemes|programmes|interventions),
   (?<!Narendra )Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready,
-  strides, strives?, hails, continues to (?:strengthen|work), (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
+  strides, strives?, is a step towards, key pillar, new energy, hails, continues to (?:strengthen|work), (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
 
 /** The business of meetings, tenders and data collection. */
 const PROCEDURE = wordsLike(
@@ -18,7 +18,7 @@ const PROCEDURE = wordsLike(
 );
 export const TRIVIA = wordsLike(
   `pre-bid, request for proposals?, RFP, technical bids?, last date, was floated, response rate, will be released on, data (?:are|is) collected, (?:was|were) surveyed,
-  heard the views, was (?:monitored|witnessed) by, para nos, brought together, through video conferencing(?=\\.), was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
+  heard the views, accompanied by, consolation, formal signing, prices are as on, was (?:monitored|witnessed) by, para nos, brought together, through video conferencing(?=\\.), was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
 );
 
 /** Words that fit any release on any subject. */

@@ -17,8 +17,9 @@ const HEADER_ROW =
   /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:(?<=(?:\S+ ){5})(?:The|An?)|1\.?) )/;
 const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
 
-/** A table run into one line can't be read safely: its columns may set the old rule beside the new. */
+/** A table run into one line can't be read safely: its columns may set the old rule beside the new, or a myth beside the truth. */
 const isFlattenedTable = (paragraph: string): boolean =>
+  paragraph.includes(' | ') ||
   HEADER_ROW.test(paragraph) ||
   countMatches(paragraph, CELL_JOINT) > 1 ||
   /\b(?:Earlier|Before|BEFORE|Existing|Old)\b[^.]{0,40}\b(?:Now|After|AFTER|Revised|Proposed|New)\b/.test(

@@ -19,6 +19,10 @@ const PLAIN_WORDS: Rewrite[] = [
     'the ',
   ],
   [/(?<=^|\. )Ministry(?= has (?:set|launched|issued) )/g, 'The Government'],
+  [
+    /(?<=between |and )the Government of the (?:Republic|State|Kingdom) of (?=[A-Z])(?!Korea|China|Congo)/g,
+    '',
+  ],
   [/\bunion budget\b/g, 'Union Budget'],
   [/\bwith effect from\b/g, 'from'],
   [/\b([Tt]he) the\b|(?<= )([a-z]{5,}) \2\b/g, '$1$2'],

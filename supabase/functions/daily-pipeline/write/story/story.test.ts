@@ -104,6 +104,7 @@ Deno.test('tables, denied claims, posts, ceremony and damaged figures are left o
     'Matter Old Law New Law The fine is ₹500 for a first offence. The fine is ₹900 for a first offence.',
     'The post read: “A good day. The bank has paid a dividend of ₹9 crore. Well done.”',
     'Claim 2: The new fuel will ruin 40 lakh engines. The Centre has admitted the harm.',
+    'The Claim | The Record\nThe new fuel will ruin 40 lakh engines. | No harm to engines has been found.',
     'Myth\n\nThe new fuel will ruin 40 lakh engines.',
     '(a) the details of the grants released and the farmers covered there;',
     'Fig: A drawing shows the orbit of the 2 stars.',

@@ -91,6 +91,7 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
       !isFamiliar(short) &&
       !result.includes(`(${singular(short)}`) &&
       !result.includes(name) &&
+      !before.includes(`${short} (${name}`) &&
       !CHANGES_A_NUMBER.test(name)
     ) {
       result = result.replace(

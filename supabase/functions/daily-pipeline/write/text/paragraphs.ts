@@ -19,6 +19,7 @@ const PARAGRAPH_NUMBER =
 const ITEM_MARKER = pattern()`^[“"‘]?(?:${BULLET}|${ITEM_LETTER}|(?:\d+\.){2,} )`;
 const PARTS_OF_A_REPLY = /\([a-h]\)(?: ?(?:to|&|and|,) ?\([a-h]\))* ?:?/;
 const MARKERS = pattern()`^(?:${PARTS_OF_A_REPLY}\s*|[“"‘]?(?:${BULLET}|${ITEM_LETTER}|${PARAGRAPH_NUMBER})(?! ?(?:[Ll]akh|[Cc]rore|[GM]W|LMT))\s*)+`;
+const LIGATURE = /[\ufb00-\ufb06]/g;
 const PAGE_NUMBER = /^Page \d+ of \d+$/;
 const SENTENCE_END = /(?<!\b(?:Rs|Dr|Smt|No|Mr|Prof|viz))[.?!:][”"’]?$/;
 const PDF_LINE = { shortest: 55, longest: 130 };
@@ -88,7 +89,7 @@ export const proseOf = (paragraphs: Paragraph[]): string =>
 
 /** A release's text as whole paragraphs in house style, without their numbers and bullets. */
 export function paragraphsOf(text: string): Paragraph[] {
-  return joinLines(unglue(text))
+  return joinLines(unglue(text.replace(LIGATURE, (letters) => letters.normalize('NFKC'))))
     .flatMap((block) => block.split(pattern()`(?=${BULLET}|(?<=\. )(?:Claim|Myth) ?\d*:)`))
     .map((block) => ({
       text: inHouseStyle(block.replace(MARKERS, '')),

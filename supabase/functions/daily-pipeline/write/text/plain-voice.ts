@@ -85,7 +85,7 @@ const ORNAMENTS: Rewrite[] = [
     '',
   ],
   [
-    /^(?:In|As|Marking) (?:an?|another|yet another) (?:major|significant|landmark|historic|key|big|important|decisive)\b[^,]*(?:, (?=the |an? )|(?<=\b[a-z]+), (?=[A-Z]))/,
+    /^(?:In|As|Marking) (?:an?|another|yet another) (?:major|significant|landmark|historic|key|big|important|decisive)\b[^,]*(?:, (?=the |an? )|(?<=\b[a-z]+|\)), (?=[A-Z]))/,
     '',
   ],
   [
@@ -127,7 +127,7 @@ const ORNAMENTS: Rewrite[] = [
   [/,? (?:therefore|accordingly),(?= [a-z])| therefore(?= [a-z])/, ''],
   [/\bis of the (?:considered )?(?:view|opinion) that/, 'holds that'],
   [
-    /^At the invitation of .{0,120}?, Narendra Modi, Prime Minister of (?:the Republic of )?India,/,
+    /^At the invitation of .{0,120}?, (?:Narendra Modi, Prime Minister of (?:the Republic of )?India,|the Prime Minister of (?:the Republic of )?India, Narendra Modi,?)/,
     'Prime Minister Narendra Modi',
   ],
   [

@@ -10,6 +10,8 @@ const RELATIVE_DAY =
   /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
 const UP_TO_NOW =
   /\b(?:(?<!in )so far(?! as)|till (?:date|now)|as o[nf] (?:date|now)|(?<!up[ -])to date)\b/i;
+const WEEKDAY_OF_AN_EVENT =
+  / on (?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day(?=\.$| \w+ed )(?<!\b(?:shall|must|will)\b.*)/;
 const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
 
 /** "Today" becomes a date where it dates an event, and goes where it only means "nowadays". */
@@ -17,6 +19,7 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   const month = spellDay(publishedOn).replace(/^\d+ /, '');
   const text = sentence
     .replace(NOWADAYS, '')
+    .replace(WEEKDAY_OF_AN_EVENT, '')
     .replace(/^As on date\b/, `As of ${month}`)
     .replace(/^Today['’]s /, 'The ')
     .replace(/^So far (?=\d)/, 'So far, ')
@@ -24,13 +27,14 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   const [phrase, word = ''] = RELATIVE_DAY.exec(text) ?? [];
   if (!phrase) return text;
   const date = spellDay(shiftDay(publishedOn, DAYS_AWAY[word.toLowerCase()] ?? 0));
-  if (text.includes(date)) return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?)?`, '');
+  if (text.includes(date))
+    return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?|, that is,)?`, '');
   if (pattern()`\b(?:till|until|from|[Aa]s o[nf]) ${word}`.test(text))
     return text.replace(phrase, date);
   if (pattern()`\b(?:of|for|in) ${word}`.test(text)) return text;
   if (word.endsWith('oday') && !PAST_VERB.test(text) && !/\b(?:was|were|\w+ed)\b/.test(text))
     return text.replace(` ${phrase}`, '');
-  if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ )?${word}`.test(text))
+  if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ ){0,2}${word}`.test(text))
     return text.replace(phrase, `as of ${date}`);
   return text
     .replace(/^([^,]*(?:,[^,]*,[^,]*)?), (?=today\.$)/, '$1 ')

@@ -42,7 +42,7 @@ const VENUE =
 const BRACKETED =
   / \((?:all|an?|which is|formerly|earlier|particularly|including|i\.e\.|e\.g\.|also|such as|like|[A-Z][a-z]+(?: [A-Z][a-z]+)?,) [^()\d]*\)(?! (?:Act|Bill|Rules|Regulations|Amendment|Scheme))/g;
 
-const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, Following the (?:succe\\w+), Guided by, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
+const OPENING_PHRASE = pattern()`^${anyOf(`In order to, To, Amid(?:st)?, (?:Enhanc|Strengthen|Acknowledg|Continu|Reinforc|Reaffirm|Advanc|Highlight|Emphasi[sz]|Underlin|Address|Speak)ing, As part of (?=[a-z]+ [a-z])\\w+, By \\w+ing, Following the (?:succe\\w+), Guided by, Desirous of, Over the years, With a view to, With (?:the|an) (?:aim|objective), Based on, Building on, Driven by,
   In (?:line|keeping|accordance) with, In (?:recognition|view|pursuance) of, In a move to, Considering, Recogni[sz]ing, Keeping in view,
   As part of (?:this|these|its), Pursuant to, On a review, After (?:a |due )?(?:detailed|careful), As (?:reported|[Ii]nformed) by, With the (?:implementation|launch) of, In alignment with, Despite, Furthering, As per (?:the |available )?(?:information|details|data|Para|Section|Sub-section)`)} [^,]{6}.*?, (?<!, with \w+, )(?=the |it |an? |[A-Z]{2,}\w* [a-z]|Ministry |(?:Central )?Government |Union |India |(?<=^To .*)(?!and |or |which |includ|such |especially|particularly)[a-z][^,]{3,50} (?:has|have) been )`;
 
@@ -69,7 +69,9 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
     !PERIOD.test(kept) &&
     /\b(?:during|in|as o[nf]|since|till|by|effect from) (?:\S+ ){0,4}(?:19|20)\d\d/.test(cut),
   losesScheme: (kept, cut) =>
-    /\d/.test(kept) && !/\bunder\b/i.test(kept) && /\bunder (?:the )?(?:[A-Z]|scheme)/.test(cut),
+    /\d/.test(kept) &&
+    !/\bunder\b/i.test(kept) &&
+    /\bunder (?!Make in)(?:the )?(?:[A-Z]|scheme)/.test(cut),
   losesWhatMoneyIsFor: (kept, cut) =>
     /^,? (?:to|for|in order)\b/.test(cut) && kept.includes('₹') && !kept.includes('outlay'),
   losesWhatRuleIsFor: (kept, cut) =>
@@ -130,7 +132,7 @@ export function shorterForms(sentence: string): string[] {
     text,
     ...[...text.matchAll(ADDED_CLAUSE), ...mannersIn(text)]
       .filter(({ index }) => canEndAt(text, index))
-      .map(({ index }) => `${text.slice(0, index).replace(/[,;]$/, '')}.`),
+      .map(({ index }) => `${text.slice(0, index).replace(/[.,;]$/, '')}.`),
   ]);
   return forms
     .filter((form) => form === sentence || stands(form))
