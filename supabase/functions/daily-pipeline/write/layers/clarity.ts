@@ -36,5 +36,7 @@ export function clarityOf(
     ),
     ...(needsScheme && scheme ? [scheme.text.replace(/^the /, '').toLowerCase()] : []),
   ];
-  return (seen) => needed.every((word) => seen.toLowerCase().includes(word));
+  // Talk of "schemes" in general names none.
+  return (seen) =>
+    needed.every((word) => seen.toLowerCase().replaceAll('schemes', '').includes(word));
 }

@@ -9,6 +9,11 @@ export interface Field {
 
 export const FIELDS: Field[] = [
   {
+    cues: 'investment (?:agreement|treaty), BI[AT]',
+    what: 'An investment treaty promises each country’s investors fair treatment in the other, and a way to settle disputes with its government.',
+    why: 'Such promises draw foreign capital, but they can also expose a government’s taxes and rules to costly claims before foreign arbitrators.',
+  },
+  {
     cues: 'tariffs?, customs dut\\w+, reciprocal',
     what: 'A tariff is a tax that a country levies on imports, so it raises the price of foreign goods in its market.',
     why: 'Exporters gain or lose by how the tariff on their goods compares with that on rival suppliers, which makes tariffs the core of most trade talks.',

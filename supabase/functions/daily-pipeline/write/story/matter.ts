@@ -21,7 +21,7 @@ export function matterOf(title: string, text: string): string | undefined {
     pattern()`\b(?:Shri|Smt|Dr)\.? (?:\w+ ){0,2}${name.match(/\w+/g)?.at(-1) ?? ''}`.test(text);
   const isName = (name: string) =>
     name.length > 2 &&
-    !/^(?:MoU|ToR|GDP|GVA|AI$)|-[a-z]+ed$/.test(name) &&
+    !/^(?:[MD]o[A-Z]|MeitY|ToR|GDP|GVA|AI$)|-[a-z]+ed$/.test(name) &&
     (/ |.[A-Z]/.test(name) || !(isEnglishWord(name) || text.includes(name.toLowerCase())));
   const isPlace = (name: string) =>
     ['in', 'at', 'to', 'from'].some((word) => title.includes(` ${word} ${name}`));

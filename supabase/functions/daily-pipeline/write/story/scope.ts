@@ -7,7 +7,7 @@ import { PROPER_NAME } from './names.ts';
 const STATE = pattern('g')`\b${anyOf(STATES.join(', '))}\b`;
 const WHOLE_COUNTRY = /\b(?:India|country|national(?:ly)?|nationwide|States)\b/;
 const PAST_STATISTIC =
-  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood|rose|grew|fell|increased|declined|climbed|reached|crossed|exceeded|totalled|numbered|amounted)\b.{0,25}\d/;
+  /(?<!ha(?:s|ve) (?:\w+ )?)\b(?:stood|rose|grew|fell|increased|declined|climbed|reached|crossed|exceeded|totalled|numbered|amounted|remained \w+ at)\b.{0,35}\d/;
 const FORECAST =
   /(?<!\b(?:cost|potential|investment|outlay|reserves?|capacity)\b.*) (?:is|are) (?:estimated|projected|budgeted) (?:at|to (?:grow|be|rise))\b.{0,12}\d/;
 const OWN_PERIOD =

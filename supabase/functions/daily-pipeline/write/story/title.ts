@@ -21,7 +21,9 @@ const FRAMES: Rewrite[] = [
   [/\bDepartment[- ]related Parliamentary (?=Standing)/i, ''],
   [/ \b[A-Z]+\/\S+\/\S+/g, ''],
   [/^(?:the )?government of india\b/i, 'Government'],
-  [/(?<!of|for),? \b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
+  [/; [“"].*|^[“"].*[”"],? says .*? as (?=[A-Z])/, ''],
+  [/(?<=[a-z]):(?=[A-Za-z])/, ': '],
+  [/(?<!of|for),? (?:from )?\b(?:today|tomorrow|yesterday)\b(?!['’])/gi, ''],
   // A ministry's word for its own efforts leaves only the theme.
   [
     /^(?:central )?government (?:(?:gives|attaches|accords) \w+ (?:priority|importance) (?:to|for)(?: the matter of| ensuring| the)?|strengthens) (?=.{25})| and has (?:taken|undertaken) (?:various|several) .*| in the country\.?$| this month\b/gi,

@@ -45,12 +45,12 @@ const DIGNITARIES: Rewrite[] = [
 
 const CONNECTIVE =
   anyOf(`Further, Furthermore, Also, Moreover, Additionally, In addition(?: to (?:this|the above))?, Besides(?: this)?, Accordingly,
-  Yes, Friends, \\w+ years later(?=, in \\d), As per (?:the )?available information, Pursuant thereto, In fact, In reality, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
+  Yes, Friends, At (?:around |about )?[\\d:]+ [AP]M, \\w+ years later(?=, in \\d), As per (?:the )?available information, Pursuant thereto, In fact, In reality, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
   (?:To \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Alongside|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, As a result, Looking ahead, Going forward, Similarly, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   In this (?:regard|context|connection|direction), In view of (?:this|the above), Apart from (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
   `landmark, historic, path-?breaking, transformative, prestigious, remarkable, ambitious, momentous, unwavering, impressive, commendable, revolutionary, robust, visionary, whopping,
-  wonderful, immense, revered, world[- ]class, state-of-the-art, overwhelming, phenomenal`,
+  wonderful, iconic, immense, revered, world[- ]class, state-of-the-art, overwhelming, phenomenal`,
 );
 const FLOURISH = anyOf(
   `marking, underscoring, reflecting, reaffirming, reinforcing, highlighting, demonstrating, showcasing, underlining, signall?ing, ushering, paving, setting the stage`,
@@ -170,6 +170,7 @@ export function reportedClaim(sentence: string): string | undefined {
   if (attribution && SPEAKER.test(attribution))
     return sentence
       .slice(attribution.length)
+      .replace(/,? and that (?=[a-z]{2,} )/, ', and ')
       .replace(/\bour (?=people|country|nation|farmers|youth)/g, 'the ');
   return TRAILING_ATTRIBUTION.test(sentence)
     ? sentence.replace(TRAILING_ATTRIBUTION, '.')

@@ -10,7 +10,7 @@ const ALWAYS_CAPITALISED = pattern(
 )`^(?:${MONTH}|india|cabinet|parliament|centre|bills?|act|states|union|minister|ministry|budget)$`;
 const OPENS_A_NAME = /(?:(?:Ministry|Department) of |Union |[A-Z]\w+ \()$/;
 const KNOWN_NAME =
-  /\bnew (?:delhi|zealand)\b|\bdepartment(?= of)|\b(?:national|digital)(?: \w+){1,2} mission\b|^(?:(?!of |\w+ing )\w+ ){2,3}(?:mission|yojana)$/gi;
+  /\bnew (?:delhi|zealand)\b|\bdepartment(?= of)|\bvice.president\b|\b(?:national|digital)(?: \w+){1,2} mission\b|^(?:(?!of |\w+ing )\w+ ){2,3}(?:mission|yojana)$/gi;
 const CAPITALISED_RUN =
   /\b[A-Z][\w’']*(?:(?:[ –-]|,? (?:of|for|on|and|&) |, )[A-Z\d][\w’']*){1,11}/g;
 

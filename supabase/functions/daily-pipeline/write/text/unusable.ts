@@ -38,7 +38,7 @@ const NOT_FOR_STUDY = {
     (?:the )?details (?:of|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     ^details are, available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
-    wordsLike(`graced, dignitaries, congratulat\\w+, thanked(?!.*(?:\\d%|₹)), gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
+    wordsLike(`graced, dignitaries, congratulat\\w+, thanking, thanked(?!.*(?:\\d%|₹)), gratitude, felicitat\\w+, (?:were|was) present, attended by, adopted the (?:draft )?report, (?:signed|exchanged|held|took place) in the presence(?<=^The \\w+ (?:\\w+ ){1,3}in the presence), lauded, hailed, commended,
     applauded, praised, paid (?:\\w+ )?tributes?, best wishes, greetings, vote of thanks, (?:welcome|keynote|inaugural) (?:address|remarks), expressed (?:\\w+ )?(?:confidence|happiness|hope|satisfaction(?!.*\\d)|appreciation), complimented, presided over, (?:was|were) accorded,
     ceremonial welcome, luncheon, testament, proud`),
   reference:
