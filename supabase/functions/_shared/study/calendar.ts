@@ -21,35 +21,24 @@ export interface Calendar {
   waiting: Review[];
 }
 
-type Layout = Pick<Calendar, 'days' | 'carried'>;
+const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
-/** Higher importance, then the earlier day, then id. Grouping first spares most of the comparing. */
-function ordered(reviews: Review[], day: keyof Standing): Review[] {
-  const byImportance = [3, 2, 1].map(() => new Map<Day, Review[]>());
-  for (const review of reviews) {
-    const days = byImportance[3 - review.importance];
-    if (days) place(days, review[day], review);
-  }
-  const inOrder: Review[] = [];
-  for (const days of byImportance) {
-    for (const key of [...days.keys()].sort()) {
-      inOrder.push(...(days.get(key) ?? []).sort((a, b) => (a.topicId < b.topicId ? -1 : 1)));
-    }
-  }
-  return inOrder;
-}
+export const mostPressingFirst = (a: Review, b: Review): number =>
+  b.importance - a.importance || ascending(a.dueOn, b.dueOn) || ascending(a.topicId, b.topicId);
 
-export const mostPressingFirst = (reviews: Review[]) => ordered(reviews, 'dueOn');
-const longestUnseenFirst = (reviews: Review[]) => ordered(reviews, 'lastRatedOn');
+const longestUnseenFirst = (a: Review, b: Review): number =>
+  b.importance - a.importance ||
+  ascending(a.lastRatedOn, b.lastRatedOn) ||
+  ascending(a.topicId, b.topicId);
 
-function place(days: Calendar['days'], day: Day, ...reviews: Review[]): void {
+function place({ days }: Calendar, day: Day, reviews: Review[]): void {
   const placed = days.get(day);
   if (placed) placed.push(...reviews);
   else if (reviews.length > 0) days.set(day, reviews);
 }
 
 /** Fills the cap day, then as few days before it as the excess needs. Returns what is left. */
-function placeHeld(calendar: Layout, held: Review[], firstDay: Day, capDay: Day): Review[] {
+function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Day): Review[] {
   const stretchStart = shiftDay(capDay, -BRING_FORWARD_DAYS);
   const unrevised = held.filter(({ lastRatedOn }) => lastRatedOn < stretchStart);
   const revised = held.filter(({ lastRatedOn }) => lastRatedOn >= stretchStart);
@@ -66,20 +55,20 @@ function placeHeld(calendar: Layout, held: Review[], firstDay: Day, capDay: Day)
   });
   const excess = Math.min(freePlaces.length, unrevised.length, held.length - MOVED_A_DAY);
   for (const day of freePlaces.slice(freePlaces.length - excess))
-    place(calendar.days, day, ...unrevised.splice(0, 1));
+    place(calendar, day, unrevised.splice(0, 1));
 
   const rest = unrevised.concat(revised);
-  place(calendar.days, capDay, ...rest.splice(0, MOVED_A_DAY));
+  place(calendar, capDay, rest.splice(0, MOVED_A_DAY));
   return rest;
 }
 
 /** Returns those that would fall after `lastDay`. */
-function placeCarried(calendar: Layout, firstDay: Day, lastDay: Day | null): Review[] {
-  const { carried } = calendar;
+function placeCarried(calendar: Calendar, firstDay: Day, lastDay: Day | null): Review[] {
+  const carried = calendar.carried.sort(mostPressingFirst);
   for (let start = 0; start < carried.length; start += MOVED_A_DAY) {
     const day = shiftDay(firstDay, start / MOVED_A_DAY);
     if (lastDay && day > lastDay) return carried.slice(start);
-    place(calendar.days, day, ...carried.slice(start, start + MOVED_A_DAY));
+    place(calendar, day, carried.slice(start, start + MOVED_A_DAY));
   }
   return [];
 }
@@ -92,20 +81,18 @@ export function layOut(
 ): Calendar {
   const capDay = capDayFor(examDate, today);
   const isCapAhead = capDay !== null && capDay >= firstDay;
-  const days: Calendar['days'] = new Map();
-  const [capped, pastDue]: [Review[], Review[]] = [[], []];
+  const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [], waiting: [] };
+  const held: Review[] = [];
   for (const review of reviews) {
-    if (isHeldByCap(review, capDay)) capped.push(review);
-    else if (review.dueOn < firstDay) pastDue.push(review);
-    else place(days, review.dueOn, review);
+    if (isHeldByCap(review, capDay)) held.push(review);
+    else if (review.dueOn < firstDay) calendar.carried.push(review);
+    else place(calendar, review.dueOn, [review]);
   }
-  const calendar = { days, carried: mostPressingFirst(pastDue) };
-  const held = longestUnseenFirst(capped);
-  const unplaced = placeCarried(calendar, firstDay, capDay && today > capDay ? examDate : capDay);
+  held.sort(longestUnseenFirst);
+  const lastDay = capDay && today > capDay ? examDate : capDay;
+  const unplaced = placeCarried(calendar, firstDay, lastDay);
   const leftByCap = isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held;
-  return {
-    ...calendar,
-    ifTimeAllows: unplaced.concat(leftByCap),
-    waiting: calendar.carried.slice(MOVED_A_DAY).concat(leftByCap),
-  };
+  calendar.ifTimeAllows = unplaced.concat(leftByCap);
+  calendar.waiting = calendar.carried.slice(MOVED_A_DAY).concat(leftByCap);
+  return calendar;
 }

@@ -55,7 +55,7 @@ export function planDay(input: PlanInput): DayPlan {
 
   // The portion comes from the queue as it stood at dawn, so that working cannot refill it.
   const dawn = layOut(reviewsOf(queue, 'atDawn'), today, input);
-  const dawnPortion = mostPressingFirst(dawn.days.get(today) ?? []);
+  const dawnPortion = (dawn.days.get(today) ?? []).sort(mostPressingFirst);
   const offered = dawnPortion.concat(dawn.waiting);
   const reviewed = offered.filter(({ topicId }) => rated.has(topicId)).length;
   const allowance = input.hasFullAccess ? Infinity : Math.max(0, FREE_REVIEWS_A_DAY - reviewed);
@@ -74,7 +74,7 @@ export function planDay(input: PlanInput): DayPlan {
     portion,
     repeats,
     upcoming: [...ahead.days]
-      .map(([day, reviews]) => ({ day, topicIds: idsOf(mostPressingFirst(reviews)) }))
+      .map(([day, reviews]) => ({ day, topicIds: idsOf(reviews.sort(mostPressingFirst)) }))
       .sort((a, b) => (a.day < b.day ? -1 : 1)),
     ifTimeAllows: idsOf(ahead.ifTimeAllows),
     nextCarried: carried.slice(0, extra),
