@@ -39,6 +39,11 @@ export const FAMILIES = [
     'phrase',
     'directive principles, fundamental rights, fundamental duties, emergency provisions',
   ),
+  family(
+    'number',
+    'three, four, five, six, seven, eight, nine',
+    /\b(?:three|four|five|six|seven|eight|nine)(?= (?:\w+ )?(?:pillars|components|verticals|chapters|phases|themes|sectors|categories)\b)/g,
+  ),
   family('agency', 'UNIDO, UNCTAD, UNDP, UNEP, UNESCO, UNICEF, FAO, ILO'),
   family('grouping', 'BRICS, ASEAN, BIMSTEC, SAARC, SCO, IORA'),
   family(
@@ -68,7 +73,7 @@ export const FAMILIES = [
   ),
   family(
     'city',
-    'Bengaluru, Bhopal, Bhubaneswar, Chennai, Dehradun, Gandhinagar, Guwahati, Hyderabad, Indore, Jaipur, Kochi, Kolkata, Lucknow, Mumbai, Pune, Varanasi',
+    'Bengaluru, Bhopal, Bhubaneswar, Chennai, Dehradun, Gandhinagar, Guwahati, Hyderabad, Indore, Jaipur, Kochi, Kolkata, Lucknow, Mumbai, New Delhi, Pune, Varanasi',
   ),
   family('sea', 'Bay of Bengal, Arabian Sea, Andaman Sea, Laccadive Sea, Gulf of Mannar'),
   family('phrase', 'a State subject, a Union subject, a concurrent subject, a residuary subject'),

@@ -20,7 +20,11 @@ function familyBlanks(sentence: string, { release }: Story, chance: Chance): Bla
     const end = index + answer.length;
     const fact = sentence.slice(0, end) + sentence.slice(end).replace(SHORT_FORM, '');
     const wrongOptions = chance
-      .shuffled(names.filter((name) => name !== answer && !release.text.includes(name)))
+      .shuffled(
+        names.filter(
+          (name) => name !== answer && (kind === 'number' || !release.text.includes(name)),
+        ),
+      )
       .slice(0, 3);
     return wrongOptions.length === 3 ? [{ fact, index, answer, kind, wrongOptions }] : [];
   });
