@@ -137,7 +137,7 @@ export function sentencesOf(
       const leans =
         place > 1 &&
         (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
-          /^(?:However|Similar)/.test(original) ||
+          /^(?:However|Similar)|^(?:\S+ ){2,4}(?:thus|so) \w+ed\b/.test(original) ||
           THEM_WITHOUT_A_PLURAL.test(text) ||
           borrowsScope(text, context));
       isSpoken ||= claim !== undefined && !isReply;

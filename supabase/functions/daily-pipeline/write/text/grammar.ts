@@ -78,7 +78,7 @@ export function isWholeSentence(text: string): boolean {
   if (
     PRESENT_VERB.test(mainClause) ||
     VERB_BY_ITS_OBJECT.test(mainClause) ||
-    /^(?:A|An|The|Any|Every) .* shall\b/.test(text)
+    /^(?:A|An|The|Any|Every) .*(?<!which) shall\b/.test(text)
   )
     return true;
   return (

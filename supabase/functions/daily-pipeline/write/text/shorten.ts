@@ -22,7 +22,7 @@ const SETTING =
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
 const AFTER_THE_EVENT =
   /(?<=\b(?:approved|launched|notified|signed)\b.{0,200}(?:\d{4}|\d{4}-\d\d)),? for (?!(?:the |a )?(?:period|year|first))| in the States(?:\/UTs?)? of (?:[^,]+, ){3}/;
-/** How or where a thing is done, which only a long sentence can spare. */
+/** How or where a thing is done, which a long sentence can spare unless it is a rule. */
 const MANNER = pattern(
   'g',
 )`,? ${anyOf(`through (?:the|an?|its|\\w+-\\w+), under the (?:supervision|aegis|chairmanship), with the (?:\\w+ )?(?:assistance|support|help), in the form of, located (?:at|in),
@@ -94,6 +94,7 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   losesWhatWasCounted: (kept, cut) =>
     /^,? (?:through|by|in the form)\b/.test(cut) &&
     /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
+  endsInsideAFullList: (kept, cut) => cut.startsWith(',') && /\bnamely\b(?!.* and )/.test(kept),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 
@@ -110,7 +111,7 @@ export const stands = (text: string): boolean =>
   );
 
 const mannersIn = (text: string) =>
-  countWords(text) > LONG.words
+  countWords(text) > LONG.words && !/\b(?:shall|must|may)\b/.test(text)
     ? [...text.matchAll(MANNER)].filter(({ index }) => index >= LONG.keptCharacters)
     : [];
 

@@ -42,6 +42,7 @@ function splitPair(token: string, uses: Uses): string {
     isFunctionWord(part) || (part.length > 2 && (isEnglishWord(part) || uses.has(part)));
   const isLikely = ([left = '', right = '']: string[]) => {
     if (SUFFIX.test(right) || (PREFIX.test(left) && !isFunctionWord(right))) return false;
+    if (left === 'in' && /(?:tion|ity|ed|ble|ent)$/.test(right)) return uses.has(right);
     if (left === 'a') return uses.has(right) || right.length > 7;
     if (isFunctionWord(left)) return isFunctionWord(right) || right.length > (isName ? 4 : 3);
     return (
