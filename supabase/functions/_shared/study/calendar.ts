@@ -21,7 +21,7 @@ export interface Calendar {
   waiting: Review[];
 }
 
-const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+const ascending = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 
 export const mostPressingFirst = (a: Review, b: Review): number =>
   b.importance - a.importance || ascending(a.dueOn, b.dueOn) || ascending(a.topicId, b.topicId);
