@@ -98,3 +98,11 @@ Deno.test('an RBI rule is one story for all kinds of lender, and another rule is
 Deno.test('the samples, which are all different events, stay apart', () => {
   assert.deepEqual(storiesOf(...SAMPLES), [...SAMPLES.keys()]);
 });
+
+Deno.test('applause for a decision joins its story, though it shares few of its words', () => {
+  const text =
+    'A proud moment for our hardworking fisherfolk, whose dreams and courage inspire everyone.';
+  const later = (title) => aRelease({ title, text, publishedAt: NEXT_DAY });
+  assert.deepEqual(storiesOf(approval(), later('PM hails seaweed decision')), [0, 0]);
+  assert.deepEqual(storiesOf(approval(), later('PM hails chess champions')), [0, 1]);
+});

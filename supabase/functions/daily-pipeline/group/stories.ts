@@ -1,4 +1,5 @@
 import { type Day, DAY_MS } from '../../_shared/study/days.ts';
+import { isReaction } from '../rank/cues.ts';
 import type { Rarity } from '../rank/features.ts';
 import { type Landmark, landmarkOf } from '../rank/landmarks.ts';
 import type { Release } from '../types.ts';
@@ -56,6 +57,8 @@ function similarityNeeded(
   if (isSameRegulator || (isSameKind && TEMPLATED.includes(kind))) {
     return apartMs <= NEWS_CYCLE_MS ? SAME_STORY.later : SAME_STORY.nearlyTheSameText;
   }
+  // Applause shares few words with the report that it applauds.
+  if (isReaction(release.title) && apartMs <= NEWS_CYCLE_MS) return SAME_STORY.oneLandmarkByName;
   // A decision is news even if its scheme was a topic only yesterday.
   if (kind && !isSameKind && storyDay !== dayOf(release)) return SAME_STORY.nearlyTheSameText;
   if (apartMs > NEWS_CYCLE_MS) return SAME_STORY.later;

@@ -51,3 +51,7 @@ export const CUES = {
     (?:in|of|for) (?:nagaland|odisha|punjab|rajasthan|sikkim|tamil nadu|telangana|tripura|uttarakhand),
     (?:in|of|for) (?:west bengal|jammu|ladakh), districts?, constituency`),
 };
+
+/** Applause for an event that another release reports. */
+export const isReaction = (title: string): boolean =>
+  /^(?:PM|Prime Minister)\b.{0,25}\b(?:welcomes|hails|lauds)\b/i.test(title);

@@ -2,7 +2,7 @@ import { type Day, daysBetween, istDay } from '../../_shared/study/days.ts';
 import { EXAM_IDS, type ExamId, type Importance } from '../../_shared/study/exams.ts';
 import type { Placement, Release } from '../types.ts';
 import { tally } from '../words.ts';
-import { CUES } from './cues.ts';
+import { CUES, isReaction } from './cues.ts';
 import { perExam } from './model.ts';
 import type { Merit, Relevance } from './ranker.ts';
 
@@ -51,7 +51,7 @@ type Telling = JudgedRelease & { relevance: Merit };
 function fitnessAsMain({ title, relevance: { scores, words } }: Telling): number {
   const total = EXAM_IDS.reduce((sum, examId) => sum + Math.max(0, scores[examId]), 0);
   const isWidestReissue = /\(commercial banks/i.test(title);
-  const isSecondHand = CUES.courtesy.test(title) || CUES.preview.test(title);
+  const isSecondHand = CUES.courtesy.test(title) || CUES.preview.test(title) || isReaction(title);
   return (
     total * Math.min(1, words / WORDS_FOR_A_FULL_TOPIC) * (isSecondHand ? 0.3 : 1) +
     Number(isWidestReissue)
