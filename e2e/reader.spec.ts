@@ -16,7 +16,6 @@ import {
   ratingCount,
   reviewItems,
   screen,
-  sql,
   tab,
   test,
   topicLinks,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { foldEvents } from './history.ts';
 
 const on = '2027-05-01';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { shiftDay } from './days.ts';
 import { toQueueItem } from './history.ts';
 import { planDay } from './plan.ts';

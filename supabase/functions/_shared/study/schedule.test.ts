@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { daysBetween, shiftDay } from './days.ts';
 import { previewRatings, RATINGS, scheduleTopic } from './schedule.ts';
 
