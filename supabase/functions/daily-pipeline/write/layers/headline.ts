@@ -68,7 +68,7 @@ export function writeTitle(story: Story, { used: [lead] }: Read): string {
   const named =
     /[a-z]/.test(bare) &&
     !headlineHasVerb(story.title.slice(bare.length)) &&
-    tellingWordsIn(bare).size > 1
+    tellingWordsIn(bare).size > Math.max(1, tellingWordsIn(story.title.slice(bare.length)).size - 1)
       ? bare
       : story.title;
   const isSentence =

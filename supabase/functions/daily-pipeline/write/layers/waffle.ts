@@ -18,7 +18,7 @@ const PROCEDURE = wordsLike(
 );
 export const TRIVIA = wordsLike(
   `pre-bid, request for proposals?, RFP, technical bids?, last date, was floated, response rate, will be released on, data (?:are|is) collected, (?:was|were) surveyed,
-  heard the views, accompanied by, consolation, formal signing, prices are as on, was (?:monitored|witnessed) by, para nos, brought together, through video conferencing(?=\\.), was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
+  heard the views, reference period for, delegation was led, (?:was|were) (?:handed over|called by), agreed minutes, accompanied by, consolation, formal signing, prices are as on, was (?:monitored|witnessed) by, para nos, brought together, through video conferencing(?=\\.), was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
 );
 
 /** Words that fit any release on any subject. */

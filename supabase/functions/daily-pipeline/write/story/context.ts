@@ -84,6 +84,8 @@ const REFERENCE = pattern(
 /** Anything at all may be called an initiative or a platform. */
 const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
 const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|scheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
+const OTHER_SCHEME =
+  /(?<![Tt]he |[Tt]his |Sector |Sponsored )\bScheme\b|^[A-Z]{3,}[ -](?:[IVX]+|\d\.0) /;
 const DOER =
   /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $/;
 
@@ -122,7 +124,11 @@ function referentOf(word: string, context: Context): Name | undefined {
   const hasUnnamedRival = before.some(
     (text) => another.test(text) && !text.includes(name.text.replace(/^the /, '')),
   );
-  return fits && isNear && !hasUnnamedRival ? (subject ?? name) : undefined;
+  // A paragraph may be about a scheme whose name was not recognised.
+  const isElsewhere = !named.includes(name) && before.some((text) => OTHER_SCHEME.test(text));
+  return fits && isNear && !(name.kind === 'Scheme' && isElsewhere) && !hasUnnamedRival
+    ? (subject ?? name)
+    : undefined;
 }
 
 /** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */

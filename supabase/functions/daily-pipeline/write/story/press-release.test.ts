@@ -161,3 +161,21 @@ Deno.test('"the Bill" is not told in news of many Bills', () => {
   );
   assert.equal(clarityOf(session.sentences[1], session)(session.sentences[0].text), false);
 });
+
+Deno.test(
+  'a figure for one scheme, State, product, edition or group never passes for another',
+  () => {
+    for (const text of [
+      'The Pond Revival Mission began in 2024.\n\nWELL-II ran till 2023. 90 wells have been dug under the scheme.',
+      'Two farms have been approved in Assam.\n\nFurther, ₹90 crore has been released under the Pond Revival Mission.',
+      'India’s exports of fish stood at ₹400 crore in 2025-26. Exports from Bihar stood at ₹90 crore in 2025-26.',
+      'The first Pond Challenge was held in March 2025. Nine teams from IIT Madras won prizes worth ₹90 lakh.',
+      'The rest of the money went to the States. Uttar Pradesh has received the highest share of ₹90 lakh.',
+    ])
+      assert.equal(lastAsFact(text, 'Pond Revival Mission'), undefined, text);
+    assert.match(
+      told('Small ponds do not need a clearance. However, those in forests need one.'),
+      /clearance, with exceptions\./,
+    );
+  },
+);

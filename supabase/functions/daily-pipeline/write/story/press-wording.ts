@@ -41,7 +41,7 @@ const PLAIN_WORDS: Rewrite[] = [
 
 /** A ban told without the exception that follows it would be false. */
 const EXCEPTION: Rewrite = [
-  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
+  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot|do(?:es)? not,?) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
   ', with exceptions.',
 ];
 

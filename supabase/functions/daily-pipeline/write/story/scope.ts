@@ -29,7 +29,8 @@ const BORROWINGS: Record<string, (sentence: string, context: Context) => boolean
   },
   period: (sentence, { before }) => {
     const isPast =
-      /\b(?:was|were|recorded|registered)\b/.test(sentence) && !/\bha(?:s|ve)\b/.test(sentence);
+      /\b(?:was|were|recorded|registered|won|participated)\b/.test(sentence) &&
+      !/\bha(?:s|ve)\b/.test(sentence);
     const needsOne = lacksItsPeriod(sentence) || (isPast && !OWN_PERIOD.test(sentence));
     return needsOne && OWN_PERIOD.test(before.join(' '));
   },
@@ -47,6 +48,11 @@ const BORROWINGS: Record<string, (sentence: string, context: Context) => boolean
     !PROPER_NAME.test(sentence) &&
     !/\b(?:shall|must)\b/.test(sentence) &&
     keywords(heading).isDisjointFrom(keywords(sentence)),
+  goods: (sentence, { before }) =>
+    before.length > 0 && /^(?:Exports|Imports|Production|Sales) (?!of )/.test(sentence),
+  revision: (sentence) => /inflation.* revised from/.test(sentence) && !OWN_PERIOD.test(sentence),
+  peers: (sentence) =>
+    /\bthe (?:highest|largest) (?:share|benefit)\b(?!.*\b(?:among|in|of the)\b)/.test(sentence),
   index: (sentence) =>
     /['’]s rank(?:ing)?\b(?! (?:in|on|among) [A-Za-z])/.test(sentence) &&
     !/Index|Report/.test(sentence),

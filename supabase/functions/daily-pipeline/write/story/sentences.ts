@@ -45,6 +45,7 @@ const THIS_EVENT =
 const UNDOES =
   /^ (?:However|But|Subsequently|Later)\b.{0,250}\b(?:struck down|unconstitutional|quashed|set aside|stayed|withdrawn|repealed|discontinued|lapsed)/;
 const THEM_WITHOUT_A_PLURAL = /^(?:(?!\w+s\b|people|women|children)\S+ ){1,10}them\b/;
+const ONE_OF_SEVERAL_REFORMS = /^Under the (?:new )?reform,|^The existing (?:\w+ ){0,2}system /;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
@@ -97,6 +98,7 @@ export function sentencesOf(
     named: [],
   };
   let place = 0;
+  let lastParagraph = '';
   let speaker = /\b(?:Prime Minister|Vice[- ]President|President|Minister)\b/.exec(
     release.text,
   )?.[0];
@@ -139,7 +141,13 @@ export function sentencesOf(
         (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
           /^(?:However|Similar)|^(?:\S+ ){2,4}(?:thus|so) \w+ed\b/.test(original) ||
           THEM_WITHOUT_A_PLURAL.test(text) ||
-          borrowsScope(text, context));
+          ONE_OF_SEVERAL_REFORMS.test(text) ||
+          borrowsScope(
+            text,
+            at === 0 && /^Further/.test(original)
+              ? { ...context, before: [lastParagraph] }
+              : context,
+          ));
       isSpoken ||= claim !== undefined && !isReply;
       speaker = speakerIn(original) ?? speaker;
       isListItem ||= heading !== '';
@@ -173,6 +181,7 @@ export function sentencesOf(
       });
     }
     context = atNewParagraph(context);
+    lastParagraph = paragraph;
   }
   return sentences;
 }

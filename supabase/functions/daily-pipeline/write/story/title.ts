@@ -60,7 +60,7 @@ function cutsOf(title: string, ending: RegExp): string[] {
       (cut) =>
         cut.length >= TITLE_CHARACTERS.min &&
         hasClosedBrackets(cut) &&
-        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b(?:steps|a framework|signs? MoU|aims?|seeks?|able|affected|effort|committed)$/.test(
+        !/\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b(?:steps|a framework|signs? MoU|aims?|seeks?|able|affected|effort|committed|connection)$/.test(
           cut,
         ) &&
         countMatches(cut, /‘/) <= countMatches(cut, /’(?!s)/),
@@ -84,7 +84,7 @@ function shortened(title: string): string {
     within(TITLE_MAX_CHARACTERS, rough) ??
     title
       .slice(0, TITLE_CHARACTERS.long)
-      .replace(/(.*) (?:of|and|in|for|by|to|with|through) .*/, '$1')
+      .replace(/(.*[^,]),? (?:of|and|in|for|by|to|with|through) .*/, '$1')
   );
 }
 

@@ -95,7 +95,7 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
       !CHANGES_A_NUMBER.test(name)
     ) {
       result = result.replace(
-        new RegExp(`(?<![\\w(/–-])${short}(?![\\w):/–-]| \\(| \\d\\.\\d)`),
+        new RegExp(`(?<![\\w(/–-]|\\ban )${short}(?![\\w):/–-]| \\(| \\d\\.\\d)`),
         (_, at: number) => inPlaceAfter(result.slice(0, at), definition),
       );
     }

@@ -2,7 +2,7 @@ import { canEndAt, CONDITION, stands } from './shorten.ts';
 import { capitalise } from './words.ts';
 
 const JOINT =
-  /(?:; (?:consequently, |and )?|,? and |,? while |, whereas )(?=(?:the|an?|over|about|more than|₹?\d[\d,.]*) (?:\S+ ){1,24}?(?:is|are|was|were|has|have|shall|will|remains|stands) )/g;
+  /(?:; (?:consequently, |and )?|(?<!\d,|, [\d.]+),? and |,? while |, whereas )(?=(?:the|an?|over|about|more than|₹?\d[\d,.]*) (?:\S+ ){1,24}?(?:is|are|was|were|has|have|shall|will|remains|stands) )/g;
 /** "As on 5 May 2026, " and "Under HARIT, " hold for every clause after them. */
 const SHARED_OPENING =
   /^(?:(?:As o[nf]|In|During|Since|Till|Under|under|As per) [^,]{3,90}(?:, \d{4})?, )+/;

@@ -2,7 +2,8 @@ import { anyOf, pattern, rewrite, type Rewrite } from './patterns.ts';
 import { capitalise } from './words.ts';
 
 const HONORIFIC = /\b(?:Shri|Smt|Sushri|Sh|Dr|Prof|Mr|Mrs|Ms|Thiru)\b\.? ?/;
-const STYLE_OF_ADDRESS = /\b(?:Hon['’]*ble|Honou?rable|(?:His|Her) Excellency,?|H\.E\.) ?/;
+const STYLE_OF_ADDRESS =
+  /\b(?:Hon['’]*ble|Honou?rable(?! mention)|(?:His|Her) Excellency,?|H\.E\.) ?/;
 const PERSON = /(?:[A-Z](?:[a-z]+|\.) ?){1,4}(?<! )/;
 const PRIME_MINISTER = pattern()`(?:the )?(?:Prime Minister|PM)(?: of India)?(?:,? ${HONORIFIC}?${PERSON})?`;
 /** In "Shri A, Minister of Coal, Shri B" the office is the first person's. */

@@ -5,7 +5,7 @@ import { FULL_DATE } from './house-style.ts';
 import { pattern } from './patterns.ts';
 
 const NOWADAYS =
-  /(?:^T|(?<=; )t)oday,? (?=.*\b(?:is|are|has|have|stands?|comes)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|ha(?:s|ve) (?!\w+ed\b)))/;
+  /(?:^T|(?<=; )t)oday,? (?=.*\b(?:is|are|has|have|stands?|comes)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|hosts|ranks|accounts|ha(?:s|ve) (?!\w+ed\b)))/;
 const RELATIVE_DAY =
   /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
 const UP_TO_NOW =

@@ -21,6 +21,7 @@ Deno.test('no cut loses a condition, period, scheme, purpose, object or verb', (
     'About 28% of all the toll payments that private cars make on the long national highways of the country in a usual week are now being made through the yearly pass.',
     'A board has three roles, namely watching its risks, ensuring good books and naming its chief.',
     'A bank may lend to a farmer against the gold ornaments that the family has held for many years at the usual rate for crop loans, where the sum is small and the purpose is sowing.',
+    'The accused man was ordered by the judges to be set free from custody after furnishing bail.',
     'The exchanges have changed their hours and from now on are permitted to provide a window.',
   ]) {
     assert.deepEqual(shorterForms(sentence), [sentence]);

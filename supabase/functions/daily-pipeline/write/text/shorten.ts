@@ -16,7 +16,7 @@ const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
   accelerate, advance, build, deepen, expand, increase, achieve, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
 const SETTING =
-  anyOf(`after (?:due|detailed), to act as, in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, after \\w+ing, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
+  anyOf(`after (?:due|detailed), to act as, in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
   at an? (?:\\w+ )?(?:event|function|ceremony), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
   with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
@@ -95,6 +95,7 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
     /^,? (?:through|by|in the form)\b/.test(cut) &&
     /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
   endsInsideAFullList: (kept, cut) => cut.startsWith(',') && /\bnamely\b(?!.* and )/.test(kept),
+  losesTheRates: (kept, cut) => /rates$/.test(kept) && /^, namely.*%/.test(cut),
   hangs: (kept) => LEFT_HANGING.test(kept),
 };
 

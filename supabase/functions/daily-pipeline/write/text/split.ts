@@ -21,6 +21,7 @@ const PAIRED_MARK = /["“”‘’'()[\]]/g;
 const STOP_INSIDE_QUOTE = /\.["”’](?= [A-Z])/g;
 const LETTER_OF_A_PART =
   /(?<=(?:Table|Annexure|Annex|Part|Form|Category|Phase|Schedule)[ –-]{1,3})(?:[A-Z]|[IVX]+)(?=\. )/g;
+const CLOSING_YEAR = /\b(?:19|20)\d\d(?=\. (?:\d|e-?[A-Z]))/g;
 const INITIAL = /(?<=(?<![\w-])[A-Z]|\bi\.e|\be\.g)\.|\.(?= ?[a-z)])(?! e-?[A-Z])/g;
 
 export function splitSentences(paragraph: string): string[] {
@@ -28,6 +29,7 @@ export function splitSentences(paragraph: string): string[] {
     .replace(STOP_INSIDE_QUOTE, '_.')
     .replace(LETTER_OF_A_PART, (letter) => '0'.repeat(letter.length))
     .replace(/\betc(?=\. [A-Z])/g, 'end')
+    .replace(CLOSING_YEAR, 'year')
     .replace(INITIAL, '_')
     .replace(PAIRED_MARK, ' ');
   const ends = split(masked, OPTIONS).flatMap((node) =>
