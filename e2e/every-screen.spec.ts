@@ -98,7 +98,8 @@ for (const [width, height, textSize] of [
     await visit(button(page, 'Start test'), heading(page, 'Question 1 of 10'));
     for (let question = 1; question < 10; question++) await leave('Skip');
     await radio().click();
-    await visit(button(page, 'Submit'), heading(page, 'Results'));
+    await visit(button(page, 'Submit'), page.getByRole('dialog'));
+    await visit(button(page, 'Submit anyway'), heading(page, 'Results'));
 
     await user.age(31);
     await page.goto('/settings');

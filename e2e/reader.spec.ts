@@ -119,7 +119,9 @@ test('a topic that is not due is left as it was, and rests until it is rated aga
   await topicLinks(page).click();
   await expect(screen(page)).toContainText('Next revision: Tomorrow');
   await tab(page, 'Why it matters').click();
-  await button(page, 'Done').click();
+  await button(page, 'Rate it now').click();
+  await expect(button(page, /^(Again|Shaky|Good|Easy)/)).toHaveText([/^Again/, /^Shaky/]);
+  await button(page, 'Back').click();
 
   await topicLinks(page).click();
   await button(page, 'Stop revising').click();
@@ -213,6 +215,47 @@ test('a session holds what it said, resumes in place, and repeats a first Again 
   await button(page, 'Done').click();
   await expect(button(page, /^Resume/)).toBeHidden();
   await expect.poll(() => ratingCount(user)).toBe(6);
+});
+
+test('a double tap does not press the control that appears under the finger', async ({ page }) => {
+  const user = await newUser();
+  await addDueTopics(user, 2);
+  await page.clock.install();
+  await openToday(page, user);
+  await button(page, 'Start session').click();
+  await button(page, 'Show answer').hover({ position: { x: 40, y: 20 } });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let tap = 0; tap < 2; tap++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect(button(page, /^Again/)).toBeVisible();
+    await page.clock.runFor(140);
+  }
+  await expect(progress(page)).toHaveAccessibleName(/^Card 1 /);
+});
+
+test('a reminder does not interrupt a session, and a chosen length does not outlast its window', async ({
+  page,
+}) => {
+  const windows = [
+    {
+      id: crypto.randomUUID(),
+      label: 'Metro',
+      startTime: '18:02',
+      days: [0, 1, 2, 3, 4, 5, 6],
+      minutes: 10,
+      enabled: true,
+    },
+  ];
+  await page.clock.install({ time: `${daysFromToday(1)}T18:00+05:30` });
+  await openToday(page, await newUser({ windows }));
+  await button(page, 'Longer session').click();
+  await button(page, 'Start session').click();
+  await expect(progress(page)).toHaveAccessibleName('Card 1 of 5');
+  await page.clock.fastForward('02:00');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('alert')).toContainText('Metro');
+  await expect(screen(page)).toContainText('10 minutes');
 });
 
 test('the day after the exam, Today asks once for a new date', async ({ page }) => {

@@ -24,3 +24,11 @@ test('Settings changes the exam and its date, and asks for deletion and takes it
   await button(page, 'Back').click();
   await expect(screen(page)).toContainText('RBI Grade B · Exam tomorrow');
 });
+
+test('signing out reaches the browser’s other tabs', async ({ page, context }) => {
+  await openToday(page, await newUser());
+  const other = await context.newPage();
+  await other.goto('/settings');
+  await button(other, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+});

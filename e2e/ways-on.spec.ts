@@ -19,7 +19,7 @@ test('an unknown route and links to missing topics and tests each lead back to T
     ['/no/such/page', 'Page not found', 'Go to Today'],
     ['/topic/not-an-id', 'the link is wrong', 'Go to Today'],
     [`/topic/${crypto.randomUUID()}`, 'the link is wrong', 'Back'],
-    [`/paper/${crypto.randomUUID()}`, 'This test is not available.', 'Back'],
+    ['/paper/not-an-id', 'This test is not available.', 'Back'],
     ['/session', 'Nothing is waiting', 'Done'],
   ]) {
     await page.goto(path);

@@ -1,5 +1,5 @@
 import { hasFullAccess, statusAt } from '@study/entitlement';
-import type { Attempt, ReviewEvent } from '@study/entries';
+import { applyToSettings, type Attempt, prevailingAttempt, type ReviewEvent } from '@study/entries';
 import type { ExamId } from '@study/exams';
 import type { Settings } from '@study/settings';
 import type { Profile } from '@study/sync-messages';
@@ -48,11 +48,7 @@ const NO_SETTINGS: Settings = { examId: null, examDate: null, timezone: 'UTC', w
 
 const dayOf = memoizeOne(localDay);
 const settingsOf = memoizeOne((saved: Settings, outbox: AccountState['outbox']) =>
-  outbox.reduce(
-    (settings, { entry }) =>
-      entry.kind === 'settings' ? { ...settings, ...entry.changes } : settings,
-    saved,
-  ),
+  outbox.reduce((settings, { entry }) => applyToSettings(settings, entry), saved),
 );
 
 export const selectToday = (state: AccountState) => dayOf(state.nowMs);
@@ -94,7 +90,9 @@ export const selectLacksDownload = (state: AccountState) =>
 export function selectAttempt(state: AccountState, testSetId: string): Attempt | undefined {
   let attempt = state.attempts.get(testSetId);
   for (const { entry } of state.outbox) {
-    if (entry.kind === 'attempt' && entry.testSetId === testSetId) attempt = entry;
+    if (entry.kind === 'attempt' && entry.testSetId === testSetId) {
+      attempt = prevailingAttempt(attempt, entry);
+    }
   }
   return attempt;
 }

@@ -1,11 +1,8 @@
-import { type Entry, entrySchema, isReviewEvent } from '@study/entries';
+import { entrySchema, isReviewEvent, type NewEntry, oldestFirst } from '@study/entries';
 import type { EntryResult } from '@study/sync-messages';
 import type { Workspace } from '@/lib/account/workspace';
-import { RECORDS } from '@/lib/storage/records';
+import { RECORDS, type Unsent } from '@/lib/storage/records';
 import { type AccountState, withEvents } from './account-state';
-
-type Unstamped<T> = T extends Entry ? Omit<T, 'id' | 'at'> : never;
-export type NewEntry = Unstamped<Entry>;
 
 /** What the user does now comes after all that they could see, even if a clock was put back. */
 function stampAfterKnown({ outbox, events }: AccountState, draft: NewEntry, nowMs: number): number {
@@ -13,7 +10,28 @@ function stampAfterKnown({ outbox, events }: AccountState, draft: NewEntry, nowM
   return Math.max(nowMs, (outbox.at(-1)?.entry.at ?? 0) + 1, ...known.map(({ at }) => at + 1));
 }
 
-export async function removeUnsent({ device, store }: Workspace, ids: Set<string | null>) {
+export function withUnsent(
+  { outbox, events }: Pick<AccountState, 'outbox' | 'events'>,
+  found: Unsent[],
+) {
+  const known = new Set(outbox.map(({ entry }) => entry.id));
+  const added = found.filter(({ entry }) => !known.has(entry.id));
+  return {
+    outbox: [...outbox, ...added].sort((a, b) => oldestFirst(a.entry, b.entry)),
+    events: withEvents(events, added.map(({ entry }) => entry).filter(isReviewEvent)),
+  };
+}
+
+/** Takes over what another tab of the same browser saved and did not send. */
+export async function adoptUnsent({ device, store }: Workspace): Promise<void> {
+  const keys = (await device.keys()).filter(RECORDS.outbox.owns);
+  const held = new Set(store.getState().outbox.map(({ entry }) => RECORDS.outbox.keyOf(entry.id)));
+  const records = await device.read(keys.filter((key) => !held.has(key)));
+  const found = records.flatMap(([, stored]) => RECORDS.outbox.decode(stored) ?? []);
+  if (found.length > 0) store.setState((state) => withUnsent(state, found));
+}
+
+async function removeUnsent({ device, store }: Workspace, ids: Set<string | null>) {
   const leaving = store.getState().outbox.filter(({ entry }) => ids.has(entry.id));
   if (leaving.length === 0) return;
   await device.remove(leaving.map(({ entry }) => RECORDS.outbox.keyOf(entry.id)));
@@ -32,11 +50,7 @@ export async function addUnsent(workspace: Workspace, draft: NewEntry): Promise<
   });
 
   await device.write([RECORDS.outbox.encode({ entry }, entry.id)]);
-  store.setState(({ outbox, events }) => ({
-    nowMs,
-    outbox: [...outbox, { entry }],
-    events: withEvents(events, isReviewEvent(entry) ? [entry] : []),
-  }));
+  store.setState((state) => ({ nowMs, ...withUnsent(state, [{ entry }]) }));
 
   if (entry.kind !== 'attempt') return;
   // An attempt holds all its answers so far, so it replaces the earlier ones.

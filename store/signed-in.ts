@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { type Account, openAccount } from '@/lib/account/account';
 import { host } from '@/lib/account/host';
@@ -34,6 +35,11 @@ async function open(user: User): Promise<void> {
     signOut({ keepUnsent: true, notice }).catch(showFailure);
   });
   useSignedIn.setState({ isRestored: true, account, notice: null });
+}
+
+// Another tab of this browser has signed in or out.
+if (Platform.OS === 'web') {
+  addEventListener('storage', ({ key }) => key === RECORD.keyOf() && location.replace('/'));
 }
 
 export async function restoreSignIn(): Promise<void> {

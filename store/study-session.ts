@@ -1,3 +1,4 @@
+import { foldEvents } from '@study/history';
 import { fillRevision, fillSession, type SessionCard } from '@study/session';
 import memoizeOne from 'memoize-one';
 import type { Account } from '@/lib/account/account';
@@ -53,29 +54,45 @@ const FIRST_VIEWS: Record<SessionCard['kind'], CardView> = {
 export const selectCardView = ({ session }: AccountState, card: SessionCard): CardView =>
   session?.place?.cardKey === cardKey(card) ? session.place.view : FIRST_VIEWS[card.kind];
 
+type PlannedCard = StudySession['cards'][number];
+
+/** False once the topic has been rated again elsewhere: that rating is not this session's to undo. */
+function wouldUndoReopen(state: AccountState, { topicId, startEventId }: PlannedCard): boolean {
+  const lastEventId = selectHistory(state, topicId)?.lastEventId;
+  const others = state.events.get(topicId)?.filter(({ id }) => id !== lastEventId) ?? [];
+  return (foldEvents(others, selectToday(state))?.lastEventId ?? null) === startEventId;
+}
+
 /** Read from the ratings themselves, so that it is right after a crash, an undo or a sync. */
 function progressOf(state: AccountState) {
   const { examId } = selectSettings(state);
-  const planned: (SessionCard & { isDone: boolean })[] = [];
+  const planned: (PlannedCard & { isDone: boolean })[] = [];
   const repeats: typeof planned = [];
   for (const { topicId, kind, startEventId } of state.session?.cards ?? []) {
     if (!placementIn(state.headings.get(topicId), examId)) continue;
     const history = selectHistory(state, topicId);
-    planned.push({ topicId, kind, isDone: (history?.lastEventId ?? null) !== startEventId });
+    planned.push({
+      topicId,
+      kind,
+      startEventId,
+      isDone: (history?.lastEventId ?? null) !== startEventId,
+    });
     if (kind === 'new' && history?.ratings[0]?.rating === 'again') {
       repeats.push({
         topicId,
         kind: 'repeat',
-        isDone: history.ratings.length > 1 || !!history.restedOn,
+        startEventId: history.firstEventId,
+        isDone: history.lastEventId !== history.firstEventId,
       });
     }
   }
   const cards = [...planned, ...repeats];
   const [current, next] = cards.filter(({ isDone }) => !isDone);
+  const previous = cards[(current ? cards.indexOf(current) : cards.length) - 1];
   return {
     total: cards.length,
     done: cards.filter(({ isDone }) => isDone),
-    previous: cards[(current ? cards.indexOf(current) : cards.length) - 1],
+    undoable: previous && wouldUndoReopen(state, previous) ? previous : undefined,
     current,
     next,
   };

@@ -1,6 +1,7 @@
+import { applyToSettings } from '@study/entries';
 import { examDateProblem, type Settings } from '@study/settings';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { ExamPicker } from '@/components/settings/ExamPicker';
 import { newWindow, WindowsEditor } from '@/components/settings/WindowsEditor';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
 import { askReminderPermission, useReminderPermission } from '@/lib/notifier/use-reminders';
 import { useTask } from '@/lib/use-task';
-import { selectToday } from '@/store/account-state';
+import { selectSettings, selectToday } from '@/store/account-state';
 import { signOut } from '@/store/signed-in';
 
 const STEPS = [
@@ -34,15 +35,23 @@ const STEPS = [
 export function OnboardingScreen() {
   const { save, report } = useAccount();
   const today = useAccountState(selectToday);
+  const saved = useAccountState(selectSettings);
   const { isGranted } = useReminderPermission();
   const { run, failure } = useTask();
   const [step, setStep] = useState(0);
   const [problem, setProblem] = useState<string | null>(null);
-  const [draft, setDraft] = useState<Omit<Settings, 'timezone'>>(() => ({
-    examId: null,
-    examDate: null,
+  const [draft, setDraft] = useState<Settings>(() => ({
+    ...saved,
     windows: [newWindow('Commute', '08:30')],
   }));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 0) return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    }).remove;
+  }, [step]);
 
   function change(changes: Partial<Settings>) {
     setDraft({ ...draft, ...changes });
@@ -94,7 +103,7 @@ export function OnboardingScreen() {
         {step === 2 && (
           <WindowsEditor
             windows={draft.windows}
-            onChange={async (windows) => change({ windows })}
+            onChange={async (entry) => setDraft(applyToSettings(draft, entry))}
           />
         )}
         {step === 2 && isGranted === null && (

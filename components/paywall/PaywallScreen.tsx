@@ -51,6 +51,9 @@ export function PaywallScreen() {
       <TopBar />
       <Body>
         <Header above="Subscription" title="Exam Current Affairs Pro" />
+        {billing && isTestStore(billing) && (
+          <Notice message="This is a test store. Its prices are examples, and no money is taken." />
+        )}
         <HeroCard label="With Pro" title="All four layers, and no daily limit">
           {BENEFITS.map((benefit) => (
             <Row key={benefit} gap={10}>

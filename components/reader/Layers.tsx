@@ -81,7 +81,7 @@ export function Layers({ topic, layer, onChange, note, ending, alwaysShowsEnding
         />
         <TopicFoot text={topic.text} />
       </Body>
-      <Footer>
+      <Footer key={alwaysShowsEnding ? 'ending' : String(isAtEnd)}>
         {isAtEnd || alwaysShowsEnding ? ending : <Button label="Next" onPress={() => move(1)} />}
       </Footer>
     </>

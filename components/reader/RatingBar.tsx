@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
+import { chunksOf } from '@/lib/chunks';
 import { rateTopic } from '@/lib/reviews/actions';
 import { selectHistory } from '@/lib/reviews/study-day';
 import { CONTROL_HEIGHT, RADIUS, textScaled, usePalette } from '@/lib/theme/theme';
@@ -22,7 +23,13 @@ function describeReturn({ intervalDays, isCapped }: RatingPreview): string {
   return intervalDays === 0 ? 'Today' : counted(intervalDays, 'day');
 }
 
-export function RatingBar({ heading }: { heading: Heading }) {
+interface Props {
+  heading: Heading;
+  /** Before its day, Good or Easy would stretch the interval for a recall that proves little. */
+  isEarly?: boolean;
+}
+
+export function RatingBar({ heading, isEarly }: Props) {
   const account = useAccount();
   const { accentTint } = usePalette();
   const { examId, examDate } = useAccountState(selectSettings);
@@ -30,7 +37,12 @@ export function RatingBar({ heading }: { heading: Heading }) {
   const history = useAccountState((state) => selectHistory(state, heading.id));
   const { run, failure } = useTask();
   const { importance } = history ?? shownPlacement(heading, examId);
-  const previews = previewRatings({ importance, ratings: history?.ratings ?? [], examDate, today });
+  const previews = previewRatings({
+    importance,
+    ratings: history?.ratings ?? [],
+    examDate,
+    today,
+  }).slice(0, isEarly ? 2 : undefined);
 
   const rate = (rating: Rating) =>
     run(async () => {
@@ -47,7 +59,7 @@ export function RatingBar({ heading }: { heading: Heading }) {
       <ErrorText message={failure} />
       {/* In pairs, so that large text gives two even rows. */}
       <Row wraps gap={6} style={styles.even}>
-        {[previews.slice(0, 2), previews.slice(2)].map((pair, index) => (
+        {chunksOf(previews, 2).map((pair, index) => (
           <Row key={index} gap={6} style={[styles.even, styles.pair]}>
             {pair.map((preview) => (
               <Touchable

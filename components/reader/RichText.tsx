@@ -13,7 +13,7 @@ export function RichText({ spans, ...text }: TextProps & { spans: Span[] }) {
           <NativeText key={index} style={{ color: cover, backgroundColor: cover }}>
             {'\u00A0blank\u00A0'}
           </NativeText>
-        ) : span.kind === 'figure' ? (
+        ) : span.kind === 'figure' && !text.level ? (
           <NativeText key={index} style={styles.figure}>
             {span.text}
           </NativeText>

@@ -2,7 +2,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAccountState } from '@/lib/account/use-account';
-import { hideHeadlineFigures } from '@/lib/topics/figures';
+import type { Span } from '@/lib/topics/figures';
 import { shownPlacement, type Topic } from '@/lib/topics/topic';
 import { formatDay } from '@/lib/wording';
 import { selectExamId } from '@/store/account-state';
@@ -10,10 +10,10 @@ import { RichText } from './RichText';
 
 export function TopicHeader({
   topic: { heading, text },
-  hidesFigures,
+  headline = [{ kind: 'plain', text: heading.title }],
 }: {
   topic: Topic;
-  hidesFigures?: boolean;
+  headline?: Span[];
 }) {
   const { subject } = shownPlacement(heading, useAccountState(selectExamId));
   return (
@@ -28,15 +28,7 @@ export function TopicHeader({
           <Pill tone="info" label={`Corrected ${formatDay(text.correctedOn)}`} />
         )}
       </Row>
-      <RichText
-        variant="headline"
-        level={1}
-        spans={
-          hidesFigures
-            ? hideHeadlineFigures(heading.title)
-            : [{ kind: 'plain', text: heading.title }]
-        }
-      />
+      <RichText variant="headline" level={1} spans={headline} />
     </Column>
   );
 }

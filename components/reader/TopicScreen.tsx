@@ -1,5 +1,6 @@
 import type { Day } from '@study/days';
 import { EXAMS } from '@study/exams';
+import { type TopicHistory, toQueueItem } from '@study/history';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FreeCapNote } from '@/components/paywall/Locks';
@@ -15,7 +16,7 @@ import {
   selectHistory,
   selectStudyDay,
 } from '@/lib/reviews/study-day';
-import { type Layer, placementIn, type Topic } from '@/lib/topics/topic';
+import { LAST_FREE_LAYER, type Layer, placementIn, type Topic } from '@/lib/topics/topic';
 import { describeDay } from '@/lib/wording';
 import { selectExamId } from '@/store/account-state';
 import { Layers } from './Layers';
@@ -33,11 +34,17 @@ function describePlace(place: QueuePlace, today: Day): string | undefined {
   }[place.state];
 }
 
+function isBeforeItsDay(history: TopicHistory, today: Day): boolean {
+  const { atDawn } = toQueueItem('', history, today);
+  return !!atDawn && atDawn.dueOn > today;
+}
+
 function TopicReader({ topic }: { topic: Topic }) {
   const { heading } = topic;
   const day = useShownState(selectStudyDay);
   const examId = useAccountState(selectExamId);
-  const lastEventId = useAccountState((state) => selectHistory(state, heading.id)?.lastEventId);
+  const history = useAccountState((state) => selectHistory(state, heading.id));
+  const lastEventId = history?.lastEventId;
   const [openedAtEventId] = useState(lastEventId);
   const [layer, setLayer] = useState<Layer>(0);
   const [wantsToRate, setWantsToRate] = useState(false);
@@ -62,7 +69,7 @@ function TopicReader({ topic }: { topic: Topic }) {
       );
     }
     if (!isOwnExam) return done;
-    if (day.plan.locked.has(heading.id)) return <FreeCapNote />;
+    if (day.plan.locked.has(heading.id)) return layer > LAST_FREE_LAYER ? done : <FreeCapNote />;
     if (place.state === 'upcoming' && !wantsToRate) {
       return (
         <ButtonPair
@@ -73,7 +80,8 @@ function TopicReader({ topic }: { topic: Topic }) {
         />
       );
     }
-    return <RatingBar heading={heading} />;
+    const isEarly = place.state === 'upcoming' && !!history && isBeforeItsDay(history, day.today);
+    return <RatingBar heading={heading} isEarly={isEarly} />;
   }
 
   return (

@@ -38,8 +38,7 @@ function byEdition(results: Heading[], examId: ExamId | null): ListRow[] {
   });
 }
 
-export function SearchScreen() {
-  const ownExamId = useAccountState(selectExamId);
+function Search({ ownExamId }: { ownExamId: ExamId }) {
   const [text, setText] = useState('');
   const [onType] = useState(() =>
     debounce((typed: string) => setText(typed.trim()), TYPING_PAUSE_MS),
@@ -106,4 +105,10 @@ export function SearchScreen() {
       )}
     </Screen>
   );
+}
+
+/** A change of exam starts the search afresh. */
+export function SearchScreen() {
+  const examId = useAccountState(selectExamId);
+  return <Search key={examId} ownExamId={examId} />;
 }

@@ -7,9 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { Body, Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccountState } from '@/lib/account/use-account';
-import { emphasiseFigures, hideFigures } from '@/lib/topics/figures';
+import { emphasiseFigures, hideKeyFigures } from '@/lib/topics/figures';
 import type { Topic } from '@/lib/topics/topic';
 import { useKeys } from '@/lib/use-keys';
+import { formatDay } from '@/lib/wording';
 import { selectHasFullAccess } from '@/store/account-state';
 
 interface Props {
@@ -22,25 +23,26 @@ interface Props {
 /** A review asks for recall before it shows the answer. */
 export function RecallCard({ topic, isRevealed, onReveal, onOpenLayers }: Props) {
   const facts = useAccountState(selectHasFullAccess) ? topic.text.pro?.rememberFacts : undefined;
-  const toSpans = isRevealed ? emphasiseFigures : hideFigures;
+  const { title, eventDate } = topic.heading;
+  const texts = facts ?? [topic.text.readText];
+  const hidden = isRevealed
+    ? undefined
+    : hideKeyFigures(title, texts, formatDay(eventDate, 'd MMMM yyyy'));
+  const spans = hidden?.facts ?? texts.map(emphasiseFigures);
   useKeys({ ArrowRight: onReveal });
   return (
     <>
       <Body>
-        <TopicHeader topic={topic} hidesFigures={!isRevealed} />
+        <TopicHeader topic={topic} headline={hidden?.headline} />
         <Card style={{ gap: 14 }}>
           <Text variant="capitals" tone="muted" level={2}>
             {isRevealed ? 'The answer' : 'Recall what is hidden'}
           </Text>
-          {facts ? (
-            <Facts facts={facts.map(toSpans)} />
-          ) : (
-            <RichText spans={toSpans(topic.text.readText)} />
-          )}
+          {facts ? <Facts facts={spans} /> : <RichText spans={spans.flat()} />}
         </Card>
         <Button kind="quiet" icon="clone" label="Open the four layers" onPress={onOpenLayers} />
       </Body>
-      <Footer>
+      <Footer key={String(isRevealed)}>
         {isRevealed ? (
           <RatingBar heading={topic.heading} />
         ) : (

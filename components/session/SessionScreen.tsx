@@ -57,14 +57,14 @@ function Preload({ topicId }: { topicId: string }) {
 }
 
 export function SessionScreen() {
-  const { current, next, previous, done, total } = useAccountState(selectProgress);
+  const { current, next, undoable, done, total } = useAccountState(selectProgress);
   return (
     <Screen>
       <TopBar label="Close">
         {total > 0 && (
           <Progress noun="Card" step={Math.min(total, done.length + 1)} total={total} />
         )}
-        {previous && <UndoButton kind="quiet" topicId={previous.topicId} />}
+        {undoable && <UndoButton kind="quiet" topicId={undoable.topicId} />}
       </TopBar>
       {current ? <CurrentCard key={cardKey(current)} card={current} /> : <SessionEnd done={done} />}
       {next && <Preload topicId={next.topicId} />}

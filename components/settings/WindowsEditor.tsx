@@ -1,3 +1,4 @@
+import type { NewEntry } from '@study/entries';
 import { MAX_WINDOWS, type StudyWindow } from '@study/settings';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -25,11 +26,10 @@ export function WindowsEditor({
   onChange,
 }: {
   windows: StudyWindow[];
-  onChange: (windows: StudyWindow[]) => Promise<void>;
+  onChange: (change: NewEntry) => Promise<void>;
 }) {
   const [editing, setEditing] = useState<StudyWindow | null>(null);
   const { isGranted } = useReminderPermission();
-  const others = windows.filter(({ id }) => id !== editing?.id);
   return (
     <Column gap={8}>
       {windows.map((window) => (
@@ -54,10 +54,12 @@ export function WindowsEditor({
       {editing && (
         <WindowDialog
           window={editing}
-          onSave={(saved) =>
-            onChange([...others, saved].sort((a, b) => a.startTime.localeCompare(b.startTime)))
+          onSave={(window) => onChange({ kind: 'window', windowId: editing.id, window })}
+          onRemove={
+            windows.some(({ id }) => id === editing.id)
+              ? () => onChange({ kind: 'window', windowId: editing.id, window: null })
+              : undefined
           }
-          onRemove={others.length < windows.length ? () => onChange(others) : undefined}
           onClose={() => setEditing(null)}
         />
       )}
@@ -71,10 +73,7 @@ export function SavedWindows() {
   const saved = useAccountState((state) => selectSettings(state).windows);
   return (
     <Section label="Study windows">
-      <WindowsEditor
-        windows={saved}
-        onChange={(windows) => save({ kind: 'settings', changes: { windows } })}
-      />
+      <WindowsEditor windows={saved} onChange={save} />
     </Section>
   );
 }

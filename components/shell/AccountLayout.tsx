@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Body, Header, Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { AccountContext, useAccount, useAccountState } from '@/lib/account/use-account';
 import { useUpkeep } from '@/lib/account/use-upkeep';
+import { useHasWaited } from '@/lib/use-has-waited';
 import { type AccountState, selectSettings } from '@/store/account-state';
 import { signOut, useSignedIn } from '@/store/signed-in';
 import { Reminders } from './Reminders';
@@ -57,12 +58,7 @@ function Upkeep() {
 
 /** Syncing and scheduling are slow to begin, so they wait until the first screen is drawn. */
 function AfterFirstPaint({ children }: { children: ReactNode }) {
-  const [isPainted, setPainted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setPainted(true), FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isPainted && children;
+  return useHasWaited(FIRST_PAINT_MS) && children;
 }
 
 function AccountScreens() {

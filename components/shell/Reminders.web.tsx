@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,8 +18,10 @@ export function Reminders() {
   useEffect(() => notifier.dismiss, []);
   const { accent } = usePalette();
   const reminder = useStore(notifier.fired);
+  const isInSession = usePathname() === '/session';
   return (
-    reminder && (
+    reminder &&
+    !isInSession && (
       <Card role="alert" style={[styles.banner, { borderColor: accent }]}>
         <Row gap={12}>
           <Icon name="bell" tone="accent" size={18} />

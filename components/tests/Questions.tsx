@@ -2,16 +2,19 @@ import { type Attempt, SKIPPED_ANSWER } from '@study/entries';
 import { useState } from 'react';
 import { QuestionCard } from '@/components/reader/QuestionCard';
 import { Button, ButtonPair } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { ErrorText } from '@/components/ui/Field';
 import { Progress } from '@/components/ui/Progress';
 import { Body, Footer, Header, TopBar } from '@/components/ui/Screen';
 import { useAccount } from '@/lib/account/use-account';
 import { nameTestSet, type Paper } from '@/lib/tests/test-queries';
 import { useTask } from '@/lib/use-task';
+import { counted } from '@/lib/wording';
 
 export function Questions({ paper, attempt }: { paper: Paper; attempt: Attempt | undefined }) {
   const { save, host } = useAccount();
   const { run, failure } = useTask();
+  const [isConfirming, setConfirming] = useState(false);
   const { questions } = paper;
   const answers = attempt?.answers ?? paper.answerKey.map(() => SKIPPED_ANSWER);
   const [wanted, setWanted] = useState(
@@ -22,20 +25,22 @@ export function Questions({ paper, attempt }: { paper: Paper; attempt: Attempt |
   if (!question) return null;
 
   const keep = (given: number[], isSubmitted: boolean) =>
-    run(() =>
-      save({
-        kind: 'attempt',
-        testSetId: paper.id,
-        answers: given,
-        startedAt: attempt?.startedAt ?? host.now(),
-        isSubmitted,
-      }),
-    );
+    save({
+      kind: 'attempt',
+      testSetId: paper.id,
+      answers: given,
+      startedAt: attempt?.startedAt ?? host.now(),
+      isSubmitted,
+    });
   const choose = (option: number) =>
-    keep(
-      answers.map((answer, place) => (place === question.place ? option : answer)),
-      false,
+    run(() =>
+      keep(
+        answers.map((answer, place) => (place === question.place ? option : answer)),
+        false,
+      ),
     );
+  const submit = () => keep(answers, true);
+  const skipped = questions.filter(({ place }) => answers[place] === SKIPPED_ANSWER).length;
   const chosen = answers[question.place];
 
   return (
@@ -60,7 +65,10 @@ export function Questions({ paper, attempt }: { paper: Paper; attempt: Attempt |
           }
           second={
             index === questions.length - 1 ? (
-              <Button label="Submit" onPress={() => keep(answers, true)} />
+              <Button
+                label="Submit"
+                onPress={() => (skipped > 0 ? setConfirming(true) : run(submit))}
+              />
             ) : (
               <Button
                 label={chosen === SKIPPED_ANSWER ? 'Skip' : 'Next'}
@@ -70,6 +78,14 @@ export function Questions({ paper, attempt }: { paper: Paper; attempt: Attempt |
           }
         />
       </Footer>
+      {isConfirming && (
+        <Dialog
+          title="Submit this test?"
+          message={`You have skipped ${counted(skipped, 'question')}.`}
+          actions={[{ label: 'Submit anyway', run: submit }]}
+          onClose={() => setConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -23,7 +23,10 @@ export function SessionHero({ day }: { day: StudyDay }) {
   const windowMinutes = useAccountState((state) => selectOpening(state)?.window.minutes);
   const label = useAccountState(selectOpeningLine) ?? 'Whenever you like';
   const resumePoint = useShownState(selectResumePoint);
-  const [chosenMinutes, setMinutes] = useState<number>();
+  // A length chosen for one window does not outlast it.
+  const occasion = day.today + label;
+  const [choice, setChoice] = useState<{ occasion: string; minutes: number }>();
+  const chosenMinutes = choice?.occasion === occasion ? choice.minutes : undefined;
   const minutes = chosenMinutes ?? windowMinutes ?? SESSION_MINUTES.withoutWindow;
   const contents = describeCards(fillSession(day.plan, day.unread, minutes));
 
@@ -36,7 +39,11 @@ export function SessionHero({ day }: { day: StudyDay }) {
   }
   return (
     <HeroCard label={label} title={contents}>
-      <MinutesStepper tone="onAccent" minutes={minutes} onChange={setMinutes} />
+      <MinutesStepper
+        tone="onAccent"
+        minutes={minutes}
+        onChange={(chosen) => setChoice({ occasion, minutes: chosen })}
+      />
       {resumePoint && (
         <Button
           kind="onHero"

@@ -1,14 +1,17 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, DARK, RADIUS, usePalette } from '@/lib/theme/theme';
 import { useTask } from '@/lib/use-task';
-import { Button } from './Button';
+import { Button, ButtonPair } from './Button';
 import { ErrorText } from './Field';
 import { Text } from './Text';
 
-export interface DialogAction {
+const MARGIN = 16;
+
+interface DialogAction {
   label: string;
   isDangerous?: boolean;
   /** The dialog closes when this ends, unless it fails or gives false. */
@@ -27,6 +30,19 @@ interface Props {
 export function Dialog({ title, message, actions, onClose, children }: Props) {
   const task = useTask();
   const { top, bottom } = useSafeAreaInsets();
+  const { surface } = usePalette();
+  // A browser's Back button can leave the screen that opened it.
+  if (!useIsFocused()) return null;
+
+  const [mainButton, ...otherButtons] = actions.map(({ label, isDangerous, run }) => (
+    <Button
+      key={label}
+      label={label}
+      kind={isDangerous ? 'danger' : 'primary'}
+      isBusy={task.isBusy}
+      onPress={() => task.run(async () => (await run()) !== false && onClose())}
+    />
+  ));
   return (
     <Modal
       isVisible
@@ -36,31 +52,30 @@ export function Dialog({ title, message, actions, onClose, children }: Props) {
       backdropTransitionInTiming={1}
       customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onClose}
-      style={{ marginTop: top + 16, marginBottom: bottom + 16 }}
+      style={{ marginTop: top + MARGIN, marginBottom: bottom + MARGIN }}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.dialog, { backgroundColor: usePalette().surface }]}
-          contentContainerStyle={styles.content}
-        >
-          <Text variant="title" level={2}>
-            {title}
-          </Text>
-          {message && <Text tone="secondary">{message}</Text>}
-          {children}
-          <ErrorText message={task.failure} />
-          {actions.map(({ label, isDangerous, run }) => (
-            <Button
-              key={label}
-              label={label}
-              kind={isDangerous ? 'danger' : 'primary'}
-              isBusy={task.isBusy}
-              onPress={() => task.run(async () => (await run()) !== false && onClose())}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top + MARGIN}
+        style={styles.centre}
+      >
+        <View style={[styles.dialog, { backgroundColor: surface }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text variant="title" level={2}>
+              {title}
+            </Text>
+            {message && <Text tone="secondary">{message}</Text>}
+            {children}
+            {otherButtons}
+          </ScrollView>
+          <View style={styles.foot}>
+            <ErrorText message={task.failure} />
+            <ButtonPair
+              first={<Button kind="secondary" label="Cancel" onPress={onClose} />}
+              second={mainButton}
             />
-          ))}
-          <Button kind="quiet" label="Cancel" onPress={onClose} />
-        </ScrollView>
+          </View>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -69,6 +84,13 @@ export function Dialog({ title, message, actions, onClose, children }: Props) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: DARK.screen },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: COLUMN.dialog, borderRadius: RADIUS.dialog },
-  content: { padding: 22, paddingBottom: 12, gap: 12 },
+  dialog: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    width: '100%',
+    maxWidth: COLUMN.dialog,
+    borderRadius: RADIUS.dialog,
+  },
+  content: { padding: 22, paddingBottom: 4, gap: 12 },
+  foot: { padding: 22, paddingTop: 12, gap: 8 },
 });

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { COLUMN, GUTTER, HAIRLINE, usePalette } from '@/lib/theme/theme';
+import { useHasWaited } from '@/lib/use-has-waited';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -88,10 +89,22 @@ export function ListBody<T>({ children, ...rest }: FlatListProps<T> & { children
 
 const Gap = () => <View style={styles.gap} />;
 
-/** Pinned at the bottom, in reach of a thumb. */
+const DOUBLE_TAP_MS = 220;
+
+/**
+ * Pinned at the bottom, in reach of a thumb. New controls appear under that thumb, so they sit out
+ * the second half of a double tap. Give it a `key` that changes with them.
+ */
 export function Footer({ children }: { children: ReactNode }) {
+  const takesTaps = useHasWaited(DOUBLE_TAP_MS);
   return (
-    <View style={[styles.footer, { borderColor: usePalette().hairline }]}>
+    <View
+      style={[
+        styles.footer,
+        { borderColor: usePalette().hairline },
+        !takesTaps && styles.untouchable,
+      ]}
+    >
       <Column gap={8} style={styles.column}>
         {children}
       </Column>
@@ -132,6 +145,7 @@ export const Header = ({
 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   column: {
     width: '100%',
     maxWidth: COLUMN.reading,

@@ -1,3 +1,4 @@
+import type { NewEntry } from '@study/entries';
 import { createStore } from 'zustand/vanilla';
 import { createQueryClient, keepQueries } from '@/lib/queries';
 import { openConnection } from '@/lib/server/connection';
@@ -6,7 +7,7 @@ import { loadState } from '@/lib/storage/load-state';
 import { RECORDS } from '@/lib/storage/records';
 import { createSyncLoop } from '@/lib/sync/sync-loop';
 import { giveUpTexts } from '@/lib/topics/stored-texts';
-import { addUnsent, type NewEntry } from '@/store/outbox';
+import { addUnsent } from '@/store/outbox';
 import type { User } from './sign-in';
 import type { Host, Workspace } from './workspace';
 

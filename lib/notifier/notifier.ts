@@ -12,6 +12,7 @@ export type Target = z.infer<typeof targetSchema>;
 
 /** Reminders that are scheduled on the device. No push service is involved. */
 export interface Notifier {
+  /** Prompts at most once while the app runs. Later calls give the present answer. */
   requestPermission(): Promise<boolean>;
   scheduleWindow(window: StudyWindow): Promise<void>;
   /** Sundays at 08:00 IST, from the user's first weekly set on. */

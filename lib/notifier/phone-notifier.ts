@@ -26,6 +26,7 @@ async function schedule(reminders: Reminder[]): Promise<void> {
 
 export function createPhoneNotifier(): Notifier {
   let lastTap = '';
+  let hasPrompted = false;
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -37,6 +38,8 @@ export function createPhoneNotifier(): Notifier {
 
   return {
     async requestPermission() {
+      if (hasPrompted) return (await Notifications.getPermissionsAsync()).granted;
+      hasPrompted = true;
       // Android asks the user only once a channel exists. On iOS this does nothing.
       await Notifications.setNotificationChannelAsync(channelId, {
         name: 'Study reminders',

@@ -1,12 +1,15 @@
 import { getCalendars } from 'expo-localization';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
 import { openSession } from '@/lib/navigation';
 import { QUERY_KEYS } from '@/lib/queries';
 import { selectSettings } from '@/store/account-state';
+import { selectResumePoint } from '@/store/study-session';
 import { notifier } from './device-notifier';
+import type { Target } from './notifier';
 import { replaceReminders } from './replace-reminders';
 
 /** Null until the device has answered. */
@@ -30,7 +33,12 @@ export function useReminders(): void {
 
   const hasReminders = firstSetOn !== null || windows.some(({ enabled }) => enabled);
   useEffect(() => {
-    if (hasReminders && isGranted === null) askReminderPermission().catch(account.report);
+    if (!hasReminders) return undefined;
+    const ask = () => askReminderPermission().catch(account.report);
+    if (isGranted === null) void ask();
+    // The user may have been away in the system's settings.
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && ask());
+    return () => foreground.remove();
   }, [account, hasReminders, isGranted]);
 
   useEffect(() => {
@@ -43,17 +51,15 @@ export function useReminders(): void {
     }
   }, [account, timezone]);
 
-  useEffect(
-    () =>
-      notifier.onOpen((target) => {
-        if (target.screen === 'session') {
-          openSession(account, target.minutes);
-        } else {
-          void account.queries.invalidateQueries({ queryKey: QUERY_KEYS.lists });
-          if (router.canDismiss()) router.dismissAll();
-          router.navigate('/test');
-        }
-      }),
-    [account],
-  );
+  const isInSession = usePathname() === '/session';
+  const follow = useEffectEvent((target: Target) => {
+    if (target.screen === 'test') {
+      void account.queries.invalidateQueries({ queryKey: QUERY_KEYS.lists });
+      if (router.canDismiss()) router.dismissAll();
+      router.navigate('/test');
+    } else if (!(isInSession && selectResumePoint(account.store.getState()))) {
+      openSession(account, target.minutes);
+    }
+  });
+  useEffect(() => notifier.onOpen((target) => follow(target)), []);
 }

@@ -64,10 +64,10 @@ export function correctionProblems(
 
 export async function giveVerdict(
   { server, queries }: Workspace,
-  { id, revision }: FlaggedTopic,
+  { id, revision, flagCount }: FlaggedTopic,
   verdict: Verdict,
 ) {
-  const seen = { topic: id, seen_revision: revision };
+  const seen = { topic: id, seen_revision: revision, seen_flags: flagCount };
   if (typeof verdict === 'string') await server.rpc(verdict, seen, z.unknown());
   else await server.rpc('correct_topic', { ...seen, correction: verdict }, z.unknown());
   await queries.invalidateQueries({ queryKey: QUERY_KEYS.flagged });

@@ -12,9 +12,10 @@ type Send = (client: Supabase) => Promise<{ data: unknown; failure?: ServerError
 const TROUBLE = 'The server could not answer. Try again in a moment.';
 const refusalSchema = z.object({ error: z.string() });
 
+// A reply with no error code is from a gateway or a proxy, not from the auth service.
 const isDefiniteRefusal = (error: AuthError) =>
   isAuthSessionMissingError(error) ||
-  (isAuthApiError(error) && [400, 401, 403].includes(error.status));
+  (isAuthApiError(error) && !!error.code && [400, 401, 403].includes(error.status));
 
 /** One account's line to the server. Its sign-in is kept with that account's records. */
 export function openConnection(network: Network, device: DeviceStore) {

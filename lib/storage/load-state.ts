@@ -1,5 +1,5 @@
-import { isReviewEvent, oldestFirst } from '@study/entries';
-import { type AccountState, withEvents } from '@/store/account-state';
+import type { AccountState } from '@/store/account-state';
+import { withUnsent } from '@/store/outbox';
 import type { DeviceStore } from './device-store';
 import { fromEventRow, type recordKind, RECORDS } from './records';
 import { parseTextKey, textKey } from './text-keys';
@@ -8,20 +8,19 @@ import { parseTextKey, textKey } from './text-keys';
 export async function loadState(device: DeviceStore, nowMs: number): Promise<AccountState> {
   const keys = await device.keys();
   const records = await device.read(keys.filter((key) => !RECORDS.text.owns(key)));
-  const damaged: string[] = [];
+  let hasDamage = false;
 
   function all<T>(kind: ReturnType<typeof recordKind<T>>): Map<string, T> {
     const values = new Map<string, T>();
     for (const [key, stored] of records) {
       if (!kind.owns(key)) continue;
       const value = kind.decode(stored);
-      if (value === undefined) damaged.push(key);
+      if (value === undefined) hasDamage = true;
       else values.set(key.slice(kind.name.length + 1), value);
     }
     return values;
   }
 
-  const outbox = [...all(RECORDS.outbox).values()].sort((a, b) => oldestFirst(a.entry, b.entry));
   const events = new Map(
     [...all(RECORDS.events)].map(([id, rows]) => [id, rows.map((row) => fromEventRow(id, row))]),
   );
@@ -43,9 +42,8 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     await device.remove(textKeys.filter((key) => !current.has(key)));
   }
 
-  const damagedCache = damaged.filter((key) => !RECORDS.outbox.owns(key));
   const isWhole =
-    damagedCache.length === 0 &&
+    !hasDamage &&
     events.size >= (sync?.topicCount ?? 0) &&
     headings.size >= (download?.headingCount ?? 0);
 
@@ -54,8 +52,7 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     profile: sync?.profile ?? null,
     cursor: (isWhole && sync?.cursor) || 0,
     download: (isWhole && download) || null,
-    outbox,
-    events: withEvents(events, outbox.map(({ entry }) => entry).filter(isReviewEvent)),
+    ...withUnsent({ outbox: [], events }, [...all(RECORDS.outbox).values()]),
     attempts,
     headings,
     texts,

@@ -4,6 +4,7 @@ import { isOffline, SignedOutError } from '@/lib/errors';
 import { QUERY_KEYS } from '@/lib/queries';
 import { downloadTests } from '@/lib/tests/test-queries';
 import { selectSettings } from '@/store/account-state';
+import { adoptUnsent } from '@/store/outbox';
 import { downloadHeadings } from './download-headings';
 import { downloadTexts } from './download-texts';
 import { exchangeEntries, sendFlags } from './exchange';
@@ -25,6 +26,7 @@ export async function syncOnce(workspace: Workspace, wantsRefresh: boolean): Pro
   }
 
   const before = store.getState();
+  if (wantsRefresh) await attempt(() => adoptUnsent(workspace));
   if (billing && wantsRefresh) {
     await attempt(async () => reportStoreStatus(workspace, billing, await billing.getStatus()));
   }

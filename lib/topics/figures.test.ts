@@ -1,17 +1,22 @@
-import { emphasiseFigures, hideFigures, hideHeadlineFigures } from './figures';
+import { emphasiseFigures, hideKeyFigures } from './figures';
 
 const print = (spans) =>
   spans.map(({ kind, text }) => ({ plain: text, figure: `[${text}]`, blank: '_' })[kind]).join('');
 
+function recall(title, ...texts) {
+  const { headline, facts } = hideKeyFigures(title, texts, '15 July 2027');
+  return [headline, ...facts].map(print);
+}
+
 test.each([
-  ['An outlay of [₹1,00,000 crore] for [2026-27].', 'An outlay of ₹_ crore for _.'],
+  ['An outlay of [₹1,00,000 crore] for [2026-27].', 'An outlay of ₹_ crore for [2026-27].'],
   ['It is [6.25%], down [25 basis points].', 'It is _%, down _ basis points.'],
   ['Under [Article 21] and [Section 35A(1)(b)].', 'Under Article _ and Section _.'],
   ['From [1 April 2026] to [March 31, 2027].', 'From _ to _.'],
   ['Due in [May 2026], on [15th August].', 'Due in _, on _.'],
   [
     'Up to [Rs. 2.5 lakh crore] or [US$ 4 billion] in [FY26].',
-    'Up to Rs. _ lakh crore or US$ _ billion in FY_.',
+    'Up to Rs. _ lakh crore or US$ _ billion in [FY26].',
   ],
   [
     'A [five]-judge bench gave [90 days] to the [16th] panel.',
@@ -22,12 +27,23 @@ test.each([
 ])('%s', (emphasised, hidden) => {
   const text = emphasised.replace(/[[\]]/g, '');
   expect(print(emphasiseFigures(text))).toBe(emphasised);
-  expect(print(hideFigures(text))).toBe(hidden);
+  expect(recall('Headline', text)).toEqual(['Headline', hidden]);
 });
 
-test('a fact with no figure still has something to recall, but a headline stays whole', () => {
-  const text = 'The grounds of arrest must be given in writing.';
-  expect(print(hideFigures(text))).toBe('The grounds of arrest must be _');
-  expect(print(hideHeadlineFigures(text))).toBe(text);
-  expect(print(hideHeadlineFigures('Repo rate held at 5.25%'))).toBe('Repo rate held at _%');
+test('a fact with no figure, or only the date that is on show, still has something to recall', () => {
+  const fact = 'The grounds of arrest must be given in writing';
+  expect(
+    recall('Ruling of 2027', `${fact}.`, `${fact} (reported July 2027).`, 'Due on 5 July 2027.'),
+  ).toEqual([
+    'Ruling of [2027]',
+    'The grounds of arrest must be _',
+    'The grounds of arrest must be _',
+    'Due on _.',
+  ]);
+});
+
+test('neither the headline nor another fact gives an answer away', () => {
+  expect(
+    recall('₹1 lakh crore by 2030', 'The deadline is 2030.', 'It lends ₹1,00,000 crore by 2030.'),
+  ).toEqual(['₹_ lakh crore by _', 'The deadline is _.', 'It lends ₹_ crore by _.']);
 });

@@ -34,17 +34,16 @@ const FIGURE = new RegExp(
 
 type Figure = { lead: string; value: string; unit: string };
 
+function toFigure(match: RegExpMatchArray): Figure {
+  const [lead = '', value = '', unit = ''] = match.slice(1).filter((group) => group !== undefined);
+  return { lead, value, unit };
+}
+
 function spansOf(text: string, render: (figure: Figure) => Span[]): Span[] {
   const spans: Span[] = [];
   let end = 0;
   for (const match of text.matchAll(FIGURE)) {
-    const [lead = '', value = '', unit = ''] = match
-      .slice(1)
-      .filter((group) => group !== undefined);
-    spans.push(
-      { kind: 'plain', text: text.slice(end, match.index) },
-      ...render({ lead, value, unit }),
-    );
+    spans.push({ kind: 'plain', text: text.slice(end, match.index) }, ...render(toFigure(match)));
     end = match.index + match[0].length;
   }
   spans.push({ kind: 'plain', text: text.slice(end) });
@@ -64,14 +63,43 @@ const hidden = ({ lead, unit }: Figure): Span[] => [
 
 export const emphasiseFigures = (text: string): Span[] => spansOf(text, shown);
 
-/** A sentence with no figure loses its last words instead, so that there is something to recall. */
-export function hideFigures(text: string): Span[] {
-  const spans = spansOf(text, hidden);
-  if (spans.some(({ kind }) => kind === 'blank')) return spans;
-  const words = text.split(' ');
-  const kept = words.slice(0, -Math.min(4, Math.ceil(words.length / 4)));
-  return [{ kind: 'plain', text: `${kept.join(' ')} ` }, { kind: 'blank' }];
+const PERIOD = new RegExp(raw`^(?:${DATE}|FY.*|(?:19|20)\d\d(?:[-–]\d{2,4})?)$`);
+const isPeriod = ({ lead, value, unit }: Figure) => PERIOD.test(lead + value + unit);
+
+function figuresIn(text: string): Figure[] {
+  return [...text.matchAll(FIGURE)].map(toFigure);
 }
 
-/** Hides every figure, since a headline may give one in other words: 1 lakh for 1,00,000. */
-export const hideHeadlineFigures = (headline: string): Span[] => spansOf(headline, hidden);
+/** Amounts and provisions. Dates are the cue for those, and are asked only where there are none. */
+function keyFiguresIn(fact: string, eventDate: string): Figure[] {
+  const figures = figuresIn(fact);
+  const amounts = figures.filter((figure) => !isPeriod(figure));
+  return amounts.length > 0
+    ? amounts
+    : figures.filter(({ value }) => !` ${eventDate}`.includes(` ${value}`));
+}
+
+function hideLastWords(fact: string, render: (figure: Figure) => Span[]): Span[] {
+  // A closing bracket often holds only the date, which is no use as an answer.
+  const words = fact.replace(/ \([^()]*\)\.?$/, '').split(' ');
+  const kept = words.slice(0, -Math.min(4, Math.ceil(words.length / 4)));
+  return [...spansOf(`${kept.join(' ')} `, render), { kind: 'blank' }];
+}
+
+/**
+ * Hides each fact's key figures wherever they appear. A fact with none loses its last words, so
+ * that there is something to recall. `eventDate`, as in "5 March 2026", is on show and never asked.
+ */
+export function hideKeyFigures(headline: string, facts: string[], eventDate: string) {
+  const keys = facts.map((fact) => keyFiguresIn(fact, eventDate));
+  const asked = new Set(keys.flat().map(({ value }) => value));
+  // Every amount goes, since a headline may give one in other words: 1 lakh for 1,00,000.
+  const render = (figure: Figure) =>
+    (!isPeriod(figure) || asked.has(figure.value) ? hidden : shown)(figure);
+  return {
+    headline: spansOf(headline, render),
+    facts: facts.map((fact, index) =>
+      (keys[index]?.length ? spansOf : hideLastWords)(fact, render),
+    ),
+  };
+}

@@ -1,6 +1,6 @@
 import { type Day, shiftDay } from '@study/days';
 import type { Importance } from '@study/exams';
-import { toQueueItem, type TopicHistory } from '@study/history';
+import { toQueueItem, type Ratings } from '@study/history';
 import { planDay } from '@study/plan';
 import type { fillSession } from '@study/session';
 import { type Card, createEmptyCard, fsrs, Rating as Grade } from 'ts-fsrs';
@@ -39,7 +39,7 @@ export function simulateAspirant(
   const random = seededRandom(seed);
   const memory = fsrs();
   const importances = new Map<string, Importance>();
-  const studied = new Map<string, TopicHistory & { trace: Card }>();
+  const studied = new Map<string, Ratings & { trace: Card }>();
   let recent: string[] = [];
 
   function rate(topicId: string, on: Day, at: Date): void {
@@ -51,7 +51,6 @@ export function simulateAspirant(
       importance: importances.get(topicId) ?? 1,
       ratings: [...(known?.ratings ?? []), { on, rating }],
       restedOn: null,
-      lastEventId: '',
       trace: memory.next(known?.trace ?? createEmptyCard(at), at, GRADES[rating]).card,
     });
   }

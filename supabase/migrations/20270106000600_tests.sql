@@ -95,13 +95,13 @@ begin
       from unnest(sections) as name));
 end $$;
 
-create function public.test_paper(set_id uuid) returns jsonb
+create function public.test_paper(set_id text) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   account uuid := private.admit(auth.uid(), 'test paper', 120);
   paper public.test_sets;
 begin
-  select * into paper from private.sets_open_to(account) where id = set_id;
+  select * into paper from private.sets_open_to(account) where id::text = set_id;
   if not found then
     perform private.refuse(404, 'This test is not available.');
   end if;

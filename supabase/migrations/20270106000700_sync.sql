@@ -14,6 +14,16 @@ language sql stable return json_strip_nulls(json_build_object(
   'at', private.to_ms(event.happened_at), 'on', event.happened_on,
   'rating', event.rating, 'importance', event.importance, 'voids', event.voids));
 
+create function private.settings_json(account uuid) returns jsonb
+language sql stable set search_path = '' as $$
+  select jsonb_build_object('examId', exam_id, 'examDate', exam_date, 'timezone', timezone,
+    'windows', array(
+      select jsonb_build_object('id', id, 'label', label, 'startTime', start_time, 'days', days,
+        'minutes', minutes, 'enabled', enabled)
+      from public.study_windows where user_id = account order by position))
+  from public.users where id = account
+$$;
+
 create function private.profile_json(account uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
@@ -21,11 +31,7 @@ declare
 begin
   select jsonb_build_object(
     'role', role,
-    'settings', jsonb_build_object('examId', exam_id, 'examDate', exam_date, 'timezone', timezone,
-      'windows', array(
-        select jsonb_build_object('id', id, 'label', label, 'startTime', start_time, 'days', days,
-          'minutes', minutes, 'enabled', enabled)
-        from public.study_windows where user_id = account order by position)),
+    'settings', private.settings_json(account),
     'entitlement', jsonb_build_object('status', status, 'plan', plan,
       'expiresAt', private.to_ms(expires_at), 'trialEndsAt', private.to_ms(trial_ends_at)),
     'firstWeeklySetOn', private.first_weekly_set_on(account),
@@ -42,7 +48,7 @@ begin
   -- One statement, so that every part belongs to the clock that it returns.
   return (
     select json_build_object(
-      'clock', sync_clock, 'examDate', exam_date, 'timezone', timezone,
+      'clock', sync_clock, 'settings', private.settings_json(account),
       'settingsStamps', settings_stamps, 'reviewCapOn', review_cap_on,
       'appliedIds', array(
         select id from public.review_events where user_id = account and id = any (entry_ids)
@@ -55,7 +61,7 @@ begin
         where user_id = account and topic_id = any (topic_ids)),
       'sets', array(
         select json_build_object('id', sets.id, 'answerKey', private.answer_key(question_ids),
-          'answeredAt', private.to_ms(answered_at))
+          'answeredAt', private.to_ms(answered_at), 'isSubmitted', submitted_at is not null)
         from private.sets_open_to(account) as sets
         left join public.test_attempts as attempt on test_set_id = sets.id and attempt.user_id = account
         where sets.id = any (set_ids)))
@@ -103,23 +109,19 @@ begin
     lapses = excluded.lapses, last_rating = excluded.last_rating, is_resting = excluded.is_resting;
 end $$;
 
-create function private.store_settings(account uuid, changes jsonb) returns void
-language plpgsql set search_path = '' as $$
-begin
-  update public.users set
-    exam_id = case when changes ? 'examId' then (changes ->> 'examId')::public.exam_id else exam_id end,
-    exam_date = case when changes ? 'examDate' then (changes ->> 'examDate')::date else exam_date end,
-    timezone = coalesce(changes ->> 'timezone', timezone)
-  where id = account and changes <> '{}';
-  if changes ? 'windows' then
-    delete from public.study_windows where user_id = account;
-    insert into public.study_windows (user_id, id, label, start_time, days, minutes, enabled, position)
-    select account, * from rows from (
-      jsonb_to_recordset(changes -> 'windows') as
-        (id uuid, label text, "startTime" text, days smallint[], minutes smallint, enabled boolean)
-    ) with ordinality;
-  end if;
-end $$;
+-- Strict, so that it does nothing when the batch holds no setting.
+create function private.store_settings(account uuid, settings jsonb) returns void
+language sql strict set search_path = '' as $$
+  update public.users set exam_id = (settings ->> 'examId')::public.exam_id,
+    exam_date = (settings ->> 'examDate')::date, timezone = settings ->> 'timezone'
+  where id = account;
+  delete from public.study_windows where user_id = account;
+  insert into public.study_windows (user_id, id, label, start_time, days, minutes, enabled, position)
+  select account, * from rows from (
+    jsonb_to_recordset(settings -> 'windows') as
+      (id uuid, label text, "startTime" text, days smallint[], minutes smallint, enabled boolean)
+  ) with ordinality;
+$$;
 
 create function private.store_attempts(account uuid, attempts jsonb) returns void
 language plpgsql set search_path = '' as $$

@@ -68,8 +68,9 @@ language sql security definer set search_path = '' as $$
     order by waiting_since));
 $$;
 
--- Every verdict starts here. It refuses one that was reached on an older text.
-create function private.close_flags(topic uuid, seen_revision bigint) returns void
+-- Every verdict starts here. It refuses one that was reached on an older text, and leaves open the
+-- reports that came after those the editor saw.
+create function private.close_flags(topic uuid, seen_revision bigint, seen_flags int) returns void
 language plpgsql set search_path = '' as $$
 begin
   perform private.admit_editor();
@@ -78,24 +79,28 @@ begin
   if not found then
     perform private.refuse(409, 'This topic has changed since you opened it. Reload to see it.');
   end if;
-  update public.flags set resolved_at = now() where topic_id = topic and resolved_at is null;
+  update public.flags set resolved_at = now() where (user_id, id) in (
+    select user_id, id from public.flags where topic_id = topic and resolved_at is null
+    order by created_at limit seen_flags);
+  update public.topics set status = 'flagged'
+  where id = topic and exists (select from public.flags where topic_id = topic and resolved_at is null);
 end $$;
 
-create function public.dismiss_flags(topic uuid, seen_revision bigint) returns void
+create function public.dismiss_flags(topic uuid, seen_revision bigint, seen_flags int) returns void
 language sql security definer set search_path = '' as $$
-  select private.close_flags(topic, seen_revision);
+  select private.close_flags(topic, seen_revision, seen_flags);
 $$;
 
-create function public.unpublish_topic(topic uuid, seen_revision bigint) returns void
+create function public.unpublish_topic(topic uuid, seen_revision bigint, seen_flags int) returns void
 language sql security definer set search_path = '' as $$
-  select private.close_flags(topic, seen_revision);
+  select private.close_flags(topic, seen_revision, seen_flags);
   update public.topics set status = 'unpublished' where id = topic;
 $$;
 
 -- The tables' constraints hold the length checks.
-create function public.correct_topic(topic uuid, seen_revision bigint, correction jsonb) returns void
+create function public.correct_topic(topic uuid, seen_revision bigint, seen_flags int, correction jsonb) returns void
 language sql security definer set search_path = '' as $$
-  select private.close_flags(topic, seen_revision);
+  select private.close_flags(topic, seen_revision, seen_flags);
   select private.refuse(413, 'Keep a topic under 30,000 characters.')
   where char_length(correction::text) > 30000;
 

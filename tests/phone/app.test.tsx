@@ -3,6 +3,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { selectionAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { useReminderPermission } from '@/lib/notifier/use-reminders';
 import { restoreSignIn, useSignedIn } from '@/store/signed-in';
 import { system } from '../support/system-notifications';
 // What version 1 of the stored formats holds. Every later version must still open it.
@@ -23,6 +25,7 @@ async function launch(day = '2027-03-10') {
 
 const press = async (name, role = 'button') => {
   const control = await screen.findByRole(role, { name });
+  await act(() => jest.advanceTimersByTimeAsync(300));
   await act(async () => fireEvent.press(control));
 };
 const unsent = () =>
@@ -108,6 +111,18 @@ test('reminders follow an edited window and a new time zone, and go at sign-out'
   await press('Keep it and sign out');
   await screen.findByText('Send code');
   await waitFor(() => expect(triggers()).toEqual([]));
+});
+
+test('reminders start once notifications are allowed in the system’s settings', async () => {
+  system.allows = false;
+  useReminderPermission.setState({ isGranted: null });
+  await launch();
+  await screen.findByText(/Notifications are off/);
+  expect(system.requests.size).toBe(0);
+
+  system.allows = true;
+  await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+  await waitFor(() => expect(system.requests.size).toBe(2));
 });
 
 test('a release build has no test store, and says that purchases are unavailable', async () => {

@@ -39,7 +39,7 @@ const exam = 'UPSC_CSE';
 const verdict = async () => {
   const [id] = await addTopics(1);
   const [row] = await sql('select * from topics where id = $1', id);
-  return [{ topic: id, seen_revision: Number(row.revision) }, row];
+  return [{ topic: id, seen_revision: Number(row.revision), seen_flags: 0 }, row];
 };
 
 /** Who may call each SQL function, and with what. */

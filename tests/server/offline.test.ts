@@ -5,6 +5,7 @@ import { restTopic, undoLast } from '@/lib/reviews/actions';
 import { seededRandom } from '@/scripts/lib/random';
 import { selectSettings } from '@/store/account-state';
 import { discardRefused } from '@/store/outbox';
+import { selectProgress, startSession } from '@/store/study-session';
 import { newDevice, serverEventIds, serverQueue } from '../support/device';
 import { request, sql } from '../support/stack';
 import { addDueTopics, daysFromToday } from '../support/topics';
@@ -155,6 +156,10 @@ test('after a failure the outbox is sent again by itself', async () => {
 test.each([
   ['no connection', () => Promise.reject(new TypeError('Network request failed'))],
   ['a Wi-Fi login page', async () => new Response('<html>Log in</html>', { status: 403 })],
+  [
+    'a gateway’s refusal',
+    async () => Response.json({ message: 'Invalid API key' }, { status: 401 }),
+  ],
   ['a rate limit', async () => Response.json({ msg: 'Slow down' }, { status: 429 })],
 ])('%s during a token refresh does not sign the user out', async (_, network) => {
   const { user, topics, phone } = await studying();
@@ -202,6 +207,51 @@ test('two devices that change different settings both have their way', async () 
       examDate: daysFromToday(200),
     });
   }
+});
+
+test('two devices each keep the windows that they add, and a fifth is refused aloud', async () => {
+  const { user, phone } = await studying();
+  const tablet = await newDevice().signIn(user);
+  for (const [device, label] of [
+    [phone, '1'],
+    [phone, '2'],
+    [phone, '3'],
+    [tablet, '4'],
+    [tablet, '5'],
+  ]) {
+    const window = { label, startTime: `0${label}:00`, days: [1], minutes: 5, enabled: true };
+    await device.account.save({ kind: 'window', windowId: crypto.randomUUID(), window });
+  }
+  for (const device of [phone, tablet, phone]) await device.sync();
+  expect(selectSettings(phone.state()).windows.map(({ label }) => label)).toEqual([...'1234']);
+  expect(tablet.state().outbox).toMatchObject([
+    { refusal: 'An account has at most 4 study windows.' },
+  ]);
+});
+
+test('what a closed tab left unsent is sent by one that stayed open', async () => {
+  const { user, topics, phone } = await studying();
+  const closedTab = await newDevice().signIn(user);
+  closedTab.goOffline();
+  await closedTab.rate(topics[0]);
+  closedTab.disk.forEach((value, key) => key.includes('/outbox/') && phone.disk.set(key, value));
+  await phone.sync();
+  expect(await serverEventIds(user)).toHaveLength(4);
+  expect(phone.queue()).toEqual(await serverQueue(user));
+});
+
+test('a session does not offer to undo a later rating from another device', async () => {
+  const { user, phone } = await studying();
+  startSession(phone.account, null);
+  const { topicId } = selectProgress(phone.state()).current;
+  await phone.rate(topicId);
+  await phone.sync();
+  expect(selectProgress(phone.state()).undoable).toMatchObject({ topicId });
+
+  const tablet = await newDevice().signIn(user);
+  await tablet.rate(topicId, 'easy');
+  for (const device of [tablet, phone]) await device.sync();
+  expect(selectProgress(phone.state()).undoable).toBeUndefined();
 });
 
 test('1,000 ratings on two devices survive dropped, repeated and reordered requests, and restarts', async () => {

@@ -64,7 +64,7 @@ test('a section with too few questions says so, before and when asked', async ()
   });
 });
 
-test('the server works out the score, and the later answers win', async () => {
+test('the server works out the score, and keeps the latest submitted answers', async () => {
   const user = await newUser();
   const { id: testSetId } = await sectionalTest(user, 'Scored section');
   const attempt = stamped({
@@ -79,6 +79,7 @@ test('the server works out the score, and the later answers win', async () => {
   const { results } = await user.sync([
     { ...attempt, ...stamped({ at: attempt.at - 1 }), answers: Array(10).fill(0) },
     { ...attempt, ...stamped({}), answers: [0] },
+    { ...attempt, ...stamped({}), answers: Array(10).fill(-1), isSubmitted: false },
   ]);
   expect(results[1].refusal).toBe('This test takes 10 answers.');
   expect(await sql('select score, answers from test_attempts where user_id = $1', user.id)).toEqual(

@@ -8,7 +8,7 @@ beforeEach(async () => {
   await editor.makeEditor();
   await reader.invoke('flag-topic', stamped({ topicId: topic, reason: ' <b>Wrong</b> rate ' }));
   flagged = await findFlagged();
-  seen = { topic, seen_revision: flagged.revision };
+  seen = { topic, seen_revision: flagged.revision, seen_flags: flagged.flagCount };
 });
 
 const findFlagged = async () =>
@@ -66,4 +66,10 @@ test('an unpublished topic is gone for readers, and a later flag does not bring 
     undefined,
     [],
   ]);
+});
+
+test('a report that came after the editor looked stays open', async () => {
+  await reader.invoke('flag-topic', stamped({ topicId: topic, reason: 'And the date.' }));
+  await editor.rpc('dismiss_flags', seen);
+  expect(await findFlagged()).toMatchObject({ reasons: ['And the date.'] });
 });

@@ -811,7 +811,12 @@ export type Database = {
       }
       all_review_events: { Args: { account: string }; Returns: Json }
       correct_topic: {
-        Args: { correction: Json; seen_revision: number; topic: string }
+        Args: {
+          correction: Json
+          seen_flags: number
+          seen_revision: number
+          topic: string
+        }
         Returns: undefined
       }
       create_sectional_test: {
@@ -823,7 +828,7 @@ export type Database = {
         Returns: string
       }
       dismiss_flags: {
-        Args: { seen_revision: number; topic: string }
+        Args: { seen_flags: number; seen_revision: number; topic: string }
         Returns: undefined
       }
       file_flag: {
@@ -924,7 +929,7 @@ export type Database = {
         Returns: Json
       }
       unpublish_topic: {
-        Args: { seen_revision: number; topic: string }
+        Args: { seen_flags: number; seen_revision: number; topic: string }
         Returns: undefined
       }
       weekly_candidates: {

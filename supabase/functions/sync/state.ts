@@ -1,19 +1,24 @@
 import { type ServiceClient, unwrap } from '../_shared/server/database.ts';
 import type { Day } from '../_shared/study/days.ts';
-import { isReviewEvent, type ReviewEvent, type SyncEntry } from '../_shared/study/entries.ts';
+import {
+  applyToSettings,
+  isReviewEvent,
+  type ReviewEvent,
+  type SyncEntry,
+} from '../_shared/study/entries.ts';
 import type { AnswerKey } from '../_shared/study/scoring.ts';
+import { MAX_WINDOWS, type Settings } from '../_shared/study/settings.ts';
 
 /** What the database holds about one batch's entries. */
 export interface SyncState {
   clock: number;
-  examDate: Day | null;
-  timezone: string;
+  settings: Settings;
   settingsStamps: Record<string, number>;
   reviewCapOn: Day | null;
   appliedIds: string[];
   topicIds: string[];
   events: ReviewEvent[];
-  sets: { id: string; answerKey: AnswerKey; answeredAt: number | null }[];
+  sets: { id: string; answerKey: AnswerKey; answeredAt: number | null; isSubmitted: boolean }[];
 }
 
 export async function readState(database: ServiceClient, account: string, entries: SyncEntry[]) {
@@ -26,8 +31,12 @@ export async function readState(database: ServiceClient, account: string, entrie
   return unwrap<unknown>(reply) as SyncState;
 }
 
-/** Why a well-formed entry cannot be applied, if it cannot. */
-export function refusalOf(entry: SyncEntry, state: SyncState): string | undefined {
+/** Why a well-formed entry cannot be applied after those already accepted, if it cannot. */
+export function refusalOf(entry: SyncEntry, accepted: SyncEntry[], state: SyncState) {
+  if (entry.kind === 'window') {
+    const { windows } = [...accepted, entry].reduce(applyToSettings, state.settings);
+    if (windows.length > MAX_WINDOWS) return `An account has at most ${MAX_WINDOWS} study windows.`;
+  }
   if (isReviewEvent(entry) && !state.topicIds.includes(entry.topicId)) {
     return 'This topic does not exist.';
   }

@@ -34,7 +34,7 @@ export async function syncBatch(
     const results = parsed.map((entry): EntryResult => {
       if (!('kind' in entry)) return entry;
       if (seen.has(entry.id)) return { id: entry.id };
-      const refusal = refusalOf(entry, state);
+      const refusal = refusalOf(entry, fresh, state);
       if (!refusal) {
         seen.add(entry.id);
         fresh.push(entry);

@@ -1,7 +1,9 @@
 import { type Day, istDay } from '../_shared/study/days.ts';
 import {
+  applyToSettings,
   isReviewEvent,
   oldestFirst,
+  prevailingAttempt,
   type ReviewEvent,
   type SyncEntry,
 } from '../_shared/study/entries.ts';
@@ -9,7 +11,7 @@ import { capDayFor } from '../_shared/study/exam-cap.ts';
 import { foldEvents } from '../_shared/study/history.ts';
 import { scheduleTopic } from '../_shared/study/schedule.ts';
 import { scoreAnswers } from '../_shared/study/scoring.ts';
-import type { Settings } from '../_shared/study/settings.ts';
+import { MAX_WINDOWS } from '../_shared/study/settings.ts';
 import type { SyncState } from './state.ts';
 
 function dayIn(timeZone: string, nowMs: number): Day {
@@ -22,26 +24,37 @@ function dayIn(timeZone: string, nowMs: number): Day {
   }
 }
 
-/** Each setting is decided by itself, so that two devices can change different ones. */
+/** Each setting and each window is decided by itself, so that two devices can change different ones. */
 function winningSettings(entries: SyncEntry[], state: SyncState) {
-  const settings: Partial<Settings> = {};
+  let { settings } = state;
   const settingsStamps = { ...state.settingsStamps };
-  for (const { changes, at } of entries.filter((entry) => entry.kind === 'settings')) {
-    for (const [field, value] of Object.entries(changes)) {
-      if (at <= (settingsStamps[field] ?? -1)) continue;
-      Object.assign(settings, { [field]: value });
-      settingsStamps[field] = at;
+  function wins(subject: string, at: number): boolean {
+    if (at <= (settingsStamps[subject] ?? -1)) return false;
+    settingsStamps[subject] = at;
+    return true;
+  }
+  for (const entry of entries) {
+    if (entry.kind === 'settings') {
+      const won = Object.entries(entry.changes).filter(([field]) => wins(field, entry.at));
+      settings = { ...settings, ...Object.fromEntries(won) };
+    } else if (entry.kind === 'window' && wins(entry.windowId, entry.at)) {
+      settings = applyToSettings(settings, entry);
     }
   }
-  return { settings, settingsStamps };
+  return {
+    settings: { ...settings, windows: settings.windows.slice(0, MAX_WINDOWS) },
+    settingsStamps,
+  };
 }
 
 function winningAttempts(entries: SyncEntry[], state: SyncState) {
   const attempts = entries.filter((entry) => entry.kind === 'attempt');
-  return state.sets.flatMap(({ id, answerKey, answeredAt }) => {
-    const latest = attempts.findLast(({ testSetId }) => testSetId === id);
-    if (!latest || latest.at <= (answeredAt ?? -1)) return [];
-    return { ...latest, score: scoreAnswers(latest.answers, answerKey).score };
+  return state.sets.flatMap(({ id, answerKey, answeredAt, isSubmitted }) => {
+    const stored = { id, at: answeredAt ?? -1, isSubmitted };
+    const sent = attempts.filter(({ testSetId }) => testSetId === id);
+    const { id: winnerId } = [stored, ...sent].sort(oldestFirst).reduce(prevailingAttempt);
+    const winner = sent.find((attempt) => attempt.id === winnerId);
+    return winner ? { ...winner, score: scoreAnswers(winner.answers, answerKey).score } : [];
   });
 }
 
@@ -68,7 +81,7 @@ export async function planWrites(
     .map((entry) => (entry.at > nowMs ? { ...entry, at: ++clock } : entry));
 
   const { settings, settingsStamps } = winningSettings(entries, state);
-  const { examDate, timezone } = { ...state, ...settings };
+  const { examDate, timezone } = settings;
   const today = dayIn(timezone, nowMs);
   const reviewCapOn = capDayFor(examDate, today);
   const hasCapMoved = reviewCapOn !== state.reviewCapOn;
@@ -81,7 +94,9 @@ export async function planWrites(
     events,
     items: reviewItems([...stored, ...events], examDate, today),
     reviewCapOn,
-    settings,
+    settings: entries.some(({ kind }) => kind === 'settings' || kind === 'window')
+      ? settings
+      : undefined,
     settingsStamps,
     attempts: winningAttempts(entries, state),
     appliedIds: entries.filter((entry) => !isReviewEvent(entry)).map(({ id }) => id),

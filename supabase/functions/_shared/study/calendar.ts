@@ -44,31 +44,29 @@ function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Da
   const revised = held.filter(({ lastRatedOn }) => lastRatedOn >= stretchStart);
 
   // Carried reviews have first call on a day's 15, so that a gap and the cap never pile up together.
+  const roomOn = (day: Day) => {
+    const placesSoFar = MOVED_A_DAY * (daysBetween(firstDay, day) + 1);
+    return Math.max(0, Math.min(MOVED_A_DAY, placesSoFar - calendar.carried.length));
+  };
   const freePlaces = Array.from({ length: BRING_FORWARD_DAYS }, (_, index) =>
     shiftDay(stretchStart, index),
-  ).flatMap((day) => {
-    const placesSoFar = MOVED_A_DAY * (daysBetween(firstDay, day) + 1);
-    return Array.from(
-      { length: Math.min(MOVED_A_DAY, placesSoFar - calendar.carried.length) },
-      () => day,
-    );
-  });
-  const excess = Math.min(freePlaces.length, unrevised.length, held.length - MOVED_A_DAY);
+  ).flatMap((day) => Array<Day>(roomOn(day)).fill(day));
+  const excess = Math.min(freePlaces.length, unrevised.length, held.length - roomOn(capDay));
   for (const day of freePlaces.slice(freePlaces.length - excess))
     place(calendar, day, unrevised.splice(0, 1));
 
   const rest = unrevised.concat(revised);
-  place(calendar, capDay, rest.splice(0, MOVED_A_DAY));
+  place(calendar, capDay, rest.splice(0, roomOn(capDay)));
   return rest;
 }
 
 /** Returns those that would fall after `lastDay`. */
-function placeCarried(calendar: Calendar, firstDay: Day, lastDay: Day | null): Review[] {
+function placeCarried(calendar: Calendar, firstDay: Day, lastDay: Day | null, perDay: number) {
   const carried = calendar.carried.sort(mostPressingFirst);
-  for (let start = 0; start < carried.length; start += MOVED_A_DAY) {
-    const day = shiftDay(firstDay, start / MOVED_A_DAY);
+  for (let start = 0; start < carried.length; start += perDay) {
+    const day = shiftDay(firstDay, start / perDay);
     if (lastDay && day > lastDay) return carried.slice(start);
-    place(calendar, day, carried.slice(start, start + MOVED_A_DAY));
+    place(calendar, day, carried.slice(start, start + perDay));
   }
   return [];
 }
@@ -78,6 +76,7 @@ export function layOut(
   reviews: Review[],
   firstDay: Day,
   { today, examDate }: { today: Day; examDate: Day | null },
+  carriedADay = MOVED_A_DAY,
 ): Calendar {
   const capDay = capDayFor(examDate, today);
   const isCapAhead = capDay !== null && capDay >= firstDay;
@@ -90,9 +89,9 @@ export function layOut(
   }
   held.sort(longestUnseenFirst);
   const lastDay = capDay && today > capDay ? examDate : capDay;
-  const unplaced = placeCarried(calendar, firstDay, lastDay);
+  const unplaced = placeCarried(calendar, firstDay, lastDay, carriedADay);
   const leftByCap = isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held;
   calendar.ifTimeAllows = unplaced.concat(leftByCap);
-  calendar.waiting = calendar.carried.slice(MOVED_A_DAY).concat(leftByCap);
+  calendar.waiting = calendar.carried.slice(carriedADay).concat(leftByCap);
   return calendar;
 }

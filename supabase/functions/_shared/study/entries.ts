@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 import { RATINGS } from './schedule.ts';
-import { daySchema, settingsSchema, storableText } from './settings.ts';
+import {
+  daySchema,
+  type Settings,
+  settingsSchema,
+  storableText,
+  windowSchema,
+} from './settings.ts';
 
 export const SYNC_BATCH_LIMIT = 200;
 export const FLAG_REASON_LIMIT = 300;
@@ -31,6 +37,14 @@ const settingsEntrySchema = z.object({
   changes: z.partial(settingsSchema),
 });
 
+/** One window at a time, so that two devices can each change their own. Null removes it. */
+const windowEntrySchema = z.object({
+  ...stamp,
+  kind: z.literal('window'),
+  windowId: id,
+  window: z.nullable(z.omit(windowSchema, { id: true })),
+});
+
 export const attemptSchema = z.object({
   testSetId: id,
   answers: z.array(z.int().check(z.minimum(SKIPPED_ANSWER), z.maximum(3))).check(z.maxLength(20)),
@@ -52,6 +66,7 @@ export const flagSchema = z.object({ id, topicId: id, reason: flagReasonSchema }
 export const syncEntrySchema = z.discriminatedUnion('kind', [
   reviewEventSchema,
   settingsEntrySchema,
+  windowEntrySchema,
   attemptEntrySchema,
 ]);
 
@@ -66,8 +81,25 @@ export type Attempt = z.infer<typeof attemptSchema>;
 export type SyncEntry = z.infer<typeof syncEntrySchema>;
 export type Entry = z.infer<typeof entrySchema>;
 
+type Unstamped<T> = T extends Entry ? Omit<T, 'id' | 'at'> : never;
+export type NewEntry = Unstamped<Entry>;
+
 export const isReviewEvent = (entry: Entry): entry is ReviewEvent => 'on' in entry;
 
 /** The order that every device and the server agree on. */
 export const oldestFirst = (a: Pick<Entry, 'id' | 'at'>, b: Pick<Entry, 'id' | 'at'>): number =>
   a.at - b.at || (a.id < b.id ? -1 : 1);
+
+/** The later of two attempts at a test wins, but an unfinished one never undoes a submitted one. */
+export const prevailingAttempt = <T extends { isSubmitted: boolean }>(
+  earlier: T | undefined,
+  later: T,
+): T => (earlier?.isSubmitted && !later.isSubmitted ? earlier : later);
+
+export function applyToSettings(settings: Settings, entry: NewEntry): Settings {
+  if (entry.kind === 'settings') return { ...settings, ...entry.changes };
+  if (entry.kind !== 'window') return settings;
+  const windows = settings.windows.filter(({ id }) => id !== entry.windowId);
+  if (entry.window) windows.push({ ...entry.window, id: entry.windowId });
+  return { ...settings, windows: windows.sort((a, b) => a.startTime.localeCompare(b.startTime)) };
+}

@@ -11,6 +11,7 @@ export interface TopicHistory {
   ratings: DatedRating[];
   /** The day on which the user stopped revising it, unless they have rated it since. */
   restedOn: Day | null;
+  firstEventId: string;
   /** The rating or rest that Undo would void. */
   lastEventId: string;
 }
@@ -31,7 +32,13 @@ export function foldEvents(events: readonly ReviewEvent[], today: Day): TopicHis
   for (const event of [...events].sort(oldestFirst)) {
     if (voided.size > 0 && voided.has(event.id)) continue;
     if (event.kind === 'rate') {
-      history ??= { importance: event.importance, ratings: [], restedOn: null, lastEventId: '' };
+      history ??= {
+        importance: event.importance,
+        ratings: [],
+        restedOn: null,
+        firstEventId: event.id,
+        lastEventId: event.id,
+      };
       history.ratings.push({ on: trustedDay(event, today), rating: event.rating });
     } else if (event.kind !== 'rest' || !history) continue;
     history.restedOn = event.kind === 'rest' ? trustedDay(event, today) : null;
@@ -49,7 +56,9 @@ export interface QueueItem {
   now: Standing | null;
 }
 
-export function toQueueItem(topicId: string, history: TopicHistory, today: Day): QueueItem {
+export type Ratings = Pick<TopicHistory, 'importance' | 'ratings' | 'restedOn'>;
+
+export function toQueueItem(topicId: string, history: Ratings, today: Day): QueueItem {
   const { importance, ratings, restedOn } = history;
   const standingAfter = (given: DatedRating[]): Standing | null => {
     const last = given.at(-1);

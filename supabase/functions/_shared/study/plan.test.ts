@@ -74,6 +74,7 @@ test('a free user’s day ends at 10 different due topics', () => {
   const all = [...dueToday(8), ...carried(30)];
   const { portion, locked } = plan(all, free);
   expect([portion.length, locked.size]).toEqual([10, 28]);
+  expect(Object.values(counts(plan(all, free)))).toEqual([10, 10, 8]);
   const after = plan(rate(rate(all, portion, 'again'), portion), free);
   expect([after.portion, fillRevision(after), kinds(fillSession(after, UNREAD, 6))]).toEqual([
     [],
@@ -114,6 +115,19 @@ describe('with the exam 5 days away', () => {
     const mixed = plan([...carried(20), ...dueAfterExam(450)], exam);
     expect(mixed.portion).toEqual(carried(15).map(({ id }) => id));
     expect(counts(mixed)).toEqual({ [day(1)]: 15, [day(2)]: 15, [day(3)]: 15 });
+  });
+
+  test('a return in the last days brings no double portion on the cap day', () => {
+    let all = carried(90);
+    for (const today of [0, 1, 2, 3].map(day)) {
+      const { portion } = plan(all, { ...exam, today });
+      expect(
+        portion.filter((id) => all.find((topic) => topic.id === id).ratings.length === 1),
+      ).toHaveLength(15);
+      all = rate(all, portion, 'easy', today);
+    }
+    // Those rated on the first day fall due by themselves; the cap adds none.
+    expect(all.filter(({ ratings }) => ratings.length === 3)).toHaveLength(15);
   });
 
   test('clearing or passing the date puts every topic back on its own day', () => {

@@ -67,7 +67,12 @@ export function planDay(input: PlanInput): DayPlan {
   const extra = portion.length > 0 ? 0 : Math.min(MOVED_A_DAY, allowance);
 
   const later = reviewsOf(queue, 'now').filter(({ topicId }) => !forToday.has(topicId));
-  const ahead = layOut(later, shiftDay(today, 1), input);
+  const ahead = layOut(
+    later,
+    shiftDay(today, 1),
+    input,
+    input.hasFullAccess ? MOVED_A_DAY : FREE_REVIEWS_A_DAY,
+  );
   const carried = open(dawn.carried);
 
   return {

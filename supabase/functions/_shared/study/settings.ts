@@ -16,7 +16,7 @@ export const storableText = z
   .check(z.overwrite((text) => text.replace(/[\0\uD800-\uDFFF]/gu, '')));
 
 export const windowSchema = z.object({
-  id: z.guid(),
+  id: z.guid().check(z.toLowerCase()),
   label: storableText.check(
     z.trim(),
     z.minLength(1, 'Give this window a name.'),
@@ -39,7 +39,7 @@ export const settingsSchema = z.object({
   windows: z.array(windowSchema).check(
     z.maxLength(MAX_WINDOWS),
     z.refine(
-      (windows) => new Set(windows.map(({ id }) => id.toLowerCase())).size === windows.length,
+      (windows) => new Set(windows.map(({ id }) => id)).size === windows.length,
       'Two windows share an id.',
     ),
   ),
