@@ -244,9 +244,10 @@ test('10. Offline', async ({ page, context }) => {
   await farDown.scrollIntoViewIfNeeded();
   await tab(page, 'Today').click();
 
+  const place = await button(page, 'Start session').boundingBox();
   await context.setOffline(true);
   await expect(button(page, 'Retry')).toBeVisible();
-  await expect(button(page, 'Start session')).toBeVisible();
+  expect(await button(page, 'Start session').boundingBox()).toEqual(place);
   await tab(page, 'Revise').click();
   await expect(farDown).toBeInViewport();
   await expect(heading(page, '15 to revise today')).not.toBeInViewport();

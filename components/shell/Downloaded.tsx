@@ -8,16 +8,9 @@ import { SyncNotice } from './SyncNotice';
 export function Downloaded({ hasContent, children }: { hasContent: boolean; children: ReactNode }) {
   const lacksDownload = useAccountState(selectLacksDownload);
   const hasFailed = useAccountState(({ problem }) => !!problem);
+  if (hasContent || !lacksDownload) return children;
+  if (!hasFailed) return <Skeleton shape="heroAndRows" />;
   return (
-    <>
-      <SyncNotice
-        offlineMessage={
-          lacksDownload
-            ? 'You’re offline. This exam’s topics will arrive when you have signal.'
-            : undefined
-        }
-      />
-      {hasContent || !lacksDownload ? children : !hasFailed && <Skeleton shape="heroAndRows" />}
-    </>
+    <SyncNotice offlineMessage="You’re offline. This exam’s topics will arrive when you have signal." />
   );
 }

@@ -3,6 +3,7 @@ import { EXAMS } from '@study/exams';
 import { router } from 'expo-router';
 import { SavedWindows } from '@/components/settings/WindowsEditor';
 import { Downloaded } from '@/components/shell/Downloaded';
+import { SyncNotice } from '@/components/shell/SyncNotice';
 import { TopicRow } from '@/components/topics/TopicRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
@@ -59,6 +60,7 @@ function NoEdition() {
       title="No edition yet"
       detail="Topics for your exam are published at 4 am IST each day."
     >
+      <SyncNotice />
       <Button kind="secondary" label="Check again" isBusy={isBusy} onPress={() => run(refresh)} />
     </EmptyState>
   );
@@ -95,6 +97,8 @@ export function TodayScreen() {
           {editionOn ? (
             <>
               <SessionHero day={day} />
+              {/* Above the hero, it would move the main button just as the user reaches for it. */}
+              <SyncNotice />
               <OfflineReadiness />
               <Section
                 label={
