@@ -20,6 +20,7 @@ export function SessionEnd({ done }: { done: SessionCard[] }) {
         <Header
           title={covered.length > 0 ? 'That’s all for this session' : 'Nothing is waiting just now'}
         />
+        <EmptyState icon="clock-o" title={nextWindow ?? 'Come back whenever it suits you'} />
         {covered.length > 0 && (
           <Section label="What you covered">
             <Card role="list" style={{ gap: 12 }}>
@@ -32,7 +33,6 @@ export function SessionEnd({ done }: { done: SessionCard[] }) {
             </Card>
           </Section>
         )}
-        <EmptyState icon="clock-o" title={nextWindow ?? 'Come back whenever it suits you'} />
       </Body>
       <Footer>
         <Button label="Done" onPress={goBack} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, DARK, RADIUS, usePalette } from '@/lib/theme/theme';
+import { COLUMN, DARK, HAIRLINE, RADIUS, usePalette } from '@/lib/theme/theme';
 import { useTask } from '@/lib/use-task';
 import { Button, ButtonPair } from './Button';
 import { ErrorText } from './Field';
@@ -30,7 +30,7 @@ interface Props {
 export function Dialog({ title, message, actions, onClose, children }: Props) {
   const task = useTask();
   const { top, bottom } = useSafeAreaInsets();
-  const { surface } = usePalette();
+  const { surface, outline } = usePalette();
   // A browser's Back button can leave the screen that opened it.
   if (!useIsFocused()) return null;
 
@@ -59,7 +59,7 @@ export function Dialog({ title, message, actions, onClose, children }: Props) {
         keyboardVerticalOffset={top + MARGIN}
         style={styles.centre}
       >
-        <View style={[styles.dialog, { backgroundColor: surface }]}>
+        <View style={[styles.dialog, { backgroundColor: surface, borderColor: outline }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="title" level={2}>
               {title}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dialog: {
     flexShrink: 1,
+    borderWidth: HAIRLINE,
     overflow: 'hidden',
     width: '100%',
     maxWidth: COLUMN.dialog,
