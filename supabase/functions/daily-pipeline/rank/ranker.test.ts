@@ -91,3 +91,11 @@ Deno.test('enforcement, market routine and ceremony are noise whatever they scor
 Deno.test('a source with any other name is scored by the model', () => {
   assert.deepEqual(judge('constructor', 'A new wetland law'), judge('pib', 'A new wetland law'));
 });
+
+Deno.test('a session of Parliament is polity, whatever it is named after', () => {
+  for (const name of ['Monsoon', 'Winter', 'Budget']) {
+    const text = `The ${name} Session had 19 sittings. The ${name} Session began in the rain.`;
+    const { subjects } = judge('pib', `${name} Session of Parliament adjourns`, { text });
+    assert.equal(subjects.UPSC_CSE, 'Polity and Governance', name);
+  }
+});

@@ -189,7 +189,7 @@ export const THEMES = {
     subjects: { UPSC_CSE: 'History, Culture and Geography' },
     terms: `heritage, unesco, archaeological, excavation, monument, manuscript, inscription, relic,
       antiquity, buddha, buddhist, temple, classical language, dynasty, civilisation, freedom struggle,
-      museum, akademi, geographical indication, gi tag, handloom, monsoon, el nino, glacier, earthquake,
+      museum, akademi, geographical indication, gi tag, handloom, monsoon(?! session), el nino, glacier, earthquake,
       cyclone, geological, river`,
   },
   constitution: {
