@@ -87,9 +87,13 @@ begin
 
   if cardinality(ids) < 20 and wanted is not null then
     ids := array(
-      with matches as materialized (select topic_id from private.topic_search where document @@ wanted)
       select topic_id
-      from matches join private.listed_topics(exam, subject, from_day, to_day, before_id) using (topic_id)
+      from private.topic_search as match, lateral (
+        -- The limit keeps this a look-up for each match. As a join it would read every placement.
+        select published_on from private.listed_topics(exam, subject, from_day, to_day, before_id)
+        where topic_id = match.topic_id limit 1
+      ) as listed
+      where document @@ wanted
       order by published_on desc, topic_id desc limit 20);
   end if;
 

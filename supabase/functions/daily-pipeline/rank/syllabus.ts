@@ -189,7 +189,8 @@ export const THEMES = {
     subjects: { UPSC_CSE: 'History, Culture and Geography' },
     terms: `heritage, unesco, archaeological, excavation, monument, manuscript, inscription, relic,
       antiquity, buddha, buddhist, temple, classical language, dynasty, civilisation, freedom struggle,
-      museum, akademi, geographical indication, gi tag, handloom, monsoon(?! session), el nino, glacier, earthquake,
+      museum, akademi, geographical indication, gi tag, handloom, southwest monsoon, monsoon rainfall,
+      monsoon season, el nino, glacier, earthquake,
       cyclone, geological, river`,
   },
   constitution: {
@@ -198,7 +199,8 @@ export const THEMES = {
     terms: `the constitution, constitutional, constitution bench, article, fundamental right, basic
       structure, unconstitutional, writ, federalism, sixth schedule, seventh schedule, tenth schedule,
       citizenship, reservation, election, electoral, delimitation, representation of the people, census,
-      free speech, privacy, legislature, assent, ordinance, statehood, autonomy, territorial authority`,
+      free speech, privacy, legislature, assent, ordinance, statehood, autonomy, territorial authority,
+      monsoon session, winter session, budget session`,
   },
   administration: {
     coreOf: ['CLAT_PG'],
