@@ -3,15 +3,7 @@ import type { StudyWindow } from '@study/settings';
 import { parseTime, type WindowOpening } from '@study/windows';
 import { format } from 'date-fns/format';
 
-export const WEEKDAYS = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -7,7 +7,7 @@ export type Disk = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSe
 
 export type StoredRecord = [key: string, value: string];
 
-export class DiskFullError extends Error {
+class DiskFullError extends Error {
   constructor(cause: unknown) {
     super('This device’s storage is full. Free some space, then try again.', { cause });
   }

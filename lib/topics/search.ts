@@ -62,7 +62,7 @@ export interface IndexedTopic {
   words: string;
 }
 
-export const indexTopic = (heading: Heading, ...layers: string[]): IndexedTopic => ({
+const indexTopic = (heading: Heading, ...layers: string[]): IndexedTopic => ({
   heading,
   words: ` ${wordsOf([heading.title, ...layers].join(' ')).join(' ')}`,
 });

@@ -32,7 +32,7 @@ export function lookAlike(part: string, url: string): Feed {
   return { ...official, url };
 }
 
-export const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 export const paragraphs = (text: string) =>
   text
