@@ -87,17 +87,27 @@ const STEPS: Record<string, (args: string[]) => Promise<unknown>> = {
   },
 };
 
+async function runInTurn(names: string[], args: string[] = []): Promise<void> {
+  for (const name of names) {
+    const step = STEPS[name];
+    if (!step)
+      throw new Error(`There is no step "${name}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
+    const startedAt = Date.now();
+    await step(args);
+    console.log(`✓ ${name} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
+  }
+}
+
 main(async () => {
   const [only, ...args] = process.argv.slice(2);
-  const steps = Object.entries(STEPS).filter(([name]) => !only || name === only);
-  if (steps.length === 0)
-    throw new Error(`There is no step "${only}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
   try {
-    for (const [name, step] of steps) {
-      const startedAt = Date.now();
-      await step(args);
-      console.log(`✓ ${name} passed in ${Math.round((Date.now() - startedAt) / 1000)} s`);
-    }
+    if (only) return await runInTurn([only], args);
+    // The second three mostly wait for the database, which leaves a core to the first three.
+    await Promise.all([
+      runInTurn(['lint', 'types', 'unit']),
+      runInTurn(['database', 'functions', 'server']),
+    ]);
+    await runInTurn(['browser', 'bundles']);
   } finally {
     runSupabase(TEST_PORT, 'stop');
   }
