@@ -244,10 +244,10 @@ test('10. Offline', async ({ page, context }) => {
   await farDown.scrollIntoViewIfNeeded();
   await tab(page, 'Today').click();
 
-  const place = await button(page, 'Start session').boundingBox();
+  const place = await topicLinks(page).first().boundingBox();
   await context.setOffline(true);
   await expect(button(page, 'Retry')).toBeVisible();
-  expect(await button(page, 'Start session').boundingBox()).toEqual(place);
+  expect(await topicLinks(page).first().boundingBox()).toEqual(place);
   await tab(page, 'Revise').click();
   await expect(farDown).toBeInViewport();
   await expect(heading(page, '15 to revise today')).not.toBeInViewport();

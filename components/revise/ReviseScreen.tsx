@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { FreeCapNote } from '@/components/paywall/Locks';
 import { Downloaded } from '@/components/shell/Downloaded';
-import { SyncNotice } from '@/components/shell/SyncNotice';
+import { PinnedSyncNotice } from '@/components/shell/SyncNotice';
 import { type ListRow, TopicList } from '@/components/topics/TopicList';
 import { Button } from '@/components/ui/Button';
 import { HeroCard, Section } from '@/components/ui/Card';
@@ -70,7 +70,6 @@ export function ReviseScreen() {
           {hasQueue ? (
             <>
               <RevisionHero day={day} />
-              <SyncNotice />
               {day.plan.locked.size > 0 && <FreeCapNote />}
               <Section label="Next 7 days">
                 <WeekChart day={day} />
@@ -88,6 +87,7 @@ export function ReviseScreen() {
           )}
         </Downloaded>
       </TopicList>
+      <PinnedSyncNotice />
     </Screen>
   );
 }

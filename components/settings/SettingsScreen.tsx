@@ -2,7 +2,7 @@ import { EXAMS } from '@study/exams';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { SyncNotice } from '@/components/shell/SyncNotice';
+import { PinnedSyncNotice } from '@/components/shell/SyncNotice';
 import { LinkRow, Section } from '@/components/ui/Card';
 import { Body, Header, Screen, TopBar } from '@/components/ui/Screen';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
@@ -26,7 +26,6 @@ export function SettingsScreen() {
       <TopBar />
       <Body>
         <Header title="Settings" below={user.email} />
-        <SyncNotice />
         <Section label="Preparing for">
           <LinkRow title="Exam" detail={EXAMS[examId].name} onPress={() => setDialog('exam')} />
           <LinkRow
@@ -49,6 +48,7 @@ export function SettingsScreen() {
         <UnsentSection />
         <AccountSection />
       </Body>
+      <PinnedSyncNotice />
       {dialog === 'exam' && <ExamDialog onClose={close} />}
       {dialog === 'date' && <ExamDateDialog onClose={close} />}
     </Screen>

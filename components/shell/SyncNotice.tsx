@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui/Notice';
+import { Footer } from '@/components/ui/Screen';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
 import { isOffline } from '@/lib/errors';
 
@@ -16,6 +17,17 @@ export function SyncNotice({
         isBusy={isRetrying}
         onRetry={refresh}
       />
+    )
+  );
+}
+
+/** At the foot of a screen. Among the content, it would move what the user is reaching for. */
+export function PinnedSyncNotice() {
+  return (
+    useAccountState(({ problem }) => !!problem) && (
+      <Footer>
+        <SyncNotice />
+      </Footer>
     )
   );
 }

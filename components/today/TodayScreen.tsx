@@ -3,7 +3,7 @@ import { EXAMS } from '@study/exams';
 import { router } from 'expo-router';
 import { SavedWindows } from '@/components/settings/WindowsEditor';
 import { Downloaded } from '@/components/shell/Downloaded';
-import { SyncNotice } from '@/components/shell/SyncNotice';
+import { PinnedSyncNotice } from '@/components/shell/SyncNotice';
 import { TopicRow } from '@/components/topics/TopicRow';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
@@ -60,7 +60,6 @@ function NoEdition() {
       title="No edition yet"
       detail="Topics for your exam are published at 4 am IST each day."
     >
-      <SyncNotice />
       <Button kind="secondary" label="Check again" isBusy={isBusy} onPress={() => run(refresh)} />
     </EmptyState>
   );
@@ -97,8 +96,6 @@ export function TodayScreen() {
           {editionOn ? (
             <>
               <SessionHero day={day} />
-              {/* Above the hero, it would move the main button just as the user reaches for it. */}
-              <SyncNotice />
               <OfflineReadiness />
               <Section
                 label={
@@ -119,6 +116,7 @@ export function TodayScreen() {
           <SavedWindows />
         </Downloaded>
       </Body>
+      <PinnedSyncNotice />
     </Screen>
   );
 }

@@ -8,15 +8,15 @@ interface Props<T> extends ComponentProps<typeof Skeleton> {
   children: (data: T) => ReactNode;
 }
 
-/** A query's content, under a retry chip if its last fetch failed. */
+/** A query's content. If its last fetch failed a retry chip follows, where it moves nothing. */
 export function Loaded<T>({ query, shape, children }: Props<T>) {
   const { data, error, isFetching, refetch } = query;
   return (
     <>
+      {data !== undefined ? children(data) : !error && <Skeleton shape={shape} />}
       {error && (
         <Notice message={error.message} isBusy={isFetching} onRetry={() => void refetch()} />
       )}
-      {data !== undefined ? children(data) : !error && <Skeleton shape={shape} />}
     </>
   );
 }
