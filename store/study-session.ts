@@ -107,8 +107,6 @@ export const selectProgress = memoizeOne(
     selectSettings(state).examId === selectSettings(last).examId,
 );
 
-export type SessionProgress = ReturnType<typeof progressOf>;
-
 /** How far an unfinished session has come, if there is one to resume. */
 export function selectResumePoint(state: AccountState): string | null {
   const { session, nowMs } = state;
