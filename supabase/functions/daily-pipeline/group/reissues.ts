@@ -1,16 +1,16 @@
-import { anyOf } from '../rank/cues.ts';
 import type { Release } from '../types.ts';
 import { carriesMeaning, wordsOf } from '../words.ts';
+import { wordsLike } from '../write/text/patterns.ts';
 
-const LENDERS = new RegExp(
-  anyOf(`(?:commercial|small finance|payments?|local area|regional rural|(?:urban|rural) co-?operative) banks?,
+const LENDERS = wordsLike(
+  `(?:commercial|small finance|payments?|local area|regional rural|(?:urban|rural) co-?operative) banks?,
     (?:non-banking financial|housing finance|asset reconstruction|credit information) compan(?:y|ies),
     (?:mortgage guarantee|core investment) compan(?:y|ies), all india financial institutions?,
-    standalone primary dealers?, rrbs?`),
+    standalone primary dealers?, rrbs?`,
   'gi',
 );
-const TITLE_FRAME = new RegExp(
-  anyOf(`reserve bank of india, amendment, directions?, first, second, third, \\w+(?:th), \\d+`),
+const TITLE_FRAME = wordsLike(
+  `reserve bank of india, amendment, directions?, first, second, third, \\w+(?:th), \\d+`,
   'gi',
 );
 

@@ -1,5 +1,6 @@
 import type { Release } from '../types.ts';
-import { anyOf, CUES } from './cues.ts';
+import { wordsLike } from '../write/text/patterns.ts';
+import { CUES } from './cues.ts';
 import type { Scores } from './model.ts';
 
 interface Kind {
@@ -15,76 +16,78 @@ const TALK = [CUES.preview, CUES.speech, CUES.gathering];
 const LANDMARKS = {
   localWorks: {
     title:
-      anyOf(`(?:cabinet|railways?) approve[sd] .*(?:lan(?:e|ing)|highway|nh|rail\\w*|metro|section),
+      wordsLike(`(?:cabinet|railways?) approve[sd] .*(?:lan(?:e|ing)|highway|nh|rail\\w*|metro|section),
       (?:cabinet|railways?) approve[sd] .*(?:multi-?tracking|doubling|bypass|ropeway|enclave|division)`),
   },
   cabinetDecision: {
-    title: anyOf(`(?:cabinet|ccea|gst council) .{0,40}(?:approve[sd]|clears|recommends),
+    title: wordsLike(`(?:cabinet|ccea|gst council) .{0,40}(?:approve[sd]|clears|recommends),
       recommendations of .*gst council`),
   },
   legislation: {
     title:
-      anyOf(`bill.? 20\\d\\d, amendment\\)? bill, bills? .*passed, (?:passes|passage of|introduces) .*bills?,
+      wordsLike(`bill.? 20\\d\\d, amendment\\)? bill, bills? .*passed, (?:passes|passage of|introduces) .*bills?,
       ordinance, assent, (?:act|codes?|sanhita) .*(?:into (?:force|effect)|made effective), sine die`),
     unless: TALK,
   },
   headlineStatistics: {
-    title: anyOf(`(?:consumer|wholesale|producer) price, retail inflation, labour force survey,
+    title: wordsLike(`(?:consumer|wholesale|producer) price, retail inflation, labour force survey,
       index of (?:eight )?(?:industrial|services|core), (?:estimates?|growth) of .*(?:gdp|gross domestic),
       (?:real|nominal) gdp, exports .merchandise, gst (?:revenue|collections?),
       (?:highlights|summary) of .*(?:union budget|economic survey), (?:advance|final) estimates`),
     unless: TALK,
   },
   tradeAgreement: {
-    title: anyOf(`trade (?:agreement|deal|pact), fta, cepa, ceta, economic partnership agreement,
+    title:
+      wordsLike(`trade (?:agreement|deal|pact), fta, cepa, ceta, economic partnership agreement,
       investment (?:agreement|treaty), wto agreement, double taxation`),
-    lead: anyOf(`(?:reduced|reciprocal|additional) tariffs?, interim (?:trade )?agreement`),
+    lead: wordsLike(`(?:reduced|reciprocal|additional) tariffs?, interim (?:trade )?agreement`),
     unless: TALK,
   },
   summitOutcome: {
-    title: anyOf(
+    title: wordsLike(
       `joint (?:statement|declaration|vision), list of outcomes, leaders.? (?:declaration|statement)`,
     ),
-    unless: [anyOf(`meeting, ministry`)],
+    unless: [wordsLike(`meeting, ministry`)],
   },
   accord: {
     title:
-      anyOf(`(?:historic|peace|tripartite) (?:agreement|accord), memorandum of settlement, ratifies,
+      wordsLike(`(?:historic|peace|tripartite) (?:agreement|accord), memorandum of settlement, ratifies,
       becomes (?:a )?(?:party|member), india joins`),
   },
   designation: {
-    title: anyOf(`ramsar, (?:heritage|unesco.*) list, inscribed, new (?:tiger|biosphere) reserve,
+    title:
+      wordsLike(`ramsar, (?:heritage|unesco.*) list, inscribed, new (?:tiger|biosphere) reserve,
       (?:notified|declared|designated) .*(?:reserve|national park|sanctuary), classical languages?`),
     unless: TALK,
   },
   defenceOrSpaceFeat: {
     title:
-      anyOf(`test-?fire[ds], flight.(?:tests?|tested|trials?), (?:drdo|isro) .*successful(?:ly)?,
+      wordsLike(`test-?fire[ds], flight.(?:tests?|tested|trials?), (?:drdo|isro) .*successful(?:ly)?,
       successful(?:ly)? launch\\w* .*(?:satellite|pslv|gslv|lvm3|rocket), navy commissions, ins .*commissioned,
       (?:dac|defence acquisition council) (?:approves|clears), (?:joint|bilateral|military|naval) .*exercise`),
     unless: [CUES.preview],
   },
   nationalHonour: {
     title:
-      anyOf(`world cup, world champions?, (?:mini|nav|maha)ratna, bharat ratna, khel ratna, jnanpith, nobel,
+      wordsLike(`world cup, world champions?, (?:mini|nav|maha)ratna, bharat ratna, khel ratna, jnanpith, nobel,
       padma awards .*announced, dadasaheb phalke, national film awards, highest (?:civilian )?(?:honour|award),
       (?:appointed|sworn in|takes oath|charge) as .*(?:chief justice of india|election commissioner|auditor general)`),
     unless: [CUES.preview],
   },
   newRule: {
     title:
-      anyOf(`notifies, amends, revises, mandates, exempts, withdraws, bans, prohibits, draft .*(?:rules|norms),
+      wordsLike(`notifies, amends, revises, mandates, exempts, withdraws, bans, prohibits, draft .*(?:rules|norms),
       (?:issues|approves|releases) .*(?:rules|regulations|guidelines|policy), comes? into (?:force|effect)`),
     unless: TALK,
   },
   schemeLaunch: {
-    title: anyOf(
+    title: wordsLike(
       `(?:launch(?:es|ed)?|unveils|rolls out) .*(?:first|scheme|yojana|mission|fund|policy|programme)`,
     ),
     unless: [CUES.gathering],
   },
   officialReport: {
-    title: anyOf(
+    title: wordsLike(
       `niti aayog.* (?:report|index), release[sd] .*(?:reports?|index) (?:on|of), india ranks`,
     ),
     unless: TALK,

@@ -1,7 +1,8 @@
 import type { Release } from '../types.ts';
-import { anyOf } from './cues.ts';
+import { wordsLike } from '../write/text/patterns.ts';
 
-const ENFORCEMENT = anyOf(`in the matter of, order (?:against|in respect of), appeal no, show.cause,
+const ENFORCEMENT =
+  wordsLike(`in the matter of, order (?:against|in respect of), appeal no, show.cause,
   (?:adjudication|settlement|interim|final|release|remittance) order, defaulter, debars?,
   recovery (?:certificate|proceedings), notices? of (?:demand|attachment), attachment (?:order|of),
   (?:imposes|levies) .*(?:penalty|penalties|fine), penalty (?:of .* )?imposed, penali[sz]es, fines,
@@ -14,13 +15,13 @@ const ENFORCEMENT = anyOf(`in the matter of, order (?:against|in respect of), ap
 
 const TAX_ID = /\b[A-Z]{3}[PCHF][A-Z]\d{4}[A-Z]\b/;
 
-const MARKET_ROUTINE = anyOf(`auctions?, money market operations, weekly statistical supplement,
+const MARKET_ROUTINE = wordsLike(`auctions?, money market operations, weekly statistical supplement,
   reserve money, money supply for, statement of position, (?:premature|final) redemption, buyback,
   repayment of .?\\d+, conversion.switch, rate of interest on .*bonds?, citizen.s charter,
   lead bank responsibility, (?:inclusion|exclusion|alteration) .*second schedule`);
 
 const CEREMONY =
-  anyOf(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
+  wordsLike(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
   subhashitam, shares (?:an? article|glimpses), (?:text|rendering) of .*(?:address|speech|remarks|statement),
   cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the,
   (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?,

@@ -1,6 +1,6 @@
 import { withoutLender } from '../group/reissues.ts';
 import type { Release } from '../types.ts';
-import { anyOf } from './cues.ts';
+import { wordsLike } from '../write/text/patterns.ts';
 import type { Scores } from './model.ts';
 import type { ThemeName } from './syllabus.ts';
 import { themesOf, type ThemeStrengths } from './themes.ts';
@@ -14,16 +14,17 @@ const TECHNICAL = 0.6;
 const BACKGROUND = 0.35;
 
 const POLICY_DECISION =
-  anyOf(`monetary policy (?:statement|committee), governor.s statement, repo rate, mpc,
+  wordsLike(`monetary policy (?:statement|committee), governor.s statement, repo rate, mpc,
   financial stability report, annual report, trend and progress, developmental and regulatory policies,
   change in rates, sebi board`);
-const NEW_RULE = anyOf(`framework, scheme, regulations, master direction, (?<!amendment )directions,
+const NEW_RULE =
+  wordsLike(`framework, scheme, regulations, master direction, (?<!amendment )directions,
   guidelines, introduc\\w+, index, balance of payments`);
 const HOUSEKEEPING =
-  anyOf(`repeal, corrigendum, withdrawal of, extension (?:of|towards), deferment, faqs, forms for, schedule of, clarification,
+  wordsLike(`repeal, corrigendum, withdrawal of, extension (?:of|towards), deferment, faqs, forms for, schedule of, clarification,
   reporting (?:under|instructions), returns?, formats?, miscellaneous, master circular, survey, speech, address`);
 const PUBLIC_INTEREST =
-  anyOf(`upi, digital (?:rupee|payments?), financial inclusion, priority sector,
+  wordsLike(`upi, digital (?:rupee|payments?), financial inclusion, priority sector,
   kisan credit, deposit insurance, ombudsman scheme, balance of payments, gold loans?`);
 
 type Strength = (...names: ThemeName[]) => number;
