@@ -1,9 +1,9 @@
 import { checkTopic, FEWEST_QUESTIONS } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
+import { backgroundFor } from './glossary/background.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { withDecisionFact } from './layers/decision-fact.ts';
-import { fieldOf } from './layers/fields.ts';
 import { writeTitle } from './layers/headline.ts';
 import { nameQuestions } from './layers/name-questions.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
@@ -19,16 +19,12 @@ import { keywords, shareIn } from './text/words.ts';
 
 const MOST_RETELLINGS = 2;
 
-/** The glossary's entries for what the topic says, or else for related matter in its release. */
-function termsOf({ title, release }: Story, topicText: string): GlossaryEntry[] {
+/** The names and terms that a topic turns on, beginning with those that Understand explains. */
+function termsOf({ title, release }: Story, told: string, background: GlossaryEntry[]) {
   const missingClaims = claimsMissingFrom([release]);
-  const central = findGlossaryEntries(title, topicText);
-  const isRelated = ({ what, why }: GlossaryEntry) =>
-    shareIn(keywords(title), keywords(`${what} ${why}`)) >= 0.3;
-  const entries =
-    central.length > 0 ? central : findGlossaryEntries(title, release.text).filter(isRelated);
-  return entries.filter(
-    ({ names, what, why }) => missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
+  return [...new Set([...background, ...findGlossaryEntries(title, told)])].filter(
+    ({ names, what, why, sector }) =>
+      !sector && missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
   );
 }
 
@@ -42,12 +38,12 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     news,
   );
   const told = [news.text, ...facts].join(' ');
-  const terms = termsOf(story, told);
-  const field =
-    fieldOf(title, `${story.release.issuer} ${told}`) ?? fieldOf(title, story.release.text);
-  const spares = story.citation ? [] : sparesFor(brief, terms, field);
+  const [opening = ''] = splitSentences(news.text);
+  const background = backgroundFor({ title, opening, told }, story.release);
+  const terms = termsOf(story, told, background);
+  const spares = story.citation ? [] : sparesFor(brief, background[0]);
   const read = withDefinition(news, spares[0]);
-  const understandText = writeUnderstand(story, read, facts, terms, field);
+  const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };
   const { questions, sampleFor } = writeQuestions({ facts, read, terms }, titled, brief.attempt);
   const lacking =

@@ -2,7 +2,6 @@ import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import type { WritingBrief } from '../types.ts';
 import type { GlossaryEntry } from './glossary/glossary.ts';
-import type { FoundField } from './layers/fields.ts';
 import { FACT_WORDS, type Leeway } from './layers/remember.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
@@ -23,17 +22,10 @@ export function leewayFor(brief: WritingBrief): Leeway {
 }
 
 /** A retry may count a definition as a fact. Only news that must not be missed is worth two. */
-export function sparesFor(
-  brief: WritingBrief,
-  terms: GlossaryEntry[],
-  field?: FoundField,
-): string[] {
-  if (brief.attempt === 'first') return [];
-  const background = isWanted(brief)
-    ? (terms[0] ?? ((field?.isSure || isMajor(brief)) && field))
-    : terms.find(({ generic }) => !generic);
-  if (!background) return [];
-  return isMajor(brief) ? [background.what, background.why] : [background.what];
+export function sparesFor(brief: WritingBrief, background?: GlossaryEntry): string[] {
+  if (brief.attempt === 'first' || !background) return [];
+  if ((background.generic || background.sector) && !isWanted(brief)) return [];
+  return isMajor(brief) ? [background.what, background.pointer] : [background.what];
 }
 
 /** Fills a short list with spares, but never with more than it has of substance. */

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { figuresMissingFrom } from '../../check/figures.ts';
 import { pressLanguageIn } from '../../check/press-language.ts';
-import { GLOSSARY } from './glossary.ts';
+import { AREAS } from './areas.ts';
 import { mentionFinder } from './mentions.ts';
 
+const ENTRIES = AREAS.flat();
 const namesOf = (entry) => [...entry.names, ...(entry.ambiguousNames ?? [])];
 const proseOf = (entry) => `${entry.what} ${entry.why}`;
 
 Deno.test('an entry holds no figure beyond the name that matched it', () => {
-  for (const entry of GLOSSARY) {
+  for (const entry of ENTRIES) {
     for (const name of namesOf(entry)) {
       assert.deepEqual(figuresMissingFrom(name)(proseOf(entry)), [], name);
     }
@@ -16,30 +17,30 @@ Deno.test('an entry holds no figure beyond the name that matched it', () => {
 });
 
 Deno.test('no entry uses press-office language', () => {
-  assert.deepEqual(GLOSSARY.map(proseOf).flatMap(pressLanguageIn), []);
+  assert.deepEqual(ENTRIES.map(proseOf).flatMap(pressLanguageIn), []);
 });
 
-Deno.test('each half of an entry is one sentence that leans on no other', () => {
-  for (const sentence of GLOSSARY.flatMap(({ what, why }) => [what, why])) {
+Deno.test('each half of an entry is one sentence that opens with no pronoun', () => {
+  for (const sentence of ENTRIES.flatMap(({ what, why }) => [what, why])) {
     assert.match(sentence, /^[A-Z][^.]+\.$/);
     assert.doesNotMatch(sentence, /^(?:It|Its|They|Their|This|These|Those|Such)\b/);
   }
 });
 
 Deno.test('a pointer is one sentence that stands alone, with no figure to go stale', () => {
-  for (const pointer of GLOSSARY.flatMap((entry) => entry.pointer ?? [])) {
+  for (const { pointer } of ENTRIES) {
     assert.match(pointer, /^(?!(?:It|They|This|These|Such) )[A-Z][^.\d]+\.$/);
     assert.deepEqual(pressLanguageIn(pointer), []);
   }
 });
 
 Deno.test('an entry is long enough to be an Understand layer by itself', () => {
-  for (const prose of GLOSSARY.map(proseOf)) assert.ok(prose.split(' ').length >= 40, prose);
+  for (const prose of ENTRIES.map(proseOf)) assert.ok(prose.split(' ').length >= 40, prose);
 });
 
 Deno.test('every name leads to its own entry and no other', () => {
-  const mentionsIn = mentionFinder(GLOSSARY);
-  for (const entry of GLOSSARY) {
+  const mentionsIn = mentionFinder(ENTRIES);
+  for (const entry of ENTRIES) {
     for (const name of namesOf(entry)) {
       const found = mentionsIn(name).map((mention) => mention.entry);
       assert.deepEqual(found, [entry], name);

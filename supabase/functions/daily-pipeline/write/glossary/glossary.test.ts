@@ -41,7 +41,7 @@ Deno.test('a passing mention is left out, and a long release needs more mentions
   assert.deepEqual(found('Review', `${filler(10)} Fees can be paid by UPI.`), []);
   assert.deepEqual(found('Review', filler(10) + thrice), ['Unified Payments Interface']);
   assert.deepEqual(found('Review', filler(180) + thrice), []);
-  assert.deepEqual(found('Manuscripts', 'A plan from the Union Budget will save them.'), []);
+  assert.deepEqual(found('Ferries', 'Their owners will be paid by Direct Benefit Transfer.'), []);
 });
 
 Deno.test('a name followed by its acronym is one mention', () => {
@@ -69,7 +69,7 @@ for (const [acronym, otherSense, support, name] of [
     'It cleared a proposed combination.',
     'Competition Commission of India',
   ],
-  ['IBC', 'Buddhist monks met.', 'Insolvency cases fell.', 'Insolvency and Bankruptcy Code'],
+  ['IBC', 'Monks met at its office.', 'Insolvency cases fell.', 'Insolvency and Bankruptcy Code'],
   ['PLI', 'The postal PLI scheme grew.', 'Manufacturing grew.', 'Production Linked Incentive'],
   [
     'NCB',
@@ -81,7 +81,7 @@ for (const [acronym, otherSense, support, name] of [
   ['RRB', 'Railway exams begin.', 'Each has a sponsor bank.', 'Regional Rural Bank'],
   [
     'Article 21',
-    'The tax treaty changed.',
+    'The shipping pact changed.',
     'The Constitution applies.',
     'Article 21 of the Constitution',
   ],

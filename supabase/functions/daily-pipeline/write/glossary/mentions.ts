@@ -19,16 +19,24 @@ function wordsOf(text: string): string[] {
     .replace(LIST_OF_ARTICLES, (list) => list.replace(/\s(?=\d)/g, ' Article '))
     .replace(/['’]s\b/g, '')
     .replace(/\b(co)-(?=op)/gi, '$1')
-    .replace(/ization/gi, 'isation');
+    .replace(/(?<=[a-z]{3}i)z(?=ation|e)/g, 's')
+    .replaceAll('ñ', 'n');
   return respelled.match(WORD) ?? [];
 }
 
 const singular = (word: string) => (word.endsWith('s') ? word.slice(0, -1) : word);
-const folded = (word: string) => singular(word.toLowerCase());
+const folded = (word: string) => singular(word.toLowerCase().replace(/ies$/, 'y'));
 
 function isSameWord(inName: string, inText = ''): boolean {
   const plain = ACRONYM.test(inName) ? singular : folded;
   return plain(inName) === plain(inText);
+}
+
+/** A name that is one plural word, as "securities" is, means something else in the singular. */
+function standsAt(name: string[], words: string[], start: number): boolean {
+  const isPluralOnly = name.length === 1 && name[0]?.endsWith('s');
+  if (isPluralOnly && !/s$/i.test(words[start] ?? '')) return false;
+  return name.every((part, at) => isSameWord(part, words[start + at]));
 }
 
 /** Returns a function that finds the entries' names in one pass. The longest name at a place wins. */
@@ -38,10 +46,11 @@ export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string)
       [...entry.names, ...(entry.ambiguousNames ?? [])].map((name) => ({
         entry,
         ambiguous: !entry.names.includes(name),
+        isAcronym: ACRONYM.test(name),
         words: wordsOf(name),
       })),
     )
-    .sort((a, b) => b.words.length - a.words.length);
+    .sort((a, b) => b.words.length - a.words.length || Number(b.isAcronym) - Number(a.isAcronym));
   const namesByFirstWord = Map.groupBy(names, ({ words: [first = ''] }) => folded(first));
 
   return (text) => {
@@ -52,7 +61,7 @@ export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string)
       if (start < end) return;
       const found = namesByFirstWord
         .get(folded(word))
-        ?.find((name) => name.words.every((part, at) => isSameWord(part, words[start + at])));
+        ?.find((name) => standsAt(name.words, words, start));
       if (!found) return;
       end = start + found.words.length;
       mentions.push({ entry: found.entry, ambiguous: found.ambiguous, start, end });

@@ -1,19 +1,19 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/glossary.ts';
+import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
-import { countMatches, mentions, wordsLike } from '../text/patterns.ts';
+import { countMatches, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
-import { keywords, shareIn } from '../text/words.ts';
 import { clarityOf } from './clarity.ts';
-import type { Field, FoundField } from './fields.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
+import { withKindsForNames, withShortForms } from './second-mention.ts';
 import { PUFFERY, waffleIn } from './waffle.ts';
 import { figuresIn, isOnSubject, saysNothing, worthOf } from './worth.ts';
 
 const WORDS = { least: 40, most: 95 };
-const MOST_FROM_RELEASE = 3;
+const MOST_FROM_RELEASE = 2;
 const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 
@@ -74,39 +74,23 @@ function explanationsIn(story: Story, read: Read) {
     .sort((a, b) => Number(b.isClear) - Number(a.isClear) || b.worth - a.worth);
 }
 
-/** A term that Read never names, or a wide one that the title does not dwell on, explains less than the field does. */
-function isBesideThePoint(
-  { names, ambiguousNames = [], generic }: GlossaryEntry,
-  { title }: Story,
-  read: Read,
-): boolean {
-  const isIn = (text: string) => (name: string) =>
-    mentions(text, name) || shareIn(keywords(name), keywords(title)) >= 0.5;
-  return generic
-    ? !names.filter((name) => !name.includes('Budget')).some(isIn(title))
-    : ![...names, ...ambiguousNames].some(
-        isIn(`${title} ${read.text.replace(/(?<=[A-Z])s\b/g, '')}`),
-      );
-}
-
 /** What the subject is and why it matters, from the glossary; then why this was done, from the release. */
 export function writeUnderstand(
   story: Story,
   read: Read,
   facts: string[],
-  [main, second]: GlossaryEntry[],
-  field?: FoundField,
+  background: GlossaryEntry[],
 ): string {
-  const unread = (background?: Field | GlossaryEntry) =>
-    background ? [background.what, background.why].filter((text) => !read.text.includes(text)) : [];
-  const prefersField =
-    field?.isSure && !story.citation && main && isBesideThePoint(main, story, read);
-  const standing = unread(prefersField ? field : main);
+  const standing = background.map(({ what, why }) =>
+    read.text.includes(what) ? why : `${what} ${why}`,
+  );
   const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
     gistOf(text, story.law?.full),
   );
   const definesAgain = (text: string) =>
-    main?.names.some((name) => [' is a', ') is a'].some((verb) => text.includes(name + verb)));
+    background[0]?.names.some((name) =>
+      [' is a', ') is a'].some((verb) => text.includes(name + verb)),
+    );
   const explanations = explanationsIn(story, read).filter(({ text }) => !definesAgain(text));
   const chosen: typeof explanations = [];
   const lengthWith = (...texts: string[]) =>
@@ -126,19 +110,15 @@ export function writeUnderstand(
     ({ isGood, text }) =>
       isGood && lengthWith(...standing, text) <= WORDS.most && chosen.length < MOST_FROM_RELEASE,
   );
-  if (second && !second.generic && lengthWith(...standing, second.what) <= WORDS.most)
-    standing.push(second.what);
-  if (field?.isSure && !prefersField && lengthWith(...standing) < WORDS.least)
-    standing.push(...unread(field));
   take(() => lengthWith(...standing) < WORDS.least);
-  if (field && !field.isSure && lengthWith(...standing) < WORDS.least)
-    standing.push(...unread(field));
 
   const context = chosen
     .sort((a, b) => a.place - b.place)
-    .reduce(
-      (before, { text }) => `${before} ${introduce(text, story.abbreviations, read.text + before)}`,
-      '',
-    );
-  return [standing.join(' '), context.trim()].filter(Boolean).join('\n\n');
+    .reduce((before, { text }) => {
+      const above = [...standing, before].join(' ');
+      const brief = withShortForms(text, story.abbreviations, `${read.text} ${above}`);
+      const named = namesIn(above, story.abbreviations);
+      return `${before} ${withKindsForNames(brief, named, story.abbreviations)}`;
+    }, '');
+  return [...standing, context.trim()].filter(Boolean).join('\n\n');
 }

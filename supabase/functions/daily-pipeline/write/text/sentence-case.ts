@@ -43,10 +43,13 @@ function placesOfNames(words: string[], prose: string): Set<number> {
   return places;
 }
 
+export const isShouted = (headline: string): boolean =>
+  !/[a-z]{4}/.test(headline) || /(?:\b[A-Z]{4,} ){3}/.test(headline);
+
 /** Lowers a headline's capitals, except where the release's own sentences show a name. */
 export function inSentenceCase(headline: string, prose: string): string {
-  const isShouted = !/[a-z]{4}/.test(headline) || /(?:\b[A-Z]{4,} ){3}/.test(headline);
-  if (!isShouted && !isTitleCased(headline, 0.65)) return headline;
+  const inCapitals = isShouted(headline);
+  if (!inCapitals && !isTitleCased(headline, 0.65)) return headline;
   const spellings = Map.groupBy(prose.match(/[\p{L}\d]+/gu) ?? [], (word) => word.toLowerCase());
   const names = placesOfNames(
     headline.match(WORD) ?? [],
@@ -62,7 +65,7 @@ export function inSentenceCase(headline: string, prose: string): string {
     const seen = spellings.get(lower) ?? [];
     const spelling = () => {
       if (
-        (!isShouted ||
+        (!inCapitals ||
           (headline[at - 1] === '(' &&
             !isEnglishWord(word) &&
             !seen.includes(capitalise(lower)))) &&

@@ -20,7 +20,7 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'PM-KISAN is a Central Sector Scheme for landholding families, so options that add a State share or landless labourers are wrong.',
   },
   {
-    names: ['Fasal Bima Yojana', 'PMFBY'],
+    names: ['Fasal Bima Yojana', 'PMFBY', 'crop insurance'],
     what: 'The Pradhan Mantri Fasal Bima Yojana (PMFBY) insures crops against natural risks, with farmers paying a small capped premium and governments paying the rest.',
     why: 'Crop insurance steadies farm incomes and loan repayment after a bad season, provided that losses are assessed and claims are paid on time.',
     pointer:
@@ -30,7 +30,7 @@ export const AGRICULTURE: GlossaryEntry[] = [
     names: ['Kisan Credit Card', 'Modified Interest Subvention Scheme'],
     ambiguousNames: ['KCC'],
     what: 'The Kisan Credit Card (KCC) gives farmers a revolving line of bank credit for cultivation and for allied activities such as dairy and fisheries.',
-    why: 'With interest subvention and a rebate for prompt repayment, the Kisan Credit Card offers a cheap alternative to borrowing from moneylenders.',
+    why: 'With interest subvention and a rebate for prompt repayment, the card offers a cheap alternative to borrowing from moneylenders.',
     pointer:
       'The Kisan Credit Card covers animal husbandry and fisheries as well as crops, and its interest subvention is separate from the incentive for prompt repayment.',
   },
@@ -70,21 +70,21 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'Natural farming relies on inputs made on the farm, whereas organic farming allows bought organic inputs; each has its own scheme.',
   },
   {
-    names: ['Paramparagat Krishi Vikas Yojana', 'PKVY'],
+    names: ['Paramparagat Krishi Vikas Yojana', 'PKVY', 'organic farming'],
     what: 'The Paramparagat Krishi Vikas Yojana (PKVY) supports clusters of farmers in moving to organic farming, from production to certification and marketing.',
     why: 'Group certification under PKVY lowers the cost of proving that produce is organic, which helps small farmers to earn a premium.',
     pointer:
       'PKVY promotes organic farming in clusters, and is easily confused with the separate mission on natural farming.',
   },
   {
-    names: ['Soil Health Card'],
+    names: ['Soil Health Card', 'soil health'],
     what: 'A Soil Health Card reports the nutrient status of a farmer’s soil and recommends the fertilisers and amendments that it needs.',
     why: 'Soil testing encourages balanced use of nutrients, which matters because cheap urea has led to overuse of nitrogen on Indian farms.',
     pointer:
       'A Soil Health Card gives advice on nutrients and fertiliser doses; it carries no credit, unlike the Kisan Credit Card.',
   },
   {
-    names: ['Nutrient Based Subsidy', 'fertiliser subsidy', 'fertilizer subsidy'],
+    names: ['Nutrient Based Subsidy', 'fertiliser subsidy'],
     what: 'India subsidises fertilisers through a controlled price for urea and a Nutrient Based Subsidy for phosphatic and potassic fertilisers.',
     why: 'The fertiliser subsidy shields farmers from swings in world prices, but is a large charge on the Budget and tilts use towards nitrogen.',
     pointer:
@@ -111,7 +111,7 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'AgriStack rests on registries of farmers, village maps and crops sown, which the States maintain.',
   },
   {
-    names: ['Farmer Producer Organisation', 'Farmer Producer Company', 'Farmer Producer Companies'],
+    names: ['Farmer Producer Organisation', 'Farmer Producer Company'],
     ambiguousNames: ['FPO'],
     context: /farmer/i,
     what: 'A Farmer Producer Organisation (FPO) is a business owned by farmers, registered as a producer company or a co-operative, that buys and sells on their behalf.',
@@ -130,117 +130,119 @@ export const AGRICULTURE: GlossaryEntry[] = [
   {
     names: ['Krishi Vigyan Kendra', 'KVK'],
     what: 'Krishi Vigyan Kendras (KVKs) are district-level farm science centres, funded by the Indian Council of Agricultural Research, that test technologies and train farmers.',
-    why: 'Krishi Vigyan Kendras carry research from the laboratory to the field and adapt it to local soils and climate.',
+    why: 'The centres carry research from the laboratory to the field and adapt it to local soils and climate.',
     pointer:
       'Krishi Vigyan Kendras are financed by ICAR, even when a university or a voluntary body hosts them.',
   },
   {
-    names: ['Mission for Integrated Development of Horticulture', 'MIDH'],
-    what: 'The Mission for Integrated Development of Horticulture (MIDH) is a centrally sponsored scheme for fruits, vegetables, spices, flowers and plantation crops.',
-    why: 'Horticulture usually earns more from the same land than cereals do, but its produce is perishable and needs good planting material and cold chains.',
-    pointer:
-      'The horticulture mission is centrally sponsored, and covers spices, flowers and coconut as well as fruit and vegetables.',
-  },
-  {
-    names: ['Mission on Edible Oils', 'NMEO'],
-    what: 'The National Mission on Edible Oils promotes the cultivation and processing of oilseeds and oil palm within the country.',
-    why: 'India imports much of its cooking oil, so higher output at home would reduce the import bill and exposure to swings in world prices.',
-    pointer:
-      'Oil palm and oilseeds have separate edible oil missions, whose outlays and launch years are easily swapped.',
-  },
-  {
-    names: ['Mission for Aatmanirbharta in Pulses', 'Pulses Mission'],
-    what: 'The Mission for Aatmanirbharta in Pulses seeks self-sufficiency in pulses, especially tur, urad and masoor, through better seed, more area and assured procurement.',
-    why: 'Pulses are a main source of protein and fix nitrogen in the soil, yet India imports them despite being the largest producer.',
-    pointer:
-      'The pulses mission centres on tur, urad and masoor, and India imports pulses despite being their largest producer.',
-  },
-  {
-    names: ['Sub-Mission on Agricultural Mechanisation', 'SMAM', 'Custom Hiring Centre'],
+    names: [
+      'Sub-Mission on Agricultural Mechanisation',
+      'SMAM',
+      'Custom Hiring Centre',
+      'farm mechanisation',
+    ],
     what: 'The Sub-Mission on Agricultural Mechanisation subsidises farm machinery and supports custom hiring centres, from which farmers can rent equipment.',
     why: 'Renting puts machines within reach of small farmers who cannot afford to own them, which saves labour and allows timely sowing and harvesting.',
     pointer:
       'Custom Hiring Centres, which rent machines to small farmers, belong to the mechanisation sub-mission.',
   },
   {
-    names: ['Matsya Sampada Yojana', 'PMMSY', 'Matsya Kisan Samridhi Sah-Yojana', 'PM-MKSSY'],
-    what: 'The Pradhan Mantri Matsya Sampada Yojana (PMMSY) is the Centre’s main fisheries scheme, covering production, post-harvest infrastructure and the welfare of fishers.',
-    why: 'Fisheries and aquaculture are among the fastest-growing parts of the farm economy, supporting coastal and inland livelihoods and earning export income.',
+    names: ['Dhan-Dhaanya', 'DDKY', 'PMDDKY'],
+    what: 'The PM Dhan-Dhaanya Krishi Yojana brings existing schemes together in districts that have low farm productivity, low cropping intensity and little farm credit.',
+    why: 'Like the Aspirational Districts Programme, it directs effort to the places that lag most and tracks them against common indicators.',
     pointer:
-      'PMMSY has both central sector and centrally sponsored parts, and belongs to the Department of Fisheries, not the agriculture ministry.',
+      'The Dhan-Dhaanya scheme works by converging other schemes in chosen districts, and is not a cash transfer.',
   },
   {
-    names: ['Fisheries and Aquaculture Infrastructure Development Fund', 'FIDF'],
-    what: 'The Fisheries and Aquaculture Infrastructure Development Fund (FIDF) offers concessional loans for fishing harbours, landing centres, cold chains and similar facilities.',
-    why: 'Fish spoils quickly, so better landing and storage facilities cut losses after the catch and raise the prices that fishers receive.',
-    pointer: 'FIDF works through concessional loans, whereas PMMSY gives subsidies.',
+    names: ['Namo Drone Didi', 'Drone Didi'],
+    what: 'Namo Drone Didi is a central scheme that gives women’s self-help groups subsidised drones and training, so that they can spray fertiliser and pesticide for farmers.',
+    why: 'Spraying by drone saves labour and chemicals, and renting out the service gives rural women a skilled source of income.',
+    pointer: 'Drones under the scheme go to self-help groups, not to individual farmers.',
   },
   {
-    names: ['Rashtriya Gokul Mission'],
-    what: 'The Rashtriya Gokul Mission works to conserve indigenous breeds of cattle and buffalo and to improve their genetics through modern breeding.',
-    why: 'India is the largest producer of milk but its yield per animal is low, so better breeds directly raise small dairy farmers’ incomes.',
+    names: ['Kisan Maandhan', 'Kisan Maan Dhan', 'PM-KMY', 'PMKMY'],
+    what: 'The Pradhan Mantri Kisan Maandhan Yojana is a voluntary pension scheme for small and marginal farmers, in which the Centre matches what the farmer pays in.',
+    why: 'Small farmers have little saved when they can no longer work, so an assured pension gives them some security in old age.',
     pointer:
-      'The Rashtriya Gokul Mission is for cattle and buffaloes, while sheep, goats, pigs and poultry come under the National Livestock Mission.',
+      'Kisan Maandhan is a contributory pension, whereas PM-KISAN is income support that needs no contribution.',
   },
   {
-    names: ['National Livestock Mission'],
-    what: 'The National Livestock Mission supports enterprise and breed improvement in poultry, sheep, goats and pigs, along with feed and fodder development.',
-    why: 'Livestock gives landless and small farmers a regular income and a cushion against crop failure, while shortage of fodder limits its growth.',
+    names: ['Market Intervention Scheme'],
+    what: 'The Market Intervention Scheme supports the price of perishable farm produce, such as fruit and vegetables, when a glut pushes it well below normal.',
+    why: 'Perishable crops have no minimum support price and cannot be held back, so growers would otherwise be forced into distress sales.',
     pointer:
-      'The National Livestock Mission covers poultry, sheep, goats, pigs and fodder, while cattle breeding comes under the Rashtriya Gokul Mission.',
+      'The Market Intervention Scheme starts only at a State’s request, and the State shares the loss.',
+  },
+  {
+    names: ['Per Drop More Crop', 'micro irrigation', 'drip irrigation'],
+    what: 'Micro irrigation delivers water to crops through drips and sprinklers, and the Centre subsidises it under Per Drop More Crop.',
+    why: 'Farming takes most of India’s fresh water, and watering the roots instead of flooding the field saves water, power and fertiliser.',
+    pointer:
+      'Per Drop More Crop now runs under the Rashtriya Krishi Vikas Yojana, and the Micro Irrigation Fund is with NABARD.',
   },
   {
     names: [
-      'National Dairy Development Board',
-      'NDDB',
-      'National Programme for Dairy Development',
-      'dairy cooperative',
+      'climate resilient agriculture',
+      'NICRA',
+      'sustainable agriculture',
+      'sustainable agricultural',
     ],
-    what: 'Dairy co-operatives collect, process and market their members’ milk, with support from the National Dairy Development Board, the statutory body that led Operation Flood.',
-    why: 'Dairy co-operatives give small producers, many of them women, an assured buyer and a large share of what the consumer pays.',
-    pointer: 'NDDB is a statutory body based at Anand, and is the one that ran Operation Flood.',
-  },
-  {
-    names: ['Agricultural and Processed Food Products Export Development Authority', 'APEDA'],
-    what: 'APEDA is the statutory authority under the commerce ministry that promotes exports of farm and processed food products, such as rice, fruit and meat.',
-    why: 'APEDA helps producers to meet importing countries’ quality standards, which opens higher-paying markets to Indian farmers.',
+    what: 'Climate-resilient and sustainable farming uses hardy varieties, careful use of water and soil, and a mix of crops and animals to keep yields steady.',
+    why: 'About half of India’s farmland depends on rain, so heat, drought and floods fall directly on small farmers’ incomes.',
     pointer:
-      'APEDA is a statutory body under the commerce ministry, not the agriculture ministry, and marine products have their own authority.',
-  },
-  {
-    names: ['Kisan Sampada Yojana', 'PM Kisan Sampada'],
-    what: 'The Pradhan Mantri Kisan Sampada Yojana is the Centre’s umbrella scheme for food processing infrastructure, such as cold chains and agro-processing clusters.',
-    why: 'Processing more of the harvest reduces wastage, adds value to farm produce and creates rural jobs outside farming.',
-    pointer:
-      'Kisan Sampada Yojana belongs to the food processing ministry, and shares the short form PMKSY with the irrigation scheme.',
-  },
-  {
-    names: ['Formalisation of Micro Food Processing Enterprises', 'PMFME'],
-    what: 'The PM Formalisation of Micro Food Processing Enterprises (PMFME) scheme gives very small food businesses credit-linked subsidies, training and help with branding.',
-    why: 'Most food processing units are tiny and informal, so formalising them improves their access to credit, food safety standards and wider markets.',
-    pointer:
-      'PMFME is centrally sponsored, gives a credit-linked subsidy and follows the One District One Product approach.',
+      'NICRA is a research project of ICAR, whereas the sustainable agriculture mission is part of the national climate plan.',
   },
   {
     names: [
-      'National Food Security Act',
-      'NFSA',
-      'Public Distribution System',
-      'Garib Kalyan Anna Yojana',
-      'PMGKAY',
+      'Crop Estimation Survey',
+      'crop cutting experiment',
+      'crop monitoring',
+      'DGCES',
+      'foodgrain production',
     ],
-    ambiguousNames: ['PDS'],
-    what: 'The National Food Security Act gives eligible households a legal right to foodgrains through the fair price shops of the public distribution system.',
-    why: 'The National Food Security Act turned food support from welfare into an entitlement, and it drives both grain procurement and the food subsidy bill.',
+    what: 'India estimates each harvest by multiplying the area sown by the yield found in sample crop cutting experiments, now aided by satellites and mobile apps.',
+    why: 'Decisions on procurement, exports and insurance claims rest on these estimates, so errors and delays are costly to farmers and consumers.',
     pointer:
-      'Under the food security law, priority households get grain per person, while Antyodaya households get it per family.',
+      'Advance estimates of crop output come from the agriculture ministry, and are revised several times before the final figure.',
   },
   {
-    names: ['kharif', 'rabi crop', 'rabi season'],
+    names: ['agricultural credit', 'farm credit', 'crop loan', 'agriculture credit'],
+    sector: true,
+    what: 'Formal farm credit comes from commercial banks, Regional Rural Banks and co-operatives, backed by priority sector targets, interest subvention and NABARD’s refinance.',
+    why: 'Farmers spend months before they earn, so those whom banks miss, such as tenants, must turn to costly moneylenders.',
+    pointer:
+      'Crop loans meet a season’s costs, whereas term loans pay for assets such as pumps and tractors.',
+  },
+  {
+    names: ['fertiliser', 'urea', 'DAP', 'P and K'],
+    sector: true,
+    what: 'The Centre fixes the retail price of urea, and pays a subsidy by nutrient content on phosphatic and potassic fertilisers.',
+    why: 'India imports nearly all its potash and much of its phosphate, so world prices feed straight into one of the Budget’s largest subsidies.',
+    pointer:
+      'The fertiliser subsidy is paid to companies after each sale, not into farmers’ accounts.',
+  },
+  {
+    names: [
+      'precision agriculture',
+      'precision farming',
+      'agriculture technology',
+      'agricultural technology',
+      'agritech',
+      'smart farming',
+    ],
+    sector: true,
+    what: 'Precision farming uses sensors, satellites, drones and data to give each part of a field only the water, fertiliser and pesticide that it needs.',
+    why: 'Better targeting raises yields and cuts waste, but India’s small farms can afford the tools mainly as shared or rented services.',
+    pointer:
+      'Precision farming aims at the efficient use of inputs, and unlike organic farming it does not rule out chemicals.',
+  },
+  {
+    names: ['agriculture', 'agricultural', 'agri', 'farmer', 'farming', 'farm', 'crop'],
+    sector: true,
     generic: true,
-    what: 'Kharif crops, such as rice and cotton, are sown with the monsoon, while rabi crops, such as wheat and gram, are sown as winter begins.',
-    why: 'The area sown in each season is an early sign of the harvest, and so of rural incomes and food prices.',
+    what: 'Agriculture is a State subject, so the Centre acts mainly by funding schemes, setting support prices and backing research.',
+    why: 'Farming employs a far larger share of India’s workers than it contributes to output, so its yields and prices shape rural incomes and food inflation.',
     pointer:
-      'Paddy, cotton and soybean are mainly kharif crops, while wheat, gram and mustard are rabi crops.',
+      'A marginal farmer holds under one hectare and a small farmer between one and two, and together they work most holdings.',
   },
 ];

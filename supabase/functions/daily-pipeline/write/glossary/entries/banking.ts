@@ -2,70 +2,15 @@ import type { GlossaryEntry } from '../entry.ts';
 
 export const BANKING: GlossaryEntry[] = [
   {
-    names: ['Reserve Bank of India', 'RBI'],
-    generic: true,
-    issuer: true,
-    what: 'The Reserve Bank of India (RBI) is the central bank, which issues currency, conducts monetary policy and regulates banks, non-bank lenders and payment systems.',
-    why: 'The RBI’s directions bind the lenders it regulates, so they shape the cost of credit and the safety of deposits.',
-  },
-  {
-    names: ['Monetary Policy Committee'],
-    ambiguousNames: ['MPC'],
-    context: /repo\s+rate|monetary\s+policy/i,
-    what: 'The Monetary Policy Committee (MPC) is the statutory body, chaired by the RBI Governor, that sets the policy repo rate to meet the inflation target.',
-    why: 'The MPC’s decisions pass through to loan and deposit rates, and show how it weighs price stability against growth.',
-    pointer:
-      'The MPC has six members and the Governor holds a casting vote, but the inflation target is set by the Government in consultation with the RBI.',
-  },
-  {
-    names: ['repo rate'],
-    what: 'The repo rate is the interest rate at which the RBI lends short-term funds to banks against government securities.',
-    why: 'A higher repo rate makes borrowing dearer and cools inflation, while a lower one encourages credit, spending and investment in the economy.',
-    pointer:
-      'The repo rate sits inside a corridor, with the Standing Deposit Facility as its floor and the Marginal Standing Facility as its ceiling.',
-  },
-  {
-    names: [
-      'Liquidity Adjustment Facility',
-      'LAF',
-      'Standing Deposit Facility',
-      'Marginal Standing Facility',
-      'variable rate repo',
-      'variable rate reverse repo',
-    ],
-    what: 'The Liquidity Adjustment Facility (LAF) is the set of operations through which the RBI lends short-term funds to banks or absorbs their surplus cash.',
-    why: 'The Standing Deposit Facility rate is the floor and the Marginal Standing Facility rate the ceiling of the corridor that guides overnight interest rates.',
-    pointer:
-      'A repo adds liquidity and a reverse repo absorbs it, while the Standing Deposit Facility absorbs it without collateral.',
-  },
-  {
-    names: ['Cash Reserve Ratio'],
-    ambiguousNames: ['CRR'],
-    context: /\bRBI\b|Reserve\s+Bank/,
-    what: 'The Cash Reserve Ratio (CRR) is the share of its net demand and time liabilities that a bank must keep as a cash reserve with the RBI.',
-    why: 'CRR balances earn no interest and cannot be lent, so a cut or an exemption frees funds and lowers banks’ costs.',
-    pointer:
-      'The CRR is held with the RBI and earns no interest, whereas banks hold SLR assets themselves.',
-  },
-  {
-    names: ['Statutory Liquidity Ratio'],
-    ambiguousNames: ['SLR'],
-    context: /\bRBI\b|Reserve\s+Bank/,
-    what: 'The Statutory Liquidity Ratio (SLR) is the share of its net demand and time liabilities that a bank must hold in cash, gold or approved securities.',
-    why: 'The SLR keeps a cushion of liquid assets in banks and creates steady demand for government bonds.',
-    pointer:
-      'The SLR comes from the Banking Regulation Act, while the CRR of scheduled banks comes from the RBI Act.',
-  },
-  {
     names: ['Banking Regulation Act', 'BR Act'],
     generic: true,
     what: 'The Banking Regulation Act is the main law under which the RBI licenses, inspects and issues binding directions to banks.',
-    why: 'The Banking Regulation Act lets the RBI act in depositors’ interest, including by imposing penalties, restricting business or cancelling a licence.',
+    why: 'The Act lets the RBI step in to protect depositors, including by imposing penalties, restricting business or cancelling a licence.',
     pointer:
       'Banks are licensed under the Banking Regulation Act, but get scheduled status under the RBI Act.',
   },
   {
-    names: ['Non-Banking Financial Company', 'Non-Banking Financial Companies', 'NBFC'],
+    names: ['Non-Banking Financial Company', 'NBFC'],
     generic: true,
     what: 'A non-banking financial company (NBFC) lends or invests as its main business, but cannot accept demand deposits or issue cheques drawn on itself.',
     why: 'NBFCs reach borrowers whom banks often miss, and because they borrow heavily from banks and markets, their stress can spread.',
@@ -76,7 +21,7 @@ export const BANKING: GlossaryEntry[] = [
     names: ['Urban Cooperative Bank', 'UCB'],
     generic: true,
     what: 'Urban co-operative banks (UCBs) are member-owned banks in towns and cities, registered under co-operative law and licensed and supervised by the RBI.',
-    why: 'Urban co-operative banks serve small traders and households, and past failures have made their governance and capital a regulatory concern.',
+    why: 'The banks serve small traders and households, and past failures have made their governance and capital a regulatory concern.',
     pointer:
       'Urban cooperative banks are supervised by the RBI, whereas rural cooperative banks are inspected by NABARD.',
   },
@@ -86,7 +31,7 @@ export const BANKING: GlossaryEntry[] = [
     context: /NABARD|\bRBI\b|sponsor\s+bank/,
     generic: true,
     what: 'Regional Rural Banks (RRBs) are banks for rural areas, each owned jointly by the Centre, a sponsor bank and a State government.',
-    why: 'Regulated by the RBI and supervised by NABARD, Regional Rural Banks are a main source of formal credit for small farmers and artisans.',
+    why: 'Regulated by the RBI and supervised by NABARD, they are a main source of formal credit for small farmers and artisans.',
     pointer:
       'Regional Rural Banks are regulated by the RBI but supervised by NABARD, and the Centre, not the sponsor bank, holds the largest share.',
   },
@@ -94,7 +39,7 @@ export const BANKING: GlossaryEntry[] = [
     names: ['Small Finance Bank', 'SFB'],
     generic: true,
     what: 'Small finance banks are licensed by the RBI to take deposits and lend mainly to small businesses, small farmers and the unorganised sector.',
-    why: 'Small finance banks advance financial inclusion, since they must keep much of their lending in small loans and priority sectors.',
+    why: 'The banks advance financial inclusion, since they must keep much of their lending in small loans and priority sectors.',
     pointer:
       'Small finance banks can lend and have priority sector targets, whereas payments banks cannot lend.',
   },
@@ -109,50 +54,77 @@ export const BANKING: GlossaryEntry[] = [
     names: ['Local Area Bank'],
     generic: true,
     what: 'Local area banks are small private banks that the RBI has licensed to work in a few neighbouring districts.',
-    why: 'Local area banks were an early attempt to turn rural and semi-urban savings into local credit, and came before small finance banks.',
+    why: 'The banks were an early attempt to turn rural and semi-urban savings into local credit, and came before small finance banks.',
+    pointer: 'Local area banks are privately owned, unlike Regional Rural Banks.',
   },
   {
     names: ['All India Financial Institution', 'AIFI'],
     generic: true,
     what: 'All India Financial Institutions (AIFIs) are RBI-regulated development lenders such as NABARD, SIDBI, EXIM Bank, the National Housing Bank and NaBFID.',
-    why: 'All India Financial Institutions fill gaps left by banks, supplying long-term funds and refinance to agriculture, small industry, foreign trade, housing and infrastructure.',
+    why: 'The institutions fill gaps left by banks, supplying long-term funds and refinance to agriculture, small industry, foreign trade, housing and infrastructure.',
     pointer:
       'The all-India financial institutions are NABARD, SIDBI, EXIM Bank, the National Housing Bank and NaBFID.',
   },
   {
-    names: [
-      'non-performing asset',
-      'GNPA',
-      'Income Recognition, Asset Classification and Provisioning',
-    ],
-    ambiguousNames: ['NPA'],
-    context: /\b(?:bank|loan)/i,
-    what: 'A non-performing asset (NPA) is a loan whose interest or principal has stayed overdue beyond the period that the RBI allows.',
-    why: 'Lenders must set aside provisions against non-performing assets, which cuts their profit and capital and leaves less room for fresh lending.',
+    names: ['Asset Reconstruction Company'],
+    ambiguousNames: ['ARC'],
+    generic: true,
+    what: 'An asset reconstruction company (ARC) is an RBI-registered firm that buys bad loans from lenders, for cash or security receipts, and tries to recover them.',
+    why: 'Selling bad loans clears lenders’ balance sheets and leaves recovery to firms that specialise in it.',
     pointer:
-      'A term loan turns non-performing when overdue for more than ninety days; before that it is a special mention account.',
+      'Asset reconstruction companies register with the RBI under the SARFAESI Act, not under the insolvency code.',
+  },
+  {
+    names: ['Housing Finance Company', 'National Housing Bank'],
+    ambiguousNames: ['HFC'],
+    generic: true,
+    what: 'Housing finance companies are non-bank lenders that specialise in home loans, regulated by the RBI and supervised and refinanced by the National Housing Bank.',
+    why: 'The companies widen access to home ownership, but lending for long periods from shorter-term funds exposes them to liquidity risk.',
+    pointer:
+      'Housing finance companies are regulated by the RBI but supervised by the National Housing Bank.',
+  },
+  {
+    names: ['Credit Information Company', 'credit information reporting'],
+    ambiguousNames: ['CIC'],
+    generic: true,
+    what: 'Credit information companies are RBI-regulated bureaus that collect borrowers’ repayment records from lenders and turn them into credit reports and scores.',
+    why: 'Lenders rely on credit reports to approve and price loans, so late or wrong data can deny credit to a sound borrower.',
+    pointer:
+      'Credit information companies are regulated by the RBI, whereas credit rating agencies register with SEBI.',
+  },
+  {
+    names: ['Deposit Insurance and Credit Guarantee Corporation', 'DICGC', 'deposit insurance'],
+    what: 'The Deposit Insurance and Credit Guarantee Corporation (DICGC) is the RBI subsidiary that insures bank deposits up to a limit per depositor in each bank.',
+    why: 'Deposit insurance protects small savers when a bank fails and makes panic withdrawals less likely, with the premium paid by banks.',
+    pointer:
+      'Deposit insurance applies per depositor per bank, not per account, and the bank pays the premium.',
   },
   {
     names: [
-      'capital adequacy',
-      'CRAR',
-      'capital charge',
-      'Basel III',
-      'Capital to Risk Weighted Assets Ratio',
+      'Integrated Ombudsman Scheme',
+      'RBI Ombudsman',
+      'Banking Ombudsman',
+      'RB-IOS',
+      'Grievance Redress Mechanism in Banks',
     ],
-    what: 'Capital adequacy measures a lender’s own capital against its risk-weighted assets, under RBI rules that draw on the international Basel standards.',
-    why: 'Capital absorbs losses before depositors and other creditors bear them, so capital rules decide both how safe a lender is and how much it can lend.',
+    what: 'The RBI’s Integrated Ombudsman Scheme is a free forum for customers whose complaint of poor service a bank or other covered entity has not resolved.',
+    why: 'The RBI Ombudsman can award compensation, which gives small customers a remedy without the cost and delay of a court case.',
     pointer:
-      'Capital adequacy is measured against risk-weighted assets, not deposits, so a lower risk weight frees capital for lending.',
+      'A customer must complain to the lender before going to the RBI Ombudsman, who charges no fee.',
   },
   {
-    names: ['Priority Sector Lending'],
-    ambiguousNames: ['PSL'],
-    context: /priority\s+sector/i,
-    what: 'Priority sector lending is the RBI’s requirement that banks give a set share of their credit to sectors such as agriculture, small enterprises, education and housing.',
-    why: 'Priority sector targets steer credit to underserved borrowers, and banks that fall short must place money in funds kept with NABARD and similar institutions.',
+    names: ['Internal Ombudsman'],
+    what: 'An Internal Ombudsman is an independent senior official within a bank or other regulated entity who reviews complaints that it proposes to reject.',
+    why: 'Review by the Internal Ombudsman is meant to settle grievances fairly in-house, before a customer has to approach the RBI Ombudsman.',
     pointer:
-      'Priority sector targets differ by type of bank, and trading a priority sector certificate transfers neither the loan nor its risk.',
+      'An Internal Ombudsman reviews complaints that the firm means to reject, and customers do not approach that office directly as they do the RBI Ombudsman.',
+  },
+  {
+    names: ['Responsible Business Conduct', 'Fair Practices Code'],
+    what: 'The RBI’s rules on responsible business conduct govern how lenders treat their customers, from disclosing loan terms and charges to selling products and recovering dues.',
+    why: 'Conduct rules protect customers, who usually know less than their lender, while prudential rules protect the soundness of the lender itself.',
+    pointer:
+      'Conduct rules govern how a lender treats its customers, whereas prudential rules protect its own soundness.',
   },
   {
     names: ['Know Your Customer', 'Know Your Client'],
@@ -164,219 +136,6 @@ export const BANKING: GlossaryEntry[] = [
       'KYC duties flow from the Prevention of Money Laundering Act, and suspicious transactions are reported to the Financial Intelligence Unit, not the RBI.',
   },
   {
-    names: ['Foreign Exchange Management Act', 'Foreign Exchange Management', 'FEMA'],
-    what: 'The Foreign Exchange Management Act (FEMA) governs cross-border payments, borrowing and investment, and is administered by the RBI and enforced by the Enforcement Directorate.',
-    why: 'Under FEMA, current account transactions are generally free while capital account transactions are regulated, and breaches are mainly civil wrongs.',
-    pointer:
-      'Under FEMA, current account transactions are free unless restricted, while capital account transactions are allowed only as permitted.',
-  },
-  {
-    names: ['Unified Payments Interface', 'UPI'],
-    what: 'The Unified Payments Interface (UPI) is an instant, round-the-clock system for payments between bank accounts, run by the National Payments Corporation of India.',
-    why: 'UPI carries most of India’s retail digital payments by number and is the leading example of its digital public infrastructure.',
-    pointer:
-      'UPI is run by the National Payments Corporation of India, whereas the RBI itself runs NEFT and RTGS.',
-  },
-  {
-    names: ['Central Bank Digital Currency', 'CBDC', 'digital rupee'],
-    what: 'A central bank digital currency (CBDC) is legal tender in electronic form, and India’s version, the digital rupee, is issued by the RBI.',
-    why: 'Unlike a bank deposit, the digital rupee is a direct claim on the central bank, and it can be programmed for a set use.',
-    pointer:
-      'The digital rupee is legal tender and a liability of the RBI, whereas UPI is only a way of moving money.',
-  },
-  {
-    names: ['Deposit Insurance and Credit Guarantee Corporation', 'DICGC', 'deposit insurance'],
-    what: 'The Deposit Insurance and Credit Guarantee Corporation (DICGC) is the RBI subsidiary that insures bank deposits up to a limit per depositor in each bank.',
-    why: 'Deposit insurance protects small savers when a bank fails and makes panic withdrawals less likely, with the premium paid by banks.',
-    pointer:
-      'Deposit insurance applies per depositor per bank, not per account, and the bank pays the premium.',
-  },
-  {
-    names: ['SARFAESI Act', 'SARFAESI', 'Securitisation and Reconstruction of Financial Assets'],
-    what: 'The SARFAESI Act lets secured lenders take over and sell a defaulter’s charged assets without first going to court, though agricultural land is exempt.',
-    why: 'The SARFAESI Act is a main route for recovering bad loans and the legal basis of asset reconstruction companies.',
-    pointer:
-      'The SARFAESI Act lets secured lenders enforce security without a court, but it does not apply to agricultural land.',
-  },
-  {
-    names: ['Asset Reconstruction Company', 'Asset Reconstruction Companies'],
-    ambiguousNames: ['ARC'],
-    generic: true,
-    what: 'An asset reconstruction company (ARC) is an RBI-registered firm that buys bad loans from lenders, for cash or security receipts, and tries to recover them.',
-    why: 'Selling to asset reconstruction companies clears lenders’ balance sheets and leaves recovery to firms that specialise in it.',
-    pointer:
-      'Asset reconstruction companies register with the RBI under the SARFAESI Act, not under the insolvency code.',
-  },
-  {
-    names: ['Integrated Ombudsman Scheme', 'RBI Ombudsman', 'Banking Ombudsman', 'RB-IOS'],
-    what: 'The RBI’s Integrated Ombudsman Scheme is a free forum for customers whose complaint of poor service a bank or other covered entity has not resolved.',
-    why: 'The RBI Ombudsman can award compensation, which gives small customers a remedy without the cost and delay of a court case.',
-    pointer:
-      'A customer must complain to the lender before going to the RBI Ombudsman, who charges no fee.',
-  },
-  {
-    names: ['government securities', 'government security', 'G-Sec', 'Treasury Bill'],
-    what: 'Government securities are tradable debt of the Centre or the States, ranging from the Centre’s short-term Treasury Bills to long-term dated bonds.',
-    why: 'Government securities finance most of the fiscal deficit, and their yields are the benchmark for pricing other rupee debt.',
-    pointer:
-      'Only the Centre issues Treasury Bills, while States borrow through dated securities called State Development Loans.',
-  },
-  {
-    names: ['Foreign Currency Non-Resident', 'FCNR'],
-    what: 'An FCNR(B) account is a term deposit that a non-resident Indian holds with a bank in India in a foreign currency.',
-    why: 'FCNR(B) deposits spare the depositor the risk of a falling rupee, so easing their terms is a way to draw in foreign exchange.',
-    pointer:
-      'FCNR deposits are held in foreign currency, whereas NRE and NRO accounts are in rupees and leave the exchange risk with the depositor.',
-  },
-  {
-    names: ['External Commercial Borrowing'],
-    ambiguousNames: ['ECB'],
-    context: /\bFEMA\b|Foreign\s+Exchange\s+Management/,
-    what: 'External commercial borrowings (ECBs) are commercial loans and bonds that eligible Indian entities raise from lenders abroad under foreign exchange rules.',
-    why: 'External commercial borrowings widen access to funds, but add to external debt and can expose borrowers to a fall in the rupee.',
-    pointer:
-      'External commercial borrowings are debt in the capital account, and are governed by the RBI under FEMA, not by SEBI.',
-  },
-  {
-    names: [
-      'Credit Information Company',
-      'Credit Information Companies',
-      'credit information reporting',
-    ],
-    ambiguousNames: ['CIC'],
-    what: 'Credit information companies are RBI-regulated bureaus that collect borrowers’ repayment records from lenders and turn them into credit reports and scores.',
-    why: 'Lenders rely on credit reports to approve and price loans, so late or wrong data can deny credit to a sound borrower.',
-    pointer:
-      'Credit information companies are regulated by the RBI, whereas credit rating agencies register with SEBI.',
-  },
-  {
-    names: ['Housing Finance Company', 'Housing Finance Companies', 'National Housing Bank'],
-    ambiguousNames: ['HFC'],
-    generic: true,
-    what: 'Housing finance companies are non-bank lenders that specialise in home loans, regulated by the RBI and supervised and refinanced by the National Housing Bank.',
-    why: 'Housing finance companies widen access to home ownership, but lending for long periods from shorter-term funds exposes them to liquidity risk.',
-    pointer:
-      'Housing finance companies are regulated by the RBI but supervised by the National Housing Bank.',
-  },
-  {
-    names: ['Jan Dhan Yojana', 'PMJDY', 'Jan Dhan'],
-    what: 'The Pradhan Mantri Jan Dhan Yojana is the national financial inclusion mission, offering unbanked adults an account with no minimum balance and a RuPay card.',
-    why: 'Jan Dhan accounts, with Aadhaar and mobile phones, form the base on which welfare payments reach people directly.',
-    pointer:
-      'Jan Dhan accounts need no minimum balance, and their accident cover comes with the RuPay card.',
-  },
-  {
-    names: ['Lead Bank Scheme', 'State Level Bankers Committee', 'SLBC'],
-    what: 'The RBI’s Lead Bank Scheme makes one bank in each district responsible for coordinating credit planning among banks and government agencies.',
-    why: 'The Lead Bank Scheme’s district and State-level committees are where targets for priority sector credit and financial inclusion are set and reviewed.',
-    pointer:
-      'A lead bank is assigned to a district, while the State Level Bankers’ Committee coordinates a whole State.',
-  },
-  {
-    names: ['Responsible Business Conduct', 'Fair Practices Code'],
-    what: 'The RBI’s rules on responsible business conduct govern how lenders treat their customers, from disclosing loan terms and charges to selling products and recovering dues.',
-    why: 'Conduct rules protect customers, who usually know less than their lender, while prudential rules protect the soundness of the lender itself.',
-    pointer:
-      'Conduct rules govern how a lender treats its customers, whereas prudential rules protect its own soundness.',
-  },
-  {
-    names: ['Basic Savings Bank Deposit', 'BSBD', 'BSBDA'],
-    what: 'A Basic Savings Bank Deposit account is a savings account that needs no minimum balance and offers a set of basic services free of charge.',
-    why: 'Basic savings accounts remove the cost of staying banked for low-income customers, which makes them a main tool of financial inclusion.',
-    pointer:
-      'A basic savings account needs no minimum balance and is open to anyone, not only to the poor.',
-  },
-  {
-    names: ['Resolution of Stressed Assets', 'stressed asset'],
-    what: 'Resolution of stressed assets is the process by which lenders spot a borrower’s difficulty early and restructure, settle, sell or recover the loan.',
-    why: 'Prompt resolution preserves a loan’s value, while the RBI’s conditions are meant to stop lenders from using restructuring to hide bad loans.',
-    pointer:
-      'Resolution under the RBI’s rules is led by lenders outside court, whereas a company’s insolvency goes before the National Company Law Tribunal.',
-  },
-  {
-    names: ['Credit Risk Management'],
-    what: 'Credit risk is the chance that a borrower or counterparty will not pay, and managing it covers how loans are appraised, approved and monitored.',
-    why: 'Credit risk is the largest risk that most lenders carry, so the RBI requires board-approved policies and restricts lending to connected parties.',
-    pointer:
-      'Credit risk is the risk of default, as against market risk from prices and operational risk from failed processes.',
-  },
-  {
-    names: ['Concentration Risk', 'Large Exposures Framework', 'capital market exposure'],
-    what: 'Concentration risk is the danger that arises when too much of a lender’s exposure is to one borrower, business group or sector.',
-    why: 'The RBI caps large exposures in relation to a lender’s capital, so that a single default or market fall cannot bring it down.',
-    pointer:
-      'Large exposure limits are set against a lender’s capital, not its deposits, and differ for a single borrower and a group.',
-  },
-  {
-    names: ['Fraud Risk Management', 'Red Flagged Account'],
-    what: 'The RBI’s rules on fraud risk management tell lenders how to prevent, detect and report fraud, including through early warning signals.',
-    why: 'A fraud label cuts a borrower off from credit, so the Supreme Court requires notice and a chance to respond before an account is so classified.',
-    pointer:
-      'A lender must give a borrower notice and a chance to reply before it classifies an account as fraud.',
-  },
-  {
-    names: ['Presentation and Disclosures'],
-    what: 'The RBI’s directions on financial statements prescribe how a lender lays out its accounts and what it must disclose in the notes to them.',
-    why: 'Uniform disclosure lets depositors, investors and supervisors compare lenders’ capital, bad loans and risks, which supports market discipline.',
-  },
-  {
-    names: ['Operation of Investment Portfolio', 'Investment Fluctuation Reserve'],
-    what: 'The RBI’s investment portfolio rules decide how a lender classifies and values the bonds and other securities that it holds.',
-    why: 'Bond prices fall when interest rates rise, so valuation rules determine how quickly market losses show in a lender’s profit and capital.',
-    pointer:
-      'Securities held to maturity are not marked to market, unlike those available for sale or held for trading.',
-  },
-  {
-    names: ['Internal Ombudsman'],
-    what: 'An Internal Ombudsman is an independent senior official within a bank or other regulated entity who reviews complaints that it proposes to reject.',
-    why: 'Review by the Internal Ombudsman is meant to settle grievances fairly in-house, before a customer has to approach the RBI Ombudsman.',
-    pointer:
-      'An Internal Ombudsman reviews complaints that the firm means to reject, and customers do not approach that office directly as they do the RBI Ombudsman.',
-  },
-  {
-    names: ['statutory audit', 'statutory central auditor'],
-    what: 'A statutory audit is the yearly examination of an entity’s accounts that the law requires from an independent outside auditor.',
-    why: 'Depositors, investors and regulators rely on audited accounts, so rules on auditors’ eligibility, tenure and rotation aim to keep them independent.',
-    pointer:
-      'A statutory audit is done by an outside auditor because the law requires it, whereas internal and concurrent audits are a lender’s own controls.',
-  },
-  {
-    names: ['Internal Audit Function', 'concurrent audit', 'risk-based internal audit'],
-    what: 'Internal audit is a lender’s own independent check on its controls, and concurrent audit examines transactions at or near the time they occur.',
-    why: 'Internal audit is the last line of defence inside a lender, after its business units and its risk and compliance teams.',
-    pointer:
-      'Internal audit is the third line of defence, after the business itself and its risk and compliance functions.',
-  },
-  {
-    names: [
-      'Payment and Settlement Systems Act',
-      'Prepaid Payment Instrument',
-      'payment aggregator',
-      'payment system operator',
-    ],
-    ambiguousNames: ['payment system'],
-    generic: true,
-    what: 'The Payment and Settlement Systems Act empowers the RBI to authorise and oversee payment systems, such as card networks, wallets and fund transfers.',
-    why: 'Everyday commerce depends on payments being safe and final, so the RBI sets standards for operators on security, settlement and customer protection.',
-    pointer: 'Payment systems are authorised by the RBI; NPCI is an operator, not a regulator.',
-  },
-  {
-    names: ['Liberalised Remittance Scheme'],
-    ambiguousNames: ['LRS'],
-    context: /\bFEMA\b/,
-    what: 'The Liberalised Remittance Scheme (LRS) lets resident individuals send money abroad, up to a yearly limit, for purposes such as study, travel and investment.',
-    why: 'The Liberalised Remittance Scheme is a measured opening of the capital account, and is not available to companies, partnership firms or trusts.',
-    pointer:
-      'The Liberalised Remittance Scheme is for resident individuals, minors included, and not for companies, firms or trusts.',
-  },
-  {
-    names: ['Primary Dealer'],
-    what: 'Primary dealers are banks and standalone firms that the RBI authorises to underwrite auctions of government securities and make a market in them.',
-    why: 'Primary dealers help the government’s borrowing programme to go through and keep its bonds easy to buy and sell.',
-    pointer:
-      'Primary dealers underwrite auctions of government securities, and are authorised by the RBI, not SEBI.',
-  },
-  {
     names: ['Interest Rate on Deposits'],
     what: 'The RBI’s directions on deposit rates leave banks largely free to set their own rates, provided that these are transparent and the same for similar depositors.',
     why: 'Deposit rates decide savers’ returns and banks’ cost of funds, and the RBI adjusts its ceilings on non-resident deposits to influence foreign inflows.',
@@ -384,22 +143,159 @@ export const BANKING: GlossaryEntry[] = [
       'Banks set their own deposit rates within the RBI’s rules, whereas the Government sets small savings rates.',
   },
   {
-    names: ['Prudential Norms on Declaration of Dividend'],
-    what: 'The RBI’s dividend norms set the conditions that a lender must meet before paying a dividend, and limit the share of profit that it may pay out.',
-    why: 'Profit that a lender retains adds to its capital, so limits on dividends stop weak lenders from rewarding owners at the cost of safety.',
+    names: ['Core Investment Company'],
+    generic: true,
+    what: 'A core investment company is a non-bank financial company that holds nearly all its assets as shares in, and loans to, firms of its own group.',
+    why: 'Borrowing through layers of holding companies can hide a group’s true debt, so the RBI regulates the large ones that use public funds.',
+    pointer:
+      'A core investment company holds its group’s shares for control, and may not trade in them.',
   },
   {
-    names: ['Vostro account'],
-    what: 'A Vostro account is one that a bank in India keeps in rupees for a bank abroad, and a special form of it is used to settle foreign trade.',
-    why: 'Settling trade through Vostro accounts reduces the need for dollars and widens the international use of the rupee.',
+    names: ['Mortgage Guarantee Company'],
+    generic: true,
+    what: 'A mortgage guarantee company is an RBI-registered firm that, for a fee, promises to repay a lender if a home loan borrower defaults.',
+    why: 'By taking on part of the risk, the guarantee lets lenders serve home buyers who have smaller down payments or informal incomes.',
     pointer:
-      'A Vostro account is a foreign bank’s account with an Indian bank, whereas a Nostro account is an Indian bank’s account abroad.',
+      'A mortgage guarantee protects the lender, and does not release the borrower from the debt.',
   },
   {
-    names: ['credit derivative', 'Credit Default Swap'],
-    what: 'A credit derivative is a contract that moves the risk of a borrower’s default from one party to another without a sale of the bond or loan itself.',
-    why: 'Credit derivatives let investors hedge corporate bonds, which helps lower-rated firms to raise money.',
+    names: ['Scale Based Regulation', 'Upper Layer'],
+    what: 'Scale based regulation is the RBI’s framework that sorts non-bank financial companies into base, middle, upper and top layers by their size, activity and risk.',
+    why: 'Rules tighten with each layer, so that firms whose failure could shake the system face bank-like standards while small ones carry a lighter load.',
     pointer:
-      'In a credit default swap the protection buyer pays the premium, and the seller pays only after a credit event.',
+      'The top layer is meant to stay empty, and deposit-taking NBFCs are never in the base layer.',
+  },
+  {
+    names: ['NUCFDC', 'National Urban Cooperative Finance and Development Corporation'],
+    what: 'The National Urban Co-operative Finance and Development Corporation (NUCFDC) is the umbrella organisation that gives urban co-operative banks shared technology, funding and other services.',
+    why: 'Most such banks are too small to afford modern systems alone, so pooling helps them to compete and to meet the RBI’s standards.',
+    pointer:
+      'NUCFDC is registered with the RBI as a non-bank financial company, and does not license cooperative banks.',
+  },
+  {
+    names: ['Branch Authorisation', 'banking outlet'],
+    what: 'The RBI’s branch authorisation rules say when a lender may open, shift or close branches and other outlets, and when it needs approval first.',
+    why: 'Left alone, lenders would crowd into cities, so the rules tie the freedom to expand to financial soundness and to service in unbanked areas.',
+    pointer:
+      'A banking outlet need not be a branch, since a fixed point run by a business correspondent can also count.',
+  },
+  {
+    names: ['Voluntary Amalgamation'],
+    what: 'A voluntary amalgamation is a merger that two lenders agree on themselves, and that needs the approval of their boards, their shareholders and the RBI.',
+    why: 'A merger can rescue a weak lender or build scale, so the RBI checks that depositors are protected and that the combined firm is sound.',
+    pointer:
+      'The RBI sanctions a voluntary merger of two banking companies, whereas a compulsory one needs a scheme that the Centre sanctions.',
+  },
+  {
+    names: ['Holding of Shares or Voting Rights', 'major shareholding'],
+    what: 'Anyone who wants a major shareholding in a bank needs the RBI’s prior approval, and must remain a fit and proper person afterwards.',
+    why: 'Banks lend mostly depositors’ money, so spreading their ownership guards against an owner steering loans to its own businesses.',
+    pointer:
+      'The cap on a shareholder’s voting rights in a bank is separate from the cap on the shares that it may hold.',
+  },
+  {
+    names: ['Wholly Owned Subsidiaries by Foreign Banks', 'foreign bank'],
+    what: 'A foreign bank may work in India either through branches of its parent or through a wholly owned subsidiary that is incorporated here.',
+    why: 'A subsidiary has its own capital and board, which shields Indian depositors from trouble abroad, so the RBI gives it more freedom to expand.',
+    pointer:
+      'A foreign bank’s branch is legally part of its parent, whereas its subsidiary is a separate Indian company.',
+  },
+  {
+    names: ['Universal Bank', 'on tap licensing'],
+    what: 'A universal bank is a full-service commercial bank, free to take deposits from and lend to all kinds of customers under a licence from the RBI.',
+    why: 'Licensing decides who may hold the public’s savings, so the RBI tests promoters’ record, capital and other business interests.',
+    pointer:
+      'On-tap licensing means that applications may be made at any time, and not that a licence is automatic.',
+  },
+  {
+    names: ['Undertaking of Financial Services'],
+    what: 'The RBI’s rules on undertaking financial services say which businesses beyond lending, such as insurance, funds and broking, a lender may enter, and in what form.',
+    why: 'Keeping riskier activities in separate entities, and capping investment in them, stops their losses from falling on depositors and creditors.',
+    pointer:
+      'A bank that sells insurance as an agent earns a fee and bears none of the insurance risk.',
+  },
+  {
+    names: [
+      'Digital Banking Channels',
+      'internet banking',
+      'mobile banking',
+      'Digital Banking Unit',
+    ],
+    what: 'Digital banking channels are the websites, mobile apps and other electronic means through which customers view their accounts and make transactions.',
+    why: 'Digital channels cut costs and widen reach but open new routes for fraud, so the RBI requires sound systems and the customer’s explicit consent.',
+    pointer:
+      'A view-only facility shows balances and statements, whereas a transactional one moves money and has stricter conditions.',
+  },
+  {
+    names: ['digital lending', 'Default Loss Guarantee', 'loan app', 'lending app'],
+    what: 'Digital lending is credit that is applied for, approved and repaid through apps and websites, often with a technology firm acting for a regulated lender.',
+    why: 'Hidden charges, misuse of data and harsh recovery led the RBI to hold the lender answerable for whatever its partners do.',
+    pointer:
+      'A digital loan must move directly between the lender’s and the borrower’s accounts, and not through the app’s.',
+  },
+  {
+    names: [
+      'Depositor Education and Awareness',
+      'unclaimed deposit',
+      'inoperative account',
+      'UDGAM',
+    ],
+    what: 'Bank deposits that stay unclaimed for ten years are moved to the RBI’s Depositor Education and Awareness Fund, and can be traced through its UDGAM portal.',
+    why: 'Dormant accounts invite fraud and often belong to heirs who do not know of them, so banks must try to find the owners.',
+    pointer:
+      'A depositor can still claim the money from the bank after it has been moved to the RBI’s fund.',
+  },
+  {
+    names: ['Agency Bank', 'agency commission'],
+    what: 'Agency banks are the banks that the RBI appoints to collect taxes, pay pensions and do other government business on its behalf, in return for a commission.',
+    why: 'The RBI is banker to governments but has few offices, so it relies on these banks’ branches to reach the public.',
+    pointer: 'The RBI is the Centre’s banker by law, and a State’s banker by agreement.',
+  },
+  {
+    names: ['Regulatory Sandbox'],
+    what: 'A regulatory sandbox lets firms test a new financial product on a limited set of real customers, for a limited time, under the regulator’s watch.',
+    why: 'The regulator learns the risks from evidence before it writes rules, and innovators learn whether a product works before a costly launch.',
+    pointer:
+      'A sandbox may relax some rules, but not those on customer data, security and money laundering.',
+  },
+  {
+    names: ['Public Sector Bank', 'PSB'],
+    generic: true,
+    what: 'Public sector banks are commercial banks in which the Central Government holds a majority of the shares, such as the State Bank of India and the nationalised banks.',
+    why: 'State-owned banks hold over half of India’s deposits and carry most welfare schemes, so their health affects both credit and the Budget.',
+    pointer:
+      'Public sector banks are set up under their own Acts, not the Companies Act, though the RBI regulates them.',
+  },
+  {
+    names: ['bank governance'],
+    ambiguousNames: ['governance', 'board of directors'],
+    context: /Reserve Bank of India \(.{0,60}Governance\)/,
+    what: 'The RBI’s governance rules set out who may sit on a lender’s board, how long directors and chief executives may serve, and what the board must oversee.',
+    why: 'Lenders work mostly with other people’s money, and most failures begin with a weak board or one that insiders control.',
+    pointer:
+      'The chair leads a bank’s board while the managing director runs its business, and the RBI keeps the two roles apart.',
+  },
+  {
+    names: ['direct selling agent', 'mis-selling', 'third-party product'],
+    what: 'Lenders sell their own products through outside agents, and also sell other firms’ insurance and investments to their customers for a commission.',
+    why: 'Commissions tempt sellers to push products that do not suit the buyer, so the RBI holds the lender answerable for consent, suitability and its agents’ conduct.',
+    pointer:
+      'A lender remains responsible for an activity that it has outsourced, including what its agents say and do.',
+  },
+  {
+    names: ['recovery agent', 'recovery agency', 'recovery of loans'],
+    what: 'Recovery agents are outside firms and individuals whom a lender engages to collect overdue loans, under a code of conduct that the RBI lays down.',
+    why: 'A lender may pursue its dues but may not harass or shame the borrower, and it answers for what its agents do.',
+    pointer:
+      'A default gives the lender legal remedies, but no right to use force or to invade the borrower’s privacy.',
+  },
+  {
+    names: ['bank', 'banking', 'lender', 'loan', 'credit', 'depositor', 'borrower'],
+    sector: true,
+    generic: true,
+    what: 'Banks take deposits from the public and lend them on, under licence from the RBI, and are the main source of finance for Indian households and firms.',
+    why: 'Sound lenders turn savings into investment, while weak ones choke credit and may need public money to rescue them.',
+    pointer:
+      'Banking is a Union subject, and a scheduled bank is one listed in the Second Schedule of the RBI Act.',
   },
 ];

@@ -107,6 +107,8 @@ export const CONSTITUTION: GlossaryEntry[] = [
       'Union List',
       'Concurrent List',
       'legislative competence',
+      'List II',
+      'List III',
     ],
     ambiguousNames: ['Seventh Schedule'],
     generic: true,
@@ -122,26 +124,6 @@ export const CONSTITUTION: GlossaryEntry[] = [
     why: 'A Constitution Bench’s ruling binds all smaller benches and every other court, and only a larger bench can overrule it.',
     pointer:
       'A Constitution Bench needs at least five judges, and its ruling binds every smaller bench.',
-  },
-  {
-    names: [
-      'Election Commission of India',
-      'Representation of the People Act',
-      'Representation of People Act',
-      'Electronic Voting Machine',
-    ],
-    ambiguousNames: ['ECI'],
-    what: 'The Election Commission of India is the constitutional body that conducts elections to Parliament and State legislatures, under the Representation of the People Acts.',
-    why: 'Free and fair elections are part of the Constitution’s basic structure, so courts closely examine anything that affects voters’ choice or information.',
-    pointer:
-      'The Election Commission does not conduct panchayat or municipal polls, which belong to State Election Commissions.',
-  },
-  {
-    names: ['parliamentary privilege', 'legislative privilege', 'breach of privilege'],
-    what: 'Parliamentary privileges are the rights and immunities, such as freedom of speech in the House, that legislatures and their members hold under the Constitution.',
-    why: 'Privileges exist so that a House can work without fear or obstruction, and courts can examine whether a claimed privilege serves that purpose.',
-    pointer:
-      'Legislators’ immunity covers what they say and how they vote in the House, but Sita Soren held that it does not cover bribery.',
   },
   {
     names: ['natural justice'],
@@ -166,15 +148,6 @@ export const CONSTITUTION: GlossaryEntry[] = [
       'Proportionality asks whether a milder measure would have served, which is a closer review than Wednesbury unreasonableness.',
   },
   {
-    names: ['Comptroller and Auditor General'],
-    ambiguousNames: ['CAG'],
-    generic: true,
-    what: 'The Comptroller and Auditor General (CAG) is the independent constitutional authority that audits the accounts of the Union and the States.',
-    why: 'The CAG’s reports go to the legislature and its Public Accounts Committee, and are a main means of holding governments to account for spending.',
-    pointer:
-      'The CAG is a constitutional authority who audits both the Union and the States, and is removed like a Supreme Court judge.',
-  },
-  {
     names: ['Preamble to the Constitution', 'Preamble of the Constitution'],
     ambiguousNames: ['Preamble'],
     context: /\bsecular/i,
@@ -197,27 +170,111 @@ export const CONSTITUTION: GlossaryEntry[] = [
     pointer: 'Habeas corpus lies against private persons as well as the State.',
   },
   {
-    names: ['Supreme Court Collegium', 'appointment of judges'],
-    ambiguousNames: ['collegium'],
-    context: /judges/i,
-    what: 'Judges of the Supreme Court and the High Courts are appointed by the President on the recommendation of a collegium of senior judges.',
-    why: 'The collegium arose from Supreme Court rulings to protect judicial independence, and is debated for its record on transparency, diversity and vacancies.',
-    pointer:
-      'The collegium comes from the Judges Cases, and is mentioned neither in the Constitution nor in a statute.',
-  },
-  {
-    names: ['Parliamentary Standing Committee'],
-    generic: true,
-    what: 'Department-related standing committees are panels of members from both Houses of Parliament that examine ministries’ budgets, Bills and policies.',
-    why: 'Standing committees allow closer and less partisan scrutiny than debate in the House, though their recommendations do not bind the government.',
-    pointer:
-      'A standing committee’s recommendations are advisory, and referring a Bill to one is not compulsory.',
-  },
-  {
     names: ['legitimate expectation'],
     what: 'Legitimate expectation is the principle that a public authority should honour its promises and settled practice unless an overriding public interest requires a change.',
     why: 'Courts use legitimate expectation to test sudden changes of policy for fairness, as part of the rule against arbitrariness.',
     pointer:
       'A legitimate expectation is a ground for judicial review, and not an enforceable right in itself.',
+  },
+  {
+    names: [
+      'Citizenship Act',
+      'Foreigners Tribunal',
+      'Citizenship Amendment Act',
+      'Foreigners Act',
+    ],
+    what: 'The Citizenship Act lays down how Indian citizenship is gained, by birth, descent, registration, naturalisation or incorporation of territory, and how it is lost.',
+    why: 'Citizenship decides who may vote and claim certain fundamental rights, and Parliament alone has the power to make law on it.',
+    pointer:
+      'Citizenship is a Union subject, and an Overseas Citizen of India card does not confer dual citizenship.',
+  },
+  {
+    names: [
+      'freedom of speech',
+      'free speech',
+      'freedom of expression',
+      'sedition',
+      'hate speech',
+      'right to dissent',
+    ],
+    what: 'The Constitution guarantees citizens the freedom of speech and expression, which includes criticism of the government and may be restricted only by law on listed grounds.',
+    why: 'Democracy depends on open dissent, so courts judge words by their effect on a reasonable person and not on the most sensitive.',
+    pointer:
+      'Public order is a listed ground for restricting speech, whereas public interest is not.',
+  },
+  {
+    names: ['right to privacy'],
+    what: 'Privacy is a fundamental right, which the Supreme Court in the Puttaswamy case found in the guarantee of life and personal liberty.',
+    why: 'The State may intrude on it only under a law, for a legitimate aim and by means that are proportionate to that aim.',
+    pointer:
+      'Privacy is not named in the Constitution, and like other fundamental rights it is not absolute.',
+  },
+  {
+    names: ['freedom of religion', 'essential religious practice', 'secularism', 'Madarsa'],
+    what: 'The Constitution lets every person profess, practise and propagate a religion, subject to public order, morality and health, and requires the State to treat all faiths equally.',
+    why: 'The State may still regulate the secular side of religious bodies, such as their property and standards of education.',
+    pointer:
+      'Secularism is part of the basic structure, and the right to propagate a religion does not include a right to convert another person.',
+  },
+  {
+    names: [
+      'sub-classification',
+      'sub-classify',
+      'creamy layer',
+      'reservation in promotion',
+      'Economically Weaker Sections',
+    ],
+    ambiguousNames: ['reservation'],
+    context: /backward\s+class|Scheduled\s+Castes/i,
+    what: 'Reservation sets aside seats and public posts for disadvantaged groups, under provisions that the Supreme Court treats as a part of equality and not an exception to it.',
+    why: 'The lasting disputes are over who within a group should benefit, and what evidence the State needs.',
+    pointer:
+      'Indra Sawhney excluded the creamy layer of backward classes, and Davinder Singh allowed States to sub-classify Scheduled Castes.',
+  },
+  {
+    names: [
+      'right to property',
+      'land acquisition',
+      'Article 300A',
+      'material resources of the community',
+    ],
+    what: 'The right to property is no longer a fundamental right, but the Constitution still forbids taking a person’s property except by authority of law.',
+    why: 'Courts therefore require a public purpose, a fair procedure and, as a rule, compensation when the State takes private land.',
+    pointer:
+      'Property is a constitutional right but not a fundamental one, so its remedy lies in the High Court.',
+  },
+  {
+    names: ['Lieutenant Governor', 'National Capital Territory'],
+    what: 'Delhi is a Union Territory with an elected Assembly, whose Lieutenant Governor acts on ministers’ advice except where the Constitution or a law gives the office its own discretion.',
+    why: 'Power is thus divided between an elected government and the Centre’s appointee, which has led to repeated litigation.',
+    pointer: 'Public order, police and land lie outside the powers of the Delhi Assembly.',
+  },
+  {
+    names: ['assent to Bills', 'Governor assent', 'President Rule', 'Article 356', 'Article 200'],
+    what: 'A Governor is appointed by the President and acts on the advice of the State’s ministers, except in the few matters that the Constitution leaves to discretion.',
+    why: 'Decisions on assent to Bills and on central rule can override an elected legislature, so they are central to disputes over federalism.',
+    pointer: 'Bommai held that a proclamation of President’s Rule is open to judicial review.',
+  },
+  {
+    names: ['Uniform Civil Code'],
+    what: 'A uniform civil code would apply one law of marriage, divorce, inheritance and adoption to all citizens, in place of the personal laws of each religion.',
+    why: 'The idea sets equality, especially for women, against religious freedom and the diversity of custom.',
+    pointer:
+      'A uniform civil code is a Directive Principle, and States can legislate on it because family law is a concurrent subject.',
+  },
+  {
+    names: [
+      'constitutional validity',
+      'unconstitutional',
+      'fundamental right',
+      'judicial review',
+      'Constitution',
+    ],
+    sector: true,
+    generic: true,
+    what: 'The Constitution is India’s supreme law, and the Supreme Court and the High Courts may strike down any law or official act that conflicts with it.',
+    why: 'Judicial review protects rights and the federal balance, but courts test only legality and leave the wisdom of a policy to the government.',
+    pointer:
+      'A law is presumed to be constitutional, so the burden lies first on the person who challenges it.',
   },
 ];

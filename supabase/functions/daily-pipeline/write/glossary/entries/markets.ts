@@ -7,9 +7,11 @@ export const MARKETS: GlossaryEntry[] = [
     issuer: true,
     what: 'The Securities and Exchange Board of India (SEBI) is the statutory body charged with protecting investors and with developing and regulating the securities market.',
     why: 'SEBI makes regulations, investigates breaches and passes orders, and its circulars bind exchanges, intermediaries and listed companies.',
+    pointer:
+      'SEBI is a statutory body, and appeals from its orders go to the Securities Appellate Tribunal.',
   },
   {
-    names: ['mutual fund', 'Asset Management Company', 'Asset Management Companies', 'AMFI'],
+    names: ['mutual fund', 'Asset Management Company', 'AMFI'],
     ambiguousNames: ['AMC'],
     what: 'A mutual fund is a SEBI-registered trust that pools investors’ money and has an asset management company invest it in securities.',
     why: 'Mutual funds are a main route for household savings into the markets, so rules on their costs, risks and disclosures affect small investors directly.',
@@ -85,87 +87,8 @@ export const MARKETS: GlossaryEntry[] = [
       'An InvIT has a sponsor, a trustee, an investment manager and a project manager, whose roles are easily swapped.',
   },
   {
-    names: ['Market Infrastructure Institution', 'clearing corporation'],
-    ambiguousNames: ['MII'],
-    context: /\bSEBI\b/,
-    generic: true,
-    what: 'Market infrastructure institutions are the stock exchanges, clearing corporations and depositories through which securities are traded, settled and held.',
-    why: 'Market infrastructure institutions act as first-line regulators, and a failure at any of them can halt the market, so SEBI closely oversees their governance.',
-    pointer:
-      'Stock exchanges, clearing corporations and depositories are market infrastructure institutions, while brokers are only intermediaries.',
-  },
-  {
-    names: ['Depositories Act', 'depository participant', 'demat', 'dematerialisation', 'CDSL'],
-    generic: true,
-    what: 'A depository holds investors’ securities in electronic, or dematerialised, form and serves investors through agents called depository participants.',
-    why: 'Holding securities in demat accounts removes the risks of forged, lost or stolen paper certificates and makes quick settlement of trades possible.',
-    pointer:
-      'A depository is the registered owner of demat securities, while the investor remains their beneficial owner.',
-  },
-  {
-    names: ['stock broker', 'trading member'],
-    generic: true,
-    what: 'A stock broker is a SEBI-registered member of a stock exchange who buys and sells securities on behalf of clients.',
-    why: 'Stock brokers handle their clients’ money and securities, so the rules for them centre on preventing misuse and keeping trading systems reliable.',
-    pointer:
-      'A trading member executes trades and a clearing member settles them, and one broker may be both.',
-  },
-  {
-    names: ['Investment Adviser', 'Investment Advisor', 'IAASB'],
-    what: 'An investment adviser is a person or firm registered with SEBI to give clients personal advice on investments for a fee.',
-    why: 'Investment advisers must act in the client’s interest and match advice to the client’s risk profile, which sets them apart from commission-earning distributors.',
-    pointer:
-      'An investment adviser is paid a fee by the client, whereas a distributor earns commission from the product’s maker.',
-  },
-  {
-    names: ['Research Analyst', 'RAASB'],
-    what: 'A research analyst is a person or firm registered with SEBI to issue research reports and recommendations on securities.',
-    why: 'The rules for research analysts require disclosure of conflicts of interest and help investors to tell accountable research from unregistered stock tips.',
-    pointer:
-      'A research analyst makes general recommendations, whereas an investment adviser gives advice suited to one client.',
-  },
-  {
-    names: ['Credit Rating Agency', 'Credit Rating Agencies'],
-    ambiguousNames: ['CRA'],
-    what: 'A credit rating agency gives an opinion on how likely a borrower is to repay its debt on time, and in India must register with SEBI.',
-    why: 'Credit ratings guide bond prices and banks’ capital needs, but carry a conflict of interest because the issuer usually pays for them.',
-    pointer:
-      'Credit rating agencies register with SEBI, whereas credit information companies are regulated by the RBI.',
-  },
-  {
-    names: ['Debenture Trustee'],
-    what: 'A debenture trustee is a SEBI-registered entity that watches over a bond issuer’s promises and security on behalf of the bondholders.',
-    why: 'Scattered bondholders cannot easily act together, so they depend on the debenture trustee to enforce their rights after a default.',
-    pointer: 'A debenture trustee is appointed by the issuer, but acts for the debenture holders.',
-  },
-  {
-    names: ['Insolvency and Bankruptcy Code', 'Insolvency and Bankruptcy Board of India', 'IBBI'],
-    ambiguousNames: ['IBC'],
-    context: /insolvency/i,
-    what: 'The Insolvency and Bankruptcy Code (IBC) provides a time-bound process in which creditors decide whether a defaulting company is rescued or liquidated.',
-    why: 'The IBC moves control of a defaulting company from its promoters to its creditors, which strengthens repayment discipline and frees stuck capital.',
-    pointer:
-      'In a company’s insolvency the committee of creditors chooses the plan and the NCLT approves it, while the IBBI is only the regulator.',
-  },
-  {
-    names: ['Competition Commission of India', 'Competition Act'],
-    ambiguousNames: ['CCI'],
-    context: /proposed\s+combination|anti-?\s?competitive/i,
-    what: 'The Competition Commission of India (CCI) is the statutory body that acts against cartels and abuse of dominance under the Competition Act.',
-    why: 'Mergers and acquisitions above set thresholds, called combinations, need the Competition Commission’s approval so that they do not appreciably harm competition.',
-    pointer:
-      'The competition law bars abuse of dominance, not dominance itself, and appeals from the CCI go to the NCLAT.',
-  },
-  {
-    names: ['Companies Act'],
-    generic: true,
-    what: 'The Companies Act governs how companies are formed, managed, audited and wound up, and is administered by the Ministry of Corporate Affairs.',
-    why: 'The Companies Act sets directors’ duties and shareholders’ rights, the base on which SEBI’s stricter rules for listed companies rest.',
-  },
-  {
     names: [
       'equity derivative',
-      'commodity derivative',
       'interest rate derivative',
       'OTC derivative',
       'derivatives contract',
@@ -178,95 +101,17 @@ export const MARKETS: GlossaryEntry[] = [
       'A futures contract binds both sides, whereas an option gives its buyer a right without an obligation.',
   },
   {
-    names: ['margin trading facility', 'upfront margin', 'margin obligation', 'margin pledge'],
+    names: [
+      'margin trading facility',
+      'upfront margin',
+      'margin obligation',
+      'margin pledge',
+      'collection of margins',
+    ],
     what: 'Margin is the cash or securities that an investor must put up as collateral when taking a position in the market.',
     why: 'Margins protect brokers and clearing corporations when a client defaults, and limit how much leverage can build up in the market.',
     pointer:
       'In margin trading the broker funds part of a purchase, which differs from the margin collected as security on a trade.',
-  },
-  {
-    names: ['Portfolio Manager', 'Portfolio Management Services'],
-    what: 'A portfolio manager is a SEBI-registered firm that manages or advises on each client’s own portfolio of securities under a contract.',
-    why: 'Portfolio management is tailored and can be riskier than a pooled mutual fund, so SEBI sets a high minimum investment for it.',
-    pointer:
-      'A portfolio manager’s client owns the securities directly, whereas a mutual fund investor owns units of a pool.',
-  },
-  {
-    names: ['Investor Charter', 'SEBI Complaints Redress System'],
-    what: 'An investor charter is a statement, required by SEBI, of the services, timelines, rights and complaint channels that investors can expect from a market entity.',
-    why: 'Investors whose complaints stay unresolved can take them to SEBI’s SCORES platform and then to online dispute resolution.',
-    pointer:
-      'SCORES is SEBI’s platform for complaints, while the online dispute resolution portal is for conciliation and arbitration.',
-  },
-  {
-    names: ['Registrar and Transfer Agent', 'Share Transfer Agent'],
-    ambiguousNames: ['RTA'],
-    what: 'A registrar and transfer agent (RTA) is a SEBI-registered firm that keeps an issuer’s records of investors and handles their service requests.',
-    why: 'Investors depend on registrars for duplicate certificates, changes of details and the passing of securities to heirs, where delay and fraud are the main risks.',
-    pointer:
-      'A registrar keeps investors’ records for the issuer, whereas a depository participant keeps the investor’s demat account.',
-  },
-  {
-    names: ['International Financial Services Centre', 'IFSCA', 'GIFT City', 'GIFT-IFSC'],
-    ambiguousNames: ['IFSC'],
-    what: 'The International Financial Services Centre at GIFT City in Gujarat hosts financial business in foreign currencies under a single regulator, the IFSCA.',
-    why: 'GIFT City is meant to bring home India-related banking, fund, insurance and leasing business that would otherwise be done in offshore centres.',
-    pointer:
-      'Inside an IFSC, one statutory authority, the IFSCA, uses the powers of the RBI, SEBI, IRDAI and PFRDA.',
-  },
-  {
-    names: ['Corporate Social Responsibility'],
-    ambiguousNames: ['CSR'],
-    what: 'Corporate social responsibility (CSR) is the duty, under the Companies Act, of larger companies to spend a share of their profits on listed social causes.',
-    why: 'CSR spending is compulsory in India, so company boards answer for how the money is used and for any amount left unspent.',
-    pointer:
-      'CSR applies if any one test of net worth, turnover or profit is met, and the sum is a share of average net profit, not turnover.',
-  },
-  {
-    names: [
-      'National Company Law Tribunal',
-      'National Company Law Appellate Tribunal',
-      'NCLT',
-      'NCLAT',
-    ],
-    what: 'The National Company Law Tribunal (NCLT) decides company law disputes and corporate insolvency cases, with appeals going to its appellate tribunal, the NCLAT.',
-    why: 'The NCLT’s speed affects how much creditors recover, because a distressed company loses value while its case is pending.',
-    pointer:
-      'The NCLT is set up under the Companies Act, not the insolvency code, and appeals go to the NCLAT.',
-  },
-  {
-    names: ['Investor Education and Protection Fund', 'IEPFA', 'IEPF'],
-    what: 'The Investor Education and Protection Fund, set up under the Companies Act, holds dividends, shares and deposits that have long gone unclaimed.',
-    why: 'Rightful owners can still claim their money and shares from the authority that runs the Investor Education and Protection Fund, which also promotes investor awareness.',
-    pointer:
-      'The IEPF Authority comes under the corporate affairs ministry, not SEBI, and owners can still reclaim what is transferred to the fund.',
-  },
-  {
-    names: ['National Financial Reporting Authority', 'NFRA'],
-    what: 'The National Financial Reporting Authority (NFRA) is the statutory body that oversees accounting and auditing standards and the auditors of listed and large companies.',
-    why: 'NFRA can investigate, fine and debar auditors, which replaced the profession’s self-regulation with independent oversight for the companies that matter most to the public.',
-    pointer:
-      'NFRA is a statutory audit regulator under the Companies Act, separate from the profession’s own institute, the ICAI.',
-  },
-  {
-    names: ['Insurance Regulatory and Development Authority', 'IRDAI'],
-    generic: true,
-    what: 'The Insurance Regulatory and Development Authority of India (IRDAI) is the statutory body that licenses and supervises insurers and protects policyholders.',
-    why: 'IRDAI’s rules on solvency, products and selling affect both how many people are insured and whether their claims are paid.',
-    pointer:
-      'IRDAI is a statutory body based in Hyderabad, and the National Pension System has a separate regulator, the PFRDA.',
-  },
-  {
-    names: [
-      'National Pension System',
-      'Pension Fund Regulatory and Development Authority',
-      'PFRDA',
-    ],
-    ambiguousNames: ['NPS'],
-    what: 'The National Pension System (NPS) is a contributory, market-linked retirement scheme regulated by the Pension Fund Regulatory and Development Authority.',
-    why: 'Under the NPS, a pension depends on contributions and returns, which limits the burden on public budgets but leaves market risk with the subscriber.',
-    pointer:
-      'The NPS is a defined contribution scheme, whereas the Atal Pension Yojana guarantees a minimum pension; the PFRDA oversees both.',
   },
   {
     names: ['block deal'],
@@ -281,5 +126,125 @@ export const MARKETS: GlossaryEntry[] = [
     why: 'A shorter settlement cycle frees investors’ money sooner and leaves less time for either side to fail.',
     pointer:
       'The clearing corporation, not the exchange or the broker, guarantees settlement as the central counterparty to every trade.',
+  },
+  {
+    names: ['International Financial Services Centre', 'IFSCA', 'GIFT City', 'GIFT-IFSC'],
+    ambiguousNames: ['IFSC'],
+    what: 'The International Financial Services Centre at GIFT City in Gujarat hosts financial business in foreign currencies under a single regulator, the IFSCA.',
+    why: 'GIFT City is meant to bring home India-related banking, fund, insurance and leasing business that would otherwise be done in offshore centres.',
+    pointer:
+      'Inside an IFSC, one statutory authority, the IFSCA, uses the powers of the RBI, SEBI, IRDAI and PFRDA.',
+  },
+  {
+    names: ['Specialised Investment Fund', 'SIF'],
+    what: 'A Specialised Investment Fund is a product that a mutual fund may offer to larger investors, with freer strategies such as limited short positions through derivatives.',
+    why: 'The product fills the gap between ordinary mutual funds and portfolio management, and its minimum investment keeps small savers out of the added risk.',
+    pointer:
+      'A Specialised Investment Fund comes under the mutual fund rules, and is not an Alternative Investment Fund.',
+  },
+  {
+    names: ['algorithmic trading', 'algo trading', 'algo'],
+    what: 'Algorithmic trading is the placing of orders by a computer program that follows set rules, without a person deciding each trade.',
+    why: 'Programs add speed and liquidity, but a faulty or mis-sold one can cause large losses, so SEBI makes brokers answerable for those that their clients use.',
+    pointer:
+      'Providers of trading algorithms are empanelled with the exchanges and act as the broker’s agents, instead of registering with SEBI.',
+  },
+  {
+    names: ['commodity derivative'],
+    what: 'A commodity derivative is a future or option whose value follows the price of a good such as gold, crude oil or a crop.',
+    why: 'Producers and users can lock in a price through such contracts, and trading in them signals what the market expects supply and demand to be.',
+    pointer:
+      'SEBI has regulated commodity derivatives since it absorbed the Forward Markets Commission, but it does not regulate spot markets.',
+  },
+  {
+    names: ['Exchange Traded Fund', 'ETF', 'index fund', 'passive fund'],
+    what: 'An exchange traded fund or index fund is a mutual fund scheme that simply tracks an index or a commodity, instead of choosing investments.',
+    why: 'Passive funds give investors a spread of holdings at low cost, and are judged by how closely they follow what they track.',
+    pointer:
+      'Units of an exchange traded fund trade all day at market prices, whereas an index fund deals at the day’s net asset value.',
+  },
+  {
+    names: [
+      'corporate bond',
+      'non-convertible securities',
+      'non-convertible debenture',
+      'Online Bond Platform',
+      'municipal bond',
+      'municipal debt',
+    ],
+    what: 'A bond is a tradable loan on which a company or public body pays interest, and SEBI regulates how such debt is issued and listed.',
+    why: 'A deep bond market gives long-term projects a source of funds besides banks, but India’s is dominated by top-rated issuers and private placements.',
+    pointer:
+      'Bond prices fall when yields rise, and bondholders are creditors who are paid before shareholders.',
+  },
+  {
+    names: [
+      'green bond',
+      'ESG',
+      'Business Responsibility and Sustainability',
+      'BRSR',
+      'green deposit',
+      'climate finance taxonomy',
+    ],
+    what: 'Sustainable finance steers money to activities with environmental or social benefits, through labelled bonds and deposits, ratings and company disclosures.',
+    why: 'A label is worth only as much as the checks behind it, so regulators define eligible uses and require reporting to prevent greenwashing.',
+    pointer:
+      'A green bond is defined by how its proceeds are used, whereas a sustainability-linked bond is tied to the issuer’s targets.',
+  },
+  {
+    names: ['Substantial Acquisition of Shares', 'Takeover Regulations', 'open offer'],
+    what: 'SEBI’s takeover rules require anyone who gains a large stake in a listed company, or control of it, to offer to buy shares from the other shareholders.',
+    why: 'The open offer gives small investors a fair exit when the company passes into new hands.',
+    pointer:
+      'Gaining control triggers an open offer even when the shareholding threshold is not crossed.',
+  },
+  {
+    names: ['buyback', 'buy-back', 'delisting'],
+    what: 'In a buyback a company purchases its own shares, and in a delisting its shares are taken off the stock exchange altogether.',
+    why: 'Insiders know more than the public about what the shares are worth, so SEBI’s rules on price and procedure protect those who are bought out.',
+    pointer: 'Shares that a company buys back must be cancelled, which raises earnings per share.',
+  },
+  {
+    names: ['minimum public shareholding'],
+    what: 'Minimum public shareholding is the share of a listed company’s equity that must be held by investors other than its promoters.',
+    why: 'A wide public holding makes the shares easier to trade and harder to manipulate, and gives outsiders a real voice in the company.',
+    pointer:
+      'Minimum public shareholding is laid down in the Securities Contracts Regulation Rules, which the Centre makes and SEBI enforces.',
+  },
+  {
+    names: ['Social Stock Exchange'],
+    what: 'The Social Stock Exchange is a segment of the stock exchanges on which non-profit bodies and other social enterprises can register and raise funds.',
+    why: 'Listing brings audited reports of social impact, which lets donors compare organisations and see what their money achieves.',
+    pointer:
+      'Zero coupon zero principal instruments are in effect donations, since they pay no interest and are never repaid.',
+  },
+  {
+    names: [
+      'Securities Markets Code',
+      'Securities Contracts Regulation Act',
+      'Securities Appellate Tribunal',
+    ],
+    generic: true,
+    what: 'India’s securities laws give SEBI the power to make regulations, recognise exchanges, investigate breaches and impose penalties, subject to appeal before the Securities Appellate Tribunal.',
+    why: 'One body thus writes, enforces and judges the rules, so limits on its powers and a right of appeal matter.',
+    pointer:
+      'An appeal from the Securities Appellate Tribunal goes to the Supreme Court, and only on a question of law.',
+  },
+  {
+    names: [
+      'securities market',
+      'capital market',
+      'stock market',
+      'stock exchange',
+      'listed company',
+      'listed entity',
+      'securities',
+    ],
+    sector: true,
+    generic: true,
+    what: 'The securities market is where companies and governments raise money by issuing shares and bonds, and where investors then trade them, under SEBI’s regulation.',
+    why: 'Households will put their savings into it only if prices are fair, disclosure is honest and their holdings are safe.',
+    pointer:
+      'New securities are sold in the primary market, whereas trades in the secondary market bring the issuer no money.',
   },
 ];

@@ -2,52 +2,7 @@ import type { GlossaryEntry } from '../entry.ts';
 
 export const RURAL: GlossaryEntry[] = [
   {
-    names: ['National Bank for Agriculture and Rural Development', 'NABARD'],
-    generic: true,
-    what: 'The National Bank for Agriculture and Rural Development (NABARD) is the government-owned apex development bank for farming and the rural economy.',
-    why: 'NABARD shapes the flow of rural credit, since it refinances lenders, funds States’ rural infrastructure, and supervises Regional Rural Banks and rural co-operative banks.',
-    pointer:
-      'NABARD is owned by the Government, not the RBI, and supervises rural banks that the RBI regulates.',
-  },
-  {
-    names: ['Primary Agricultural Credit Society', 'Primary Agricultural Credit Societies', 'PACS'],
-    what: 'Primary Agricultural Credit Societies (PACS) are village-level co-operatives that form the lowest tier of the short-term co-operative credit structure.',
-    why: 'PACS deal directly with farmers, so their financial health decides how well crop loans, inputs and other services reach the village.',
-    pointer:
-      'PACS form the village tier of cooperative credit, and lie outside the Banking Regulation Act.',
-  },
-  {
-    names: [
-      'Rural Cooperative Bank',
-      'State Cooperative Bank',
-      'District Central Cooperative Bank',
-      'DCCB',
-      'StCB',
-    ],
-    generic: true,
-    what: 'State and district central co-operative banks are the upper tiers of the rural co-operative credit system, regulated by the RBI and supervised by NABARD.',
-    why: 'Rural co-operative banks channel funds to village credit societies, so weakness in them cuts the flow of crop loans to small farmers.',
-    pointer:
-      'State and district cooperative banks are licensed by the RBI but inspected by NABARD.',
-  },
-  {
-    names: ['National Cooperative Development Corporation'],
-    ambiguousNames: ['NCDC'],
-    context: /co-?operatives?\b/i,
-    what: 'The National Cooperative Development Corporation (NCDC) is a statutory body under the Ministry of Cooperation that finances co-operative societies.',
-    why: 'Co-operatives cannot easily raise capital from markets, so NCDC loans are a main source of funds for their processing, storage and marketing projects.',
-    pointer:
-      'The NCDC is a statutory corporation under the Ministry of Cooperation, not an arm of NABARD.',
-  },
-  {
-    names: ['Multi-State Cooperative Society', 'Multi-State Cooperative Societies', 'MSCS'],
-    what: 'A multi-State co-operative society serves members in more than one State and is registered with the Central Registrar under a central law.',
-    why: 'Co-operatives within one State are a State subject, so multi-State societies are where the Centre directly regulates elections, audit and governance.',
-    pointer:
-      'Multi-State cooperatives come under the Central Registrar, while other cooperatives are a State subject.',
-  },
-  {
-    names: ['National Rural Livelihoods Mission', 'NRLM', 'Lakhpati Didi'],
+    names: ['National Rural Livelihoods Mission', 'NRLM', 'Lakhpati Didi', 'LokOS', 'eSaras'],
     what: 'The Deendayal Antyodaya Yojana-National Rural Livelihoods Mission (DAY-NRLM) organises poor rural women into self-help groups and links them to credit, skills and markets.',
     why: 'DAY-NRLM tackles poverty through women’s own institutions and enterprises, and is the base of the Lakhpati Didi drive to raise their incomes.',
     pointer:
@@ -70,8 +25,10 @@ export const RURAL: GlossaryEntry[] = [
       'Mahatma Gandhi NREGS',
     ],
     generic: true,
-    what: 'The Mahatma Gandhi National Rural Employment Guarantee Act (MGNREGA) was enacted to give rural households a legal right to paid manual work on demand.',
+    what: 'The Mahatma Gandhi National Rural Employment Guarantee Act (MGNREGA) gave rural households a legal right to paid manual work on demand, until the VB-G RAM G Act was passed to replace it.',
     why: 'MGNREGA made wage work a safety net in lean seasons, and is the benchmark against which its successor law is compared.',
+    pointer:
+      'Under MGNREGA the Centre paid the whole of unskilled wages, whereas its successor shares that cost with the States.',
   },
   {
     names: ['Guarantee for Rozgar and Ajeevika Mission', 'G RAM G', 'VB-GRAMG'],
@@ -94,28 +51,6 @@ export const RURAL: GlossaryEntry[] = [
     pointer: 'PMGSY belongs to the rural development ministry, not the road transport ministry.',
   },
   {
-    names: ['Jal Jeevan Mission', 'JJM'],
-    what: 'The Jal Jeevan Mission is the programme, run with the States, to give every rural household a working tap connection for safe drinking water.',
-    why: 'Piped water reduces disease and the time that women spend fetching it, but lasts only if sources and village systems are maintained.',
-    pointer:
-      'The Jal Jeevan Mission is for rural homes and shares its cost with the States, while urban water supply comes under AMRUT.',
-  },
-  {
-    names: [
-      'Panchayati Raj Institution',
-      'Gram Panchayat Development Plan',
-      'Gram Swaraj Abhiyan',
-      'RGSA',
-      'Gram Sabha',
-      'Rural Local Bodies',
-    ],
-    generic: true,
-    what: 'Panchayati Raj Institutions are the elected rural local governments, at village, block and district level, that the Constitution provides for.',
-    why: 'Panchayats bring planning close to the people, but their real power depends on the funds, functions and staff that each State devolves.',
-    pointer:
-      'The Eleventh Schedule lists panchayats’ subjects, but each State decides how many to devolve.',
-  },
-  {
     names: ['SVAMITVA'],
     what: 'SVAMITVA is a Ministry of Panchayati Raj scheme that maps the inhabited areas of villages by drone and gives owners property cards.',
     why: 'A clear record of ownership reduces disputes, lets villagers borrow against their homes and helps panchayats to assess property tax.',
@@ -126,35 +61,100 @@ export const RURAL: GlossaryEntry[] = [
     names: ['Vibrant Villages Programme'],
     ambiguousNames: ['VVP'],
     what: 'The Vibrant Villages Programme is the home ministry’s scheme for roads, services and livelihoods in selected villages along India’s land borders.',
-    why: 'The Vibrant Villages Programme links development with security, since it gives people reasons to stay in remote border areas.',
+    why: 'The programme links development with security, since it gives people reasons to stay and work in remote border areas.',
     pointer:
       'The Vibrant Villages Programme belongs to the home ministry; its first phase is centrally sponsored and its second is fully funded by the Centre.',
   },
   {
-    names: ['BharatNet', 'Digital Bharat Nidhi'],
-    what: 'BharatNet is the project to bring broadband to gram panchayats, paid for by Digital Bharat Nidhi, the fund for telecom services in underserved areas.',
-    why: 'Rural broadband narrows the digital divide by bringing online government services, banking, education and telemedicine to villages.',
+    names: ['State Finance Commission'],
+    what: 'A State Finance Commission is the constitutional body, appointed periodically by the Governor, that recommends how a State shares its revenue with panchayats and municipalities.',
+    why: 'Local bodies raise little revenue of their own, so delay in forming or heeding a commission weakens local government.',
     pointer:
-      'BharatNet is financed from Digital Bharat Nidhi, formerly the Universal Service Obligation Fund.',
+      'A State Finance Commission is a constitutional body appointed by the Governor, not the President.',
   },
   {
     names: [
-      'cooperative society',
-      'cooperative societies',
-      'cooperative sector',
-      'National Cooperation Policy',
+      'Grameen Kaushalya Yojana',
+      'DDU-GKY',
+      'Rural Self Employment Training Institute',
+      'RSETI',
     ],
-    generic: true,
-    what: 'A co-operative society is an enterprise that its members own and control democratically to meet shared needs, such as credit, inputs or marketing.',
-    why: 'Co-operatives give small producers the benefits of scale, and are governed by State law unless they work in more than one State.',
+    what: 'The rural development ministry trains poor rural youth for wage jobs under the Deen Dayal Upadhyaya Grameen Kaushalya Yojana (DDU-GKY), and for self-employment at bank-run institutes.',
+    why: 'Farming cannot employ all of the rural young, so training is judged by how many find and keep other work.',
     pointer:
-      'Cooperatives are a State subject, forming one is a fundamental right, and promoting them is a Directive Principle.',
+      'DDU-GKY is tied to placement and belongs to the rural development ministry, whereas PMKVY belongs to the skills ministry.',
   },
   {
-    names: ['State Finance Commission'],
-    what: 'A State Finance Commission is the constitutional body, appointed periodically by the Governor, that recommends how a State shares its revenue with panchayats and municipalities.',
-    why: 'Local bodies raise little revenue of their own, so delay in forming or heeding a State Finance Commission weakens local government.',
+    names: ['National Social Assistance Programme', 'NSAP'],
+    what: 'The National Social Assistance Programme pays pensions to poor people who are old, widowed or disabled, and a lump sum to a poor family that loses its breadwinner.',
+    why: 'The programme carries out the directive principle on public assistance, and most States add to its small payments.',
     pointer:
-      'A State Finance Commission is a constitutional body appointed by the Governor, not the President.',
+      'The social assistance pensions need no contribution, and belong to the rural development ministry.',
+  },
+  {
+    names: ['Rashtriya Gram Swaraj Abhiyan', 'RGSA'],
+    what: 'The Rashtriya Gram Swaraj Abhiyan is the centrally sponsored scheme that trains elected members and staff of panchayats and supports their offices and computers.',
+    why: 'Panchayats now handle large grants and prepare their own plans, so the skills of their members decide how well that money is used.',
+    pointer:
+      'The Gram Swaraj Abhiyan builds panchayats’ capacity, whereas money for their works comes mainly from Finance Commission grants.',
+  },
+  {
+    names: ['eGramSwaraj', 'e-Gram Swaraj', 'e-GramSwaraj', 'AuditOnline', 'SabhaSaar'],
+    what: 'The panchayati raj ministry’s digital tools include eGramSwaraj for plans and accounts, AuditOnline for audits, and SabhaSaar for the minutes of village meetings.',
+    why: 'Online records let villagers and higher governments see what a panchayat decided and spent, which makes misuse of grants harder.',
+    pointer:
+      'Panchayats are a State subject, so the Centre promotes its digital tools mainly through conditions on grants.',
+  },
+  {
+    names: ['Gram Sabha'],
+    generic: true,
+    what: 'The gram sabha is the assembly of all the voters of a village panchayat, which approves its plans, selects beneficiaries and examines its accounts.',
+    why: 'The assembly is the Constitution’s one organ of direct democracy, and it holds the panchayat to account only if people attend.',
+    pointer:
+      'The gram sabha consists of registered voters and is not elected, and State law decides its powers.',
+  },
+  {
+    names: ['Rural Local Body', 'RLB', 'XV FC', 'untied grant'],
+    what: 'Finance Commission grants to rural local bodies are paid through the States, partly untied for local needs and partly tied to services such as water and sanitation.',
+    why: 'Panchayats raise little revenue of their own, so these grants are their main funds, and conditions on elections and audits encourage better governance.',
+    pointer:
+      'Untied grants may be spent on local needs in the Eleventh Schedule’s subjects, but not on salaries.',
+  },
+  {
+    names: ['Aspirational District', 'Aspirational Block'],
+    what: 'The Aspirational Districts and Blocks programmes are NITI Aayog’s effort to speed up progress in the least developed areas, in health, education, farming and basic services.',
+    why: 'National averages hide pockets of deprivation, so the programmes converge existing schemes there and rank areas by how fast they improve.',
+    pointer:
+      'Aspirational districts are ranked by their improvement, not by their level of development.',
+  },
+  {
+    names: ['land records', 'DILRMP', 'ULPIN', 'Bhu-Aadhaar', 'NAKSHA', 'Land Resources'],
+    sector: true,
+    what: 'Land records are kept by the States, and the Centre funds their digitisation, with maps, registration and a unique number for each plot.',
+    why: 'Unclear records cause a large share of India’s civil disputes, and keep owners from borrowing against land or claiming benefits.',
+    pointer:
+      'Land titles in India are presumptive, so registering a sale deed does not guarantee ownership.',
+  },
+  {
+    names: [
+      'panchayat',
+      'Panchayati Raj',
+      'local self government',
+      'Gram Panchayat Development Plan',
+    ],
+    sector: true,
+    what: 'Panchayats are the elected rural local governments, at village, block and district level, that the Constitution provides for.',
+    why: 'Local government brings planning close to the people, but its real power depends on the funds, functions and staff that each State chooses to devolve.',
+    pointer:
+      'The Eleventh Schedule lists panchayats’ subjects, but each State decides how many to devolve.',
+  },
+  {
+    names: ['rural', 'village', 'Rural Development'],
+    sector: true,
+    generic: true,
+    what: 'Most Indians live in villages, and the Centre’s rural programmes cover wage work, housing, roads, livelihoods and pensions, with the States sharing the cost.',
+    why: 'Better services and work outside farming raise rural incomes, reduce distress migration and support demand in the whole economy.',
+    pointer:
+      'States share the cost of a centrally sponsored scheme, whereas the Centre alone pays for a central sector scheme.',
   },
 ];

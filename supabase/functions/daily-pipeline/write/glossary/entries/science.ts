@@ -23,35 +23,14 @@ export const SCIENCE: GlossaryEntry[] = [
       'IN-SPACe authorises and promotes private space activity, whereas NewSpace India is the commercial arm of the space department.',
   },
   {
-    names: ['India Semiconductor Mission', 'Semicon India', 'Design Linked Incentive'],
-    ambiguousNames: ['ISM'],
-    what: 'The India Semiconductor Mission, under the electronics ministry, gives financial support to chip fabrication, packaging and design in the country.',
-    why: 'Chips are vital to everything from phones to weapons and are made in only a few countries, so domestic capacity is a matter of economic security.',
-    pointer:
-      'A fab makes wafers, whereas an assembly and testing unit packages chips; the electronics ministry supports both.',
-  },
-  {
-    names: ['IndiaAI', 'India AI Mission'],
-    what: 'The IndiaAI Mission is the electronics ministry’s programme for artificial intelligence, covering shared computing power, datasets, home-grown models, skills and safety.',
-    why: 'Computing power and data are costly, so public support lets Indian start-ups and researchers build tools suited to the country’s languages and needs.',
-    pointer:
-      'The IndiaAI Mission belongs to the electronics and IT ministry, not NITI Aayog or the science ministry.',
-  },
-  {
-    names: ['National Quantum Mission', 'NQM'],
+    names: ['National Quantum Mission', 'NQM', 'quantum computing', 'quantum technology'],
     what: 'The National Quantum Mission, under the Department of Science and Technology, funds research hubs for quantum computing, communication, sensing and materials.',
     why: 'Quantum technology could both break widely used encryption and make communication more secure, which gives it strategic as well as commercial value.',
     pointer:
       'The quantum mission is run by the Department of Science and Technology, with hubs for computing, communication, sensing and materials.',
   },
   {
-    names: [
-      'Anusandhan National Research Foundation',
-      'ANRF',
-      'Research, Development and Innovation Fund',
-      'RDI Fund',
-      'RDI Scheme',
-    ],
+    names: ['Anusandhan National Research Foundation', 'ANRF'],
     what: 'The Anusandhan National Research Foundation (ANRF) is the statutory body that funds and steers research, and it houses the Research, Development and Innovation Fund.',
     why: 'India spends a small share of its GDP on research, so the ANRF seeks to draw in private money and strengthen research in universities.',
     pointer:
@@ -59,64 +38,172 @@ export const SCIENCE: GlossaryEntry[] = [
   },
   {
     names: [
-      'Small Modular Reactor',
-      'Nuclear Energy Mission',
-      'SHANTI Act',
-      'Fast Breeder Reactor',
+      'Research, Development and Innovation Fund',
+      'Research, Development and Innovation Scheme',
+      'RDI',
     ],
-    ambiguousNames: ['nuclear power', 'SMR'],
-    context: /reactor/i,
-    what: 'India’s nuclear power programme is planned in stages, moving from heavy water reactors to fast breeder reactors and finally to its plentiful thorium.',
-    why: 'Nuclear plants supply steady, low-carbon electricity that complements solar and wind power, while cost, safety and liability are the main policy questions.',
+    what: 'The Research, Development and Innovation (RDI) Fund gives private firms long-term, low-cost finance for developing advanced technologies, through professional fund managers.',
+    why: 'Indian business spends little on research because it is risky and slow to pay back, so patient public money is meant to draw private money in.',
     pointer:
-      'Small modular reactors work by fission, not fusion, and nuclear power counts as non-fossil but not as renewable.',
+      'The RDI Fund gives loans and equity, not grants, and is housed in the Anusandhan National Research Foundation.',
   },
   {
-    names: ['Deep Ocean Mission', 'Samudrayaan'],
-    what: 'The Deep Ocean Mission is the Ministry of Earth Sciences’ programme to explore the deep sea, and includes the Samudrayaan project for a crewed submersible.',
-    why: 'The seabed holds minerals such as nickel and cobalt and little-known forms of life, so exploring it matters to India’s blue economy.',
+    names: ['Cyber-Physical Systems', 'NM-ICPS'],
+    what: 'Cyber-physical systems join sensors and software to machines, as in robots and drones, and a national mission funds innovation hubs for them at academic institutions.',
+    why: 'The hubs are meant to turn laboratory research into products, startups and skilled people for industry.',
     pointer:
-      'The Deep Ocean Mission belongs to the earth sciences ministry; Samudrayaan is its crewed project and Matsya the submersible.',
+      'The cyber-physical systems mission belongs to the Department of Science and Technology, not the electronics ministry.',
   },
   {
-    names: ['Indian Computer Emergency Response Team', 'CERT-In'],
-    what: 'The Indian Computer Emergency Response Team (CERT-In) is the national agency, under the Information Technology Act, for responding to cyber security incidents.',
-    why: 'Organisations must report cyber incidents to CERT-In, whose alerts and directions help to protect banking, government and other essential services.',
+    names: ['National Supercomputing Mission', 'supercomputer'],
+    what: 'The National Supercomputing Mission installs high-performance computers in Indian research institutions and develops their parts and software within the country.',
+    why: 'Weather forecasts, drug design and artificial intelligence all need such machines, whose export other countries can restrict at any time.',
     pointer:
-      'CERT-In works under the Information Technology Act and the electronics ministry, not the home ministry.',
+      'The supercomputing mission is steered jointly by the science department and the electronics ministry.',
   },
   {
-    names: ['BHASHINI', 'Bhashini'],
-    what: 'Bhashini is the electronics ministry’s platform that uses artificial intelligence to translate speech and text between Indian languages.',
-    why: 'Most Indians do not use English, so voice and translation tools decide whether digital public services really reach the people they are meant for.',
+    names: ['Chandrayaan'],
+    what: 'Chandrayaan is India’s series of missions to the Moon, which found signs of water there and made the first landing near the lunar south pole.',
+    why: 'Each mission proves technology for the next, leading towards bringing back samples and, later, a landing by Indian astronauts.',
     pointer:
-      'BHASHINI is a language technology platform of the electronics ministry, not the education ministry.',
+      'India was the fourth country to land softly on the Moon, but the first to do so near its south pole.',
   },
   {
-    names: ['Digital Public Infrastructure'],
-    ambiguousNames: ['DPI'],
+    names: ['space debris', 'Space Situational Awareness'],
+    what: 'Space debris is the dead satellites, spent rocket stages and fragments that circle the Earth, mostly in the low orbits that large constellations now use.',
+    why: 'Even a small piece can destroy a satellite and create more debris, so agencies track objects and remove their own after use.',
+    pointer:
+      'International guidelines on debris are voluntary, though a launching State is liable by treaty for damage that its objects cause.',
+  },
+  {
+    names: ['Council of Scientific and Industrial Research', 'CSIR'],
     generic: true,
-    what: 'Digital public infrastructure means shared, open systems for identity, payments and data exchange, such as Aadhaar, UPI and DigiLocker.',
-    why: 'Governments and businesses can both build on digital public infrastructure, which lowers the cost of reaching people, and India offers the model to other countries.',
+    issuer: true,
+    what: 'The Council of Scientific and Industrial Research (CSIR) is an autonomous society that runs a national network of laboratories in fields from drugs to roads.',
+    why: 'The laboratories develop technology for Indian needs and license it to industry, linking public research with production.',
     pointer:
-      'India’s digital public infrastructure has layers for identity, payments and data sharing, each run by different bodies.',
+      'The Prime Minister is the president of CSIR, which is a society and not a statutory body.',
   },
   {
-    names: ['Indian Cyber Crime Coordination Centre', 'I4C'],
-    what: 'The Indian Cyber Crime Coordination Centre is the home ministry’s hub against cybercrime, which runs the national portal for reporting it.',
-    why: 'Policing is a State subject but online fraud crosses borders, so quick coordination among police, banks and telecom firms is needed to stop stolen money moving.',
+    names: ['space weather', 'coronal mass ejection', 'CME', 'solar flare', 'solar storm'],
+    what: 'Space weather is the effect of the Sun’s flares and of the clouds of magnetised gas, called coronal mass ejections, that it throws into space.',
+    why: 'A strong storm can damage satellites and disrupt navigation, radio and power grids, so earlier forecasts give operators time to protect them.',
     pointer:
-      'The cyber crime centre comes under the home ministry, whereas CERT-In comes under the electronics ministry.',
+      'A flare’s radiation reaches the Earth in minutes, whereas a coronal mass ejection usually takes days.',
+  },
+  {
+    names: ['Survey of India', 'geospatial'],
+    generic: true,
+    what: 'The Survey of India, under the Department of Science and Technology, is the national mapping agency, whose maps are the official record of boundaries and place names.',
+    why: 'Accurate location data underlies land records, planning and defence, and policy now lets private firms collect and use most of it freely.',
+    pointer:
+      'The Survey of India makes maps, whereas the Geological Survey of India, under the mines ministry, explores for minerals.',
+  },
+  {
+    names: ['Geological Survey of India'],
+    generic: true,
+    what: 'The Geological Survey of India, under the Ministry of Mines, maps the country’s rocks, carries out the early exploration for minerals and studies hazards such as landslides.',
+    why: 'Mineral blocks can be auctioned only once deposits are known, so its surveys set the pace of new mining.',
+    pointer:
+      'A resource is a mineral that is known to exist, whereas a reserve is the part that can be mined at a profit.',
+  },
+  {
+    names: ['Zoological Survey of India', 'Botanical Survey of India', 'new species'],
+    generic: true,
+    what: 'The Botanical and Zoological Surveys of India, under the environment ministry, explore the country’s plants and animals, describe new species and keep reference collections.',
+    why: 'A species cannot be protected until it has been identified, and many in India are found nowhere else.',
+    pointer:
+      'An endemic species lives in only one region, which does not by itself mean that it is endangered.',
   },
   {
     names: [
-      'Cybersecurity and Cyber Resilience Framework',
-      'CSCRF',
-      'Cybersecurity, Technology',
-      'cyber resilience',
+      'biotechnology',
+      'biomanufacturing',
+      'bioeconomy',
+      'BioE3',
+      'synthetic biology',
+      'BIRAC',
     ],
-    what: 'Cyber resilience is an institution’s ability to prevent, withstand and recover from attacks on its computer systems and data.',
-    why: 'Financial firms are closely connected, so an attack on one can disrupt others, and regulators make their boards answerable for cyber risk.',
-    pointer: 'SEBI’s cyber framework is graded, so an entity’s duties depend on its category.',
+    sector: true,
+    what: 'Biotechnology uses living cells and their genes to make medicines, crops, fuels and materials, and India promotes it through a national policy on biomanufacturing.',
+    why: 'Making goods by biological means can replace petroleum and cut waste, but needs costly facilities and careful rules on safety.',
+    pointer:
+      'The Department of Biotechnology funds research, whereas the release of modified organisms is approved under the environment ministry.',
+  },
+  {
+    names: [
+      'gene therapy',
+      'stem cell',
+      'regenerative medicine',
+      'personalised medicine',
+      'precision medicine',
+      'genome',
+      'genomic',
+    ],
+    sector: true,
+    what: 'Precision and regenerative medicine use a patient’s genes and cells to choose a treatment or to repair the body, as in gene and stem cell therapies.',
+    why: 'The methods promise cures for cancers and inherited diseases, but are costly and often unproven, so they need trials and close regulation.',
+    pointer:
+      'A change to body cells affects only the patient, whereas a change to germ cells would be inherited.',
+  },
+  {
+    names: [
+      'space sector',
+      'space technology',
+      'space startup',
+      'Department of Space',
+      'satellite',
+      'orbit',
+      'launch vehicle',
+      'launch pad',
+      'space',
+    ],
+    sector: true,
+    what: 'India’s space programme is run by the Department of Space, with ISRO building missions and IN-SPACe authorising private ones.',
+    why: 'Satellites carry communication, navigation, weather forecasting and crop surveys, so the ability to build and launch them has both economic and strategic value.',
+    pointer:
+      'Earth observation satellites mostly use low polar orbits, whereas communication satellites mostly use the geostationary orbit.',
+  },
+  {
+    names: [
+      'astronomer',
+      'astronomy',
+      'galaxy',
+      'telescope',
+      'black hole',
+      'stellar',
+      'astrophysics',
+    ],
+    sector: true,
+    what: 'Astronomers learn what the Sun, stars and galaxies are made of, and how they change, by measuring their radiation at different wavelengths and testing models against it.',
+    why: 'Basic research of this kind tests the laws of physics in conditions that no laboratory can create.',
+    pointer:
+      'Optical and radio telescopes work from the ground, whereas X-ray telescopes must be placed above the atmosphere.',
+  },
+  {
+    names: ['researcher', 'scientist', 'research', 'innovation', 'Science and Technology'],
+    sector: true,
+    generic: true,
+    what: 'Much of India’s research is paid for by the government, through national laboratories, autonomous institutes and grants to universities.',
+    why: 'The country spends a small share of its GDP on research, and a finding becomes useful only after it is confirmed, scaled up and taken up by industry.',
+    pointer:
+      'The Global Innovation Index is published by the World Intellectual Property Organization.',
+  },
+  {
+    names: [
+      'nanomaterial',
+      'nanoparticle',
+      'electrocatalyst',
+      'supercapacitor',
+      'photodetector',
+      'electrolyte',
+      'perovskite',
+      'electrode',
+    ],
+    sector: true,
+    what: 'Materials science studies how a substance’s structure, often at the scale of atoms, decides how it conducts, stores energy, senses light or speeds up reactions.',
+    why: 'Better materials can make devices cheaper, safer and less reliant on scarce elements, but a laboratory result must still prove durable and affordable at scale.',
+    pointer:
+      'A material can behave quite differently at the nanoscale, where far more of its atoms lie on the surface.',
   },
 ];

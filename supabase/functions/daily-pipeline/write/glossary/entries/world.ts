@@ -34,13 +34,8 @@ export const WORLD: GlossaryEntry[] = [
     names: ['G20'],
     what: 'The G20 is the forum in which the largest advanced and emerging economies, with the European Union and the African Union, coordinate economic policy.',
     why: 'G20 decisions are not binding, but they set the agenda on debt, tax, financial regulation and climate finance.',
-  },
-  {
-    names: ['World Trade Organisation', 'WTO'],
-    what: 'The World Trade Organization (WTO) is the Geneva-based body that sets the rules of trade between its members and hears their disputes.',
-    why: 'WTO rules limit tariffs and subsidies, so they bear on India’s farm support, food stockholding and industrial policy.',
     pointer:
-      'Among the WTO’s farm subsidies, the amber box is limited because it distorts trade, while the green box is not.',
+      'The Group of Twenty has no charter or permanent secretariat, and its presidency rotates each year.',
   },
   {
     names: ['International Monetary Fund'],
@@ -51,13 +46,7 @@ export const WORLD: GlossaryEntry[] = [
       'The IMF lends for balance of payments needs and publishes the World Economic Outlook, whereas the World Bank funds development.',
   },
   {
-    names: [
-      'World Bank',
-      'Asian Development Bank',
-      'New Development Bank',
-      'Asian Infrastructure Investment Bank',
-    ],
-    ambiguousNames: ['ADB'],
+    names: ['World Bank', 'Asian Development Bank', 'Asian Infrastructure Investment Bank', 'ADB'],
     generic: true,
     what: 'Multilateral development banks, such as the World Bank and the Asian Development Bank, are owned by governments and lend for development projects.',
     why: 'Multilateral loans are long-term and come with technical advice, which suits infrastructure and reforms that commercial lenders seldom fund.',
@@ -70,58 +59,103 @@ export const WORLD: GlossaryEntry[] = [
     generic: true,
     what: 'The World Health Organization (WHO) is the United Nations agency for public health, which sets standards and coordinates the response to outbreaks.',
     why: 'WHO guidelines and certifications are the benchmarks against which countries judge their medicines, health systems and progress against disease.',
-  },
-  {
-    names: ['UNESCO'],
-    what: 'UNESCO is the United Nations agency for education, science and culture, which keeps the lists of World Heritage Sites and of intangible cultural heritage.',
-    why: 'A UNESCO listing brings recognition and visitors, along with a duty on the country to protect the site or tradition.',
     pointer:
-      'UNESCO keeps separate lists for World Heritage Sites, intangible heritage and the Memory of the World.',
-  },
-  {
-    names: ['Exclusive Economic Zone', 'EEZ', 'UNCLOS', 'Convention on the Law of the Sea'],
-    what: 'An exclusive economic zone is the belt of sea beyond territorial waters in which, under the law of the sea, a coastal state has sovereign rights over resources.',
-    why: 'India’s exclusive economic zone holds fisheries, oil, gas and minerals, while other states keep their freedom of navigation in it.',
-    pointer:
-      'A coastal State has sovereignty over its territorial sea, but only sovereign rights over resources in its exclusive economic zone.',
+      'The WHO is based in Geneva, and its guidelines advise governments without binding them.',
   },
   {
     names: ['Sustainable Development Goal', 'SDG'],
     generic: true,
     what: 'The Sustainable Development Goals (SDGs) are the targets that United Nations members have agreed on poverty, health, education, equality and the environment.',
-    why: 'India’s size makes its progress decisive for the Sustainable Development Goals worldwide, and NITI Aayog ranks the States on them.',
+    why: 'India’s size makes its progress decisive for the goals worldwide, and NITI Aayog ranks the States on them.',
     pointer:
       'The Sustainable Development Goals are not legally binding, and NITI Aayog publishes India’s index on them.',
   },
   {
-    names: ['Defence Research and Development Organisation', 'DRDO'],
-    what: 'The Defence Research and Development Organisation (DRDO) is the defence ministry’s research arm, which develops missiles, radars and other military systems.',
-    why: 'India is among the largest importers of arms, so DRDO designs that reach production reduce its dependence on foreign suppliers.',
+    names: ['New Development Bank'],
+    ambiguousNames: ['NDB'],
+    what: 'The New Development Bank is the lender that the BRICS countries set up to finance infrastructure and sustainable development in emerging economies.',
+    why: 'The bank gives its members a source of long-term funds, partly in their own currencies, in which they have more say than at the World Bank.',
     pointer:
-      'A cruise missile is powered throughout its flight and a ballistic missile is not, so learn each DRDO system by its type and role.',
+      'The founders hold equal shares in the New Development Bank, which is based in Shanghai, and none has a veto.',
+  },
+  {
+    names: ['Quad', 'QUAD'],
+    what: 'The Quad is the informal grouping of India, Australia, Japan and the United States, which works for a free and open Indo-Pacific.',
+    why: 'The four cooperate on maritime security, technology and supply chains, which lets India balance China without joining a military alliance.',
+    pointer:
+      'The Quad has no treaty or secretariat, and is distinct from AUKUS, of which India is not a member.',
+  },
+  {
+    names: ['BIMSTEC'],
+    what: 'BIMSTEC is the grouping of South and Southeast Asian countries around the Bay of Bengal, which cooperate on trade, connectivity and security.',
+    why: 'With SAARC stalled, the grouping is India’s main regional forum, and links its North-East with Myanmar and Thailand.',
+    pointer:
+      'Landlocked Nepal and Bhutan belong to BIMSTEC while Pakistan and the Maldives do not, and its secretariat is in Dhaka.',
+  },
+  {
+    names: ['Gulf Cooperation Council'],
+    ambiguousNames: ['GCC'],
+    what: 'The Gulf Cooperation Council is the bloc of Saudi Arabia, the United Arab Emirates, Qatar, Kuwait, Oman and Bahrain.',
+    why: 'The Gulf supplies much of India’s oil and gas, is among its largest trading partners, and hosts millions of Indian workers who send money home.',
+    pointer: 'Iran and Iraq lie on the Gulf but are not members of the Gulf Cooperation Council.',
+  },
+  {
+    names: ['European Free Trade Association', 'EFTA', 'TEPA'],
+    what: 'The European Free Trade Association is the bloc of Switzerland, Norway, Iceland and Liechtenstein, with which India has a Trade and Economic Partnership Agreement.',
+    why: 'The agreement is unusual in tying India’s tariff cuts to goals for investment and jobs from the bloc.',
+    pointer: 'No member of the European Free Trade Association belongs to the European Union.',
+  },
+  {
+    names: ['UNCTAD'],
+    generic: true,
+    what: 'UN Trade and Development, known as UNCTAD, is the United Nations body that studies trade, investment and related policy from the side of developing countries.',
+    why: 'The body makes no binding rules, but its reports and guidelines shape national laws, including those on competition and consumer protection.',
+    pointer:
+      'UNCTAD publishes the World Investment Report, whereas binding trade rules are made at the WTO.',
+  },
+  {
+    names: ['International Labour Organisation', 'ILO'],
+    generic: true,
+    what: 'The International Labour Organization is the United Nations agency that sets standards on work and social protection, through conventions that countries may ratify.',
+    why: 'Governments, employers and workers all vote in it, and its standards are the yardstick for India’s labour laws.',
+    pointer:
+      'India has ratified the core conventions on child labour, but not those on freedom of association and collective bargaining.',
   },
   {
     names: [
-      'Defence Acquisition Council',
-      'Defence Acquisition Procedure',
-      'Acceptance of Necessity',
+      'India-Middle East-Europe Economic Corridor',
+      'IMEC',
+      'Chabahar',
+      'North-South Transport Corridor',
     ],
-    what: 'The Defence Acquisition Council, chaired by the Defence Minister, is the defence ministry’s top body for deciding on major purchases for the armed forces.',
-    why: 'The Defence Acquisition Council’s acceptance of necessity begins a purchase and is not a contract, and the rules favour equipment designed and made in India.',
+    what: 'India backs trade corridors to its west, one through the Gulf to Europe and another through Iran to Russia and Central Asia.',
+    why: 'Pakistan blocks India’s land route and the Suez passage is easily disrupted, so other routes have strategic as well as commercial value.',
+    pointer: 'Chabahar is in Iran on the Gulf of Oman, whereas Gwadar is in Pakistan.',
+  },
+  {
+    names: ['United Nations', 'Security Council', 'peacekeeping'],
+    sector: true,
+    generic: true,
+    what: 'The United Nations is the world body for peace and cooperation, whose Security Council can bind all members and has five permanent members with a veto.',
+    why: 'India is a founding member and a leading provider of peacekeepers, and seeks a permanent seat on a reformed Council.',
     pointer:
-      'The Defence Acquisition Council is chaired by the Defence Minister, and its Acceptance of Necessity starts a purchase but is not a contract.',
+      'General Assembly resolutions are recommendations, whereas Security Council decisions can bind.',
   },
   {
     names: [
-      'joint military exercise',
-      'Special Forces Exercise',
-      'maritime exercise',
-      'naval exercise',
-      'bilateral exercise',
+      'bilateral',
+      'official visit',
+      'state visit',
+      'joint statement',
+      'diplomatic',
+      'strategic partnership',
+      'External Affairs',
     ],
-    what: 'A joint exercise is planned training in which armed forces practise operations together and learn one another’s procedures.',
-    why: 'Exercises with other countries build the ability to act together in conflict or disaster relief, and signal strategic trust without a formal alliance.',
+    sector: true,
+    generic: true,
+    what: 'A joint statement or memorandum of understanding records what two governments intend, and unlike a treaty it does not usually bind them in law.',
+    why: 'Foreign affairs and treaties are Union subjects, and meetings of leaders set the agenda that officials then follow up in trade, defence and technology.',
     pointer:
-      'Exercises are asked as pairs, so learn each name with its partner country and its service.',
+      'The Union executive makes treaties, and Parliament is needed only where a law has to change.',
   },
 ];

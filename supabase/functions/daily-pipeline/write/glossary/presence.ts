@@ -1,0 +1,39 @@
+import { AREAS } from './areas.ts';
+import type { GlossaryEntry } from './entry.ts';
+import { mentionFinder } from './mentions.ts';
+
+/** How a text names an entry. */
+export interface Presence {
+  count: number;
+  /** How many words come before its first mention. */
+  firstAt: number;
+}
+
+// A circular is not about everyone it is addressed to, nor about those it leaves out.
+const ADDRESSEES = /^[^]{0,2000}?\n\s*(?:Dear\s+)?(?:Madam|Sir)s?\s*[/,(]/i;
+const EXCLUSIONS = /\b(?:excluding|other\s+than)\s[^.;]{0,150}/gi;
+
+const mentionsIn = mentionFinder(AREAS.flat());
+
+/** The entries named in each of a topic's texts. Any of the texts may settle an ambiguous name. */
+export function presenceIn<Part extends string>(
+  texts: Record<Part, string>,
+): Map<GlossaryEntry, Partial<Record<Part, Presence>>> {
+  const found = new Map<GlossaryEntry, Partial<Record<Part, Presence>>>();
+  const surelyMeant = new Set<GlossaryEntry>();
+  for (const part in texts) {
+    const mentions = mentionsIn(texts[part].replace(ADDRESSEES, '').replace(EXCLUSIONS, '.'));
+    for (const [entry, own] of Map.groupBy(mentions, (mention) => mention.entry)) {
+      // "Cash Reserve Ratio (CRR)" is one mention.
+      const count = own.filter(({ start }, at) => start !== own[at - 1]?.end).length;
+      const parts: Partial<Record<Part, Presence>> = found.get(entry) ?? {};
+      parts[part] = { count, firstAt: own[0]?.start ?? 0 };
+      found.set(entry, parts);
+      if (own.some(({ ambiguous }) => !ambiguous)) surelyMeant.add(entry);
+    }
+  }
+  const whole = Object.values(texts).join(' ');
+  return new Map(
+    [...found].filter(([entry]) => surelyMeant.has(entry) || entry.context?.test(whole)),
+  );
+}
