@@ -4,6 +4,10 @@ export type Span = { kind: 'plain' | 'figure'; text: string } | { kind: 'blank' 
 const any = (...patterns: string[]) => `(?:${patterns.join('|')})`;
 const { raw } = String;
 
+// Not in raw templates, which a minifier cannot escape: one such letter doubles the bundle in memory.
+const DASHES = '-–';
+const CURRENCY_SIGNS = '₹$€£';
+
 const MONTH = raw`\b(?:Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)\b`;
 const DAY = raw`\d{1,2}(?:st|nd|rd|th)?\b`;
 const YEAR = raw`,?\s\d{4}\b`;
@@ -14,10 +18,10 @@ const DATE = any(
 );
 
 const DIGITS = raw`\d+(?:[,.]\d+)*`;
-const NUMBER = raw`${DIGITS}(?:[-–/:]${DIGITS})*(?:(?:st|nd|rd|th)\b)?`;
+const NUMBER = raw`${DIGITS}(?:[${DASHES}/:]${DIGITS})*(?:(?:st|nd|rd|th)\b)?`;
 // "One" alone is too often a pronoun.
 const NUMBER_WORD = raw`\b(?:one(?=[- ](?:third|fourth|fifth|half|day|month|year|lakh|crore|per ?cent))|[Tt]wo|[Tt]hree|[Ff]our|[Ff]ive|[Ss]ix|[Ss]even|[Ee]ight|[Nn]ine|[Tt]en|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)(?:-(?:one|two|three|four|five|six|seven|eight|nine|thirds?|fourths?|fifths?|half))?\b`;
-const CURRENCY = raw`(?:₹|\bRs\.?|\bINR|\bUSD|\bUS\s?\$|[$€£]|\bFY)\s?`;
+const CURRENCY = raw`(?:\bRs\.?|\bINR|\bUSD|\bUS\s?\$|[${CURRENCY_SIGNS}]|\bFY)\s?`;
 const PROVISION = raw`\b(?:[Aa]rticle|[Ss]ection|[Rr]ule|[Rr]egulation|[Cc]lause|Schedule|Entry)s?\s`;
 const UNIT = raw`(?:\s?%|\s?(?:per\s?cent|percentage points?|basis points?|bps|[Ll]akhs?|[Cc]rores?|[Mm]illion|[Bb]illion|[Tt]rillion|thousand|[GMk]Wh?|LMT|MMT|MT|km|kg|tonnes?|hectares?|(?:working |calendar )?(?:hour|day|week|month|year)s?)\b)*`;
 
@@ -63,7 +67,7 @@ const hidden = ({ lead, unit }: Figure): Span[] => [
 
 export const emphasiseFigures = (text: string): Span[] => spansOf(text, shown);
 
-const PERIOD = new RegExp(raw`^(?:${DATE}|FY.*|(?:19|20)\d\d(?:[-–]\d{2,4})?)$`);
+const PERIOD = new RegExp(raw`^(?:${DATE}|FY.*|(?:19|20)\d\d(?:[${DASHES}]\d{2,4})?)$`);
 const isPeriod = ({ lead, value, unit }: Figure) => PERIOD.test(lead + value + unit);
 
 function figuresIn(text: string): Figure[] {
