@@ -1,4 +1,5 @@
 import { DAY_MS } from '@study/days';
+import formatOne from '../tests/phone/stored-v1.json';
 import {
   addDueTopics,
   button,
@@ -21,6 +22,14 @@ async function returnAfter(page, days) {
   await page.goto('about:blank');
   await page.clock.install({ time: Date.now() + days * DAY_MS });
   await page.goto('/');
+}
+
+async function storedKeys(context) {
+  const [{ localStorage = [], indexedDB = [] } = {}] = (
+    await context.storageState({ indexedDB: true })
+  ).origins;
+  const records = indexedDB.flatMap(({ stores }) => stores).flatMap((store) => store.records);
+  return [...localStorage.map(({ name }) => name), ...records.map(({ key }) => key)];
 }
 
 const OUTAGES = {
@@ -80,6 +89,20 @@ for (const days of [13, 40]) {
   });
 }
 
+test('a browser that holds format 1 opens its topics and its queue', async ({ page, context }) => {
+  await context.route(`${stack.apiUrl}/**`, (route) => route.abort());
+  await page.clock.install({ time: '2027-03-10T12:30Z' });
+  await page.addInitScript(
+    (records) => {
+      for (const [key, value] of records) localStorage.setItem(key, JSON.stringify(value));
+    },
+    Object.entries(formatOne).filter(([key]) => !key.includes('/text/')),
+  );
+  await page.goto('/');
+  await expect(heading(page, '1 new, 1 to revise')).toBeVisible();
+  await expect(topicLinks(page)).toContainText(['Newer drill']);
+});
+
 for (const [choice, kept] of [
   ['Keep it', 1],
   ['Discard it', 0],
@@ -99,7 +122,7 @@ for (const [choice, kept] of [
     await button(page, 'Sign out').click();
     await button(page, `${choice} and sign out`).click();
     await expect(button(page, 'Send code')).toBeVisible();
-    expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(
+    expect(await storedKeys(context)).toEqual(
       Array(kept).fill(expect.stringContaining('/outbox/')),
     );
 

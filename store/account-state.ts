@@ -1,11 +1,12 @@
 import { hasFullAccess, statusAt } from '@study/entitlement';
-import { applyToSettings, type Attempt, prevailingAttempt, type ReviewEvent } from '@study/entries';
+import { applyToSettings, type Attempt, prevailingAttempt } from '@study/entries';
 import type { ExamId } from '@study/exams';
 import type { Settings } from '@study/settings';
 import type { Profile } from '@study/sync-messages';
 import { openingsFrom } from '@study/windows';
 import memoizeOne from 'memoize-one';
-import type { Download, StudySession, Unsent } from '@/lib/storage/records';
+import type { TopicLogs } from '@/lib/reviews/topic-log';
+import type { Download, EventCounts, StudySession, Unsent } from '@/lib/storage/records';
 import type { StoredText } from '@/lib/storage/text-keys';
 import type { Heading } from '@/lib/topics/topic';
 import { describeOpening, localDay } from '@/lib/wording';
@@ -17,11 +18,13 @@ export interface AccountState {
   /** Null until this device's first sync. */
   profile: Profile | null;
   cursor: number;
+  /** Of the synced events that the device has stored. */
+  eventCounts: EventCounts;
   download: Download | null;
   /** Oldest first. */
   outbox: readonly Unsent[];
-  /** By topic, whether sent or not. */
-  events: ReadonlyMap<string, readonly ReviewEvent[]>;
+  /** Each topic's events, whether sent or not. */
+  logs: TopicLogs;
   /** By test set, as the server holds them. */
   attempts: ReadonlyMap<string, Attempt>;
   /** Null marks an unpublished topic. */
@@ -31,17 +34,6 @@ export interface AccountState {
   isSyncing: boolean;
   /** Why the last sync or save failed. */
   problem: Error | null;
-}
-
-/** An event replaces one with the same id. Untouched topics keep their arrays, and so their folds. */
-export function withEvents(events: AccountState['events'], added: readonly ReviewEvent[]) {
-  if (added.length === 0) return events;
-  const merged = new Map(events);
-  for (const event of added) {
-    const others = merged.get(event.topicId)?.filter(({ id }) => id !== event.id) ?? [];
-    merged.set(event.topicId, [...others, event]);
-  }
-  return merged;
 }
 
 const NO_SETTINGS: Settings = { examId: null, examDate: null, timezone: 'UTC', windows: [] };

@@ -1,24 +1,25 @@
 import { entrySchema, isReviewEvent, type NewEntry, oldestFirst } from '@study/entries';
 import type { EntryResult } from '@study/sync-messages';
 import type { Workspace } from '@/lib/account/workspace';
+import { eventsOf, withEvents, withoutEvents } from '@/lib/reviews/topic-log';
 import { RECORDS, type Unsent } from '@/lib/storage/records';
-import { type AccountState, withEvents } from './account-state';
+import type { AccountState } from './account-state';
 
 /** What the user does now comes after all that they could see, even if a clock was put back. */
-function stampAfterKnown({ outbox, events }: AccountState, draft: NewEntry, nowMs: number): number {
-  const known = ('topicId' in draft && events.get(draft.topicId)) || [];
+function stampAfterKnown({ outbox, logs }: AccountState, draft: NewEntry, nowMs: number): number {
+  const known = 'topicId' in draft ? eventsOf(logs.get(draft.topicId)) : [];
   return Math.max(nowMs, (outbox.at(-1)?.entry.at ?? 0) + 1, ...known.map(({ at }) => at + 1));
 }
 
 export function withUnsent(
-  { outbox, events }: Pick<AccountState, 'outbox' | 'events'>,
+  { outbox, logs }: Pick<AccountState, 'outbox' | 'logs'>,
   found: Unsent[],
 ) {
   const known = new Set(outbox.map(({ entry }) => entry.id));
   const added = found.filter(({ entry }) => !known.has(entry.id));
   return {
     outbox: [...outbox, ...added].sort((a, b) => oldestFirst(a.entry, b.entry)),
-    events: withEvents(events, added.map(({ entry }) => entry).filter(isReviewEvent)),
+    logs: withEvents(logs, added.map(({ entry }) => entry).filter(isReviewEvent)),
   };
 }
 
@@ -83,9 +84,7 @@ export async function discardRefused(workspace: Workspace): Promise<void> {
     .getState()
     .outbox.flatMap(({ entry, refusal }) => (refusal ? entry : []));
   await removeUnsent(workspace, new Set(refused.map(({ id }) => id)));
-  const events = new Map(workspace.store.getState().events);
-  for (const { id, topicId } of refused.filter(isReviewEvent)) {
-    events.set(topicId, events.get(topicId)?.filter((event) => event.id !== id) ?? []);
-  }
-  workspace.store.setState({ events });
+  workspace.store.setState(({ logs }) => ({
+    logs: withoutEvents(logs, refused.filter(isReviewEvent)),
+  }));
 }

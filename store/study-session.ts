@@ -3,6 +3,7 @@ import { fillRevision, fillSession, type SessionCard } from '@study/session';
 import memoizeOne from 'memoize-one';
 import type { Account } from '@/lib/account/account';
 import { selectHistory, selectStudyDay } from '@/lib/reviews/study-day';
+import { eventsOf } from '@/lib/reviews/topic-log';
 import { type CardView, RECORDS, type StudySession } from '@/lib/storage/records';
 import { placementIn } from '@/lib/topics/topic';
 import { localDay } from '@/lib/wording';
@@ -59,7 +60,7 @@ type PlannedCard = StudySession['cards'][number];
 /** False once the topic has been rated again elsewhere: that rating is not this session's to undo. */
 function wouldUndoReopen(state: AccountState, { topicId, startEventId }: PlannedCard): boolean {
   const lastEventId = selectHistory(state, topicId)?.lastEventId;
-  const others = state.events.get(topicId)?.filter(({ id }) => id !== lastEventId) ?? [];
+  const others = eventsOf(state.logs.get(topicId)).filter(({ id }) => id !== lastEventId);
   return (foldEvents(others, selectToday(state))?.lastEventId ?? null) === startEventId;
 }
 
@@ -102,7 +103,7 @@ export const selectProgress = memoizeOne(
   progressOf,
   ([state], [last]) =>
     state.session?.cards === last.session?.cards &&
-    state.events === last.events &&
+    state.logs === last.logs &&
     state.headings === last.headings &&
     selectSettings(state).examId === selectSettings(last).examId,
 );

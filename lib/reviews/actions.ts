@@ -28,8 +28,8 @@ export async function undoLast(account: Account, topicId: string): Promise<void>
 
 /** Records the first reading. A topic found by search stays on the device from then on. */
 export async function markRead(account: Account, { heading, text }: Topic): Promise<void> {
-  const { events, headings, texts } = account.store.getState();
-  if (events.has(heading.id)) return;
+  const { logs, headings, texts } = account.store.getState();
+  if (logs.has(heading.id)) return;
   await account.save({ ...onTopicToday(account, heading.id), kind: 'read' });
   if (!headings.has(heading.id)) await storeHeadings(account, new Map([[heading.id, heading]]));
   if (!texts.has(heading.id)) await storeTexts(account, [text]);

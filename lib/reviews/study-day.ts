@@ -1,7 +1,6 @@
 import type { Day } from '@study/days';
-import type { ReviewEvent } from '@study/entries';
 import type { ExamId } from '@study/exams';
-import { foldEvents, type QueueItem, toQueueItem, type TopicHistory } from '@study/history';
+import type { QueueItem, TopicHistory } from '@study/history';
 import { planDay } from '@study/plan';
 import memoizeOne from 'memoize-one';
 import { recentTopics } from '@/lib/topics/editions';
@@ -12,38 +11,20 @@ import {
   selectSettings,
   selectToday,
 } from '@/store/account-state';
+import { historyOf, queueItemOf, type TopicLogs } from './topic-log';
 
 const EARLIER_TOPICS_SHOWN = 3;
 
-interface Fold {
-  today: Day;
-  history: TopicHistory | null;
-  item: QueueItem | null;
-}
-
-// A rating replaces one topic's events, so only that topic is folded again.
-const folds = new WeakMap<readonly ReviewEvent[], Fold>();
-
-function foldOf(topicId: string, events: readonly ReviewEvent[], today: Day): Fold {
-  let fold = folds.get(events);
-  if (fold?.today !== today) {
-    const history = foldEvents(events, today);
-    fold = { today, history, item: history && toQueueItem(topicId, history, today) };
-    folds.set(events, fold);
-  }
-  return fold;
-}
-
 export function selectHistory(state: AccountState, topicId: string): TopicHistory | null {
-  const events = state.events.get(topicId);
-  return events ? foldOf(topicId, events, selectToday(state)).history : null;
+  const log = state.logs.get(topicId);
+  return log ? historyOf(log, selectToday(state)) : null;
 }
 
 const recentTopicsOf = memoizeOne(recentTopics);
 
 const studyDayOf = memoizeOne(
   (
-    events: AccountState['events'],
+    logs: TopicLogs,
     headings: AccountState['headings'],
     examId: ExamId | null,
     examDate: Day | null,
@@ -52,9 +33,8 @@ const studyDayOf = memoizeOne(
   ) => {
     // Topics that this exam does not share are parked: their events stay, outside the queue.
     const queue: QueueItem[] = [];
-    for (const [topicId, ofTopic] of events) {
-      const item =
-        placementIn(headings.get(topicId), examId) && foldOf(topicId, ofTopic, today).item;
+    for (const log of logs.values()) {
+      const item = placementIn(headings.get(log.topicId), examId) && queueItemOf(log, today);
       if (item) queue.push(item);
     }
     const queued = new Set(queue.map(({ topicId }) => topicId));
@@ -82,9 +62,9 @@ export type StudyDay = ReturnType<typeof studyDayOf>;
 /** The day's topics and plan, worked out once for Today, Revise and the sessions. */
 export function selectStudyDay(state: AccountState): StudyDay {
   const { examId, examDate } = selectSettings(state);
-  const { events, headings } = state;
+  const { logs, headings } = state;
   return studyDayOf(
-    events,
+    logs,
     headings,
     examId,
     examDate,

@@ -1,6 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
-/** Every key starts with the version of the stored formats. */
+/** Every key starts with this. Format 2 only added to format 1, and so kept it. */
 export const FORMAT_PREFIX = 'v1/';
 
 export type Disk = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;

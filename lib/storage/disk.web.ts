@@ -2,31 +2,36 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
 import type { Disk } from './device-store';
 
-const isText = (key: string) => key.includes('/text/');
-const isOther = (key: string) => !isText(key);
+const isBulky = (key: string) => /\/(text|logs|headings)\//.test(key);
+const isSmall = (key: string) => !isBulky(key);
 
 /**
  * On the web AsyncStorage is localStorage, which a browser reads whole, and blocks on, before the
- * first value. The texts are most of the bytes and none is needed to start, so IndexedDB has them.
+ * first value. So IndexedDB has the bulky records. Format 1 kept headings in localStorage, and
+ * they are read from there until they are next written.
  */
 export const disk: Disk = {
   getAllKeys: async () => (await Promise.all([keys<string>(), AsyncStorage.getAllKeys()])).flat(),
 
   async multiGet(wanted) {
-    const textKeys = wanted.filter(isText);
-    const texts = textKeys.length > 0 ? await getMany<string | undefined>(textKeys) : [];
-    const others = await AsyncStorage.multiGet(wanted.filter(isOther));
-    return others.concat(textKeys.map((key, index) => [key, texts[index] ?? null]));
+    const bulkyKeys = wanted.filter(isBulky);
+    const values = bulkyKeys.length > 0 ? await getMany<string | undefined>(bulkyKeys) : [];
+    const bulky = new Map(bulkyKeys.map((key, index) => [key, values[index]]));
+    return Promise.all(
+      wanted.map(async (key) => [key, bulky.get(key) ?? (await AsyncStorage.getItem(key))]),
+    );
   },
 
   async multiSet(records) {
-    const texts = records.filter(([key]) => isText(key));
-    await AsyncStorage.multiSet(records.filter(([key]) => isOther(key)));
-    if (texts.length > 0) await setMany(texts.map(([key, value]) => [key, value]));
+    const bulky = records.filter(([key]) => isBulky(key));
+    await AsyncStorage.multiSet(records.filter(([key]) => isSmall(key)));
+    if (bulky.length === 0) return;
+    await setMany(bulky.map(([key, value]) => [key, value]));
+    await AsyncStorage.multiRemove(bulky.map(([key]) => key));
   },
 
   async multiRemove(unwanted) {
-    await AsyncStorage.multiRemove(unwanted.filter(isOther));
-    if (unwanted.some(isText)) await delMany(unwanted.filter(isText));
+    await AsyncStorage.multiRemove(unwanted);
+    if (unwanted.some(isBulky)) await delMany(unwanted.filter(isBulky));
   },
 };

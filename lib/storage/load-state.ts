@@ -1,7 +1,10 @@
+import { packLog, type TopicLog } from '@/lib/reviews/topic-log';
 import type { AccountState } from '@/store/account-state';
 import { withUnsent } from '@/store/outbox';
 import type { DeviceStore } from './device-store';
-import { fromEventRow, type recordKind, RECORDS } from './records';
+import { fromEventRow } from './event-rows';
+import { type recordKind, RECORDS } from './records';
+import { countEvents } from './stored-logs';
 import { parseTextKey, textKey } from './text-keys';
 
 /** Reads all but the texts. Whatever is damaged or gone is fetched again by the next sync. */
@@ -21,9 +24,14 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     return values;
   }
 
-  const events = new Map(
-    [...all(RECORDS.events)].map(([id, rows]) => [id, rows.map((row) => fromEventRow(id, row))]),
-  );
+  const logs = new Map<string, TopicLog>();
+  for (const [topicId, rows] of all(RECORDS.formatOneEvents)) {
+    const events = rows.map((row) => fromEventRow(topicId, row));
+    if (events.length > 0) logs.set(topicId, packLog(topicId, events));
+  }
+  for (const group of all(RECORDS.logs).values())
+    group.forEach((log) => logs.set(log.topicId, log));
+  const eventCounts = countEvents(logs.values());
   const headings = new Map(
     [...all(RECORDS.headings).values()]
       .flat()
@@ -44,15 +52,19 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
 
   const isWhole =
     !hasDamage &&
-    events.size >= (sync?.topicCount ?? 0) &&
+    Object.entries(sync?.eventCounts ?? {}).every(
+      ([group, count]) => (eventCounts[group] ?? 0) >= count,
+    ) &&
+    logs.size >= (sync?.topicCount ?? 0) &&
     headings.size >= (download?.headingCount ?? 0);
 
   return {
     nowMs,
     profile: sync?.profile ?? null,
     cursor: (isWhole && sync?.cursor) || 0,
+    eventCounts,
     download: (isWhole && download) || null,
-    ...withUnsent({ outbox: [], events }, [...all(RECORDS.outbox).values()]),
+    ...withUnsent({ outbox: [], logs }, [...all(RECORDS.outbox).values()]),
     attempts,
     headings,
     texts,

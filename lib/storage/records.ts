@@ -1,11 +1,12 @@
-import type { Day } from '@study/days';
-import { attemptSchema, entrySchema, type ReviewEvent } from '@study/entries';
-import { EXAM_IDS, type Importance } from '@study/exams';
-import { type Rating, RATINGS } from '@study/schedule';
+import { attemptSchema, entrySchema } from '@study/entries';
+import { EXAM_IDS } from '@study/exams';
+import { RATINGS } from '@study/schedule';
 import { profileSchema } from '@study/sync-messages';
 import * as z from 'zod/mini';
+import type { TopicLog } from '@/lib/reviews/topic-log';
 import { type Heading, topicTextSchema } from '@/lib/topics/topic';
 import type { StoredRecord } from './device-store';
+import type { EventRow } from './event-rows';
 
 /** A kind of record: JSON under `name`, or under `name/id` where there are many. */
 export function recordKind<T>(name: string, schema: z.ZodMiniType<T>) {
@@ -28,34 +29,25 @@ export function recordKind<T>(name: string, schema: z.ZodMiniType<T>) {
   };
 }
 
-// Events are the bulk of a year's records, so they are stored as rows without field names.
-type EventRow = [
-  id: string,
-  at: number,
-  on: Day,
-  ...([Rating, Importance] | ['read' | 'rest'] | ['undo', string]),
-];
 const ROW_KINDS = new Set<unknown>([...RATINGS, 'read', 'rest', 'undo']);
 
-// A start reads thousands of events and headings. Each was fully checked when it arrived, and
+// A start reads thousands of logs and headings. Each was fully checked when it arrived, and
 // doing so again would take longer than all the rest of loading.
 const listOf = <T>(looksRight: (item: Partial<T> | null) => boolean) =>
   z.custom<T[]>((list) => Array.isArray(list) && list.every(looksRight));
 
-export function toEventRow(event: ReviewEvent): EventRow {
-  const { id, at, on } = event;
-  if (event.kind === 'rate') return [id, at, on, event.rating, event.importance];
-  return event.kind === 'undo' ? [id, at, on, 'undo', event.voids] : [id, at, on, event.kind];
-}
-
-export function fromEventRow(topicId: string, row: EventRow): ReviewEvent {
-  const [id, at, on] = row;
-  if (row.length === 4) return { id, at, on, topicId, kind: row[3] };
-  if (row[3] === 'undo') return { id, at, on, topicId, kind: 'undo', voids: row[4] };
-  return { id, at, on, topicId, kind: 'rate', rating: row[3], importance: row[4] };
-}
-
 const unsentSchema = z.object({ entry: entrySchema, refusal: z.optional(z.string()) });
+
+/** By group of logs. */
+const eventCountsSchema = z.record(z.string(), z.number());
+
+/** Its counts show whether any event up to the cursor has been lost. Format 1 counted topics. */
+const syncSchema = z.object({
+  cursor: z.number(),
+  profile: profileSchema,
+  eventCounts: z.optional(eventCountsSchema),
+  topicCount: z.optional(z.number()),
+});
 
 const downloadSchema = z.object({
   revision: z.number(),
@@ -85,17 +77,20 @@ const sessionSchema = z.object({
 });
 
 export type Unsent = z.infer<typeof unsentSchema>;
+export type EventCounts = z.infer<typeof eventCountsSchema>;
 export type Download = z.infer<typeof downloadSchema>;
 export type CardView = z.infer<typeof cardViewSchema>;
 export type StudySession = z.infer<typeof sessionSchema>;
 
 export const RECORDS = {
   outbox: recordKind('outbox', unsentSchema),
-  sync: recordKind(
-    'sync',
-    z.object({ cursor: z.number(), profile: profileSchema, topicCount: z.number() }),
+  sync: recordKind('sync', syncSchema),
+  logs: recordKind(
+    'logs',
+    listOf<TopicLog>((log) => !!log?.topicId && !!log.rows),
   ),
-  events: recordKind(
+  /** One topic's events. Each is read until its group of logs is next stored. */
+  formatOneEvents: recordKind(
     'events',
     listOf<EventRow>((row) => ROW_KINDS.has(row?.[3])),
   ),

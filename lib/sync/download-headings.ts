@@ -2,6 +2,7 @@ import type { ExamId } from '@study/exams';
 import * as z from 'zod/mini';
 import type { Workspace } from '@/lib/account/workspace';
 import { chunksOf } from '@/lib/chunks';
+import { changedGroups } from '@/lib/storage/groups';
 import { type Download, RECORDS } from '@/lib/storage/records';
 import { recentTopics } from '@/lib/topics/editions';
 import { type Heading, headingSchema } from '@/lib/topics/topic';
@@ -25,18 +26,16 @@ function withChanges(headings: ReadonlyMap<string, Heading | null>, changes: Hea
   return changed;
 }
 
-/** Headings are stored in 16 groups, by the first digit of their ids. */
 export async function storeHeadings({ device, store }: Workspace, changes: HeadingChanges) {
   if (changes.size === 0) return;
-  const headings = [...withChanges(store.getState().headings, changes)];
+  const headings = withChanges(store.getState().headings, changes);
   await device.write(
-    [...new Set([...changes.keys()].map((id) => id.charAt(0)))].map((digit) => {
-      const group = headings.filter(([id]) => id.startsWith(digit));
-      return RECORDS.headings.encode(
-        group.map(([id, heading]) => heading ?? id),
+    changedGroups(headings, [...changes.keys()]).map(([digit, members]) =>
+      RECORDS.headings.encode(
+        members.map(([id, heading]) => heading ?? id),
         digit,
-      );
-    }),
+      ),
+    ),
   );
   store.setState((state) => ({ headings: withChanges(state.headings, changes) }));
 }
@@ -64,7 +63,7 @@ export async function downloadHeadings(workspace: Workspace, examId: ExamId): Pr
 
   // With no revision to count from, nothing that the device holds is known to be current.
   const held = store.getState().headings;
-  const lacking = [...store.getState().events.keys()].filter(
+  const lacking = [...store.getState().logs.keys()].filter(
     (id) => !changes.has(id) && !(download && held.has(id)),
   );
   for (const ids of chunksOf(lacking, HEADINGS_A_CALL)) {
@@ -76,7 +75,7 @@ export async function downloadHeadings(workspace: Workspace, examId: ExamId): Pr
   const current = withChanges(download ? held : new Map(), changes);
   const recent = new Set(recentTopics(current, examId).map(({ heading }) => heading.id));
   for (const [id, heading] of held) {
-    const isWanted = recent.has(id) || changes.has(id) || store.getState().events.has(id);
+    const isWanted = recent.has(id) || changes.has(id) || store.getState().logs.has(id);
     if (heading && !isWanted) changes.set(id, undefined);
   }
 

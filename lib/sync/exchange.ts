@@ -4,47 +4,46 @@ import * as z from 'zod/mini';
 import type { Workspace } from '@/lib/account/workspace';
 import { chunksOf } from '@/lib/chunks';
 import { ServerError } from '@/lib/errors';
-import { RECORDS, toEventRow } from '@/lib/storage/records';
-import { withEvents } from '@/store/account-state';
+import { withEvents, withoutEvents } from '@/lib/reviews/topic-log';
+import { RECORDS } from '@/lib/storage/records';
+import { storeLogs } from '@/lib/storage/stored-logs';
 import { acceptedIds, settleUnsent } from '@/store/outbox';
 
 /** The statuses by which `flag-topic` refuses the report itself. */
 const FLAG_REFUSALS = [400, 404, 413];
 
+const unsentEntries = ({ store }: Workspace) => store.getState().outbox.map(({ entry }) => entry);
+
 /** Stores the events, then the cursor, and only then empties the outbox, so a crash loses nothing. */
 async function storeReply(workspace: Workspace, sent: SyncEntry[], reply: SyncReply) {
   const { device, store } = workspace;
   const before = store.getState();
-  const accepted = acceptedIds(reply.results);
-  const unsent = new Set(
-    before.outbox.map(({ entry }) => entry.id).filter((id) => !accepted.has(id)),
-  );
-  reply.events.forEach(({ id }) => unsent.delete(id));
-  const isConfirmed = ({ id }: { id: string }) => !unsent.has(id);
+  const arrived = new Set([...acceptedIds(reply.results), ...reply.events.map(({ id }) => id)]);
+  const stillUnsent = unsentEntries(workspace)
+    .filter(isReviewEvent)
+    .filter(({ id }) => !arrived.has(id));
+  const changedIds = [...sent.filter(isReviewEvent), ...reply.events]
+    .filter(({ id }) => arrived.has(id))
+    .map(({ topicId }) => topicId);
 
-  const events = withEvents(before.events, reply.events);
-  const confirmed = [...sent.filter(isReviewEvent).filter(isConfirmed), ...reply.events];
-  await device.write([
-    ...[...new Set(confirmed.map(({ topicId }) => topicId))].map((topicId) =>
-      RECORDS.events.encode(
-        events.get(topicId)?.filter(isConfirmed).map(toEventRow) ?? [],
-        topicId,
-      ),
-    ),
-    ...reply.attempts.map((attempt) => RECORDS.attempt.encode(attempt, attempt.testSetId)),
-  ]);
+  const logs = withEvents(before.logs, reply.events);
+  const changedCounts = await storeLogs(device, withoutEvents(logs, stillUnsent), changedIds);
+  const eventCounts = { ...before.eventCounts, ...changedCounts };
+  await device.write(
+    reply.attempts.map((attempt) => RECORDS.attempt.encode(attempt, attempt.testSetId)),
+  );
 
   const { cursor, profile = before.profile } = reply;
   if (profile && (cursor !== before.cursor || profile !== before.profile)) {
-    const topicCount = [...events.values()].filter((ofTopic) => ofTopic.some(isConfirmed)).length;
-    await device.write([RECORDS.sync.encode({ cursor, profile, topicCount })]);
+    await device.write([RECORDS.sync.encode({ cursor, profile, eventCounts })]);
   }
 
   // The user may have rated during those writes, so the merge starts from the newest state.
   store.setState((state) => ({
     cursor,
     profile,
-    events: withEvents(state.events, reply.events),
+    eventCounts,
+    logs: state.logs === before.logs ? logs : withEvents(state.logs, reply.events),
     attempts: new Map([
       ...state.attempts,
       ...reply.attempts.map((attempt) => [attempt.testSetId, attempt] as const),
@@ -52,8 +51,6 @@ async function storeReply(workspace: Workspace, sent: SyncEntry[], reply: SyncRe
   }));
   await settleUnsent(workspace, reply.results);
 }
-
-const unsentEntries = ({ store }: Workspace) => store.getState().outbox.map(({ entry }) => entry);
 
 /** Sends each waiting entry once, and takes in what other devices have done. */
 export async function exchangeEntries(workspace: Workspace): Promise<void> {

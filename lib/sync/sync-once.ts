@@ -33,9 +33,9 @@ export async function syncOnce(workspace: Workspace, wantsRefresh: boolean): Pro
   await attempt(() => exchangeEntries(workspace));
   await attempt(() => sendFlags(workspace));
 
-  const { profile, events, headings } = store.getState();
+  const { profile, logs, headings } = store.getState();
   const { examId } = selectSettings(store.getState());
-  const hasNews = profile !== before.profile || [...events.keys()].some((id) => !headings.has(id));
+  const hasNews = profile !== before.profile || [...logs.keys()].some((id) => !headings.has(id));
   if (examId && (wantsRefresh || hasNews)) {
     await attempt(async () => {
       await downloadHeadings(workspace, examId);

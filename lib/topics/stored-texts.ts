@@ -18,7 +18,7 @@ export function textsByNeed(state: AccountState): string[] {
     ...recent,
     ...plan.upcoming.flatMap(({ topicIds }) => topicIds),
     ...plan.ifTimeAllows,
-    ...state.events.keys(),
+    ...state.logs.keys(),
   ]);
   return [...ids].filter((id) => state.headings.get(id));
 }

@@ -1,5 +1,6 @@
 import { readTexts, textsByNeed } from '@/lib/topics/stored-texts';
 import { newDevice, serverQueue } from '../support/device';
+import { fillAccount } from '../support/full-account';
 import { sql } from '../support/stack';
 import { addDueTopics, addTopics, daysFromToday, rating, syncAll } from '../support/topics';
 import { newUser } from '../support/users';
@@ -33,7 +34,7 @@ test('a queue of 2,500 arrives whole on a new device, within Android’s limits'
   phone.written = [];
   await phone.rate(phone.day().plan.portion[0]);
   await phone.sync();
-  expect(phone.written.map((key) => key.split('/')[2])).toEqual(['outbox', 'events', 'sync']);
+  expect(phone.written.map((key) => key.split('/')[2])).toEqual(['outbox', 'logs', 'sync']);
 
   const farOff = textsByNeed(phone.state()).at(-1);
   await phone.rate(farOff, 'again');
@@ -100,7 +101,7 @@ describe.each([
   ['of the wrong shape', (disk, key) => disk.set(key, '[[7]]')],
   ['gone', (disk, key) => disk.delete(key)],
 ])('records that are %s are fetched again, with the outbox intact', (_, damage) => {
-  test.each(['events', 'headings', 'sync', 'download', 'text', 'lists'])('%s', async (kind) => {
+  test.each(['logs', 'headings', 'sync', 'download', 'text', 'lists'])('%s', async (kind) => {
     jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(console, 'error').mockImplementation();
     const examIds = ['SEBI_A'];
@@ -128,6 +129,51 @@ describe.each([
     expect(await readTexts(phone.account, topics)).toHaveLength(3);
     expect(phone.state().cursor).toBeGreaterThan(0);
   });
+});
+
+test('a group of logs that another tab overwrote with an older one is fetched again', async () => {
+  const user = await newUser();
+  const [topic] = await addDueTopics(user, 1);
+  const phone = await newDevice().signIn(user);
+  const [older] = recordsOf(phone, 'logs');
+  await phone.rate(topic, 'easy');
+  await phone.sync();
+  phone.disk.set(...older);
+
+  await phone.restart();
+  await phone.sync();
+  expect(phone.queue()).toMatchObject([{ lastRating: 'easy' }]);
+});
+
+test('events stored in format 1 open whole, and move into logs as their groups change', async () => {
+  const user = await newUser();
+  const topics = await addDueTopics(user, 40);
+  const phone = await newDevice().signIn(user);
+  for (const [key, group] of recordsOf(phone, 'logs')) {
+    phone.disk.delete(key);
+    for (const { topicId, rows } of JSON.parse(group))
+      phone.disk.set(`v1/${user.id}/events/${topicId}`, rows);
+  }
+  const { cursor, profile } = phone.state();
+  phone.disk.set(`v1/${user.id}/sync`, JSON.stringify({ cursor, profile, topicCount: 40 }));
+
+  for (const rated of [[], topics.slice(0, 1), topics]) {
+    await phone.restart();
+    for (const topic of rated) await phone.rate(topic);
+    await phone.sync();
+    await phone.restart();
+    expect(phone.state().cursor).toBeGreaterThanOrEqual(cursor);
+    expect(phone.queue()).toEqual(await serverQueue(user));
+  }
+  expect(recordsOf(phone, 'events')).toEqual([]);
+});
+
+test('synced test answers are there after a restart', async () => {
+  const user = await newUser();
+  const testSetId = await fillAccount(user, (await addTopics(5))[0]);
+  const phone = await newDevice().signIn(user);
+  await phone.restart();
+  expect([...phone.state().attempts.keys()]).toEqual([testSetId]);
 });
 
 test('on a full disk texts give way to a rating; with none left, the rating fails aloud', async () => {

@@ -2,6 +2,7 @@ import { DAY_MS } from '@study/days';
 import { RATINGS } from '@study/schedule';
 import { isOffline } from '@/lib/errors';
 import { restTopic, undoLast } from '@/lib/reviews/actions';
+import { eventsOf } from '@/lib/reviews/topic-log';
 import { seededRandom } from '@/scripts/lib/random';
 import { selectSettings } from '@/store/account-state';
 import { discardRefused } from '@/store/outbox';
@@ -36,7 +37,7 @@ test('A signs out offline and B signs in: nothing of A shows or is sent as B', a
   phone.goOnline();
   const second = await newUser();
   await phone.signIn(second);
-  expect(phone.state().events.size).toBe(0);
+  expect(phone.state().logs.size).toBe(0);
   expect(await serverEventIds(second)).toEqual([]);
   expect(await serverEventIds(first)).toHaveLength(3);
 
@@ -309,8 +310,8 @@ test('1,000 ratings on two devices survive dropped, repeated and reordered reque
   expect(await serverEventIds(user)).toEqual([...made].sort());
   for (const device of devices) {
     expect(
-      [...device.state().events.values()]
-        .flat()
+      [...device.state().logs.values()]
+        .flatMap(eventsOf)
         .map(({ id }) => id)
         .sort(),
     ).toEqual([...made].sort());
