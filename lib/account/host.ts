@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { openTestStore } from '@/lib/billing/test-store';
 import { disk } from '@/lib/storage/disk';
 import type { Host } from './workspace';
@@ -10,6 +11,7 @@ export const host: Host = {
   },
   fetch: (input, init) => fetch(input, init),
   disk,
+  sharesDisk: Platform.OS === 'web',
   now: () => Date.now(),
   newId: randomUUID,
   // A real store's Billing goes in place of this null.

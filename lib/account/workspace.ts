@@ -9,6 +9,8 @@ import type { AccountState } from '@/store/account-state';
 /** All that an account needs of the device that it runs on. */
 export interface Host extends Network {
   disk: Disk;
+  /** True in a browser, where other tabs write to the same disk. */
+  sharesDisk: boolean;
   now(): number;
   newId(): string;
   openBilling(device: DeviceStore): Billing | null;

@@ -14,7 +14,7 @@ import { exchangeEntries, sendFlags } from './exchange';
  * that fails stops no other, unless there is no connection; the first failure is thrown at the end.
  */
 export async function syncOnce(workspace: Workspace, wantsRefresh: boolean): Promise<void> {
-  const { store, queries, billing } = workspace;
+  const { host, store, queries, billing } = workspace;
   const failures: unknown[] = [];
   async function attempt(step: () => Promise<void>) {
     try {
@@ -26,7 +26,7 @@ export async function syncOnce(workspace: Workspace, wantsRefresh: boolean): Pro
   }
 
   const before = store.getState();
-  if (wantsRefresh) await attempt(() => adoptUnsent(workspace));
+  if (wantsRefresh && host.sharesDisk) await attempt(() => adoptUnsent(workspace));
   if (billing && wantsRefresh) {
     await attempt(async () => reportStoreStatus(workspace, billing, await billing.getStatus()));
   }

@@ -232,6 +232,7 @@ test('two devices each keep the windows that they add, and a fifth is refused al
 
 test('what a closed tab left unsent is sent by one that stayed open', async () => {
   const { user, topics, phone } = await studying();
+  phone.host.sharesDisk = true;
   const closedTab = await newDevice().signIn(user);
   closedTab.goOffline();
   await closedTab.rate(topics[0]);
@@ -239,6 +240,13 @@ test('what a closed tab left unsent is sent by one that stayed open', async () =
   await phone.sync();
   expect(await serverEventIds(user)).toHaveLength(4);
   expect(phone.queue()).toEqual(await serverQueue(user));
+});
+
+test('a phone, which has no tabs, lists no keys at a refresh', async () => {
+  const { phone } = await studying();
+  const listKeys = jest.spyOn(phone.host.disk, 'getAllKeys');
+  await phone.sync();
+  expect(listKeys).not.toHaveBeenCalled();
 });
 
 test('a session does not offer to undo a later rating from another device', async () => {

@@ -34,12 +34,14 @@ export function newDevice() {
         }
       },
     },
+    sharesDisk: false,
     now: () => Date.now() + device.clockErrorMs,
     newId: randomUUID,
     openBilling: (store) => openTestStore(store, Date.now),
   };
 
   const device = {
+    host,
     disk,
     bytesUsed,
     written: [],
