@@ -29,7 +29,7 @@ export function startSession(account: Account, minutes: number | null): void {
     ...card,
     startEventId: selectHistory(state, card.topicId)?.lastEventId ?? null,
   }));
-  keep(account, { minutes, startedAt: state.nowMs, cards, place: null });
+  keep(account, { startedAt: state.nowMs, cards, place: null });
 }
 
 function change(account: Account, changesTo: (session: StudySession) => Partial<StudySession>) {

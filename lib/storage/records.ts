@@ -62,8 +62,6 @@ const cardViewSchema = z.object({
 });
 
 const sessionSchema = z.object({
-  /** Null for a revision, which is as long as today's portion. */
-  minutes: z.nullable(z.number()),
   startedAt: z.number(),
   cards: z.array(
     z.object({
