@@ -1,17 +1,16 @@
-import { checkTopic, FEWEST_QUESTIONS } from '../check/check-topic.ts';
+import { checkTopic } from '../check/check-topic.ts';
 import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
+import { writeAngle } from './angle/angle.ts';
 import { backgroundFor } from './glossary/background.ts';
 import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { withDecisionFact } from './layers/decision-fact.ts';
 import { writeTitle } from './layers/headline.ts';
-import { nameQuestions } from './layers/name-questions.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
 import { writeRemember } from './layers/remember.ts';
 import { withRulingFacts } from './layers/ruling-facts.ts';
 import { writeUnderstand } from './layers/understand.ts';
-import { writeAngle } from './layers/why-it-matters.ts';
-import { isWanted, leewayFor, sparesFor, withSpares } from './leeway.ts';
+import { leewayFor, sparesFor, withSpares } from './leeway.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf, withTellings } from './story/story.ts';
 import { splitSentences } from './text/split.ts';
@@ -45,17 +44,10 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };
-  const { questions, sampleFor } = writeQuestions({ facts, read, terms }, titled, brief.attempt);
-  const lacking =
-    brief.attempt === 'retry' && isWanted(brief) ? FEWEST_QUESTIONS - questions.length : 0;
-  const onNames =
-    lacking > 0
-      ? nameQuestions(
-          [...facts, ...[news.text, ...understandText.split('\n\n')].flatMap(splitSentences)],
-          questions,
-          titled,
-        ).slice(0, lacking)
-      : [];
+  const { questions, sampleFor, ...askable } = writeQuestions(
+    { facts, read, understandText },
+    titled,
+  );
 
   return {
     title,
@@ -63,12 +55,12 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     readText: read.text,
     understandText,
     rememberFacts: withSpares(facts, leeway.withoutFigure, spares),
-    questions: [...questions, ...onNames.map(({ question }) => question)],
+    questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;
-      const sample = sampleFor(examId) ?? onNames[0];
+      const sample = sampleFor(examId);
       if (!sample) return [];
-      const whyAngle = writeAngle(placement, { story: titled, facts, terms }, sample);
+      const whyAngle = writeAngle(placement, { story: titled, facts, terms, ...askable }, sample);
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

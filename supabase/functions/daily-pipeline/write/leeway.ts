@@ -9,7 +9,7 @@ const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 const isMajor = ({ placements }: WritingBrief): boolean =>
   placements.some(({ importance }) => importance === 3);
 
-export const isWanted = ({ placements }: WritingBrief): boolean =>
+const isWanted = ({ placements }: WritingBrief): boolean =>
   placements.some(
     ({ examId, importance }) => importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
   );

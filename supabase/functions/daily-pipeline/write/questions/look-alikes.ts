@@ -1,71 +1,112 @@
 import { LARGER_STATES, NORTH_EASTERN_STATES } from '../text/places.ts';
+import { type Gap, gapAt, type Kind } from './blank.ts';
 
-const list = (items: string): string[] => items.split(/;\s+/);
+const families = (kind: Kind, lists: string[], prefix = '') =>
+  lists.map((list) => ({ kind, names: list.split(/;\s+/).map((name) => prefix + name) }));
 
-/** Names of one kind, any of which makes a believable wrong option for another. */
-export const LOOK_ALIKES: Record<string, string[][]> = {
-  State: [LARGER_STATES, NORTH_EASTERN_STATES],
-  ministry: [
-    'Finance; Corporate Affairs; Commerce and Industry; Heavy Industries; Textiles; Steel; Mines',
-    'Rural Development; Cooperation; Panchayati Raj; Jal Shakti; Food Processing Industries; Agriculture and Farmers Welfare',
-    'Education; Labour and Employment; Tribal Affairs; Minority Affairs; Social Justice and Empowerment; Women and Child Development; Health and Family Welfare',
-    'Home Affairs; Law and Justice; External Affairs; Defence; Parliamentary Affairs; Information and Broadcasting',
-    'Power; New and Renewable Energy; Earth Sciences; Science and Technology; Petroleum and Natural Gas; Electronics and Information Technology',
-  ].map((names) => list(names).map((name) => `Ministry of ${name}`)),
-  committee: [
-    list(`Finance; Commerce; Home Affairs; Industry; Health and Family Welfare; Transport, Tourism and Culture;
-      Personnel, Public Grievances, Law and Justice; Education, Women, Children, Youth and Sports;
-      Science and Technology, Environment, Forests and Climate Change`).map(
-      (name) => `Parliamentary Standing Committee on ${name}`,
-    ),
-  ],
-  city: [
-    list(`Ahmedabad; Bengaluru; Bhopal; Bhubaneswar; Chennai; Gandhinagar; Guwahati; Hyderabad; Jaipur; Kochi;
-      Kolkata; Lucknow; Mumbai; Pune; Varanasi; Visakhapatnam`),
-  ],
-  country: [
-    list('Bangladesh; Bhutan; Maldives; Mauritius; Myanmar; Nepal; Seychelles; Sri Lanka'),
-    list('Australia; Indonesia; Japan; Malaysia; New Zealand; Singapore; Thailand; Vietnam'),
-    list('Brazil; Canada; France; Germany; Israel; Italy; Norway; Russia; South Africa'),
-    list('Kazakhstan; Kyrgyzstan; Mongolia; Tajikistan; Uzbekistan'),
-    list('European Union; United Arab Emirates; United Kingdom; United States; Russian Federation'),
-    list('Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia'),
-  ],
-  frequency: [list('weekly; fortnightly; monthly; quarterly; half-yearly')],
-  body: [
-    list('NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI'),
-    list('AMFI; NISM; NSDL; ICAI; FIMMDA; CCIL'),
-    list(`Indian Council of Agricultural Research; Indian Council of Medical Research; Council of Scientific and Industrial Research;
-      Indian Institute of Science; Bhabha Atomic Research Centre; National Productivity Council`),
-    list(`Central Electricity Regulatory Commission; Central Electricity Authority; Bureau of Energy Efficiency; Central Pollution Control Board;
-      Solar Energy Corporation of India; Grid Controller of India`),
-    list(`National Cooperative Development Corporation; National Dairy Development Board; National Fisheries Development Board;
-      Food Corporation of India; National Horticulture Board; Central Warehousing Corporation`),
-    list(`National Commission for Women; National Commission for Scheduled Tribes; National Commission for Scheduled Castes;
-      National Commission for Protection of Child Rights; National Human Rights Commission; National Legal Services Authority`),
-    list(`Competition Commission of India; National Company Law Tribunal; Insolvency and Bankruptcy Board of India;
-      National Financial Reporting Authority; Serious Fraud Investigation Office`),
-    list('ISRO; DRDO; CSIR; ICAR; ICMR; BARC'),
-  ],
-  law: [
-    list(`Banking Regulation Act, 1949; Reserve Bank of India Act, 1934; Foreign Exchange Management Act, 1999;
-      Payment and Settlement Systems Act, 2007; Government Securities Act, 2006; Regional Rural Banks Act, 1976;
-      Credit Information Companies (Regulation) Act, 2005; Companies Act, 2013; Competition Act, 2002; Depositories Act, 1996`),
-    list(`Environment (Protection) Act, 1986; Wild Life (Protection) Act, 1972; Biological Diversity Act, 2002;
-      Indian Forest Act, 1927; National Green Tribunal Act, 2010; Disaster Management Act, 2005`),
-    list(`Essential Commodities Act, 1955; National Food Security Act, 2013; Consumer Protection Act, 2019;
-      Legal Metrology Act, 2009; Food Safety and Standards Act, 2006`),
-  ],
-};
+/** Names that an examiner would offer in place of one another. */
+const FAMILIES = [
+  ...families('State', [LARGER_STATES.join('; '), NORTH_EASTERN_STATES.join('; ')]),
+  ...families(
+    'ministry',
+    [
+      'Finance; Corporate Affairs; Commerce and Industry; Statistics and Programme Implementation; Micro, Small and Medium Enterprises; Labour and Employment',
+      'Heavy Industries; Textiles; Steel; Mines; Coal; Chemicals and Fertilizers',
+      'Rural Development; Cooperation; Panchayati Raj; Jal Shakti; Food Processing Industries; Agriculture and Farmers Welfare',
+      'Education; Skill Development and Entrepreneurship; Tribal Affairs; Minority Affairs; Social Justice and Empowerment; Women and Child Development; Health and Family Welfare',
+      'Home Affairs; Law and Justice; External Affairs; Defence; Parliamentary Affairs',
+      'Culture; Tourism; Education; Information and Broadcasting; Youth Affairs and Sports; Ayush',
+      'Railways; Civil Aviation; Road Transport and Highways; Ports, Shipping and Waterways; Housing and Urban Affairs',
+      'Power; New and Renewable Energy; Earth Sciences; Science and Technology; Petroleum and Natural Gas; Electronics and Information Technology; Environment, Forest and Climate Change',
+    ],
+    'Ministry of ',
+  ),
+  ...families(
+    'ministry',
+    [
+      'Revenue; Expenditure; Economic Affairs; Financial Services; Public Enterprises; Commerce',
+      'Justice; Legal Affairs; Personnel and Training; Consumer Affairs; Official Language',
+      'Space; Atomic Energy; Biotechnology; Science and Technology; Telecommunications',
+    ],
+    'Department of ',
+  ),
+  ...families('city', [
+    `Ahmedabad; Bengaluru; Bhopal; Bhubaneswar; Chandigarh; Chennai; Dehradun; Gandhinagar; Guwahati; Hyderabad; Indore; Jaipur; Kochi;
+    Kolkata; Lucknow; Mumbai; Pune; Varanasi; Visakhapatnam`,
+  ]),
+  ...families('country', [
+    'Bangladesh; Bhutan; Maldives; Mauritius; Myanmar; Nepal; Seychelles; Sri Lanka',
+    'Australia; Indonesia; Japan; Malaysia; New Zealand; Singapore; Thailand; Vietnam',
+    'Brazil; Canada; France; Germany; Israel; Italy; Norway; Russia; South Africa; Switzerland',
+    'Kazakhstan; Kyrgyzstan; Mongolia; Tajikistan; Uzbekistan',
+    'European Union; United Arab Emirates; United Kingdom; United States; Russian Federation; Netherlands',
+    'Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia',
+    'Ethiopia; Ghana; Kenya; Namibia; Nigeria; Tanzania',
+  ]),
+  ...families('frequency', ['weekly; fortnightly; monthly; quarterly; half-yearly']),
+  ...families('body', [
+    'NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI',
+    'AMFI; NISM; NSDL; ICAI; FIMMDA; CCIL',
+    'ISRO; DRDO; CSIR; ICAR; ICMR; BARC',
+    'UNIDO; UNCTAD; UNDP; UNEP; UNESCO; UNICEF; FAO; ILO',
+    'World Bank; Asian Development Bank; International Monetary Fund; New Development Bank; World Economic Forum',
+    `Indian Council of Agricultural Research; Indian Council of Medical Research; Council of Scientific and Industrial Research;
+    Indian Institute of Science; Bhabha Atomic Research Centre; Defence Research and Development Organisation`,
+    'NITI Aayog; National Productivity Council; Quality Council of India; Bureau of Indian Standards; National Statistics Office; Labour Bureau',
+    `Central Electricity Regulatory Commission; Central Electricity Authority; Bureau of Energy Efficiency; Solar Energy Corporation of India;
+    Grid Controller of India`,
+    'Central Pollution Control Board; Central Ground Water Board; Central Water Commission; Geological Survey of India; India Meteorological Department; National Biodiversity Authority',
+    `National Cooperative Development Corporation; National Dairy Development Board; National Fisheries Development Board;
+    Food Corporation of India; National Horticulture Board; Central Warehousing Corporation`,
+    `National Commission for Women; National Commission for Scheduled Tribes; National Commission for Scheduled Castes;
+    National Commission for Protection of Child Rights; National Human Rights Commission`,
+    'National Legal Services Authority; National Judicial Academy; Law Commission of India; Bar Council of India; Indian Law Institute',
+    `Competition Commission of India; National Company Law Tribunal; Insolvency and Bankruptcy Board of India;
+    National Financial Reporting Authority; Serious Fraud Investigation Office`,
+  ]),
+  ...families('law', [
+    `Banking Regulation Act, 1949; Reserve Bank of India Act, 1934; Foreign Exchange Management Act, 1999;
+    Payment and Settlement Systems Act, 2007; Government Securities Act, 2006; State Bank of India Act, 1955`,
+    'Companies Act, 2013; Competition Act, 2002; Depositories Act, 1996; Insolvency and Bankruptcy Code, 2016; Indian Contract Act, 1872',
+    `Environment (Protection) Act, 1986; Wild Life (Protection) Act, 1972; Biological Diversity Act, 2002;
+    Indian Forest Act, 1927; National Green Tribunal Act, 2010; Disaster Management Act, 2005`,
+    `Essential Commodities Act, 1955; National Food Security Act, 2013; Consumer Protection Act, 2019;
+    Legal Metrology Act, 2009; Food Safety and Standards Act, 2006`,
+  ]),
+  ...families('status', [
+    'State subject; Union subject; concurrent subject; residuary subject',
+    'Fifth Schedule; Sixth Schedule; Seventh Schedule; Eighth Schedule; Ninth Schedule; Tenth Schedule; Eleventh Schedule',
+  ]),
+];
 
-/** Judgments of the last years. */
-export const CASES =
-  list(`Anuradha Bhasin; Joseph Shine; Shilpa Sailesh; Kaushal Kishor; Janhit Abhiyan; Anoop Baranwal;
-  Vineeta Sharma; Swiss Ribbons; Indore Development Authority; Indian Young Lawyers Association`);
+const ENDS_A_NAME = /(?:\b(?!The |In |Under )[A-Z]\w*,? |\(| v (?:State of )?|(?<!India)[–-]|\w)$/;
+const STARTS_A_NAME = /^(?:[\w–/-]| v\b| of [A-Z]|(?:,| and| &)? (?!India\b|Joint|Free)[A-Z])/;
+const ONE_OF_SEVERAL = /\b(?:including|such as|like|(?<!India )and(?: the)? $)/;
 
-/** Well-known Articles in order, the plain ones apart from those cited with a clause. */
-export const ARTICLES = [
-  '5 11 12 13 14 15 16 19 20 21 22 25 30 32 44 72 105 110 123 131 136 141 142 143 161 200 226 227 246 254 265 275 280 311 324 341 356 368 370 371 372',
-  '13(2) 15(3) 15(4) 16(1) 16(4) 19(2) 20(1) 20(3) 22(1) 22(2) 22(5) 25(1) 29(2) 30(1) 75(3) 102(1) 105(2) 124(4) 164(4) 194(2) 217(1) 233(2) 275(1) 311(2) 324(1) 368(2)',
-  '13(3)(a) 15(2)(a) 15(2)(b) 19(1)(a) 19(1)(c) 19(1)(d) 19(1)(g) 22(3)(b) 25(2)(a) 25(2)(b)',
-].map((articles) => articles.split(' '));
+/** Each name that is the only one of its kind in a sentence. Its short form would give it away, and goes. */
+export function nameGapsIn(sentence: string): Gap[] {
+  const found = FAMILIES.flatMap(({ kind, names }) =>
+    names
+      .filter((name) => sentence.includes(name))
+      .map((name) => gapAt(sentence, sentence.indexOf(name), name, kind)),
+  );
+  const state = found.find(({ kind }) => kind === 'State')?.answer;
+  return found
+    .filter((gap) => found.find(({ kind }) => kind === gap.kind) === gap)
+    .filter((gap) => found.every(({ kind, answer }) => kind !== gap.kind || answer === gap.answer))
+    .map((gap) => ({
+      ...gap,
+      after: gap.after.replace(
+        gap.kind === 'city' ? new RegExp(`^, (?:${state}|India\\b),?`) : /^ \([\w&]+\)/,
+        '',
+      ),
+    }))
+    .filter(
+      ({ before, after }) =>
+        !ENDS_A_NAME.test(before) && !ONE_OF_SEVERAL.test(before) && !STARTS_A_NAME.test(after),
+    );
+}
+
+export const lookAlikesOf = ({ answer }: Gap): string[] =>
+  FAMILIES.find(({ names }) => names.includes(answer))?.names.filter((name) => name !== answer) ??
+  [];

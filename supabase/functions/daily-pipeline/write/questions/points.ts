@@ -1,133 +1,127 @@
+import type { ExamId } from '../../../_shared/study/exams.ts';
 import { countWords } from '../../../_shared/study/layers.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
-import { mentions, wordsLike } from '../text/patterns.ts';
 import { STATES } from '../text/places.ts';
-import { shorterForms } from '../text/shorten.ts';
 import { keywords, shareIn } from '../text/words.ts';
-import { type Blank, blanksIn, filledWith, sidesOf } from './blanks.ts';
+import { type Aspect, ASPECT_WORTH, type Meaning, meaningOf } from './aspects.ts';
+import { type Blank, filled, type Gap, isQuantity, tells } from './blank.ts';
+import { caseBlank } from './cases.ts';
 import type { Chance } from './chance.ts';
-
-/** A fact without the words that Remember adds to make it stand alone. */
-export interface Claim {
-  text: string;
-  label?: string;
-  /** The month in which a running total was given. */
-  reported?: string;
-}
+import type { Claim } from './claims.ts';
+import { figureGapsIn } from './figures.ts';
+import { nameGapsIn } from './look-alikes.ts';
+import { earlierFigureOf, withOneAnswer } from './one-answer.ts';
+import { reversalIn } from './reversals.ts';
+import { sizesIn } from './sizes.ts';
+import { wrongOptionsFor } from './wrong-options.ts';
 
 /** Something that can be asked of a claim. */
-export interface Point extends Blank {
+export interface Point extends Blank, Partial<Meaning> {
   claim: Claim;
-  /** Below zero for trivia. */
-  weight: number;
+  worth: number;
+  /** The figure that it replaces. */
+  earlier?: string;
 }
 
-const COMFORTABLE_WORDS = 22;
+/** Below `fair` lies trivia. A `good` point is asked even when the topic has its two questions. */
+export const WORTH = { fair: 0.8, good: 2 };
 
-export function claimOf(fact: string, { release }: Story): Claim {
-  const [start = '', label, lastWord, next] =
-    /^([^:]{0,130}?(\S+)): (?=([A-Z\d₹“‘]\w*))/.exec(fact) ?? [];
-  // Some names hold a colon.
-  const isLabelled = label !== undefined && !release.text.includes(`${lastWord}: ${next}`);
-  const [when = '', reported] = / \((?:reported|as of) (\w+ \d{4})\)(?=\.$)/.exec(fact) ?? [];
-  const text = fact.slice(isLabelled ? start.length : 0).replace(when, '');
-  return { text, reported, label: isLabelled ? label : undefined };
-}
+const COMFORTABLE_WORDS = 24;
+const TOO_EXACT = /(?:\d[,.]?){4}[1-9]/;
 
-/** An answer that the rest of the sentence restates, adds up, lists or dates. */
-const TOLD_AFTERWARDS =
-  /^ \([^()]*\d (?:lakh|crore|[mb]illion)|^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely)|^,? (?:i\.e|that is)\b|^ from [\d.]+% to \d/;
-
-export const isFair = (blank: Blank | undefined): blank is Blank =>
-  blank?.wrongOptions.length === 3 &&
-  !TOLD_AFTERWARDS.test(sidesOf(blank).after) &&
-  !(
-    blank.kind === 'period' &&
-    /\d{4}\S* (?:to|till) .{0,14}\d{4}/.test(sidesOf(blank).after.slice(0, 50))
-  ) &&
-  !mentions(filledWith(blank, ' '), blank.answer);
-
-/** Each test sees the words before the answer, a gap, and the words after it. */
-const CUES: [RegExp, weight: number][] = [
+/** Each is read with "_" for the answer. */
+const MINOR: [RegExp, cost: number][] = [
+  // The older of two figures, a part of a total, or one in brackets.
   [
-    /\b(?:outlay|corpus|target|aims? to|limit|ceiling|minimum|maximum|at least|not exceed|within|repo rate|up to)\b[^,]{0,40}_/i,
-    1.5,
+    /(?:\b(?:from|out of|among|against|of which|including|comprising|compared (?:to|with))(?: \w+){0,2} (?<!(?:effect|force|effective) from )|\([^)]*)_/,
+    3,
   ],
   [
-    /\b(?:launched|established|set up|effect|effective)\b[^,]{0,12}_|\b(?:implemented|developed|administered) by (?:the )?_|\bby _/,
-    0.5,
+    /_ (?:\w+ ){0,2}(?:participants|delegates|personnel|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|saplings|programmes)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_/i,
+    4,
   ],
-  [/\b(?:Court|majority)\b.{0,25} (?:held|ruled|upheld|struck)\b/, 1],
-  // The older of two figures, one in brackets, or one of a pair.
+  [/\b(?:[Aa]s o[nf]|dated) _/, 4],
+  // It leans on a text that the reader of a test does not have.
   [
-    /(?:\b(?:from|out of|against|compared (?:to|with))(?: \w+)? (?<!(?:effect|force|effective|^From) from )|\([^)]*)_|_ and \d|\d and _|(?:Act|\)), _/,
-    -2,
+    /\b(?:the (?:above|said)|above cases|aforesaid|thereof|para(?:graph)?s? \d|[Aa]nnex\w*|\d+\.\d+\.\d+|th(?:is|ese) )/,
+    3,
   ],
-  [
-    /\b(?:held|met|meeting|dated|released|conducted|introduced|passed|returned|submit\w*|issued|notified|organi[sz]ed)\b[^,]{0,40} (?:on|dated) _/,
-    -3,
-  ],
-  [
-    /_ (?:\w+ ){0,2}(?:participants|delegates|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|mm|cm)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_|_ (?:told|informed|explained|said)\b|^\w* ?workshops\b/i,
-    -3,
-  ],
+  [/\bits powers under\b|\bsub-(?:section|clause)\b|_ and \d+\(/, 2],
+  [/\b(?:component|sub-scheme|campaign|helpline|feature)\b.* launched .*_/, 2],
+  // What happened to one party is not the law.
+  [/\b(?:[Aa]ppellant|[Pp]etitioner|[Rr]espondent)/, 1],
 ];
-const WEIGHT_OF_KIND: Record<string, number> = {
-  amount: 1,
-  figure: 1,
-  period: 1,
-  provision: 1,
-  ministry: 1,
-  number: 0.4,
-};
-const FORMALITY = wordsLike('used its powers under, is addressed to');
 
-function weightOf(blank: Blank, { title, subjectWords, abbreviations }: Story): number {
-  const gapped = filledWith(blank, '_');
-  const isLocalDetail =
-    blank.kind !== 'State' &&
-    STATES.some((state) => gapped.includes(state) && !title.includes(state));
-  const schemes = namesIn(blank.fact, abbreviations).filter(({ kind }) => kind === 'Scheme');
-  const isOfAnotherScheme = schemes.some(({ text }) => shareIn(keywords(text), subjectWords) < 0.6);
+function isOfAnotherScheme(text: string, { abbreviations, subjectWords, citation }: Story) {
+  const schemes = citation
+    ? []
+    : namesIn(text, abbreviations).filter(({ kind }) => kind === 'Scheme');
   return (
-    CUES.reduce((sum, [cue, weight]) => sum + weight * Number(cue.test(gapped)), 1) +
-    (WEIGHT_OF_KIND[blank.kind] ?? 0) +
-    1.5 * shareIn(subjectWords, keywords(gapped)) -
-    3.5 * Number(isLocalDetail) -
-    Number(isOfAnotherScheme) -
-    4 * Number(FORMALITY.test(gapped))
+    schemes.length > 0 && schemes.every((name) => shareIn(keywords(name.text), subjectWords) < 0.6)
   );
 }
 
-/** The blank in the shortest safe form of a long sentence. */
-function trimmed(blank: Blank): Blank {
-  if (countWords(blank.fact) <= COMFORTABLE_WORDS) return blank;
-  const { before, after } = sidesOf(blank);
-  const lead = before.slice(-10);
-  const around = lead + blank.answer + (/^ \w+/.exec(after)?.[0] ?? '');
-  const fact = shorterForms(blank.fact).findLast((form) => form.includes(around)) ?? blank.fact;
-  return { ...blank, fact, index: fact.indexOf(around) + lead.length };
+function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point {
+  const { title, subjectWords, citation } = story;
+  const gapped = filled(blank, '_');
+  const meaning = meaningOf(blank);
+  const isAside = isOfAnotherScheme(`${claim.label ?? ''}, ${claim.text}`, story);
+  const isLocal =
+    !citation && STATES.some((state) => gapped.includes(state) && !title.includes(state));
+  const isHeadline = isQuantity(blank) && !blank.before.endsWith('from ') && tells(title, blank);
+  const base = /wording|case/.test(blank.kind)
+    ? WORTH.good
+    : meaning
+      ? ASPECT_WORTH[meaning.aspect]
+      : -2;
+  const worth =
+    base +
+    2 * Number(isHeadline) +
+    0.4 * Number(meaning?.name !== undefined) +
+    1.5 * shareIn(subjectWords, keywords(gapped)) -
+    0.15 * place -
+    0.12 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
+    (meaning?.name ? 0.2 : 0.5) * Math.max(0, sizesIn(gapped).length - 1) -
+    0.7 * Number(meaning?.aspect === 'tally' && !isHeadline && TOO_EXACT.test(blank.answer)) -
+    (isAside ? (meaning?.aspect === 'launch' ? 2.5 : 0.5) : 0) -
+    MINOR.reduce((sum, [cue, cost]) => sum + cost * Number(cue.test(gapped)), 0);
+  return { ...blank, ...meaning, claim, worth: isLocal ? Math.min(0, worth - 3) : worth };
 }
 
-export const pointOf = (blank: Blank, claim: Claim, story: Story): Point => ({
-  ...trimmed(blank),
-  claim,
-  weight: weightOf(blank, story),
-});
-
 /** What can be asked of some claims, the best first. The day of the release is not worth asking. */
-export const pointsIn = (claims: Claim[], story: Story, chance: Chance): Point[] =>
-  claims
+export function pointsIn(claims: Claim[], story: Story, chance: Chance): Point[] {
+  const blanksOf = (whole: Gap) => {
+    const gap = withOneAnswer(whole, story.date.slice(-4));
+    const wrongOptions = gap && wrongOptionsFor(gap, story.release, chance);
+    return gap && wrongOptions ? [{ ...gap, wrongOptions, earlier: earlierFigureOf(whole) }] : [];
+  };
+  const points = claims
     .flatMap((claim, place) =>
-      blanksIn(claim.text, story.release, chance)
-        .filter(
-          (blank) =>
-            !story.date.endsWith(blank.answer) &&
-            isFair(blank) &&
-            (blank.kind === 'provision' || !FORMALITY.test(blank.fact)),
-        )
-        .map((blank) => pointOf(blank, claim, story))
-        .map((point) => ({ ...point, weight: point.weight - 0.15 * place })),
+      [
+        ...[...figureGapsIn(claim.text), ...nameGapsIn(claim.text)]
+          .filter(({ kind, answer }) => kind !== 'date' || !story.date.endsWith(answer))
+          .flatMap(blanksOf),
+        reversalIn(claim.text),
+        caseBlank(claim.text, story, chance),
+      ].flatMap((blank) => (blank ? pointOf(blank, claim, place, story) : [])),
     )
-    .sort((a, b) => b.weight - a.weight);
+    .sort((a, b) => b.worth - a.worth);
+  const bestCase = points.find(({ kind }) => kind === 'case');
+  return points.filter((point) => point.kind !== 'case' || point === bestCase);
+}
+
+const FAVOURITES: Record<ExamId, Aspect[]> = {
+  RBI_B: ['level', 'limit', 'outlay'],
+  SEBI_A: ['limit', 'deadline', 'body'],
+  NABARD_AB: ['outlay', 'target', 'body', 'launch'],
+  UPSC_CSE: ['body', 'provision', 'partner', 'place', 'rank'],
+  CLAT_PG: ['provision', 'body'],
+};
+
+/** Points in the order in which an exam would ask them. */
+export function inOrderFor(examId: ExamId, points: Point[]): Point[] {
+  const appeal = ({ worth, aspect }: Point) =>
+    worth + 1.5 * Number(FAVOURITES[examId].some((favourite) => favourite === aspect));
+  return points.toSorted((a, b) => appeal(b) - appeal(a));
+}

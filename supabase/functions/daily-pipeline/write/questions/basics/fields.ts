@@ -1,0 +1,82 @@
+import type { Subject } from './subject.ts';
+
+/** Whole fields, for a topic that has nothing nearer to ask about. */
+export const FIELDS: Subject[] = [
+  [
+    'RBI, bank',
+    'The RBI issues directions to banks mainly under the [Banking Regulation Act|Companies Act|Negotiable Instruments Act|SARFAESI Act].',
+    'A scheduled bank is one that is listed in a Schedule to the [Reserve Bank of India Act|Banking Regulation Act|Negotiable Instruments Act|Constitution].',
+  ],
+  [
+    'SEBI',
+    'Appeals against SEBI’s orders go first to the [Securities Appellate Tribunal|National Company Law Tribunal|High Court|Ministry of Finance].',
+    'Investors lodge complaints with SEBI through [SCORES|ASBA|PRAVAAH|TReDS].',
+  ],
+  [
+    'court, judicial',
+    'The part of a judgment that binds later courts is its [ratio decidendi|obiter dicta|headnote|dissenting opinion].',
+    'The smallest bench that may decide a substantial question on the meaning of the Constitution has [five judges|three judges|seven judges|nine judges].',
+  ],
+  [
+    'Bill, parliament',
+    'Whether a Bill is a Money Bill is decided by the [Speaker of the Lok Sabha|Chairman of the Rajya Sabha|President|Finance Minister].',
+    'A joint sitting of Parliament can be called to settle a deadlock over [an ordinary Bill|a Money Bill|a constitutional amendment|an impeachment].',
+  ],
+  [
+    'Rules, Regulations',
+    'Rules that the Government makes under an Act are a form of [delegated legislation|constitutional amendment|ordinance|judicial precedent].',
+  ],
+  [
+    'export, trade',
+    'India’s Foreign Trade Policy is administered by the [DGFT|CBIC|DPIIT|RBI].',
+    'Anti-dumping duties in India are recommended by the [DGTR|DGFT|CBDT|CCI].',
+  ],
+  [
+    'statistic, sample survey',
+    'The National Sample Survey is conducted by the [National Statistics Office|Registrar General of India|Labour Bureau|Indian Statistical Institute].',
+  ],
+  [
+    'farmer, agricultur\\w+',
+    'Under the Constitution, agriculture falls under the [State List|Union List|Concurrent List|residuary powers].',
+  ],
+  [
+    'health, healthcare, disease',
+    'Under the Constitution, public health falls under the [State List|Union List|Concurrent List|residuary powers].',
+  ],
+  [
+    'education, school, academic',
+    'Under the Constitution, education in general falls under the [Concurrent List|State List|Union List|residuary powers].',
+  ],
+  [
+    'children',
+    'The National Commission for Protection of Child Rights is a [statutory body|constitutional body|registered society|court of record].',
+  ],
+  [
+    'forest',
+    'The India State of Forest Report is published by the [Forest Survey of India|Botanical Survey of India|Wildlife Institute of India|Survey of India].',
+    'The State with the largest area under forest is [Madhya Pradesh|Arunachal Pradesh|Chhattisgarh|Mizoram].',
+  ],
+  [
+    'wildlife, species',
+    'The Red List of Threatened Species is kept by [IUCN|UNEP|WWF|CITES].',
+    'The National Board for Wild Life is chaired by the [Prime Minister|Environment Minister|Cabinet Secretary|President].',
+  ],
+  [
+    'environment\\w*',
+    'Eco-sensitive zones are notified under the [Environment (Protection) Act|Wild Life (Protection) Act|National Green Tribunal Act|Biological Diversity Act].',
+  ],
+  [
+    'shipping, maritime, port',
+    'The International Maritime Organization has its headquarters in [London|Geneva|Hamburg|Rome].',
+    'Under the Constitution, major ports fall under the [Union List|State List|Concurrent List|residuary powers].',
+  ],
+  [
+    'defence, air force, navy, army',
+    'The Department of Military Affairs is headed by the [Chief of Defence Staff|Defence Secretary|National Security Adviser|Cabinet Secretary].',
+    'The supreme command of India’s armed forces is vested in the [President|Prime Minister|Defence Minister|Cabinet].',
+  ],
+  [
+    'electricity, power sector',
+    'Under the Constitution, electricity falls under the [Concurrent List|State List|Union List|residuary powers].',
+  ],
+];
