@@ -1,6 +1,5 @@
 import type { Day } from '@study/days';
 import { EXAMS } from '@study/exams';
-import { type TopicHistory, toQueueItem } from '@study/history';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FreeCapNote } from '@/components/paywall/Locks';
@@ -34,17 +33,11 @@ function describePlace(place: QueuePlace, today: Day): string | undefined {
   }[place.state];
 }
 
-function isBeforeItsDay(history: TopicHistory, today: Day): boolean {
-  const { atDawn } = toQueueItem('', history, today);
-  return !!atDawn && atDawn.dueOn > today;
-}
-
 function TopicReader({ topic }: { topic: Topic }) {
   const { heading } = topic;
   const day = useShownState(selectStudyDay);
   const examId = useAccountState(selectExamId);
-  const history = useAccountState((state) => selectHistory(state, heading.id));
-  const lastEventId = history?.lastEventId;
+  const lastEventId = useAccountState((state) => selectHistory(state, heading.id)?.lastEventId);
   const [openedAtEventId] = useState(lastEventId);
   const [layer, setLayer] = useState<Layer>(0);
   const [wantsToRate, setWantsToRate] = useState(false);
@@ -80,8 +73,7 @@ function TopicReader({ topic }: { topic: Topic }) {
         />
       );
     }
-    const isEarly = place.state === 'upcoming' && !!history && isBeforeItsDay(history, day.today);
-    return <RatingBar heading={heading} isEarly={isEarly} />;
+    return <RatingBar heading={heading} isEarly={place.state === 'upcoming' && place.isEarly} />;
   }
 
   return (

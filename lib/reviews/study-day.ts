@@ -32,12 +32,12 @@ const studyDayOf = memoizeOne(
     hasFullAccess: boolean,
   ) => {
     // Topics that this exam does not share are parked: their events stay, outside the queue.
-    const queue: QueueItem[] = [];
+    const queued = new Map<string, QueueItem>();
     for (const log of logs.values()) {
       const item = placementIn(headings.get(log.topicId), examId) && queueItemOf(log, today);
-      if (item) queue.push(item);
+      if (item) queued.set(log.topicId, item);
     }
-    const queued = new Set(queue.map(({ topicId }) => topicId));
+    const queue = [...queued.values()];
     const recent = recentTopicsOf(headings, examId);
     const unread = recent.filter(({ heading }) => !queued.has(heading.id));
     const editionOn = recent[0]?.publishedOn ?? null;
@@ -74,13 +74,17 @@ export function selectStudyDay(state: AccountState): StudyDay {
 }
 
 export type QueuePlace =
-  { state: 'unread' | 'due' | 'resting' | 'if time allows' } | { state: 'upcoming'; day: Day };
+  | { state: 'unread' | 'due' | 'resting' | 'if time allows' }
+  /** A carried review that waits for its turn is upcoming, but not early. */
+  | { state: 'upcoming'; day: Day; isEarly: boolean };
 
 /** Where the plan has a topic, so that the reader gives the same date as Revise. */
-export function placeInQueue({ plan, queued, resting }: StudyDay, topicId: string): QueuePlace {
-  if (!queued.has(topicId)) return { state: 'unread' };
-  if (resting.includes(topicId)) return { state: 'resting' };
+export function placeInQueue({ plan, queued, today }: StudyDay, topicId: string): QueuePlace {
+  const item = queued.get(topicId);
+  if (!item) return { state: 'unread' };
+  if (!item.now) return { state: 'resting' };
   if (plan.ifTimeAllows.includes(topicId)) return { state: 'if time allows' };
   const day = plan.upcoming.find(({ topicIds }) => topicIds.includes(topicId))?.day;
-  return day ? { state: 'upcoming', day } : { state: 'due' };
+  if (!day) return { state: 'due' };
+  return { state: 'upcoming', day, isEarly: !!item.atDawn && item.atDawn.dueOn > today };
 }

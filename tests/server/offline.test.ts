@@ -2,6 +2,7 @@ import { DAY_MS } from '@study/days';
 import { RATINGS } from '@study/schedule';
 import { isOffline } from '@/lib/errors';
 import { restTopic, undoLast } from '@/lib/reviews/actions';
+import { placeInQueue } from '@/lib/reviews/study-day';
 import { eventsOf } from '@/lib/reviews/topic-log';
 import { seededRandom } from '@/scripts/lib/random';
 import { selectSettings } from '@/store/account-state';
@@ -9,7 +10,7 @@ import { discardRefused } from '@/store/outbox';
 import { selectProgress, startSession } from '@/store/study-session';
 import { newDevice, serverEventIds, serverQueue } from '../support/device';
 import { request, sql } from '../support/stack';
-import { addDueTopics, daysFromToday } from '../support/topics';
+import { addDueTopics, daysFromToday, rating } from '../support/topics';
 import { newUser } from '../support/users';
 
 async function studying(topicCount = 3) {
@@ -247,6 +248,18 @@ test('a phone, which has no tabs, lists no keys at a refresh', async () => {
   const listKeys = jest.spyOn(phone.host.disk, 'getAllKeys');
   await phone.sync();
   expect(listKeys).not.toHaveBeenCalled();
+});
+
+test('a topic is early before its own day, but not while it waits for its turn after a gap', async () => {
+  const { user, phone } = await studying(16);
+  const [notDue] = await addDueTopics(user, 1, 3);
+  await user.sync([rating(notDue, 'easy', 1)]);
+  await phone.sync();
+  const [carried] = phone.day().plan.upcoming[0].topicIds;
+  expect([carried, notDue].map((id) => placeInQueue(phone.day(), id))).toMatchObject([
+    { state: 'upcoming', isEarly: false },
+    { state: 'upcoming', isEarly: true },
+  ]);
 });
 
 test('a session does not offer to undo a later rating from another device', async () => {
