@@ -8,7 +8,8 @@ import { withDecisionFact } from './layers/decision-fact.ts';
 import { writeTitle } from './layers/headline.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
 import { writeRemember } from './layers/remember.ts';
-import { withRulingFacts } from './layers/ruling-facts.ts';
+import { writeRulingFacts } from './layers/ruling-facts.ts';
+import { writeRulingRead } from './layers/ruling-read.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { leewayFor, sparesFor, withSpares } from './leeway.ts';
 import { writeQuestions } from './questions/questions.ts';
@@ -29,13 +30,11 @@ function termsOf({ title, release }: Story, told: string, background: GlossaryEn
 
 function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const leeway = leewayFor(brief);
-  const news = writeRead(story);
+  const news = story.points ? writeRulingRead(story) : writeRead(story);
   const title = writeTitle(story, news);
-  const facts = withRulingFacts(
-    withDecisionFact(writeRemember(story, news, leeway), story),
-    story,
-    news,
-  );
+  const facts = story.points
+    ? writeRulingFacts(story)
+    : withDecisionFact(writeRemember(story, news, leeway), story);
   const told = [news.text, ...facts].join(' ');
   const [opening = ''] = splitSentences(news.text);
   const background = backgroundFor({ title, opening, told }, story.release);

@@ -1,4 +1,5 @@
 import type { Paragraph } from '../text/paragraphs.ts';
+import type { RulingPoint } from './ruling.ts';
 
 export type Role = 'provisions' | 'reasons';
 
@@ -15,6 +16,8 @@ export interface Account {
   shortLabel?: string;
   /** How an examiner would cite it, as in "SEBI’s May 2026 circular on block deals". */
   citation?: string;
+  /** What a circular or a judgment lays down, in its own order. */
+  points?: RulingPoint[];
   /** True but minor facts, for a topic that is short of them. */
   spareFacts?: string[];
   /** The sentences of this kind of release that are not worth studying. */

@@ -1,32 +1,35 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
-import { abbreviationsIn } from '../text/abbreviations.ts';
-import { inHouseStyle } from '../text/house-style.ts';
-import { countMatches, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
-import { lowered } from './circular-wording.ts';
+import { FULL_DATE, inHouseStyle } from '../text/house-style.ts';
+import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
+import { lowered, withArticle, within } from './circular-names.ts';
 
 const DIRECTIONS_TITLE =
-  /Reserve Bank of India ?[([](?:(?<lenders>[^–]+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])))?(?<matter>.+?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,12}Amendment)?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
-const WORDS = { label: 7, citation: 11, title: 15, lead: 18 };
-const FEWEST_USES_OF_A_THEME = 12;
+  /Reserve Bank of India ?[([](?:(?<lenders>(?:(?! by )[^–)])+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])|(?=\))))?(?<matter>.*?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,20}(?:Amendment|Repeal))?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
+const WORDS = { label: 7, citation: 11, title: 12, lead: 22 };
 
 const TITLE_FRAMES: Rewrite[] = [
   [/^(?:Measures? for )?Ease of Doing [\w ]+?(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i, ''],
-  [
-    /(?: no\.?)? [A-Z]+\/\S+\/\S+| (?:dated|read with) .*?(?= on [‘“"]|$)|[“”‘"]|’(?!s)|\(s\)|\.$/g,
-    '',
-  ],
+  [/‘([^’]+)’/g, '$1'],
+  [/(?: no\.?)? [A-Z]+\/\S+\/\S+| (?:dated|read with) .*?(?= on [‘“"]|$)|[“”"]|’$|\(s\)|\.$/g, ''],
   [/\bSEBI Circular (?:on |for )?(?=\w)/i, 'the rules on '],
   [
-    /^(?:Circular on|Measures for|Implementation of|Specification of(?: the)?|Modalities for) /i,
+    /^(?:(?:Master )?(?:Circular|Directions?|Guidelines)(?: on| for| [–-])|Measures for|Implementation of|Specification of(?: the)?|Modalities for) /i,
     '',
   ],
   [/\bprovisions? (?:relating to|of) /i, ''],
+  [/^(.+) [–-] (?:Review|Amendments?)\b.*/, 'Review of $1'],
+  [
+    /^.*\b(?:Act|Memorandum|Regulations)\b.* [–-] | [–-] (?:\w+, .*|\w+ Guidelines)$|(?<=Framework), \d{4}$|^Guidelines to \w+ /g,
+    '',
+  ],
+  [/^([\w ]{3,30}) [–-] ([\w -]+)$/, '$2 for $1'],
 ];
 
+/** Words that say what is done to a matter, and that its label can do without. */
 const PREAMBLE =
-  /^(?:the rules on|doing away with(?: requirement of)?|operational efficiency in|interim arrangement for|frequently asked questions related to|facilitation to) /;
+  /^(?:the rules on|requirement of|(?:monitoring|handling|reporting|eligibility) of(?: members of)?(?: the)?|(?:timelines?|framework) to (?:[a-z]+e |submit )?|\w+ (?:window|arrangement) for) ?/;
 
 /** What a title's first words say was done. */
 const DEEDS: [RegExp, headline: string, past: string][] = [
@@ -36,127 +39,99 @@ const DEEDS: [RegExp, headline: string, past: string][] = [
     'extended the deadline for',
   ],
   [/^deferment of(?: timelines? for implementation of)? /, 'defers', 'deferred'],
-  [/^relaxations? (?:in|of|on) (?:the )?/, 'relaxes the', 'relaxed the'],
+  [/^relaxations? (?:in|of|on) /, 'relaxes', 'relaxed'],
   [
-    /^(?:review|revision) (?:of|in) (?:the )?(?:(?:framework|rules|norms) (?:for|on|to address) (?:the )?)?/,
-    'revises its rules on',
+    /^(?:review|revision|modifications?|amendments?) (?:of|in|to) (?:the )?(?:(?:framework|rules|norms) (?:for|on|to address) (?:the )?)?/,
+    'revises rules on',
     'revised its rules on',
   ],
-  [
-    /^clarifications? (?:on|regarding) (?:the )?/,
-    'clarifies its rules on',
-    'clarified its rules on',
-  ],
+  [/^clarifications? (?:on|regarding) /, 'clarifies rules on', 'clarified its rules on'],
+  [/^doing away with /, 'does away with', 'did away with'],
+  [/^facilitation to /, 'eases the way for', 'eased the way for'],
   [/^introduction of /, 'introduces', 'introduced'],
 ];
 
-/** As much of a long subject as fits, ending where a phrase ends. */
-function within(limit: number, subject: string): string {
-  const phrases = subject.split(
-    /(?= (?:[–-]|to|for|under|in|by|through|while|other than|and to|prior to|with respect to) |: )/,
-  );
-  const starts = phrases
-    .map((_, at) => phrases.slice(0, at + 1).join(''))
-    .filter(
-      (start) =>
-        start === subject ||
-        !/(?: to be \w+|ed|held|given|taken|falling| [–-] \w+| and| prior| respect|\([^)]*)$/.test(
-          start,
-        ),
-    );
-  return (
-    starts.findLast((start) => countWords(start) <= limit && start.includes(' ')) ??
-    starts.find((start) => start.includes(' ')) ??
-    subject
-  );
+/** A circular that is known by its subject line. */
+function fromSubjectLine(title: string, body: string) {
+  const heading = lowered(rewrite(inHouseStyle(title), TITLE_FRAMES));
+  const [frame = /^/, does = 'sets rules on', did = 'issued a circular on'] =
+    DEEDS.find(([words]) => words.test(heading)) ?? [];
+  // A title may give only the number of the circular that it changes.
+  const quoted = /[“‘]([^”’]{20,120})[”’]/.exec(body)?.[1];
+  const subject = heading
+    .replace(frame, '')
+    .replace(/ and (?:to|doing) .*/, '')
+    .replace(/^\w+ circular$/, (bare) => (quoted ? `the rules on ${lowered(quoted)}` : bare));
+  return {
+    kind: 'circular',
+    headline: `${does} ${withArticle(within(WORDS.title, subject))}`,
+    news: `${did} ${withArticle(countWords(subject) > WORDS.lead ? within(WORDS.lead, subject) : subject)}`,
+    matter: subject.replace(/^the (?!rules)/, '').replace(PREAMBLE, ''),
+    itself: does.includes('deadline') || does === 'defers' ? undefined : 'The circular',
+  };
 }
 
-/** An amendment to a wide rulebook is often about one thing, which it defines and keeps naming. */
-function themeOf(prose: string, title: string): string | undefined {
-  const [theme] = [...abbreviationsIn(prose)]
-    .map(([short, name]) => ({
-      name,
-      uses: countMatches(prose, pattern()`\b${short.replace(/s$/, '')}`),
-    }))
-    .filter(
-      ({ name, uses }) =>
-        uses >= FEWEST_USES_OF_A_THEME && !/Bank$|Banks|India|Compan|’/.test(name),
-    )
-    .sort((a, b) => b.uses - a.uses);
-  return theme && !title.includes(theme.name) ? lowered(theme.name) : undefined;
-}
-
-const withoutShortForms = (words: string): string => words.replace(/ \([A-Z]\w*[A-Z]s?\)/g, '');
-
-/** A title, a dated first sentence and labels, none of which a circular has in plain words. */
-export function openingOf(
-  release: Release,
-  regulator: string,
-  prose: string,
-  bindsOnlySome: boolean,
-) {
-  const date = spellDay(release.publishedAt.slice(0, 10));
-  const [month, year] = [date.replace(/^\d+ /, ''), release.publishedAt.slice(0, 4)];
-  const name = release.source.toUpperCase();
-  const ownName = /(?<=shall be (?:called|termed as) ).{0,200}/.exec(release.text)?.[0] ?? '';
-  const {
-    lenders,
-    plainMatter,
-    plainAmends,
-    amendedLater,
-    matter = plainMatter,
-    amends = plainAmends ?? amendedLater,
-  } = [release.title, ownName]
+/** One of the RBI's rulebooks, or an amendment to one. Its name gives the lenders and the matter. */
+function fromRulebookName({ title, text }: Release, { theme, bindsOnlySome }: Findings) {
+  const ownName = /(?<=shall be (?:called|termed as) ).{0,200}/.exec(text)?.[0] ?? '';
+  const name = [title, ownName]
     .map((words) => DIRECTIONS_TITLE.exec(inHouseStyle(words)))
-    .find(Boolean)?.groups ?? {};
-
-  if (!matter) {
-    const heading = lowered(rewrite(inHouseStyle(release.title), TITLE_FRAMES)).replace(
-      /^the /,
-      '',
-    );
-    const [frame = /^/, does = 'circular on', did = 'issued a circular on'] =
-      DEEDS.find(([words]) => words.test(heading)) ?? [];
-    // A title may give only the number of the circular that it changes.
-    const quoted = /[“‘]([^”’]{20,120})[”’]/.exec(prose)?.[1];
-    const subject = heading
-      .replace(frame, '')
-      .replace(/^\w+ circular$/, (bare) => (quoted ? `the rules on ${lowered(quoted)}` : bare));
-    const topic = within(WORDS.label, withoutShortForms(subject).replace(PREAMBLE, ''));
-    return {
-      title: `${name} ${does} ${within(WORDS.title, withoutShortForms(subject))}`,
-      lead: `On ${date}, ${regulator} ${did} ${within(WORDS.lead, subject)}.`,
-      label: `${topic} (${name}, ${year})`,
-      shortLabel: `${name} circular (${month})`,
-      citation: `${regulator}’s ${month} circular on ${within(WORDS.citation, withoutShortForms(subject).replace(PREAMBLE, ''))}`,
-      rule: 'The circular',
-    };
-  }
-  const subject = lowered(
-    matter
-      .replace(
-        /^(.+?) ?: ?(.+)/,
-        (whole, field, part) => (field.includes(',') ? field : `${part} in ${field}`) || whole,
-      )
-      .replace(/^Miscellaneous$/, '$& matters')
-      .replace(/^Prudential Norms on /, ''),
+    .find(Boolean)?.groups;
+  if (!name) return undefined;
+  const amends = name.amends ?? name.plainAmends ?? name.amendedLater;
+  const matter = lowered(
+    (name.matter ?? name.plainMatter ?? '')
+      .replace(/^(.+?) ?: ?(.+)/, '$1')
+      .replace(/^Miscellaneous$|^(?:Prudential Norms on|.* Framework for) /, '')
+      .replace('Cash Reserve Ratio and Statutory Liquidity Ratio', 'CRR and SLR'),
   );
-  const whom =
-    lenders &&
-    `${bindsOnlySome ? 'certain ' : ''}${lowered(lenders.replace('Non-Banking Financial Companies', 'NBFCs').replace('All India', 'All-India'))}`;
-  const scope = whom ? ` for ${whom}` : '';
-  const theme = amends && themeOf(prose, release.title);
+  const lenders =
+    name.lenders &&
+    `${bindsOnlySome ? 'certain ' : ''}${lowered(name.lenders.replace('Non-Banking Financial Companies', 'NBFCs').replace('All India', 'All-India'))}`;
   const [does, did] = !amends
     ? ['issues', 'issued']
     : amends.includes('Repeal')
       ? ['repeals', 'repealed its']
       : ['amends', 'amended its'];
+  const covering = (words?: string) =>
+    `${lenders ? ` for ${lenders}` : ''}${words ? ` on ${withArticle(words)}` : ''}`;
+  const update = pattern()`Updated as on (${FULL_DATE})`.exec(inHouseStyle(title))?.[1];
   return {
-    title: `${name} ${does} rules${scope} on ${theme || withoutShortForms(subject)}`,
-    lead: `On ${date}, ${regulator} ${did} directions${scope} on ${subject}.`,
-    label: `${withoutShortForms(subject).replace('cash reserve ratio and statutory liquidity ratio', 'reserve ratios')}${whom ? `, ${whom}` : ''} (${name}, ${year})`,
-    shortLabel: `${name} rules${scope} (${year})`,
-    citation: `${regulator}’s ${month} directions${scope} on ${withoutShortForms(subject)}`,
-    rule: amends ? 'The change' : 'The new rulebook',
+    kind: `directions${covering()}`,
+    headline: `${does} rules${covering(within(WORDS.title, (amends && theme) || matter))}`,
+    news: `${did} directions${covering((amends && theme) || matter)}${update ? `, given here as updated to ${update}` : ''}`,
+    matter,
+    lenders,
+    itself: amends ? 'The change' : 'The rulebook',
+  };
+}
+
+/** What a circular's body tells that its title does not. */
+interface Findings {
+  body: string;
+  /** The decision as a headline without its subject, such as "caps locker rents". */
+  deed?: string;
+  /** The one thing in a wide rulebook that an amendment is about. */
+  theme?: string;
+  bindsOnlySome: boolean;
+}
+
+/** A title, a dated first sentence and labels, none of which a circular has in plain words. */
+export function openingOf(release: Release, regulator: string, findings: Findings) {
+  const date = spellDay(release.publishedAt.slice(0, 10));
+  const [month, year] = [date.replace(/^\d+ /, ''), release.publishedAt.slice(0, 4)];
+  const name = release.source.toUpperCase();
+  const { kind, headline, news, matter, lenders, itself } = {
+    lenders: undefined,
+    ...(fromRulebookName(release, findings) ?? fromSubjectLine(release.title, findings.body)),
+  };
+  return {
+    title: `${name} ${findings.deed ?? headline}`,
+    lead: `On ${date}, ${regulator} ${news}.`,
+    label: `${[within(WORDS.label, matter), lenders].filter(Boolean).join(', ')} (${name}, ${year})`,
+    shortLabel: lenders ? `${lenders} (${name}, ${year})` : `${name} (${year})`,
+    citation: `${regulator}’s ${month} ${kind}${matter && ` on ${withArticle(within(WORDS.citation, matter))}`}`,
+    itself,
+    lenders,
   };
 }

@@ -1,54 +1,69 @@
-import { isHeading, type Paragraph } from '../text/paragraphs.ts';
-import { wordsLike } from '../text/patterns.ts';
-import { decapitalise, keywords, shareIn } from '../text/words.ts';
-import { lowered } from './circular-wording.ts';
+import { countWords } from '../../../_shared/study/layers.ts';
+import { type Abbreviations, introduce } from '../text/abbreviations.ts';
+import { keywords } from '../text/words.ts';
+import { lowered, withoutShortForms } from './circular-names.ts';
+import { FIGURE } from './circular-worth.ts';
 
-const CHAPTER = /^Chapter\b[ –:-]*(?:[IVX]+\w?\b)?[ –:-]*/;
+/** Words that divide a rulebook without limiting whom or what a rule is for. */
+const DIVIDERS =
+  keywords(`preliminary introduction background general other miscellaneous role responsibilities governance oversight board senior management
+  guidelines instructions directions regulations conduct framework scope requirements approval approved norms prudential provisions conditions terms definitions clarifications
+  applicability applicable eligibility eligible criteria limits ceiling procedure process policy reporting monitoring system quantum parameters features aspects matters
+  short title commencement purpose objective tenure tenor extension operational principles additional specific review treatment measures mechanism payable restrictions timelines exposure leverage design table annex period validity financing consequences penal entities`);
 const CLASS =
-  /^(?:(?:\w+ )?(?:applicable (?:only )?to|[Ff]or) )?((?:(?!(?:of|by|to|with|in|on|for) )\S+ ){1,4}(?:[Bb]anks|Companies|NBFCs|Layer|[Bb]orrowers|[Ii]nvestors|[Aa]ccounts|[Ll]oans|[Dd]eposits)(?: \([a-z ]+\))?)(?: \(\w+\))?:?$/;
-const NARROWS = wordsLike('not, other than, only, same, having, excluding');
-const NAMES_NO_MATTER = wordsLike(
-  'preliminary, general, other, miscellaneous, role, governance, repeal, guidelines, instructions, conduct, framework, scope, requirements, approval, norms, and, of',
-);
+  /\b(?:banks|companies|NBFCs?|UCBs|layer|borrowers|investors|accounts|loans|deposits|entities|branches|schemes|funds|farmers)\b/i;
+const ANY_LENDER = keywords('bank company RBI SEBI');
+const NARROWS = /\b(?:not|other than|only|having|excluding|above|below|up to)\b/i;
+const SETS_CASE = /^(?:If|Where|For|In case|to be)\b/;
+const LONGEST_SCOPE_WORDS = 11;
 
-/** The words that put a rule under its heading, if that heading limits whom or what it is for. */
-function scopeOf(heading: string): string | undefined {
-  const name = heading.replace(CHAPTER, '').replace(/^\(\w\)[ –:-]*| \(\w+\)$|:$/g, '');
-  const [, kind] = CLASS.exec(name) ?? [];
-  if (kind) return `For ${lowered(kind)}`;
-  if (heading.endsWith(':') && NARROWS.test(name)) return `In case of ${decapitalise(name)}`;
-  return CHAPTER.test(heading) && name.includes(' ') && !NAMES_NO_MATTER.test(name)
-    ? `On ${lowered(name)}`
-    : undefined;
+const rootsOf = (words: Set<string>) => new Set([...words].map((word) => word.slice(0, 5)));
+
+function asOpening(heading: string): string {
+  const name = lowered(heading).replace(/^(?:the |\w+ (?:applicable (?:only )?to|for) )/, '');
+  if (SETS_CASE.test(heading)) return lowered(heading);
+  const isClass = CLASS.test(name) && !/ (?:of|by|to|with|in|on|for) /.test(name);
+  return `${isClass || NARROWS.test(name) ? 'for' : 'on'} ${name}`;
 }
 
-/** Marks each paragraph with the limit that its chapter or section sets. */
-export function withScopes(paragraphs: Paragraph[]): (Paragraph & { scope?: string })[] {
-  let ofChapter: string | undefined;
-  let ofSection: string | undefined;
-  return paragraphs.map((paragraph) => {
-    const { text } = paragraph;
-    const isTitle =
-      /^[A-Z]/.test(text) &&
-      !/\b(?:shall|will|may|is|are|has|have|follow\w+|as under)\b/.test(text);
-    if (isTitle && CHAPTER.test(text)) [ofChapter, ofSection] = [scopeOf(text), undefined];
-    else if (isTitle && (isHeading(text) || text.endsWith(':'))) ofSection = scopeOf(text);
-    return {
-      ...paragraph,
-      scope: ofChapter?.startsWith('For') ? ofChapter : (ofSection ?? ofChapter),
-    };
-  });
+/**
+ * The words that a rule needs from its headings to be true by itself, such as "for foreign banks".
+ * Empty if it or the circular's subject says as much. Undefined if a few words won't do.
+ */
+export function scopeOf(
+  rule: string,
+  headings: string[],
+  subject: string,
+  abbreviations: Abbreviations,
+): string | undefined {
+  const said = keywords(`${subject} ${introduce(rule, abbreviations)}`);
+  const openings = headings.map((heading) => asOpening(withoutShortForms(heading)));
+  const wordsOf = (opening: string) =>
+    keywords(opening).difference(DIVIDERS).difference(keywords(subject));
+  const hasFigure = FIGURE.test(rule);
+  const namesItsMatter =
+    [...abbreviations].some(
+      ([short, name]) => rule.includes(short) && !CLASS.test(`${name}s ${name}`),
+    ) ||
+    (!hasFigure && !keywords(subject).difference(ANY_LENDER).isDisjointFrom(keywords(rule)));
+  const scope = openings
+    .filter((opening, at) => {
+      const words = wordsOf(opening);
+      if (!opening.startsWith('on')) return !words.isSubsetOf(said);
+      const inner = wordsOf(openings.slice(at + 1).join(' '));
+      // A heading that lists several matters only gathers those under it.
+      const gathers =
+        !words.isDisjointFrom(inner) || (/,| and /.test(opening) && (!hasFigure || at === 0));
+      return (
+        words.size > 0 &&
+        rootsOf(words).isDisjointFrom(rootsOf(said)) &&
+        !namesItsMatter &&
+        !gathers
+      );
+    })
+    .join(', ');
+  return countWords(scope) <= LONGEST_SCOPE_WORDS ? scope : undefined;
 }
 
-export function inScope(rule: string, scope = ''): string {
-  const named = shareIn(keywords(scope), keywords(rule));
-  const initials = scope
-    .split(' ')
-    .slice(1)
-    .map(([letter]) => letter)
-    .join('')
-    .toUpperCase();
-  const isPlain =
-    !scope || rule.includes(initials) || (scope.startsWith('On') ? named > 0 : named === 1);
-  return isPlain ? rule : `${scope}, ${decapitalise(rule)}`;
-}
+export const namesAMatter = (heading: string): boolean =>
+  asOpening(heading).startsWith('on') && keywords(heading).difference(DIVIDERS).size > 1;

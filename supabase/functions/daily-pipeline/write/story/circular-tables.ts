@@ -1,5 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { lowered } from './circular-wording.ts';
+import { listOf } from '../text/words.ts';
+import { lowered } from './circular-names.ts';
 
 const TABLE = /(?:^.*\|.*(?:\n+|$))+/gm;
 const SERIAL = /^S[lr]?\.? ?No\b/i;
@@ -7,6 +8,7 @@ const OLD_VALUE = /\b(?:existing|extant|old|earlier|current|present|previous)\b/
 const FIGURE_WITH_UNIT =
   /^(?:₹ ?[\d,.]+(?: lakh| crore)?|[\d.]+ ?(?:%|per cent|days|months|years))$/;
 const LONGEST_CELL_WORDS = 10;
+const MOST_ROWS_IN_A_SENTENCE = 3;
 
 /** Only a plain grid is read: one row of headings, a name for each row, and figures with their units. */
 function sentencesOf(table: string): string[] {
@@ -20,18 +22,27 @@ function sentencesOf(table: string): string[] {
   );
   const isName = (cell: string) => /\w/.test(cell) && countWords(cell) <= LONGEST_CELL_WORDS;
   if (![kind, ...headings].every((cell) => isName(cell) && !/\d/.test(cell))) return [];
-  return rows.flatMap(([name = '', ...cells]) =>
-    headings.flatMap((heading, at) =>
-      isName(name) && FIGURE_WITH_UNIT.test(cells[at] ?? '') && !OLD_VALUE.test(heading)
-        ? [
-            `Where the ${lowered(kind)} is ${lowered(name)}, the ${lowered(heading)} shall be ${cells[at]}.`.replace(
-              /^Where the ((?:financial )?year) is/,
-              'For the $1',
-            ),
-          ]
-        : [],
-    ),
-  );
+  return headings.flatMap((heading, at) => {
+    const cells = rows.map(([name = '', ...figures]) => ({
+      name: lowered(name),
+      figure: figures[at] ?? '',
+    }));
+    const plain = cells.filter(({ name, figure }) => isName(name) && FIGURE_WITH_UNIT.test(figure));
+    const rule = `the ${lowered(heading)} shall be`;
+    if (OLD_VALUE.test(heading)) return [];
+    if (
+      plain.length === cells.length &&
+      plain.length > 1 &&
+      plain.length <= MOST_ROWS_IN_A_SENTENCE
+    )
+      return `By ${lowered(kind)}, ${rule} ${listOf(plain.map(({ name, figure }) => `${figure} for ${name}`))}.`;
+    return plain.map(({ name, figure }) =>
+      `Where the ${lowered(kind)} is ${name}, ${rule} ${figure}.`.replace(
+        /^Where the ((?:financial )?year) is/,
+        'For the $1',
+      ),
+    );
+  });
 }
 
 export const withTablesAsSentences = (text: string): string =>

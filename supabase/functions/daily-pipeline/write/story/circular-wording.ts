@@ -1,5 +1,4 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { isEnglishWord } from '../text/dictionary.ts';
 import { hasClosedBrackets } from '../text/grammar.ts';
 import { FULL_DATE, MONTH } from '../text/house-style.ts';
 import { anyOf, pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
@@ -7,30 +6,15 @@ import { capitalise } from '../text/words.ts';
 
 const COMFORTABLE_WORDS = 27;
 
-/** Regulators capitalise ordinary words. Names keep their capitals. */
-export const lowered = (words: string): string =>
-  words.replace(
-    /(?:[A-Z][a-z]+ )+(?:Act|Card|Scheme)\b|Bank Rate|\b(?!India)[A-Z][a-z]+\b/g,
-    (word) =>
-      isEnglishWord(word) ||
-      /^(?:Co|Non|Re|Pre|Micro|Rupee|Standalone)$|(?:tion|ial|[eo]r|or(?:y|ie)|it(?:y|ie)|ing|ment|line|ure|ive|[sz]ed|nce|able|man)s?$/.test(
-        word,
-      )
-        ? word.toLowerCase()
-        : word,
-  );
-
 const CONDITION = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, respectively, where, when, in case, until, till',
 );
 const SETS_SCOPE = anyOf(
   'For, From, If, Where, In (?:case|respect), With (?:effect|regard|respect), As regards',
 );
-const PARAGRAPH =
-  /(?:the )?(?:sub-)?(?:[Pp]ara(?:graph)?|[Cc]lause)s? [\d(][\w.()]*(?<!\.)(?: (?:and|to) [\d(][\w.()]*(?<!\.))?(?: (?:above|below|of (?:this|these|the) (?:said |Master )?(?:[Cc]ircular|[Dd]irections?)|of Master Circular))?/;
-const POINTED_AT = anyOf(
-  'stated, mentioned, specified, provided, prescribed, stipulated, referred(?: to)?',
-);
+const RULEBOOK = pattern()`(?:the )?[‘']?(?:Master Direction [–-] )?Reserve Bank of India ?[([][^)\]]+[)\]] (?:\w+ ){0,2}Directions,? \d{4}[’']?(?:,? dated ${FULL_DATE})?`;
+const PARAGRAPH = pattern()`(?:the )?(?:sub-)?(?:[Pp]ara(?:graph)?|[Cc]lause|Table)s? [\d(][\w.()]*(?<!\.)(?: (?:and|to) [\d(][\w.()]*(?<!\.))?(?: (?:above|below|of (?:this|these|the) (?:said |Master )?(?:[Cc]ircular|[Dd]irections?)|of ${RULEBOOK}))?`;
+const POINTED_AT = pattern()`${anyOf('stated, mentioned, specified, provided, prescribed, stipulated, laid down, defined, referred(?: to)?')} (?:under|in|at)`;
 
 const inThirdPerson = (decider: string): Rewrite[] => [
   // The reasons for a decision can go, unless they hold a figure or say whom it is for.
@@ -40,13 +24,10 @@ const inThirdPerson = (decider: string): Rewrite[] => [
   ],
   [/, in (?:supersession|partial modification) of .{0,90}?\d{4},/, ''],
   [/\b[Ii]t has (?:\w+ )?been decided by (the [A-Z][\w ()]{3,60}?) (?=to|that)/, '$1 has decided '],
-  [
-    /\b[Ii]t (?:has (?:\w+ )?been|is) decided that,? (?=.* (?:shall|will|may) )(?:keeping in view [^,]*, )?/,
-    '',
-  ],
+  [/\b[Ii]t (?:has (?:\w+ )?been|is) decided that,? (?=.* (?:shall|will|may) )/, ''],
   [/\b[Ii]t (?:has (?:\w+ )?been|is) decided\b(?! by)/g, `${decider} has decided`],
   [
-    /\b[Ii]t (?:is|may be) (?:\w+ )?(?:advised|clarified|informed|specified|reiterated|noted) that,? /g,
+    /(?:^For [\w ]+ (?:doubts?|clarity), )?\b[Ii]t (?:is|may be) (?:\w+ )?(?:advised|clarified|informed|specified|reiterated|noted) that,? /g,
     '',
   ],
   [
@@ -54,120 +35,174 @@ const inThirdPerson = (decider: string): Rewrite[] => [
     '$1he directions',
   ],
   [/\b([Tt])his [Cc]ircular\b/g, '$1he circular'],
-  [/^The above amendments? shall come into (?:force|effect) for\b/, 'The change shall apply to'],
 ];
 
 const WITHOUT_POINTERS: Rewrite[] = [
   [
-    /^(?:Accordingly|Consequently|Further|Henceforth|In this regard|In view of (?:the )?above|Thus), /,
+    /^(?:(?:Accordingly|Consequently|Further(?:more)?|Additionally|Similarly|Also|In addition|Henceforth|In other words|In this (?:regard|context)|In view of (?:the )?above), )+/,
+    '',
+  ],
+  [
+    /,? \(?as (?:the case may be|applicable|(?:amended|updated) from time to time)\)?(?:,(?= (?:shall|may|will)))?(?=[ ,.])(?! to| for)| from time to time|,? if any,?(?= )/g,
     '',
   ],
   [/^(?:As announced in|In order to ensure compliance with) [^,]*, /, ''],
-  [/^In terms of Regulation [^,]*(?:, \d{4}[^,]*)?, /, ''],
+  [pattern()`^In terms of (?:${RULEBOOK}|[Rr]egulation [^,]*(?:, \d{4}[^,]*)?), `, ''],
   [
     pattern(
       'g',
-    )`, (?:as ${POINTED_AT} (?:under|in|at)|in (?:compliance with|terms of)) ${PARAGRAPH},`,
+    )`, (?:as ${POINTED_AT}|in (?:compliance with|terms of)) (?:${PARAGRAPH}|${RULEBOOK})(?:,|(?=\.$))`,
+    '',
+  ],
+  [
+    pattern(
+      'g',
+    )` \(as ${POINTED_AT} (?:[^()]|\([^()]*\))*\)| as defined (?:under|in|at) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
+    '',
+  ],
+  [
+    pattern()`(?<! be| attract \w+|ed),? (?:in accordance with|as per|in terms of) (?:the \w+ (?:\w+ ){0,4}(?:in|of) )?(?:${RULEBOOK}|the Master Direction [^.,]* dated ${FULL_DATE})(?=\.$)`,
     '',
   ],
   // "Specified" keeps the limit that the pointer set.
   [
     pattern(
       'g',
-    )`\b([Tt]he) ((?:[a-z-]+ )?[A-Za-z-]+)(?<! as) \(?(?:as )?${POINTED_AT} (?:under|in|at) ${PARAGRAPH}\)?(?! of)(?=[ ,.])`,
+    )`\b([Tt]he) ((?:[a-z-]+ )?[A-Za-z-]+)(?<! as) (?:as )?(?:${POINTED_AT}|per|set out in) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
     '$1 specified $2',
   ],
+  [pattern()`(?<=^The [^,]* for [^,]*) ${POINTED_AT} ${PARAGRAPH}(?= shall )`, ''],
   [
     /(?<=subject to the )((?:[a-z]+ ){1,3})specified in (?:the )?\w+ Schedule of [\w ()]+ Regulations, \d{4}/,
     'specified $1',
   ],
-  [/ ,/g, ','],
-  [/,? as (?:stated|mentioned) above(?=[,.])/g, ''],
-  [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
-  [/\bthe said (timelines?|[Cc]ircular)\b/g, 'the $1'],
-  [/\b[Ss]uch (?:an? )?(?=(?:policy|certificate|pledge|register)\b)/g, 'the '],
-  [/^The above provisions\b/, 'The new rules'],
-  [/^((?:[A-Z][\w-]+ ){1,4}([A-Z][a-z]+)): This \2\b/i, 'The $1'],
-];
-
-const PLAIN_WORDS: Rewrite[] = [
   [
-    /,? \(?as (?:the case may be|amended from time to time)\)?(?:,(?= (?:shall|may|will)))?| from time to time/g,
+    /,? as (?:stated|mentioned) above(?=[,.])| \(as per the format[^()]*\)| (?:as per|in) the (?:\w+ )?format (?:\w+ ){1,2}Annex\w*(?:[ -]+[\dIVXA-Z]+\b)?/g,
     '',
   ],
-  [/(?<=[a-zA-Z]{3}) ?\((e?s)\)/g, '$1'],
-  [/ \((?:Act )?\d+ of \d{4}\)/g, ''],
+  [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
+  [/\b[Ss]uch an? (?=(?:certificate|policy|report|register|notice) )/g, 'the '],
+  [/\bthe said (?=timeline|[Cc]ircular|\d)/g, 'the '],
+];
+
+/** After these, "shall" tells how things will stand and lays no duty on anyone. */
+const STATES =
+  anyOf(`apply(?! for), attract, mean, consist, constitute, continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
+  be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
+
+const SHORTER_WORDS = Object.entries({
+  '[Pp]rior to': 'before',
+  '[Ss]ubsequent to': 'after',
+  '[Ii]n order to': 'to',
+  '[Ww]ith effect from': 'from',
+  'in accordance with': 'in line with',
+  'on (?:an )?annual basis': 'annually',
+  'on the basis of': 'based on',
+  'for the purpose of(?= \\w+ing)': 'for',
+  'with (?:respect|regard) to|pertaining to': 'regarding',
+  '(?<=within (?:\\S+ ){1,2}(?:hour|day|month)s? )(?:from|of) the (?:date|time) of': 'of',
+  '(?<=for )a period not exceeding': 'up to',
+  '(?<=for |of )not less than': 'at least',
+  'at any point (?:of|in) time': 'at any time',
+  '(?<=will (?:not |only )?)be applicable(?! (?:only )?for)': 'apply',
+  '(?<!(?:which|that|who|No) .*)(?:is|are) permitted to(?! an? | the )': 'may',
+}).map(([words, plain]): Rewrite => [pattern('g')`\b(?:${words})\b`, plain]);
+
+const PLAIN_WORDS: Rewrite[] = [
+  [/y\(ies\)/g, 'ies'],
+  [/(?<=[a-zA-Z]{3})(?: ?\((e?s)\)|\/(s)\b)/g, '$1$2'],
+  [/ \((?:Act )?\d+ of \d{4}\)| hereby,?|(?<=shall) thereby|(?<=shall|will) also\b/g, ''],
   [/\b(?:[Tt]he )?Securities and Exchange Board of India(?: \(SEBI\))?/g, 'SEBI'],
   [
-    /\b(?:([Tt])he )?Reserve Bank(?: of India)?(?: \(RBI\))?(?! of India| \(| Act| notes)/g,
+    /\b(?:[Tt]he )?Reserve Bank(?: of India)?(?: \(RBI\))?(?! of India| ?[([]| Act| notes)/g,
     'the RBI',
   ],
   [
-    /\b(?:is|are) (?:also )?required to mandatorily\b|\bshall (?:be required to|mandatorily|necessarily|invariably|ensure to)\b/g,
+    /\b(?:is|are) (?:required|mandated) to(?: mandatorily)?\b(?<!\b(?:which|that|who|[Ww]here|[Ii]f|not) .*)|\bshall (?:be required to|mandatorily|necessarily|invariably|ensure to)\b/g,
     'must',
   ],
   [/\b(?:is|are) mandated not to\b/g, 'must not'],
-  [/\bshall be (?:permitted|allowed) to\b(?<!\b[Nn]o .*)/g, 'may'],
-  [/\b(shall|will)( not| only)? be applicable (?:to|in case of)\b/g, '$1$2 apply to'],
+  [/\bshall not be required to\b/g, 'need not'],
+  [
+    /\bshall (?:be (?:permitted|allowed)|have (?:the freedom|(?:an|the) option)) to\b(?! an? | the )(?<!\b[Nn]o .*)/g,
+    'may',
+  ],
+  [/\b(shall|will)( not| only)? be applicable (?:to|for|in case of)\b/g, '$1$2 apply to'],
+  [/\bshall stand (?=\w+(?:ed|awn)\b)/g, 'will be '],
+  [/\bshall (mean)\b|(?<=[”’"] )shall (include)\b/g, '$1$2s'],
+  [pattern('g')`\bshall(?= (?:not |only |now )?${STATES}(?!\w))`, 'will'],
+  [/(?<=(?:^No|\bno) (?:\S+ ){1,6})shall\b/g, 'may'],
+  [/\bshall\b/g, 'must'],
   [/\b(for|within|of) a (minimum |maximum )?period of (?<!(?:minimum|maximum) period of )/g, '$1 '],
   [/\bon (?:an? )?(daily|weekly|monthly|quarterly|half-yearly) basis\b/g, '$1'],
-  [/\bon (?:an )?annual basis\b/g, 'annually'],
-  [/\b([Ww])ith effect from\b/g, 'from'],
-  [/\b[Pp]rior to\b/g, 'before'],
-  [/\bin accordance with\b/g, 'in line with'],
-  [pattern('g')`\b(${MONTH}) 0?(\d\d?)\b(?!,? ?\d)`, '$2 $1'],
+  ...SHORTER_WORDS,
+  [/\b[Ii]n (?:respect|the case) of\b(?! which)/g, 'for'],
   [pattern('g')`\b(?:latest by|not later than|on or before) (?=\d+ ${MONTH})`, 'by '],
-  [pattern('g')`\bpost (?=${FULL_DATE})`, 'after '],
-  [/, however, /, ', but '],
-  [/^In (?:case|(?:cases|scenarios|situations),? where), |^In (?:scenarios|cases), where /, 'If '],
-  [/ shall denote /, ' refers to '],
-  [/,? i\.e\.?,? (?=(?:till |by )?\d)/, ', that is, '],
-  // A press release can lose these words as ornament, but a rule can't.
-  [/\bactively managed\b/g, 'active'],
-  [/\bmore robust\b/g, 'stronger'],
-  [/\bshall stand (?=\w+(?:ed|awn)\b)/g, 'shall be '],
+  [/(?<=\b(?:may|must|will|should|is|are)), however,/, ''],
+  [/[,;] however, /, ', but '],
+  [/^In (?:case,? (?!of)(?:where )?|(?:cases|scenarios|situations),? where )/, 'If '],
+  [/,? i\.e\.?,? /g, ', that is, '],
   [/\bstands (?=\w+(?:ed|awn)\b)/g, 'has been '],
   [/\bstand (?=\w+(?:ed|awn)\b)/g, 'have been '],
-  [/y\(ies\)/g, 'ies'],
-  [/ \(as (?:provided|prescribed|specified) in [^()]*\)/g, ''],
+  [/\b([Aa])n? RE\b/g, '$1 regulated entity'],
+  [/(?:a )?minimum (\w+) of (\w+) (\w+s) and (?:a )?maximum \1 of (\w+) \3/, 'a $1 of $2 to $4 $3'],
+  [/ +,|(?<=^If [^,]*), then(?= )/g, ','],
 ];
 
-const MODAL = / (?:shall|must|will|may) /;
-const JOINT = /;(?: and)? |,? and (?=(?:the|an?) (?:\S+ ){1,7}?(?:shall|will) |(?:shall|must) )/g;
-const BARE_SUBJECT = /^(?:[^\s,]+ ){1,6}?(?=(?:shall|must|will) )/;
+const MODAL = / (?:must|will|may|shall) /;
+const JOINT = /;(?: and)? |,? and (?=(?:the|an?|there) (?:\S+ ){0,7}?(?:must|will) |must )/g;
+const BARE_SUBJECT = /^(?:[^\s,]+ ){1,8}?(?=(?:must|will) )/;
 
-/** Two rules in one long sentence, apart. They stay together if a condition or period may cover both. */
-function apart(sentence: string): string[] {
-  if (countWords(sentence) <= COMFORTABLE_WORDS || CONDITION.test(sentence)) return [sentence];
+/** Two rules in one long sentence, apart. The second is let go if a condition of the first may cover it. */
+export function apart(sentence: string): string[] {
+  if (countWords(sentence) <= COMFORTABLE_WORDS || sentence.includes(': ')) return [sentence];
   const [subject] = BARE_SUBJECT.exec(sentence) ?? [];
-  for (const { 0: joint, index } of subject ? sentence.matchAll(JOINT) : []) {
+  for (const { 0: joint, index } of sentence.matchAll(JOINT)) {
     const [first, rest] = [sentence.slice(0, index), sentence.slice(index + joint.length)];
-    const second = /^(?:shall|must) /.test(rest) ? subject + rest : capitalise(rest);
-    const isWhole = [first, second].every((part) => MODAL.test(part) && hasClosedBrackets(part));
-    if (isWhole && !/\b(?:that|which|who)\b|^(?:In|For|From|On)\b/.test(first))
-      return [`${first}.`, second];
+    const isWhole =
+      MODAL.test(first) &&
+      hasClosedBrackets(first) &&
+      !pattern()`${MODAL}.*\b(?:that|which|who|if|where|unless)\b|\b(?:that|which|who)${MODAL}`.test(
+        first,
+      );
+    if (!isWhole || !MODAL.test(` ${rest}`) || CONDITION.test(rest)) continue;
+    const isFree = subject && !CONDITION.test(first) && !/^(?:In|For|From|On)\b/.test(first);
+    return [
+      `${first}.`,
+      ...(isFree ? [rest.startsWith('must ') ? subject + rest : capitalise(rest)] : []),
+    ];
   }
   return [sentence];
 }
 
-/** Returns a function that puts a provision in fewer and plainer words, as one sentence or two. */
-export function plainRules(decider: string, date: string): (sentence: string) => string[] {
+/** Returns a function that puts a provision in fewer and plainer words. */
+export function plainWords(decider: string, date: string): (sentence: string) => string {
   const rules: Rewrite[] = [
     ...inThirdPerson(decider),
     [/\bthe date of (?:issu\w+ of )?the (?:circular|directions)\b/g, date],
     ...WITHOUT_POINTERS,
     ...PLAIN_WORDS,
   ];
-  return (sentence) =>
-    apart(rules.reduce((text, rule) => capitalise(rewrite(text, [rule])), sentence));
+  return (sentence) => rules.reduce((text, rule) => capitalise(rewrite(text, [rule])), sentence);
 }
+
+const PURPOSE = anyOf('ensure, facilitate, enable, avoid, prevent, promote, expedite, comply');
+/** What a rule can lose and stay as true: its examples, restatements and purpose. */
+export const SPARE_WORDS = [
+  / \((?:i\.e|e\.g|, that is|namely|such as|including|for example)(?:[^()]|\([^()]*\))*\)| \([^()]*etc\.?\)/g,
+  pattern()`^(?:To ${PURPOSE}|With a view to|Notwithstanding|Regardless of) [^,]*, (?![^,]*,[^,]*\b(?:must|may|will)\b)`,
+  pattern()`(?:,? so (?:as to|that)|,? with a view to|, to ${PURPOSE}) [^,]*(?=\.$)`,
+  /, (?:including|such as) [^,]*(?:,(?= (?:must|will|may) )|(?=, (?:an?|the|all|as per) ))|,? at (?:its|their) discretion,?/g,
+  /, (?:along with|based on|as per) [^,]*,(?= [a-z])|,? or such lower limit .*(?=\.$)| \([a-z]+ [a-z][^()]*\)/g,
+  /(?<!(?:days|months|years),?),? (?:such as|including) (?!.*\b(?:must|will|may|is|are|within|by|to|before|after|from)\b).*(?=\.$)/,
+];
 
 /** Spells out "the above three limits" from the list in the sentence before. */
 export const withNamedItems = (paragraph: string): string =>
   paragraph.replace(
     /(\(i\) [^.]{10,200})\. ([^.]*)\bthe above (?:two|three|four) [a-z]+s\b/,
     (_, items: string, start: string) =>
-      `${items}. ${start}the ${items.replace(/\([ivx]+\) /g, '')}`,
+      `${items}. ${start}the ${items}`.replace(/\([ivx]+\) /g, ''),
   );
 
 const OLD_RULE_OPENING =
@@ -178,13 +213,15 @@ const IN_THE_PAST: Record<string, string> = {
   can: 'could',
   has: 'had',
   have: 'had',
+  must: 'had to',
 };
 
 /** The rule that a circular replaces, put in the past. Undefined unless all its verbs can be. */
 export function asFormerRule(sentence: string): string | undefined {
-  if (!OLD_RULE_OPENING.test(sentence) || MODAL.test(sentence)) return undefined;
+  if (!OLD_RULE_OPENING.test(sentence) || / (?:will|may|must not) /.test(sentence))
+    return undefined;
   const past = sentence.replace(
-    /(?<!to )\b(?:is|are|can|has|have)\b/g,
+    /(?<!to |must )\b(?:is|are|can|has|have|must)\b/g,
     (verb) => IN_THE_PAST[verb] ?? verb,
   );
   return past === sentence ? undefined : past.replace(OLD_RULE_OPENING, 'Previously, ');

@@ -13,8 +13,11 @@ const circular = (body, title = 'Review of Rules for Locker Loans') =>
   });
 const rulesOf = (...body) =>
   storyOf(circular(body))
-    .sentences.filter(({ isBackground }) => !isBackground)
-    .map(({ text }) => text);
+    .points.filter(({ isBackground, follows }) => !isBackground && !follows)
+    .map(({ forms }) => forms[0]);
+const topicOf = (...body) => builtInWriter.write(briefFor(circular(body)));
+const AMENDMENT =
+  'Reserve Bank of India (Payments Banks – Branch Services) Amendment Directions, 2026';
 
 Deno.test('an amendment gives the words that it puts in, wherever they stand', () => {
   assert.deepEqual(
@@ -23,8 +26,8 @@ Deno.test('an amendment gives the words that it puts in, wherever they stand', (
       '(2) In paragraph 6, the item “3. A bank shall value the contents of a pledged locker once in every 12 months at its own cost” shall be inserted.',
     ),
     [
-      'A locker loan shall not exceed ₹2 lakh.',
-      'A bank shall value the contents of a pledged locker once in every 12 months at its own cost.',
+      'A locker loan must not exceed ₹2 lakh.',
+      'A bank must value the contents of a pledged locker once in every 12 months at its own cost.',
     ],
   );
 });
@@ -51,10 +54,11 @@ Deno.test('old, struck-out and footnoted wording and worked examples are never r
       '(a) The balance shall be at least ₹9,000 at all times.',
     ],
     [
-      'A bank shall:',
-      '(a) return the key within 7 days; or',
-      '(b) pay the holder ₹100 for each day.',
+      'The third term of the locker code states that:',
+      '“A bank shall return a locker key within 30 days.”',
     ],
+    ['A bank shall return a locker key within 30 days.', '2. The clause stands modified as under:'],
+    ['Chapter II - Illustration of Locker Rent', '4. The bank will charge ₹400 for the locker.'],
   ]) {
     assert.deepEqual(rulesOf(...body), [], body[0]);
   }
@@ -86,9 +90,9 @@ Deno.test('a rule keeps the limit that its chapter or heading sets', () => {
       '(a) The yearly rent shall not exceed ₹900.',
     ),
     [
-      'For foreign banks, the fee for a visit shall not exceed ₹90.',
-      'A lost key shall be replaced within 7 days.',
-      'In case of lockers not held at the home branch, the yearly rent shall not exceed ₹900.',
+      'For foreign banks, the fee for a visit must not exceed ₹90.',
+      'A lost key must be replaced within 7 days.',
+      'For lockers not held at the home branch, the yearly rent must not exceed ₹900.',
     ],
   );
 });
@@ -98,7 +102,7 @@ Deno.test('a proviso joins its rule, or leaves its mark on it', () => {
     rulesOf(
       'A bank shall inspect lockers twice a year. However, rural branches shall do so once a year.',
     )[0],
-    'A bank shall inspect lockers twice a year, but rural branches shall do so once a year.',
+    'A bank must inspect lockers twice a year, but rural branches must do so once a year.',
   );
   assert.equal(
     rulesOf(
@@ -125,19 +129,21 @@ Deno.test('a decision loses its preamble, and goes to whoever took it', () => {
 Deno.test('two rules in a long sentence come apart, unless a condition may cover both', () => {
   const rules =
     'A bank shall send the holder of every pledged locker a written notice within 15 days of default and shall wait for 60 days before the sale of the contents';
-  assert.match(rulesOf(`${rules}.`)[1], /^A bank shall wait for 60 days/);
+  assert.match(rulesOf(`${rules}.`)[1], /^A bank must wait for 60 days/);
   assert.equal(rulesOf(`${rules}, unless a court orders the sale.`).length, 1);
 });
 
 Deno.test('a plain table gives its new figures and not its old ones', () => {
   assert.deepEqual(rulesOf('Locker Size | Existing Rent | Revised Rent\nSmall | ₹700 | ₹900'), [
-    'Where the locker size is small, the revised rent shall be ₹900.',
+    'Where the locker size is small, the revised rent will be ₹900.',
   ]);
 });
 
 Deno.test('a rulebook after the signature is read, and any other annex is not', () => {
   const rule = 'A lender shall have a net worth of ₹40 crore.';
-  assert.deepEqual(rulesOf('Yours faithfully,', '1. Short Title', rule), [rule]);
+  assert.deepEqual(rulesOf('Yours faithfully,', '1. Short Title', rule), [
+    rule.replace('shall', 'must'),
+  ]);
   assert.deepEqual(rulesOf('Yours faithfully,', 'Annex', rule), []);
 });
 
@@ -171,7 +177,7 @@ Deno.test(
     );
     const topic = await builtInWriter.write(brief);
     assert.deepEqual(checkTopic(topic, brief.event), []);
-    assert.equal(topic.title, 'RBI revises its rules on locker loans');
+    assert.equal(topic.title, 'RBI revises rules on locker loans');
     assert.deepEqual(
       topic.rememberFacts.map((fact) => fact.split(': ')[1]),
       [
@@ -209,4 +215,157 @@ Deno.test('"the above two limits" are named', () => {
     ),
     ['The RBI has decided to withdraw the age limit and size limit.'],
   );
+});
+
+Deno.test('alternatives and conditions are told whole, in one sentence', () => {
+  assert.deepEqual(
+    rulesOf(
+      'A bank shall:',
+      '(a) return the key within 7 days; or',
+      '(b) pay the holder ₹100 for each day.',
+    ),
+    ['A bank must return the key within 7 days or pay the holder ₹100 for each day.'],
+  );
+  assert.deepEqual(
+    rulesOf(
+      'A bank may lend only on a locker which meets the following tests:',
+      '(i) It is sealed;',
+      '(ii) It is at least 2 years old.',
+    ),
+    [
+      'A bank may lend only on a locker which meets these tests: it is sealed and it is at least 2 years old.',
+    ],
+  );
+});
+
+Deno.test('a condition of one thing never passes for a rule on all', () => {
+  assert.deepEqual(
+    rulesOf(
+      'Night access shall be subject to the following conditions.',
+      '(i) Two guards shall stay for at least 3 hours. They shall be armed.',
+    ).at(-1),
+    'For night access, two guards must stay for at least 3 hours.',
+  );
+  assert.deepEqual(
+    rulesOf(
+      'For rural branches, a locker loan shall not exceed ₹1 lakh. Repayment shall begin within 3 months.',
+    ).at(-1),
+    'For rural branches, repayment must begin within 3 months.',
+  );
+  assert.equal(
+    rulesOf(
+      'If a holder dies, a bank shall seal the locker within 2 days. Rent shall not be charged for 6 months.',
+    ).length,
+    1,
+  );
+});
+
+Deno.test('a heading ends where its numbering does, and the contents are no headings', () => {
+  assert.deepEqual(
+    rulesOf(
+      'Index',
+      'Foreign Banks',
+      'These rules are for lockers.',
+      '1. Gold Lockers',
+      '1.1 The yearly rent shall not exceed ₹900.',
+      '2. A bank shall replace a key within 7 days.',
+    ),
+    [
+      'On gold lockers, the yearly rent must not exceed ₹900.',
+      'A bank must replace a key within 7 days.',
+    ],
+  );
+});
+
+Deno.test("a PDF's line that ends in “and” does not end a list of exceptions", () => {
+  const { points } = storyOf({
+    ...circular([]),
+    text: 'CIRCULAR\nMadam / Sir,\n1. All banks shall return a locker key within 7 days, except rural banks, foreign banks, and\nPayments Banks with one branch.\n2. The end.',
+  });
+  assert.match(points[0].forms[0], /foreign banks, and Payments Banks with one branch\.$/);
+});
+
+Deno.test('a pointer to another text goes, and never leaves half a sentence', () => {
+  const rulebook = 'the Reserve Bank of India (Payments Banks – Lockers) Directions, 2025';
+  assert.deepEqual(
+    rulesOf(
+      `A bank shall seal a locker within 2 days in accordance with ${rulebook}.`,
+      `After 3 years, locker rent shall be as per ${rulebook}.`,
+    ),
+    ['A bank must seal a locker within 2 days.'],
+  );
+});
+
+Deno.test('"shall" becomes a duty, a bar or a state of things', () => {
+  assert.deepEqual(
+    rulesOf(
+      'No fee above ₹90 shall be charged for a locker visit.',
+      'A locker unused for 7 years shall be treated as dormant.',
+    ),
+    [
+      'No fee above ₹90 may be charged for a locker visit.',
+      'A locker unused for 7 years will be treated as dormant.',
+    ],
+  );
+});
+
+Deno.test('a shorter form keeps every figure and exception', () => {
+  const formsOf = (rule) => storyOf(circular([rule])).points[0].forms;
+  assert.equal(
+    formsOf('A bank shall insure a locker for ₹2 lakh against perils such as fire and flood.').at(
+      -1,
+    ),
+    'A bank must insure a locker for ₹2 lakh against perils.',
+  );
+  assert.equal(
+    formsOf('A bank shall insure a locker for ₹2 lakh against perils such as fire, but not war.')
+      .length,
+    1,
+  );
+});
+
+Deno.test('a title says what was decided, or what an amendment is about', () => {
+  assert.equal(
+    storyOf(circular(['It has been decided to allow locker loans for minors.'])).title,
+    'RBI allows locker loans for minors',
+  );
+  assert.equal(
+    storyOf(
+      circular(
+        [
+          'The following section shall be inserted:',
+          'F. Doorstep Cash Delivery',
+          '9A. A bank shall deliver within 2 days.',
+        ],
+        AMENDMENT,
+      ),
+    ).title,
+    'RBI amends rules for payments banks on doorstep cash delivery',
+  );
+});
+
+Deno.test(
+  'rules that differ in their figure are two facts, and office routine is none',
+  async () => {
+    const { rememberFacts } = await topicOf(
+      '1. A locker loan to a farmer shall not exceed ₹2 lakh.',
+      '2. A locker loan to a trader shall not exceed ₹5 lakh.',
+      '3. Banks shall amend their bye-laws within 30 days.',
+    );
+    assert.deepEqual(rememberFacts.join(' ').match(/₹\d lakh|30 days/g), ['₹2 lakh', '₹5 lakh']);
+  },
+);
+
+Deno.test('a circular that teaches nothing has no facts', async () => {
+  const { rememberFacts } = await topicOf(
+    'Banks shall put in place a suitable policy on keys.',
+    'This circular shall come into force from July 1, 2026.',
+  );
+  assert.deepEqual(rememberFacts, []);
+});
+
+Deno.test('a day in May is not read as a year', () => {
+  assert.deepEqual(rulesOf('These directions shall come into force on May 15, 2026.'), [
+    'The circular takes effect on 15 May 2026.',
+  ]);
 });

@@ -2,7 +2,7 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { pattern } from '../text/patterns.ts';
 import { capitalise, isSmallWord } from '../text/words.ts';
 
-const LONGEST_PARTY_WORDS = 6;
+const LONGEST_PARTY_WORDS = 7;
 const ACT_WITH_SHORT_NAME =
   /\bthe ((?:[A-Z(][\w()]* |(?:of|and) ){1,9}Act),? \d{4} ?\(“(?:the )?((?:\d{4} )?Act)”\)/g;
 
@@ -26,6 +26,7 @@ export const inNameCase = (parties: string): string =>
 export function knownAs(name: string): string {
   const parties = name
     .replace(/^In re /, '')
+    .replace('Government of NCT', 'NCT')
     .split(' v ')
     .filter((party) => countWords(party) <= LONGEST_PARTY_WORDS);
   const party =

@@ -44,8 +44,65 @@ Deno.test('names of cases and codes survive, and the question explains the case'
   const story = judgment(
     'The Court held that theHill Busesruling does not govern Section 482 Cr.P.C. at all.',
   );
-  assert.match(textOf(story), /the Hill Buses ruling does not govern Section 482 CrPC at all/);
+  assert.match(
+    textOf(story),
+    /the Hill Buses ruling does not govern Section 482 of the CrPC at all/,
+  );
   assert.equal(story.abbreviations.get('FLB'), 'Ferry Licensing Board');
-  assert.match(story.sentences.at(-1).text, /it raised the question whether/);
-  assert.ok(story.sentences.at(-1).isBackground);
+  assert.match(story.sentences[0].text, /^The question was whether/);
+  assert.ok(story.sentences[0].isBackground);
+});
+
+const holdingsOf = (reasons) =>
+  judgment(reasons)
+    .points.slice(2)
+    .map(({ forms }) => forms[0]);
+
+Deno.test('the title is what was held, or else what the case was about', () => {
+  assert.equal(judgment('').title, 'Supreme Court: A hearing is needed');
+  assert.equal(
+    judgment('', 'The Supreme Court struck down the rule that barred a hearing.').title,
+    'Supreme Court strikes down the rule that barred a hearing',
+  );
+  assert.equal(
+    judgment('', 'The Supreme Court allowed the appeal.').title,
+    'Supreme Court rules on the right to a hearing',
+  );
+});
+
+Deno.test('a holding keeps the exception that follows it', () => {
+  assert.equal(
+    holdingsOf(
+      'The Court held that a boatman has a right to be heard (¶4). However, a hearing can wait in a flood (¶5).',
+    )[0],
+    'The Court held that a boatman has a right to be heard, but a hearing can wait in a flood.',
+  );
+});
+
+Deno.test("a heading that states the law is kept only over the Court's own reasons", () => {
+  const heading = 'A hearing cannot be replaced by a letter';
+  assert.deepEqual(holdingsOf(`${heading}The Supreme Court examined the rules (¶4).`), [
+    `${heading}.`,
+  ]);
+  assert.deepEqual(holdingsOf(`${heading}Justice Rao examined the rules (¶4).`), []);
+});
+
+Deno.test("a concurring judge's view and an earlier case's are not the Court's", () => {
+  assert.deepEqual(
+    holdingsOf(
+      'Justice Rao wrote a separate opinion. Every boatman has a right to a public hearing.',
+    ),
+    [],
+  );
+  assert.deepEqual(
+    holdingsOf('The Court in Hill Buses held that there is no right to a hearing.'),
+    [],
+  );
+});
+
+Deno.test('the lead says how the bench divided', () => {
+  assert.match(
+    judgment('', 'The Five-Judge Bench, by a 4:1 majority, held that a hearing is needed.').lead,
+    /^A five-judge bench .*, by a majority of 4:1\.$/,
+  );
 });

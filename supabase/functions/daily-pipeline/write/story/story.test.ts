@@ -152,9 +152,8 @@ Yours faithfully,`,
   assert.equal(circular.title, 'RBI amends rules for small finance banks on safe deposit lockers');
   assert.deepEqual(texts(circular), [
     'The RBI has decided to shorten the time for returning keys.',
-    'In case a locker holder dies, the bank shall inform the nominee within 7 days.',
-    'In case a locker holder dies, the rent shall stop from that day.',
-    'As a general rule, a bank shall charge ₹100 for a lost key.',
+    'If a locker holder dies, the bank must inform the nominee within 7 days.',
+    'As a general rule, a bank must charge ₹100 for a lost key.',
     'The change takes effect on 1 July 2026.',
     'The RBI used its powers under Section 35A of the Banking Regulation Act, 1949.',
   ]);

@@ -1,0 +1,60 @@
+import { TITLE_MAX_CHARACTERS } from '../../check/check-topic.ts';
+import { presentOf } from '../text/grammar.ts';
+import { decapitalise, isTitleCased, keywords } from '../text/words.ts';
+import { lowered } from './circular-names.ts';
+import { byWorth, type RulingPoint } from './ruling.ts';
+
+const BEST_TITLE_CHARACTERS = 125;
+const HOLDINGS_TRIED = 4;
+
+const OUTCOME =
+  /^The Court (?:\w+ly )?(upheld|struck down|overruled|quashed|set aside|set up|declared) (.+?)(?:,? and \w+ed .*|, as .*)?\.$/;
+const IN_THE_PRESENT: Record<string, string> = {
+  upheld: 'upholds',
+  'struck down': 'strikes down',
+  'set aside': 'sets aside',
+  'set up': 'sets up',
+};
+const NEEDS_ARTICLE =
+  /^(?=(?:\w+ ){0,2}(?:challenge|plea|petition|power|right|extent|standard|need|validity|scope|quashing) )(?!the |whe)/i;
+
+function asHeadline(holding: string): string | undefined {
+  const [, verb, object] = OUTCOME.exec(holding) ?? [];
+  if (verb) return `Supreme Court ${IN_THE_PRESENT[verb] ?? presentOf(verb)} ${object}`;
+  return /\b[Tt]he (?:Court|majority)\b/.test(holding)
+    ? undefined
+    : `Supreme Court: ${holding.slice(0, -1).replace(/^It was /, 'It is ')}`;
+}
+
+/** What was held, if a short holding answers the headnote. Otherwise what the case was about. */
+export function titleOf(headnote: string, holdings: RulingPoint[], name: string): string {
+  const held = byWorth(holdings)
+    .slice(0, HOLDINGS_TRIED)
+    .flatMap(({ forms }, rank) => {
+      const holding = (forms.at(-1) ?? '').replace(
+        / under (?:Section|Article) \S+ of the [\w ]+(?=\.$)/,
+        '',
+      );
+      const headline = asHeadline(holding) ?? '';
+      const shared = keywords(headnote).intersection(
+        keywords(headline.slice('Supreme Court'.length)),
+      ).size;
+      return shared > Math.min(rank, 2) && !/appellant|petitioner|respondent/i.test(headline)
+        ? headline
+        : [];
+    });
+  const matter = isTitleCased(headnote) ? lowered(headnote) : headnote;
+  const titles = [
+    ...held,
+    ...(headnote
+      ? [
+          `Supreme Court rules on ${decapitalise(matter)
+            .replace(NEEDS_ARTICLE, 'the ')
+            .replace(/^when (is|can) ((?:an?|the) \w+)/, 'when $2 $1')}`,
+          `Supreme Court: ${matter}`,
+        ]
+      : []),
+  ];
+  const within = (limit: number) => titles.find(({ length }) => length <= limit);
+  return within(BEST_TITLE_CHARACTERS) ?? within(TITLE_MAX_CHARACTERS) ?? name;
+}

@@ -1,0 +1,57 @@
+import { wordsLike } from '../text/patterns.ts';
+import { capitalise } from '../text/words.ts';
+import type { Account } from './account.ts';
+
+/** One thing that a circular or a judgment says, ready to be told as it stands. */
+export interface RulingPoint {
+  /** The fullest first. Each is as true as the last. */
+  forms: string[];
+  /** See `POINT_WORTH`. */
+  worth: number;
+  /** The point that it must come straight after, if it makes no sense alone. */
+  follows?: RulingPoint;
+  /** It may explain the news, but is never drilled. */
+  isBackground?: boolean;
+}
+
+export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.4, essential: 20 };
+
+export const byWorth = (points: RulingPoint[]): RulingPoint[] =>
+  points.toSorted((a, b) => b.worth - a.worth);
+
+const KEEPS_THE_SENSE = wordsLike(
+  'subject to, provided, unless, except, excluding, only, if, other than, but, not, net of, per cent, minutes, hours?, days?, months?, years?',
+);
+
+/** A sentence, and what is left after each cut in turn. No cut takes a figure or a condition. */
+export function formsOf(sentence: string, cuts: RegExp[]): string[] {
+  let text = sentence;
+  const shorter = cuts.map(
+    (cut) =>
+      (text = capitalise(
+        text.replace(cut, (words) =>
+          /\d/.test(words) || KEEPS_THE_SENSE.test(words) ? words : '',
+        ),
+      )),
+  );
+  return [...new Set([sentence, ...shorter])];
+}
+
+export const aside = (text: string, worth: number): RulingPoint => ({
+  forms: [text],
+  worth,
+  isBackground: true,
+});
+
+/** The points, and the same as paragraphs for the layers that are written from sentences. */
+export const toldBy = (points: RulingPoint[]): Pick<Account, 'points' | 'paragraphs'> => ({
+  points,
+  paragraphs: points
+    .filter(({ follows }) => !follows)
+    .map(({ forms: [text = ''], worth, isBackground }) => ({
+      text,
+      isListItem: false,
+      isBackground,
+      isKey: !isBackground && worth >= POINT_WORTH.main,
+    })),
+});
