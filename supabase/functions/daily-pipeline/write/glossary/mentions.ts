@@ -3,6 +3,8 @@ import type { GlossaryEntry } from './entry.ts';
 /** A name found in a text. Positions count words, and `end` is the word after the name. */
 export interface Mention {
   entry: GlossaryEntry;
+  /** As the glossary spells it. */
+  name: string;
   ambiguous: boolean;
   start: number;
   end: number;
@@ -45,6 +47,7 @@ export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string)
     .flatMap((entry) =>
       [...entry.names, ...(entry.ambiguousNames ?? [])].map((name) => ({
         entry,
+        name,
         ambiguous: !entry.names.includes(name),
         isAcronym: ACRONYM.test(name),
         words: wordsOf(name),
@@ -64,7 +67,8 @@ export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string)
         ?.find((name) => standsAt(name.words, words, start));
       if (!found) return;
       end = start + found.words.length;
-      mentions.push({ entry: found.entry, ambiguous: found.ambiguous, start, end });
+      const { entry, name, ambiguous } = found;
+      mentions.push({ entry, name, ambiguous, start, end });
     });
     return mentions;
   };

@@ -15,6 +15,18 @@ const EXCLUSIONS = /\b(?:excluding|other\s+than)\s[^.;]{0,150}/gi;
 
 const mentionsIn = mentionFinder(AREAS.flat());
 
+/** The names in a text that their entries write with capitals in running prose. */
+export const properNamesIn = (text: string): string[] =>
+  mentionsIn(text).flatMap(({ name, entry: { what, why } }) => {
+    const prose = `${what} ${why}`;
+    const isEverLowered = name.includes(' ') && prose.includes(name.slice(1).toLowerCase());
+    // A sentence's first word has its capital whatever it is.
+    const isShown = name.includes(' ')
+      ? prose.includes(name)
+      : [what, why].some((half) => half.includes(` ${name}`));
+    return /^[A-Z]/.test(name) && isShown && !isEverLowered ? [name] : [];
+  });
+
 /** The entries named in each of a topic's texts. Any of the texts may settle an ambiguous name. */
 export function presenceIn<Part extends string>(
   texts: Record<Part, string>,

@@ -1,28 +1,24 @@
+import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
-import { cleanCutsOf, TITLE_CHARACTERS } from '../story/title.ts';
-import { abbreviate } from '../text/abbreviations.ts';
+import { BOAST } from '../story/title-boasts.ts';
+import { TITLE_CHARACTERS } from '../story/title-cuts.ts';
+import { plainTitle } from '../story/title.ts';
+import { abbreviate, isFamiliar } from '../text/abbreviations.ts';
 import { clausesOf } from '../text/clauses.ts';
 import { headlineHasVerb, PAST_VERB, presentOf } from '../text/grammar.ts';
 import { FULL_DATE } from '../text/house-style.ts';
 import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
-import { shorterForms } from '../text/shorten.ts';
 import { capitalise } from '../text/words.ts';
 import type { Read } from './read.ts';
-import { PUFFERY, stockShareOf, tellingWordsIn } from './waffle.ts';
 import { SETS_A_RATE } from './worth.ts';
 
 const HEADLINE_STYLE: Rewrite[] = [
   [pattern('g')`^On ${FULL_DATE},? |,? on ${FULL_DATE},?(?= \w+(?:ed|s)\b)`, ''],
   [/^(?:[Tt]he|An?) |\.$/g, ''],
   [
-    /^(?:Union Minister|Minister of State) (?=[A-Z])|^(?:Union (?=Cabinet)|Central (?=Government))/,
-    '',
-  ],
-  [
     / unanimously| with immediate effect| under the (?:LAF|liquidity adjustment facility)| the policy(?= repo)/g,
     '',
   ],
-  [/^Prime Minister Narendra Modi/, 'Prime Minister'],
   [/ (?:is|are|was|were|had|ha(?:s|ve) been) (?=(?:\w+ed|held)\b)/, ' '],
 ];
 const ACTIVE_VERB = pattern()`^(?!The \w+ed )(?:(?:[A-Z(]\S*|of|and|for|the|&) )+(?<!(?:['’]s|\bthe|\bof) )(?:on ${FULL_DATE},? )?(?:ha(?:s|ve|d) )?(?<verb>${PAST_VERB})(?! (?:by|under|in|on|at|that)\b)`;
@@ -40,52 +36,60 @@ function inHeadlineStyle(sentence: string): string {
   return capitalise(rewrite(text, HEADLINE_STYLE));
 }
 
-/** A title that only says that a scheme or law goes on is better as the name alone. */
-const NO_NEWS =
-  /^(?:The )?(?!Under|Minist|Govern|Central Gov|Depart)((?:(?:\S*[A-Z\d]\S*|of|and|for|from|at) ){2,}?\S*[A-Z\d]\S*?),? (?:is being implemented|provides (?:an?|for)|has provisioned|was enacted|aims to|is an?) /;
-const MOST_STOCK_SHARE = 0.55;
-const SLOGAN_ENDING = /(?::| [–—-]) (?:\w+ing|from|towards|an?|the) [^\d]*$/i;
-
-const isSlogan = (title: string): boolean =>
-  !/\d/.test(title.replace(/\b20\d\d(?:[–-]\d\d)?\b/g, '')) &&
-  (PUFFERY.test(title) || stockShareOf(title) > MOST_STOCK_SHARE);
-
 /** Only an opening in which someone did something makes a headline. */
-function headlineFrom(lead: string, { abbreviations }: Story): string | undefined {
-  return [lead, ...clausesOf(lead).slice(0, 1)]
-    .flatMap(shorterForms)
-    .map((form) => capitalise(form.replace(pattern()`^On ${FULL_DATE},? `, '')))
-    .filter((form) => ACTIVE_VERB.test(form))
-    .flatMap((form) => cleanCutsOf(inHeadlineStyle(abbreviate(form, abbreviations))))
-    .flatMap((headline) => [headline, headline.replace(/ (?:the|an?|its)(?= )/g, '')])
-    .find((headline) => headline.length <= TITLE_CHARACTERS.best && !isSlogan(headline));
+function headlineFrom(opening: string, { abbreviations, release }: Story): string | undefined {
+  const [clause = opening] = clausesOf(opening);
+  const deed = capitalise(clause.replace(pattern()`^(?:On ${FULL_DATE},?|After [^,]*,) `, ''));
+  if (!ACTIVE_VERB.test(deed)) return undefined;
+  return plainTitle(inHeadlineStyle(abbreviate(deed, abbreviations)), release.text);
 }
 
-/** The release's own title if it is short and says something, and otherwise one made from Read's opening. */
-export function writeTitle(story: Story, { used: [lead] }: Read): string {
-  if (story.lead || !lead) return story.title;
-  const bare = story.title.replace(SLOGAN_ENDING, '');
-  const named =
-    /[a-z]/.test(bare) &&
-    !headlineHasVerb(story.title.slice(bare.length)) &&
-    tellingWordsIn(bare).size > Math.max(1, tellingWordsIn(story.title.slice(bare.length)).size - 1)
-      ? bare
-      : story.title;
-  const isSentence =
-    /^(?:The|An?|Union Minister|Minister of State) | (?:ha(?:s|ve)|was|were) /.test(named);
-  const own =
-    NO_NEWS.exec(named)?.[1] ??
-    (isSentence && headlineHasVerb(named)
-      ? inHeadlineStyle(named)
-      : named.replace(/^The (?=[A-Z\d])/, ''));
-  const hidesTheDecision = SETS_A_RATE.test(lead.text) && !own.includes('%');
-  if (own.length <= TITLE_CHARACTERS.best && !isSlogan(own) && !hidesTheDecision) return own;
+const MOST_WORDS_AROUND_A_SHORT_FORM = 3;
+const EMPTY_FRAME =
+  /^(?:Update on|Implementation status of|Status of|Implementa\w+ of) (?:the )?(?=\S*[A-Z])/;
 
-  const { subtitle = '', matter = '' } = story;
-  const saysMore = (other: string) => tellingWordsIn(other).size > tellingWordsIn(own).size + 1;
-  const standIn =
-    own.length > TITLE_CHARACTERS.long
-      ? / .* /.test(matter) && matter
-      : isSlogan(own) && saysMore(subtitle) && !PUFFERY.test(subtitle) && subtitle;
-  return headlineFrom(lead.text, story) ?? (standIn || own);
+/** A title that is little more than a short form gives the full name too. */
+function withFullName(title: string, { abbreviations }: Story): string {
+  const [short = ''] = title.match(/\b[A-Z][A-Za-z-]*[A-Z]s?\b(?=(?: [Ss]cheme)?$|:)/) ?? [];
+  const name = abbreviations.get(short);
+  if (
+    !name ||
+    isFamiliar(short) ||
+    title.replace(/:.*/, '').split(' ').length > MOST_WORDS_AROUND_A_SHORT_FORM
+  )
+    return title;
+  const full = title.replace(pattern()`${short}(?: [Ss]cheme|:\D*$)?`, `${name} (${short})`);
+  return full.length <= TITLE_CHARACTERS.most ? capitalise(full) : title;
+}
+
+/** A title that is a little too long still says more than a stand-in would. */
+const LONGEST_KEPT_TITLE = 110;
+
+/** Beside a figure, a boast is at least news. */
+const isPlain = (title: string, longest: number): boolean =>
+  !/(?:^|: | between)$/.test(title) &&
+  title.length <= longest &&
+  (!BOAST.test(title) || /[₹%]/.test(title));
+
+/** The release's own title if it is short and plain, and otherwise the news in Read's opening or the subject's name. */
+export function writeTitle(story: Story, { used: [opening] }: Read): string {
+  if (story.lead || !opening) return story.title;
+  const { title, subtitle = '', abbreviations } = story;
+  const isSentence =
+    / (?:ha(?:s|ve)|was|were|is(?= \w+ed )) /.test(title) && headlineHasVerb(title);
+  const own = isSentence ? inHeadlineStyle(title) : capitalise(title.replace(EMPTY_FRAME, ''));
+  const hidesTheDecision = SETS_A_RATE.test(opening.text) && !own.includes('%');
+  if (isPlain(own, LONGEST_KEPT_TITLE) && !hidesTheDecision) return withFullName(own, story);
+  const names = namesIn(title, abbreviations).map(({ text }) =>
+    capitalise(text.replace(/^the /, '')),
+  );
+  const standIns = [
+    headlineFrom(opening.text, story),
+    ...names,
+    /^(?!\w+ing |\d)(?:\S+ ){3}/.test(subtitle) ? subtitle : '',
+  ];
+  return withFullName(
+    standIns.find((standIn = '') => isPlain(standIn, TITLE_CHARACTERS.most)) ?? own,
+    story,
+  );
 }
