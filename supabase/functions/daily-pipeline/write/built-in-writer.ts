@@ -1,9 +1,7 @@
 import { checkTopic } from '../check/check-topic.ts';
-import { claimsMissingFrom } from '../check/claims.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { writeAngle } from './angle/angle.ts';
 import { backgroundFor } from './glossary/background.ts';
-import { findGlossaryEntries, type GlossaryEntry } from './glossary/glossary.ts';
 import { withDecisionFact } from './layers/decision-fact.ts';
 import { writeTitle } from './layers/headline.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
@@ -19,15 +17,6 @@ import { keywords, shareIn } from './text/words.ts';
 
 const MOST_RETELLINGS = 2;
 
-/** The names and terms that a topic turns on, beginning with those that Understand explains. */
-function termsOf({ title, release }: Story, told: string, background: GlossaryEntry[]) {
-  const missingClaims = claimsMissingFrom([release]);
-  return [...new Set([...background, ...findGlossaryEntries(title, told)])].filter(
-    ({ names, what, why, sector }) =>
-      !sector && missingClaims(`${names[0]} | ${what} ${why}`).length === 0,
-  );
-}
-
 function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const leeway = leewayFor(brief);
   const news = story.points ? writeRulingRead(story) : writeRead(story);
@@ -38,7 +27,6 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const told = [news.text, ...facts].join(' ');
   const [opening = ''] = splitSentences(news.text);
   const background = backgroundFor({ title, opening, told }, story.release);
-  const terms = termsOf(story, told, background);
   const spares = story.citation ? [] : sparesFor(brief, background[0]);
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
@@ -59,7 +47,11 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
       const { examId } = placement;
       const sample = sampleFor(examId);
       if (!sample) return [];
-      const whyAngle = writeAngle(placement, { story: titled, facts, terms, ...askable }, sample);
+      const whyAngle = writeAngle(
+        placement,
+        { story: titled, facts, background, ...askable },
+        sample,
+      );
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

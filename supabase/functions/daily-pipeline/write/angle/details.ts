@@ -1,12 +1,12 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { ABOUT } from '../questions/aspects.ts';
-import { filled } from '../questions/blank.ts';
+import { filled, tells } from '../questions/blank.ts';
+import { ABOUT } from '../questions/phrases.ts';
 import type { Point } from '../questions/points.ts';
 import { YEAR } from '../questions/sizes.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { mentions, pattern } from '../text/patterns.ts';
-import { listOf } from '../text/words.ts';
+import { keywords, listOf } from '../text/words.ts';
 
 /** A point that the angle can name. */
 export interface Detail extends Point {
@@ -19,22 +19,25 @@ export interface Detail extends Point {
 
 const ROOM = { details: 3, words: 26 };
 const STANDS_ALONE =
-  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|inflation|exports|imports)|(?:policy )?repo rate|number of .*[A-Z].*)$|(?<!number|date|ministry) (?:of|for|with|in|on|under|during) /;
+  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|inflation|exports|imports)|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry) (?:of|for|with|in|on|at|under|during) /;
 const FOR_A_PART = /\bfor (?!(?:the |a )?(?:period|\w+ years|\d|FY))/;
 const HEDGE = pattern()`(?:up to (?=a maximum of $)|${ABOUT}$)`;
-const PER = /^(?: (?:per|a) (?:[a-z]+))+(?=[ ,.])/;
+const PER = /^(?: (?:per|a) [a-z]+| of GDP)+(?=[ ,.])/;
 const ACT =
-  /^ of (?:the )?(?!Constitution)(?:[A-Z(][\w()-]* (?:(?:of|and|from) )?){0,8}?(?:Act|Sanhita|Code(?! of)|List I+|[A-Z]\w*[A-Z](?! Act))\b/;
+  /^ of (?:the )?(?!Constitution)(?:[A-Z(][\w()-]* (?:(?:of|and|from) )?){0,8}?(?:Act|Sanhita|Code(?! of)|List I+|[A-Z]\w*[A-Z](?! Act| and))\b/;
 
-function provisionName({ answer, after }: Point): string | undefined {
+function provisionName({ before, answer, after }: Point): string | undefined {
+  if (!/(?:^|, |\b(?:[Uu]nder|per|by|violat\w+|offends|attracts?) )$/.test(before))
+    return undefined;
   const [act] = ACT.exec(after) ?? [];
   return act ? answer + act : answer.startsWith('Article') ? answer : undefined;
 }
 
 function ownerOf(point: Point, { abbreviations, matter }: Story): string | undefined {
-  // What is "launched under" a mission is not the mission.
-  const sentence =
-    point.aspect === 'launch' ? filled(point).replace(/\b[Uu]nder [^,]*/, '') : filled(point);
+  // What is launched or paid for under a mission is not the mission.
+  const sentence = /launch|outlay/.test(point.aspect ?? '')
+    ? filled(point).replace(/\b[Uu]nder [^,]*/g, '')
+    : filled(point);
   const names = namesIn(sentence, abbreviations);
   if (names.length > 0) return names.length === 1 ? names[0]?.text : undefined;
   return matter && point.aspect === 'outlay' && mentions(sentence, matter) ? matter : undefined;
@@ -44,6 +47,7 @@ function detailOf(point: Point, story: Story): Detail | undefined {
   const name = point.kind === 'provision' ? provisionName(point) : point.name;
   // "An allocation of ₹5 crore for buses" is not the whole scheme's.
   if (!name || (point.aspect === 'outlay' && FOR_A_PART.test(point.after))) return undefined;
+  if (/partner|place/.test(point.aspect ?? '') && tells(story.title, point)) return undefined;
   const [hedge = ''] = HEDGE.exec(point.before) ?? [];
   const lacksItsPeriod =
     /level|tally/.test(point.aspect ?? '') && YEAR.test(filled(point)) && !YEAR.test(name);
@@ -52,7 +56,9 @@ function detailOf(point: Point, story: Story): Detail | undefined {
     : hedge.toLowerCase() + point.answer + (PER.exec(point.after) ?? '');
   if (story.citation || STANDS_ALONE.test(name)) return { ...point, name, value };
   const owner = ownerOf(point, story);
-  return owner ? { ...point, name, value, owner } : undefined;
+  const isOfTheSubject =
+    point.kind === 'count' && story.subjectWords.intersection(keywords(name)).size > 1;
+  return owner || isOfTheSubject ? { ...point, name, value, owner } : undefined;
 }
 
 /** The first few points that can be named beyond doubt. A name with two answers is in doubt. */

@@ -59,7 +59,7 @@ const HABITS: Record<ExamId, Partial<Record<News, string[]>> & { other: string[]
     ],
     abroad: [
       'Phase I asks who met, where and what was agreed; a written answer needs what India gains.',
-      'Summits and pacts come as short General Awareness questions on the partner, host or outcome.',
+      'Summits and pacts come as short questions on the partner, host or outcome.',
     ],
     scheme: [
       'Phase II often describes a scheme in a passage without naming it, then asks for its details.',

@@ -76,7 +76,7 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
   },
   NABARD_AB: {
     'the ARD paper': {
-      Agriculture: 'the present state of Indian farming',
+      Agriculture: 'Indian agriculture',
       'Allied Sectors': 'allied activities',
       'Rural Development': 'rural programmes',
       crops: 'agronomy and field crops',
@@ -133,7 +133,7 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
     'GS Paper III': {
       Economy: 'the Indian economy',
       Environment: 'the environment',
-      'Science and Technology': 'developments in science and technology',
+      'Science and Technology': 'science and technology',
       Security: 'security',
       budget: 'government budgeting',
       tax: 'the mobilisation of resources',
@@ -172,16 +172,16 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
     },
     'criminal law': { 'Criminal Law': 'offences and procedure', arrest: 'arrest and bail' },
     'administrative law': { 'Administrative Law': 'the control of executive power' },
-    'the law syllabus': {
+    '': {
       'Commercial and Tax Law': 'commercial and tax law',
-      'Family and Property Law': 'family and property',
-      'Labour and Environmental Law': 'labour and the environment',
+      'Family and Property Law': 'family and property law',
+      'Labour and Environmental Law': 'labour and environmental law',
       'Judiciary and Jurisprudence': 'the administration of justice',
-      tax: 'taxation',
-      insolvency: 'companies and their insolvency',
-      labour: 'labour and industry',
-      wildlife: 'the environment',
-      pollution: 'the environment',
+      tax: 'tax law',
+      insolvency: 'company and insolvency law',
+      labour: 'labour and industrial law',
+      wildlife: 'environmental law',
+      pollution: 'environmental law',
     },
     'public international law': { 'International Law': 'treaties and institutions' },
   },
@@ -198,8 +198,8 @@ export function placeOf(examId: ExamId, subject: string, title: string, text: st
       : (MENTIONS_OF_A_THEME - 0.5) * Number(key === subject);
   const [best] = Object.entries(SYLLABI[examId])
     .flatMap(([paper, heads]) =>
-      Object.entries(heads).map(([key, head]) => ({
-        place: `${head} in ${paper}`,
+      Object.entries<string>(heads).map(([key, head]) => ({
+        place: paper ? `${head} in ${paper}` : head,
         fit: fitOf(key),
       })),
     )

@@ -1,6 +1,7 @@
-import type { GlossaryEntry } from '../glossary/glossary.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
 import type { Story } from '../story/story.ts';
 import { mentions } from '../text/patterns.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import type { Detail } from './details.ts';
 
 const EASILY_SWAPPED = { amount: 'sums', percentage: 'percentages', period: 'periods' };
@@ -24,18 +25,21 @@ export function mixUpsAmong(details: Detail[], { citation, date }: Story): strin
   return [...ofChanges, ...ofPairs, ...ofRulings];
 }
 
-/** The pointer of a term that is named in passing would send the reader to the wrong chapter. */
-export function pointersFor(terms: GlossaryEntry[], title: string, facts: string[]): string[] {
-  return terms.flatMap(({ names, ambiguousNames = [], pointer, generic, issuer }) => {
-    if (!pointer || issuer) return [];
-    const known = [...names, ...ambiguousNames];
+const LEAST_SHARED_WITH_A_WIDE_POINTER = 0.3;
+
+/** An entry may cover several schemes or a whole field, and its pointer a part that the topic never touches. */
+export function pointersFor(background: GlossaryEntry[], title: string, facts: string[]): string[] {
+  const topic = [title, ...facts].join(' ');
+  return background.flatMap(({ names, ambiguousNames = [], pointer, sector, issuer }) => {
     const namedIn = (text: string) =>
-      known.filter((name) => mentions(text, name) || mentions(text, `${name}s`));
-    const isIn = (text: string) => namedIn(text).length > 0;
-    const isCentral = isIn(title) || (!generic && facts.filter(isIn).length >= facts.length / 2);
-    // An entry may cover several schemes, and its pointer only one of them.
-    const inTopic = namedIn([title, ...facts].join(' '));
-    const isOnTopic = !isIn(pointer) || namedIn(pointer).some((name) => inTopic.includes(name));
-    return isCentral && isOnTopic ? pointer : [];
+      [...names, ...ambiguousNames].filter(
+        (name) => mentions(text, name) || mentions(text, `${name}s`),
+      );
+    const [pointedAt] = namedIn(pointer).sort((a, b) => b.length - a.length);
+    const isOnTopic =
+      sector || issuer
+        ? shareIn(keywords(pointer), keywords(topic)) >= LEAST_SHARED_WITH_A_WIDE_POINTER
+        : !pointedAt || namedIn(topic).includes(pointedAt);
+    return isOnTopic ? pointer : [];
   });
 }

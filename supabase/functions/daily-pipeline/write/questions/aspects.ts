@@ -1,6 +1,7 @@
 import { inMidSentence } from '../story/subject.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
 import { filled, type Gap, type Kind, QUANTITIES } from './blank.ts';
+import { ABOUT, DONE, OPENING, PERIOD, THINGS, WORD } from './phrases.ts';
 
 /** What an examiner asks about, with how much each is worth asking. */
 export const ASPECT_WORTH = {
@@ -15,7 +16,7 @@ export const ASPECT_WORTH = {
   level: 2.5,
   launch: 2,
   place: 2,
-  tally: 1.5,
+  tally: 0.9,
 };
 
 export type Aspect = keyof typeof ASPECT_WORTH;
@@ -26,24 +27,10 @@ export interface Meaning {
   name?: string;
 }
 
-export const ABOUT = /(?:(?:[Aa]bout|[Aa]round|[Nn]early|[Aa]pproximately|[Aa]lmost) )?/;
-/** A date or a scheme that a sentence opens with. */
-export const OPENING =
-  /(?:(?:[Aa]s (?:o[nf]|per)|[Ii]n|[Uu]nder|[Dd]uring|[Ss]ince|[Tt]ill|According to) (?:[^,_]|, (?=\d{4})){3,80}, |(?:So far|Cumulatively), )*/;
-export const PERIOD = /(?: (?:in|for|during) (?:[\w–-]+ ){0,3}(?:FY)?\d{4}(?:[–-]\d+)?)?/;
-const NOT_IN_A_NOUN = anyOf(
-  `the, an?, of, in, to, for, and, or, with, its, by, at, on, from, ha[sd], have, is, are, was, were, that, which, who, under, as, be, been, shall, will, may, must,
-  their, this, such, any, all, no, over, per, across, through, more, other, about, during, since, so, also, into, including, having, within, between`,
-);
-const WORD = pattern()`(?!${NOT_IN_A_NOUN} )[A-Za-z][\w’'/-]*`;
-/** What a number counts, as in "seed banks" or "Self Help Groups (SHGs)". */
-export const THINGS = pattern()`(?:${WORD} ){0,4}(?:${WORD}(?<=[^su’]s)|women|children|people)(?![\w/-])(?: \(\w+\))?`;
-export const DONE = pattern()`(?:(?:credit )?[a-z]{3,}ed(?: out| up| of)?|set up|built|sold|paid|given|spent|made)\b`;
-
 const LIMIT_NOUN = anyOf(
   'limit, ceiling, cap, threshold, grant, subsidy, subvention, assistance, incentive, pension, cover, coverage, net[ -]worth, tenure, tenor, penalty, fine, fee, premium, weight, stipend',
 );
-const OUTLAY_NOUN = anyOf('outlay, corpus, cost, allocation, budget, fund size');
+const OUTLAY_NOUN = anyOf('outlay, corpus, cost, allocation, budget, funds? size');
 const LEVEL_NOUN = anyOf(
   `capacity, growth, investment, share, rate, ratio, size, turnover, income, area, length, production, exports, imports, deficit, surplus, inflation, stake, tax, duty, tariff,
   output, reserves, trade, value, price, capital, expenditure, capex, revenue, receipts, collections?, borrowings?, inflows?, index, population, GDP, GVA, range, MSP, FDI, period`,
@@ -58,7 +45,7 @@ const REACHES = anyOf(
 );
 const STATES_A_VALUE = pattern(
   'i',
-)`^${OPENING}(?:the |(?=[^,_]*${QUANTITY_NOUN}))(?<what>(?:(?!(?:that|which|has|have|is|are|was|were|will|shall|said) )[^\s,_₹]+ ){0,11}?[^\s,_]+) ${REACHES} ${ABOUT}_(?<period>${PERIOD})`;
+)`^${OPENING}(?:the |(?=[^,_]*${QUANTITY_NOUN}))(?<what>(?:(?!(?:that|which|has|have|is|are|was|were|will|shall|said) )[^\s,_₹]+ ){0,15}?[^\s,_]+) ${REACHES} ${ABOUT}_(?<period>${PERIOD})(?=[.,]| \(| as | per | \w+ing | of GDP)`;
 const RUNS = anyOf(
   'implement\\w+, administer\\w+, launched, developed, released, conduct\\w+, notified, approved, publish\\w+, prepared, regulat\\w+, established, issued, constituted, introduced, funded, organi[sz]ed',
 );
@@ -102,6 +89,12 @@ const SIGNS: Sign[] = [
     pattern()`\b(?:raised|increased|enhanced|reduced|cut|revised|lowered) the (?<what>(?:[^\s,_]+ ){0,7}[^\s,_]+) to ${ABOUT}_(?<period>${PERIOD})`,
     'the $<what>$<period>',
   ],
+  [
+    'limit',
+    ['period'],
+    pattern()`\b(?:must|shall|(?:ordered|directed) the \w+ to) (?<what>(?!be |ensure |have )[a-z]+ (?:the|an?|its|their) (?:${WORD} ){0,3}${WORD})(?= \(| (?:of|to|with|within) |,)[^_]*\bwithin (?:a period of )?_`,
+    'the time allowed to $<what>',
+  ],
   ['limit', ['period'], /\b(?:within|later than) (?:a period of )?_/, 'the time limit'],
   [
     'limit',
@@ -109,7 +102,7 @@ const SIGNS: Sign[] = [
     /\b(?<what>loan|deposit|grant|subsidy|cover|assistance|payment)s? (?:of )?up to a maximum of _/,
     'the maximum $<what>',
   ],
-  ['limit', ['period'], /\baged? (?:of )?_|_ of age/, 'the qualifying age'],
+  ['limit', ['period'], /^(?!.*%).*(?:\baged? (?:of )?_|_ of age)/, 'the qualifying age'],
   [
     'limit',
     QUANTITIES,
@@ -143,7 +136,7 @@ const SIGNS: Sign[] = [
     'deadline',
     ['date'],
     /\b(?:(?:shall|must) .* by|(?:exten[ds]|defer|continu|valid|exempt|holiday|withdr|deadline|last date).* (?:to|till|until)) (?:FY )?_/,
-    'the last date',
+    'the deadline',
   ],
   [
     'launch',
@@ -203,12 +196,7 @@ const SIGNS: Sign[] = [
     ['State', 'country'],
     /_(?:['’]s)? (?:\w+ ){0,3}(?:top(?:s|ped)|leads|highest|largest|first)\b/,
   ],
-  [
-    'level',
-    ['percentage'],
-    pattern()`_ (?:of|to) (?:the )?(?<what>(?:(?:India|country|world)['’]s |global |total |national )+(?:${WORD} ){0,2}${QUANTITY_NOUN}|GDP|GVA)(?! of)`,
-    'the share of $<what>',
-  ],
+  ['level', ['percentage'], /_ of /],
   ['level', FIGURES, valueOf(`${WORD.source} ${LEVEL_NOUN}`), 'the $<what>'],
   [
     'level',

@@ -1,4 +1,5 @@
 import type { Story } from '../story/story.ts';
+import { inMidSentence } from '../story/subject.ts';
 import type { Blank } from './blank.ts';
 import type { Chance } from './chance.ts';
 import { HOLDING } from './reversals.ts';
@@ -19,13 +20,25 @@ const RECENT_CASES = [
   'Internet and Mobile Association of India v Reserve Bank of India',
 ];
 
-/** Asks which case laid down a holding. */
-export function caseBlank(holding: string, story: Story, chance: Chance): Blank | undefined {
-  const [, answer] = /^(.+ v .+) \(\d{4}\)$/.exec(story.citation ?? '') ?? [];
-  if (!answer || !HOLDING.test(holding)) return undefined;
+export const caseNameOf = ({ citation = '' }: Story): string | undefined =>
+  /^(.+ v .+|In re .+) \(\d{4}\)$/.exec(citation)?.[1];
+
+/** Asks which case laid down a holding. The main one may come without "the Court held that". */
+export function caseBlank(
+  holding: string,
+  isMain: boolean,
+  story: Story,
+  chance: Chance,
+): Blank | undefined {
+  const answer = caseNameOf(story);
+  const rule = inMidSentence(holding.replace(HOLDING, '')).slice(0, -1);
+  const isARule =
+    (isMain || HOLDING.test(holding)) && !/^the (?:Supreme )?(?:Court|majority)/.test(rule);
+  // A case with no parties is named after its subject, which would give it away.
+  if (!answer?.includes(' v ') || !isARule) return undefined;
   const isCited = (name: string) => story.release.text.includes(name.replace(/ v .*/, ''));
   return {
-    before: `The Supreme Court held that ${holding.replace(HOLDING, '').slice(0, -1)} in `,
+    before: `The Supreme Court held that ${rule} in `,
     answer,
     after: '.',
     kind: 'case',

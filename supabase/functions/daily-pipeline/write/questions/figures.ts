@@ -1,6 +1,7 @@
 import { MONTH } from '../text/house-style.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
 import { type Gap, gapAt, type Kind } from './blank.ts';
+import { THINGS } from './phrases.ts';
 import { CURRENCY, MEASURE, MULTIPLE, NUMBER, YEAR } from './sizes.ts';
 
 const IN_WORDS = anyOf(
@@ -11,7 +12,7 @@ const START = pattern()`(?<![\w.,:/+×=±–-]|(?:last|past|next|first) |(?:\d%?
 const END = /(?![\w/–±+]|[.,:]\d|-\d|(?<=[\d%]) (?:to|[–-]) ₹?\d)/;
 const NOT_IN_A_NAME =
   /(?<![₹$]|[A-Z][\w.]* (?<!\b(?:Over|About|Around|Nearly|Almost|Approximately|Only|All|Total|With|Of|The) ))/;
-const THINGS = pattern()`(?= (?!${MONTH}|(?:to|and|of|or|in|by|for|on|per|lakh|crore|[mb]illion)\b)[A-Za-z]|(?<=\d{3}|crore|lakh|illion)(?:\.$| (?:in|by|as) ))`;
+const COUNTS_THINGS = pattern()`(?= (?!${MONTH}|lakh|crore|[mb]illion)${THINGS}|(?<=\d{3}|crore|lakh|illion)(?:\.$| (?:in|by|as) ))`;
 const TIME = /(?:working |calendar |trading |business )?(?:hour|day|week|month|year)s?\b(?!-)/;
 
 /** An earlier pattern takes its words from the later ones. */
@@ -31,7 +32,7 @@ const FIGURES: [Kind, RegExp][] = [
     /\b(?:second|third|fourth|fifth|sixth)(?=[ -](?:largest|highest|biggest))|\b\d+(?:st|nd|rd|th)(?=[ -](?:largest|rank|position|place))|(?<=\brank(?:s|ed) )(?:first|second|third|\d+(?:st|nd|rd)|\w+th)\b/g,
   ],
   ['ratio', /\b\d[05]:\d?[05]\b(?! ?[AaPp]\.?[Mm]|:| h)/g],
-  ['count', pattern('g')`${START}${NOT_IN_A_NAME}(?!${YEAR})${NUMBER}${MULTIPLE}${THINGS}`],
+  ['count', pattern('g')`${START}${NOT_IN_A_NAME}(?!${YEAR})${NUMBER}${MULTIPLE}${COUNTS_THINGS}`],
   [
     'count',
     pattern(

@@ -3,7 +3,8 @@ import { pattern, rewrite, wordsLike } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
 import { capitalise } from '../text/words.ts';
 import { filled, type Gap, gapAt, isQuantity, tells } from './blank.ts';
-import { VALUE, YEAR } from './sizes.ts';
+import { ladderScales } from './scales.ts';
+import { sizesIn, VALUE, YEAR } from './sizes.ts';
 
 const COMFORTABLE_WORDS = 18;
 
@@ -53,6 +54,13 @@ const TOLD_AFTERWARDS =
   /^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely|viz)|^,? (?:i\.e|that is)\b|^ from [^,]*\d.* to ₹?\d|^ \w+(?: \w+)? ?[:—–] ?\w/;
 const SPAN = pattern()`${YEAR}\S* (?:to|till) .{0,14}${YEAR}|${YEAR}[–-]\d`;
 
+function addsUpTo(text: string, { answer }: Gap): boolean {
+  const [total] = sizesIn(answer);
+  const parts = sizesIn(text).filter(({ unit }) => unit === total?.unit);
+  const sum = parts.reduce((sum, { value }) => sum + value, 0);
+  return total !== undefined && Math.abs(sum / total.value - 1) < 0.005;
+}
+
 /** An examiner asks in which year something began, and for the day only while it is news. */
 function byYear(gap: Gap, thisYear: string): Gap {
   const [year] = / (\d{4})$/.exec(gap.answer)?.slice(1) ?? [];
@@ -62,6 +70,12 @@ function byYear(gap: Gap, thisYear: string): Gap {
     ? { ...gap, before: gap.before.replace(/on $/, 'in '), answer: year }
     : gap;
 }
+
+/** A made-up section with the same clauses would look made up, so only a famous clause is asked for. */
+const withoutClause = (gap: Gap): Gap =>
+  gap.kind === 'provision' && ladderScales(gap.answer).length === 0
+    ? { ...gap, answer: gap.answer.replace(/\(.*/, '') }
+    : gap;
 
 /** Rewords a sentence so that only one option fits its gap, and nothing else in it tells which. */
 export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
@@ -77,12 +91,13 @@ export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
             words.startsWith(' from') && !earlierFigureOf(gap) ? words : '',
           ),
       }
-    : byYear(gap, thisYear);
+    : byYear(withoutClause(gap), thisYear);
   const rest = filled(exact, '_');
   const isTold =
+    addsUpTo(rest, exact) ||
     tells(rest, exact) ||
     (isTotal && TOLD_AFTERWARDS.test(exact.after)) ||
     (gap.kind === 'period' && SPAN.test(exact.after)) ||
-    rest.includes('respectively');
+    /respectively|(?:month|year)s? from [^,]* (?:to|till) _/.test(rest);
   return isTold ? undefined : exact;
 }

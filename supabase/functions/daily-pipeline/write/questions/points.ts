@@ -1,12 +1,11 @@
-import type { ExamId } from '../../../_shared/study/exams.ts';
 import { countWords } from '../../../_shared/study/layers.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { STATES } from '../text/places.ts';
 import { keywords, shareIn } from '../text/words.ts';
-import { type Aspect, ASPECT_WORTH, type Meaning, meaningOf } from './aspects.ts';
+import { ASPECT_WORTH, type Meaning, meaningOf } from './aspects.ts';
 import { type Blank, filled, type Gap, isQuantity, tells } from './blank.ts';
-import { caseBlank } from './cases.ts';
+import { caseBlank, caseNameOf } from './cases.ts';
 import type { Chance } from './chance.ts';
 import type { Claim } from './claims.ts';
 import { figureGapsIn } from './figures.ts';
@@ -25,7 +24,7 @@ export interface Point extends Blank, Partial<Meaning> {
 }
 
 /** Below `fair` lies trivia. A `good` point is asked even when the topic has its two questions. */
-export const WORTH = { fair: 0.8, good: 2 };
+export const WORTH = { fair: 1, good: 2.2 };
 
 const COMFORTABLE_WORDS = 24;
 const TOO_EXACT = /(?:\d[,.]?){4}[1-9]/;
@@ -63,12 +62,16 @@ function isOfAnotherScheme(text: string, { abbreviations, subjectWords, citation
 }
 
 function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point {
-  const { title, subjectWords, citation } = story;
+  const { title, subjectWords, citation, sentences } = story;
   const gapped = filled(blank, '_');
   const meaning = meaningOf(blank);
   const isAside = isOfAnotherScheme(`${claim.label ?? ''}, ${claim.text}`, story);
   const isLocal =
-    !citation && STATES.some((state) => gapped.includes(state) && !title.includes(state));
+    !citation &&
+    STATES.some(
+      (state) => gapped.includes(state) && !`${title} ${sentences[0]?.text}`.includes(state),
+    );
+  const nearness = shareIn(subjectWords, keywords(gapped));
   const isHeadline = isQuantity(blank) && !blank.before.endsWith('from ') && tells(title, blank);
   const base = /wording|case/.test(blank.kind)
     ? WORTH.good
@@ -77,14 +80,16 @@ function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point
       : -2;
   const worth =
     base +
-    2 * Number(isHeadline) +
-    0.4 * Number(meaning?.name !== undefined) +
-    1.5 * shareIn(subjectWords, keywords(gapped)) -
+    2 * Number(isHeadline) -
+    0.8 * Number(/^[Ss]ection/.test(blank.answer)) +
+    0.8 * Number(meaning?.name !== undefined) +
+    1.5 * nearness -
     0.15 * place -
-    0.12 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
+    0.16 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
     (meaning?.name ? 0.2 : 0.5) * Math.max(0, sizesIn(gapped).length - 1) -
     0.7 * Number(meaning?.aspect === 'tally' && !isHeadline && TOO_EXACT.test(blank.answer)) -
-    (isAside ? (meaning?.aspect === 'launch' ? 2.5 : 0.5) : 0) -
+    0.5 * Number(isAside) -
+    2 * Number(meaning?.aspect === 'launch' && (isAside || nearness < 0.3)) -
     MINOR.reduce((sum, [cue, cost]) => sum + cost * Number(cue.test(gapped)), 0);
   return { ...blank, ...meaning, claim, worth: isLocal ? Math.min(0, worth - 3) : worth };
 }
@@ -102,26 +107,11 @@ export function pointsIn(claims: Claim[], story: Story, chance: Chance): Point[]
         ...[...figureGapsIn(claim.text), ...nameGapsIn(claim.text)]
           .filter(({ kind, answer }) => kind !== 'date' || !story.date.endsWith(answer))
           .flatMap(blanksOf),
-        reversalIn(claim.text),
-        caseBlank(claim.text, story, chance),
+        reversalIn(claim.text, caseNameOf(story) !== undefined),
+        caseBlank(claim.text, place === 0, story, chance),
       ].flatMap((blank) => (blank ? pointOf(blank, claim, place, story) : [])),
     )
     .sort((a, b) => b.worth - a.worth);
   const bestCase = points.find(({ kind }) => kind === 'case');
   return points.filter((point) => point.kind !== 'case' || point === bestCase);
-}
-
-const FAVOURITES: Record<ExamId, Aspect[]> = {
-  RBI_B: ['level', 'limit', 'outlay'],
-  SEBI_A: ['limit', 'deadline', 'body'],
-  NABARD_AB: ['outlay', 'target', 'body', 'launch'],
-  UPSC_CSE: ['body', 'provision', 'partner', 'place', 'rank'],
-  CLAT_PG: ['provision', 'body'],
-};
-
-/** Points in the order in which an exam would ask them. */
-export function inOrderFor(examId: ExamId, points: Point[]): Point[] {
-  const appeal = ({ worth, aspect }: Point) =>
-    worth + 1.5 * Number(FAVOURITES[examId].some((favourite) => favourite === aspect));
-  return points.toSorted((a, b) => appeal(b) - appeal(a));
 }

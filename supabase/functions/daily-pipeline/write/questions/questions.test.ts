@@ -222,3 +222,21 @@ Deno.test('a label leaves a claim, but the colon in a name stays', () => {
   });
   assert.equal(claimOf('Under PM Talab: Har Gaon, 90 ponds were dug.', story).label, undefined);
 });
+
+Deno.test('a judgment is asked by name, and a little-known clause by its section alone', () => {
+  assert.equal(
+    stemFor('Hill Graziers Union v State of Goa', HOLDINGS[0], JUDGMENT),
+    'In which case did the Supreme Court hold that a grazing fee is not a tax?',
+  );
+  assert.ok(
+    stemFor(
+      'Section 48',
+      'The Court quashed a fine under Section 48(2)(b) of the Pastures Act.',
+      JUDGMENT,
+    ),
+  );
+});
+
+Deno.test('a number that counts nothing is not asked for', () => {
+  assert.deepEqual(answersOn(['The Pond Mission runs a helpline, 155 Talab Sahayata.']), []);
+});

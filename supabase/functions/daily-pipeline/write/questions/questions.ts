@@ -6,9 +6,10 @@ import { basicPoints } from './basics/basics.ts';
 import { filled, type Gap, type Item, tells } from './blank.ts';
 import { chanceFrom } from './chance.ts';
 import { claimsOf } from './claims.ts';
-import { inOrderFor, type Point, pointsIn, WORTH } from './points.ts';
+import { type Point, pointsIn, WORTH } from './points.ts';
 import { singleQuestion } from './single-question.ts';
 import { statementsQuestion } from './statements.ts';
+import { askedBy } from './tastes.ts';
 
 interface Taught {
   facts: string[];
@@ -54,32 +55,35 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
 
   ask(QUESTIONS.enough, singlesOn(good));
   ask(QUESTIONS.most, statementsOn(unasked(good)));
-  ask(FEWEST_QUESTIONS, singlesOn(fair));
+  ask(FEWEST_QUESTIONS, [...singlesOn(fair), ...statementsOn(unasked(fair))]);
+  ask(1, statementsOn([...fair, ...mainBasic]));
   ask(QUESTIONS.enough, singlesOn(mainBasic));
-  ask(FEWEST_QUESTIONS, [...statementsOn(unasked(fair)), ...reserves]);
+  ask(FEWEST_QUESTIONS, reserves);
   ask(FEWEST_QUESTIONS, reserves, Object.is);
 
-  // The reader shows the headline above the sample.
-  const isHidden = (gap: Gap) => gap.kind === 'wording' || !tells(story.title, gap);
+  // The reader shows the headline above the sample, and the case's name beside each fact.
+  const isHidden = (gap: Gap) =>
+    gap.kind === 'wording' || (gap.kind !== 'case' && !tells(story.title, gap));
   function sampleFor(examId: ExamId): Item | undefined {
-    const points = inOrderFor(examId, fair).filter(
-      (point) => isHidden(point) && point.kind !== 'case',
-    );
-    const statements = statementsOn([...points, ...mainBasic]);
-    const inItsStyle: Partial<Record<ExamId, Item[]>> = {
-      UPSC_CSE: [...statements, ...statementsOn([...points, ...worthAtLeast(WORTH.fair, basics)])],
-      CLAT_PG: [
-        ...statementsOn(points.filter(({ kind }) => kind === 'wording')),
-        ...singlesOn(points.filter(({ aspect }) => aspect === 'provision')),
+    const hidden = fair.filter(isHidden);
+    const points = askedBy(examId, hidden);
+    const inItsStyle: Partial<Record<ExamId, Point[][]>> = {
+      UPSC_CSE: [
+        [...points, ...mainBasic],
+        [...hidden, ...worthAtLeast(WORTH.fair, basics)],
       ],
+      CLAT_PG: [points.filter(({ kind }) => story.citation && kind === 'wording')],
     };
-    return [
-      ...(inItsStyle[examId] ?? []),
-      ...singlesOn(points),
-      ...statements,
-      ...[...set, ...reserves].filter(({ gaps }) => gaps.every(isHidden)),
-      ...set,
-    ][0];
+    return (
+      [
+        ...(inItsStyle[examId] ?? []).flatMap(statementsOn),
+        ...singlesOn(points),
+        ...statementsOn([...points, ...mainBasic]),
+        ...singlesOn(mainBasic),
+        ...set,
+        ...reserves,
+      ].find(({ gaps }) => gaps.every(isHidden)) ?? set[0]
+    );
   }
   return {
     questions: set.map(({ question }) => question),

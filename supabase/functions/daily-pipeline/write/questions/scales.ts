@@ -19,7 +19,7 @@ const LADDERS = [
     spans('1 2 3 5 7 10 15 21 30 45 60 90 120 180 270 365', day),
     spans('one two three five seven ten fifteen thirty forty-five sixty ninety', day),
   ]),
-  spans('3 6 12 24 36 48 72 96 120', 'hour'),
+  spans('1 2 3 6 12 24 36 48 72 96 120', 'hour'),
   spans('1 2 3 6 9 12 18 24 36 48 60', 'month'),
   spans('one two three four six eight twelve', 'week'),
   spans('one two three four six nine twelve eighteen twenty-four', 'month'),
@@ -41,6 +41,12 @@ const LADDERS = [
     '13(3)(a) 15(2)(a) 15(2)(b) 19(1)(a) 19(1)(c) 19(1)(d) 19(1)(g) 22(3)(b) 25(2)(a) 25(2)(b)',
     '21A 31A 31C 39A 43B 48A 51A 239AA 243D 243G 243W 279A 300A 323A 338A 342A 371A',
   ].map((numbers) => each(numbers, (number) => `Article ${number}`)),
+  ...['', '-'].map((dash) =>
+    each(
+      '41A 65B 66A 120B 124A 153A 295A 304B 354A 436A 498A',
+      (number) => `Section ${number.replace(/\D/, `${dash}$&`)}`,
+    ),
+  ),
 ];
 
 export const ladderScales = (answer: string): Scale[] =>
@@ -133,7 +139,7 @@ export function numberScales(gap: Gap, chance: Chance): Scale[] {
 const AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS = 2;
 
 /** For a year, a month or a day. What has happened stays past, and a deadline stays ahead. */
-export function dateScale(answer: string, publishedOn: string): Scale {
+export function dateScales(answer: string, publishedOn: string): Scale[] {
   const [yearText = '', monthName, dayText] = answer.split(' ').reverse();
   const [year, day] = [parseInt(yearText), Number(dayText ?? 1)];
   const month = Math.max(0, MONTHS.indexOf(monthName ?? ''));
@@ -146,9 +152,10 @@ export function dateScale(answer: string, publishedOn: string): Scale {
   const age = parseInt(publishedOn) - year;
   const inMonths = dayText === '1' || isMonthEnd ? 3 : 1;
   const inYears = age < -3 && yearText.length === 4 && (year % 5 === 0 || age < -15) ? 5 : 1;
-  const step = monthName && age < AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS ? inMonths : 12 * inYears;
-  return (steps) => {
-    const date = after(steps * step);
+  const strides =
+    monthName && age < AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS ? [inMonths, 1] : [12 * inYears];
+  return strides.map((months) => (steps) => {
+    const date = after(steps * months);
     const otherYear = date.getUTCFullYear();
     const parts = [
       dayText && date.getUTCDate(),
@@ -156,5 +163,5 @@ export function dateScale(answer: string, publishedOn: string): Scale {
       otherYear + yearText.slice(4).replace(/\d\d/, String(otherYear + 1).slice(2)),
     ];
     return isPast(date) === isPast(after(0)) ? parts.filter(Boolean).join(' ') : undefined;
-  };
+  });
 }

@@ -2,6 +2,7 @@ import { namesIn, PROPER_NAME } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Story } from '../story/story.ts';
 import { subjectOf } from '../story/subject.ts';
+import { introduce } from '../text/abbreviations.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions } from '../text/patterns.ts';
 import { capitalise, keywords } from '../text/words.ts';
@@ -14,7 +15,7 @@ function namesItsSubject(point: Point, story: Story): boolean {
   if (point.kind === 'basic' || point.kind === 'case') return true;
   if (citation) return false;
   const { label } = point.claim;
-  const text = filled(point, '_');
+  const text = introduce(filled(point, '_'), abbreviations);
   if (label) return mentions(text, label);
   if (namesIn(text, abbreviations).length > 0 || (matter && mentions(text, matter))) return true;
   if (matter && !PROPER_NAME.test(text) && !/\bIndia\b/.test(text)) return false;
@@ -30,9 +31,8 @@ function namesItsSubject(point: Point, story: Story): boolean {
 export function captionFor(points: Point[], story: Story): string | undefined {
   const { citation, title, month } = story;
   if (points.every((point) => namesItsSubject(point, story))) return undefined;
-  const [label, ...others] = new Set(
-    points.filter(({ kind }) => kind !== 'basic').map(({ claim }) => claim.label),
-  );
+  const news = points.filter(({ kind }) => kind !== 'basic');
+  const [label, ...others] = new Set(news.map(({ claim }) => claim.label));
   const captions = [
     citation,
     others.length === 0 && label,
@@ -41,10 +41,9 @@ export function captionFor(points: Point[], story: Story): string | undefined {
     title,
   ];
   const caption =
-    captions.find((text) => text && !points.some((point) => tells(text, point))) ||
-    citation ||
-    title;
-  return capitalise(caption.replace(/^the /, '')) + (YEAR.test(caption) ? '' : ` (${month})`);
+    captions.find((text) => text && !news.some((point) => tells(text, point))) || citation || title;
+  const isDated = YEAR.test(caption) || news.every((point) => YEAR.test(filled(point)));
+  return capitalise(caption.replace(/^the /, '')) + (isDated ? '' : ` (${month})`);
 }
 
 const HAPPENED =

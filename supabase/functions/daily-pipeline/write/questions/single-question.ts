@@ -3,7 +3,6 @@ import { inMidSentence, withArticle } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { pattern } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
-import { ABOUT, DONE, OPENING, PERIOD, THINGS } from './aspects.ts';
 import {
   filled,
   type Gap,
@@ -16,6 +15,7 @@ import {
 } from './blank.ts';
 import type { Chance } from './chance.ts';
 import { lookAlikesOf } from './look-alikes.ts';
+import { ABOUT, DONE, OPENING, PERIOD, THINGS } from './phrases.ts';
 import type { Point } from './points.ts';
 import { captionFor, dated } from './setting.ts';
 

@@ -3,12 +3,12 @@ import { mentions } from '../text/patterns.ts';
 import { filled, type Gap, isQuantity } from './blank.ts';
 import type { Chance } from './chance.ts';
 import { lookAlikesOf } from './look-alikes.ts';
-import { dateScale, ladderScales, numberScales, type Scale, serialScale } from './scales.ts';
+import { dateScales, ladderScales, numberScales, type Scale, serialScale } from './scales.ts';
 
 const WRONG_OPTIONS = 3;
 
 function scalesFor(gap: Gap, { publishedAt }: Release, chance: Chance): Scale[] {
-  if (gap.kind === 'date') return [dateScale(gap.answer, publishedAt.slice(0, 10))];
+  if (gap.kind === 'date') return dateScales(gap.answer, publishedAt.slice(0, 10));
   const ladders = ladderScales(gap.answer);
   if (ladders.length > 0) return ladders;
   if (isQuantity(gap)) return numberScales(gap, chance);

@@ -40,12 +40,13 @@ export function basicPoints(
 ): Point[] {
   const missingClaims = claimsMissingFrom([release]);
   return BASICS.flatMap(({ cue, blanks, isBroad }) => {
-    const times =
-      MENTIONS_OF_A_THEME * timesIn(title, cue) +
-      timesIn(news, cue) +
-      Math.min(1, timesIn(`${background} ${release.issuer}`, cue));
+    const isNamed = timesIn(title, cue) > 0;
+    const isExplained = timesIn(`${background} ${release.issuer}`, cue) > 0;
+    const times = MENTIONS_OF_A_THEME * Number(isNamed) + timesIn(news, cue) + Number(isExplained);
     if (times === 0) return [];
-    const nearness = Math.min(times - MENTIONS_OF_A_THEME, 0) + Math.min(0.5, times / 30);
+    const nearness =
+      Math.min(times - MENTIONS_OF_A_THEME, isNamed || isExplained ? 0 : -1) +
+      Math.min(0.5, times / 30);
     return chance
       .shuffled(blanks)
       .filter((blank) => missingClaims(filled(blank)).length === 0)

@@ -3,18 +3,18 @@ import type { Subject } from './subject.ts';
 export const ECONOMY: Subject[] = [
   [
     'Budget',
-    'The Constitution calls the Union Budget the [annual financial statement|demand for grants|fiscal policy strategy statement|appropriation account].',
+    'The Constitution calls the Union Budget the [annual financial statement|demand for grants|fiscal policy statement|appropriation account].',
     'Demands for grants in the Union Budget are voted by [the Lok Sabha alone|the Rajya Sabha alone|both Houses separately|a joint sitting].',
     'The tax proposals of the Union Budget become law through the [Finance Bill|Appropriation Bill|vote on account|demands for grants].',
     'The Union Budget is prepared by the Department of [Economic Affairs|Revenue|Financial Services|Public Enterprises].',
   ],
   [
     'fiscal deficit',
-    'The primary deficit is the fiscal deficit less [interest payments|capital expenditure|subsidies|grants to States].',
+    'The primary deficit is the fiscal deficit less [interest payments|capital expenditure|food and fuel subsidies|grants-in-aid to States].',
   ],
   [
     'capital expenditure, capex',
-    'In the Centre’s accounts, capital expenditure includes [loans to States|interest payments|food subsidies|pensions].',
+    'In the Centre’s accounts, capital expenditure includes [loans to States|interest payments|fertiliser subsidies|defence pensions].',
   ],
   [
     'economic survey',
@@ -22,11 +22,11 @@ export const ECONOMY: Subject[] = [
   ],
   [
     'gross domestic product, GDP, GVA',
-    'Gross domestic product equals gross value added plus [net taxes on products|net income from abroad|depreciation|net exports].',
+    'Gross domestic product equals gross value added plus [net taxes on products|net factor income from abroad|consumption of fixed capital|net exports of services].',
   ],
   [
     'consumer price index, CPI, retail inflation',
-    'The all-India Consumer Price Index (Combined) is compiled by the [National Statistics Office|Office of the Economic Adviser|Labour Bureau|Reserve Bank of India].',
+    'The all-India Consumer Price Index (Combined) is compiled by the [National Statistics Office|Labour Bureau|Reserve Bank of India|NITI Aayog].',
   ],
   [
     'wholesale price, WPI',
@@ -46,7 +46,7 @@ export const ECONOMY: Subject[] = [
   ],
   [
     'goods and services tax, GST',
-    'The GST Council is chaired by the [Union Finance Minister|Prime Minister|Union Revenue Secretary|RBI Governor].',
+    'The GST Council is chaired by the [Union Finance Minister|Prime Minister|Revenue Secretary|RBI Governor].',
   ],
   [
     'customs dut\\w+, excise',
@@ -54,12 +54,12 @@ export const ECONOMY: Subject[] = [
   ],
   [
     'income[ -]tax, direct tax',
-    'The Constitution leaves it to the States to tax [agricultural income|corporate profits|capital gains on shares|imports].',
+    'The Constitution leaves it to the States to tax [agricultural income|the profits of companies|capital gains on shares|interest on bank deposits].',
   ],
   [
     'trade agreement, FTA, CEPA, CETA, customs union',
     'A customs union differs from a free trade area in having [a common external tariff|a common currency|free movement of workers|a single central bank].',
-    'In a trade agreement, rules of origin decide [which goods get the lower tariff|which court hears a trade dispute|which currency is used to pay|when the agreement ends].',
+    'In a trade agreement, rules of origin decide [which goods get the lower tariff|which court hears a dispute|which currency is used to pay|when the agreement ends].',
   ],
   [
     'foreign direct investment, FDI',
@@ -67,7 +67,7 @@ export const ECONOMY: Subject[] = [
   ],
   [
     'production[ -]linked, PLI',
-    'Production Linked Incentive schemes mostly reward a firm for its [incremental sales|export earnings|research spending|number of workers].',
+    'Production Linked Incentive schemes mostly reward a firm for its [incremental sales|earnings from exports|spending on research|number of new workers].',
   ],
   [
     'MSME, small and medium enterprise',
@@ -114,8 +114,8 @@ export const ECONOMY: Subject[] = [
   [
     'BRICS',
     'The New Development Bank, set up by the BRICS countries, has its headquarters in [Shanghai|Beijing|Moscow|Johannesburg].',
-    'The first country to join the original four members of what is now BRICS was [South Africa|Egypt|Indonesia|the United Arab Emirates].',
-    'The BRICS facility for balance of payments support is the [Contingent Reserve Arrangement|Chiang Mai Initiative|Rapid Financing Instrument|Resilience and Sustainability Facility].',
+    'The first country to join the original four members of what is now BRICS was [South Africa|Egypt|Indonesia|Ethiopia].',
+    'The BRICS facility for balance of payments support is the [Contingent Reserve Arrangement|Chiang Mai Initiative|Rapid Financing Instrument|Extended Fund Facility].',
   ],
   ['ASEAN', 'The ASEAN Secretariat is in [Jakarta|Bangkok|Singapore|Manila].'],
   [

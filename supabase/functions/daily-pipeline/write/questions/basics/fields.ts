@@ -4,22 +4,27 @@ import type { Subject } from './subject.ts';
 export const FIELDS: Subject[] = [
   [
     'RBI, bank',
-    'The RBI issues directions to banks mainly under the [Banking Regulation Act|Companies Act|Negotiable Instruments Act|SARFAESI Act].',
-    'A scheduled bank is one that is listed in a Schedule to the [Reserve Bank of India Act|Banking Regulation Act|Negotiable Instruments Act|Constitution].',
+    'The RBI issues directions to banks mainly under the [Banking Regulation Act|Government Securities Act|Negotiable Instruments Act|Insolvency and Bankruptcy Code].',
+    'A scheduled bank is one that is listed in a Schedule to the [Reserve Bank of India Act|Banking Regulation Act|Companies Act|Constitution].',
+    'The RBI curbs a bank whose capital or asset quality has weakened through [Prompt Corrective Action|open market operations|Ways and Means Advances|variable rate repos].',
+    'A customer whose complaint a bank has rejected can take it to the [RBI Ombudsman|Debts Recovery Tribunal|Indian Banks’ Association|Securities Appellate Tribunal].',
+    'The RBI gathers its standing instructions on a subject in a [Master Direction|Monetary Policy Report|Financial Stability Report|Weekly Statistical Supplement].',
   ],
   [
     'SEBI',
     'Appeals against SEBI’s orders go first to the [Securities Appellate Tribunal|National Company Law Tribunal|High Court|Ministry of Finance].',
-    'Investors lodge complaints with SEBI through [SCORES|ASBA|PRAVAAH|TReDS].',
+    'Investors lodge complaints with SEBI through [SCORES|ASBA|CPGRAMS|PRAVAAH].',
+    'SEBI is a [statutory body|constitutional body|government company|self-regulatory organisation].',
   ],
   [
     'court, judicial',
-    'The part of a judgment that binds later courts is its [ratio decidendi|obiter dicta|headnote|dissenting opinion].',
+    'The part of a judgment that binds later courts is its [ratio decidendi|obiter dicta|headnote|dissent].',
     'The smallest bench that may decide a substantial question on the meaning of the Constitution has [five judges|three judges|seven judges|nine judges].',
+    'A decision given in ignorance of a binding law or precedent is said to be [per incuriam|res judicata|sub judice|ex parte].',
   ],
   [
     'Bill, parliament',
-    'Whether a Bill is a Money Bill is decided by the [Speaker of the Lok Sabha|Chairman of the Rajya Sabha|President|Finance Minister].',
+    'Whether a Bill is a Money Bill is decided by the [Speaker of the Lok Sabha|Prime Minister|President|Finance Minister].',
     'A joint sitting of Parliament can be called to settle a deadlock over [an ordinary Bill|a Money Bill|a constitutional amendment|an impeachment].',
   ],
   [
@@ -33,7 +38,7 @@ export const FIELDS: Subject[] = [
   ],
   [
     'statistic, sample survey',
-    'The National Sample Survey is conducted by the [National Statistics Office|Registrar General of India|Labour Bureau|Indian Statistical Institute].',
+    'The National Sample Survey is conducted by the [National Statistics Office|Labour Bureau|Reserve Bank of India|NITI Aayog].',
   ],
   [
     'farmer, agricultur\\w+',
@@ -54,7 +59,7 @@ export const FIELDS: Subject[] = [
   [
     'forest',
     'The India State of Forest Report is published by the [Forest Survey of India|Botanical Survey of India|Wildlife Institute of India|Survey of India].',
-    'The State with the largest area under forest is [Madhya Pradesh|Arunachal Pradesh|Chhattisgarh|Mizoram].',
+    'The State with the largest area under forest is [Madhya Pradesh|Maharashtra|Chhattisgarh|Mizoram].',
   ],
   [
     'wildlife, species',
@@ -72,7 +77,7 @@ export const FIELDS: Subject[] = [
   ],
   [
     'defence, air force, navy, army',
-    'The Department of Military Affairs is headed by the [Chief of Defence Staff|Defence Secretary|National Security Adviser|Cabinet Secretary].',
+    'The Department of Military Affairs is headed by the [Chief of Defence Staff|Defence Secretary|Army Chief|Cabinet Secretary].',
     'The supreme command of India’s armed forces is vested in the [President|Prime Minister|Defence Minister|Cabinet].',
   ],
   [

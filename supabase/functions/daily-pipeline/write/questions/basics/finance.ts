@@ -8,12 +8,12 @@ export const FINANCE: Subject[] = [
   ],
   [
     'cash reserve ratio, statutory liquidity ratio, CRR, SLR',
-    'The Cash Reserve Ratio is worked out on a bank’s [net demand and time liabilities|risk-weighted assets|adjusted net bank credit|paid-up capital and free reserves].',
+    'The Cash Reserve Ratio is worked out on a bank’s [net demand and time liabilities|risk-weighted assets|adjusted net bank credit|paid-up capital and reserves].',
     'A bank may meet the Statutory Liquidity Ratio by holding [government securities|listed equity shares|top-rated corporate bonds|commercial paper].',
   ],
   [
     'non-banking financial compan\\w+, NBFC',
-    'Unlike a bank, a non-banking financial company cannot [accept demand deposits|lend against gold|issue debentures|borrow from commercial banks].',
+    'Unlike a bank, a non-banking financial company cannot [accept demand deposits|lend against gold jewellery|issue secured debentures|borrow from commercial banks].',
     'Under the RBI’s scale-based regulation, the smallest non-deposit-taking NBFCs fall in the [Base Layer|Middle Layer|Upper Layer|Top Layer].',
   ],
   [
@@ -27,7 +27,7 @@ export const FINANCE: Subject[] = [
   ],
   [
     'payments bank',
-    'A payments bank is not allowed to [issue credit cards|issue debit cards|accept savings deposits|offer remittances].',
+    'A payments bank is not allowed to [issue credit cards|offer mobile banking|accept savings deposits|offer money transfers].',
   ],
   [
     'regional rural bank, RRB',
@@ -36,20 +36,20 @@ export const FINANCE: Subject[] = [
   [
     'non-performing, NPA, asset classification, stressed asset, provisioning',
     'A loan that has just turned non-performing is normally classed as a [sub-standard asset|doubtful asset|loss asset|special mention account].',
-    'Lenders flag early stress in a loan, before it turns non-performing, by classing it as a [special mention account|sub-standard asset|doubtful asset|technically written-off account].',
+    'Lenders flag early stress in a loan, before it turns non-performing, by classing it as a [special mention account|sub-standard asset|doubtful asset|written-off account].',
   ],
   [
     'capital adequacy, Basel, CRAR',
-    'A bank’s capital adequacy ratio sets its capital against its [risk-weighted assets|total deposits|non-performing assets|liquid assets].',
+    'A bank’s capital adequacy ratio sets its capital against its [risk-weighted assets|demand and time liabilities|non-performing assets|high-quality liquid assets].',
     'The Basel Committee on Banking Supervision is housed at the [Bank for International Settlements|International Monetary Fund|World Bank|European Central Bank].',
   ],
   [
     'know your customer, KYC',
-    'The RBI’s Know Your Customer rules give effect to the [Prevention of Money Laundering Act|Negotiable Instruments Act|Digital Personal Data Protection Act|Consumer Protection Act].',
+    'The RBI’s Know Your Customer rules give effect to the [Prevention of Money Laundering Act|Negotiable Instruments Act|Right to Information Act|Consumer Protection Act].',
   ],
   [
     'foreign exchange management, FEMA, authori[sz]ed dealer, external commercial borrowing, cross-border',
-    'Contraventions of the Foreign Exchange Management Act are investigated by the [Enforcement Directorate|Serious Fraud Investigation Office|Financial Intelligence Unit|Central Vigilance Commission].',
+    'Contraventions of the Foreign Exchange Management Act are investigated by the [Enforcement Directorate|Financial Intelligence Unit|Serious Fraud Investigation Office|Central Vigilance Commission].',
     'In the balance of payments, external commercial borrowings are counted under [the capital account|trade in services|merchandise trade|private transfers].',
   ],
   [
@@ -80,7 +80,24 @@ export const FINANCE: Subject[] = [
   ],
   [
     'lead bank',
-    'Under the Lead Bank Scheme, a lead bank is assigned to each [district|block|village|gram panchayat].',
+    'Under the Lead Bank Scheme, a lead bank is assigned to each [district|development block|revenue village|gram panchayat].',
+  ],
+  [
+    'responsible business conduct, key facts? statement',
+    'A lender must show a retail borrower the all-in cost of a loan in the [Key Facts Statement|credit information report|no-objection certificate|annual statement of account].',
+    'Under the RBI’s rules, a penalty for breaking a loan’s terms must be levied as [a penal charge|penal interest|a higher spread|a processing fee].',
+  ],
+  [
+    'financial statements',
+    'The form of a bank’s balance sheet is laid down in the [Banking Regulation Act|Companies Act|Income-tax Act|SEBI Act].',
+  ],
+  [
+    'asset liability, liquidity coverage',
+    'The Liquidity Coverage Ratio requires a bank to hold enough [high-quality liquid assets|common equity capital|provisions for bad loans|priority sector loans].',
+  ],
+  [
+    'investment advi\\w+',
+    'A SEBI-registered investment adviser is paid by [the client|the fund house|the stock exchange|the broker].',
   ],
   [
     'priority sector',
@@ -88,7 +105,7 @@ export const FINANCE: Subject[] = [
   ],
   [
     'concentration risk, large exposure',
-    'Concentration risk arises when a lender has [too much exposure to one borrower or sector|too little cash to meet its depositors’ demands|weak internal systems and controls|fixed-rate assets while rates are rising].',
+    'Concentration risk arises when a lender has [too much exposure to one borrower or sector|too little cash to repay depositors|weak internal systems and controls|fixed-rate assets while rates are rising].',
   ],
   [
     'investment portfolio',
@@ -113,7 +130,7 @@ export const FINANCE: Subject[] = [
   [
     'mutual fund',
     'A mutual fund in India is set up as a [trust|company|partnership|co-operative society].',
-    'The money in a mutual fund’s schemes is invested by its [asset management company|custodian|registrar and transfer agent|distributor].',
+    'The money in a mutual fund’s schemes is invested by its [asset management company|custodian|transfer agent|distributor].',
   ],
   [
     'foreign portfolio invest\\w+, FPI',
@@ -133,7 +150,7 @@ export const FINANCE: Subject[] = [
   ],
   [
     'stock broker, stock exchange, clearing corporation',
-    'The settlement of trades on a stock exchange is guaranteed by the [clearing corporation|depository participant|listed company|merchant banker].',
+    'The settlement of trades on a stock exchange is guaranteed by the [clearing corporation|depository participant|registrar and transfer agent|investor protection fund].',
   ],
   [
     'credit rating agenc\\w+',

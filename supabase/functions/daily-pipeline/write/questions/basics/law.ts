@@ -11,11 +11,11 @@ export const LAW: Subject[] = [
   ],
   [
     'Article 21, personal liberty, speedy trial',
-    'The Supreme Court held that a procedure which takes away personal liberty must be fair, just and reasonable in the [Maneka Gandhi|A.K. Gopalan|ADM Jabalpur|Shankari Prasad] case.',
+    'The Supreme Court held that a procedure which takes away personal liberty must be fair, just and reasonable in the [Maneka Gandhi|A.K. Gopalan|ADM Jabalpur|Sajjan Singh] case.',
   ],
   [
     'Article 22, grounds (?:of|for) arrest',
-    'The right to be produced before a magistrate soon after arrest is not available to a person held under a law on [preventive detention|money laundering|narcotic drugs|corruption in public office].',
+    'The right to be produced before a magistrate soon after arrest is not available to a person held under a law on [preventive detention|money laundering|narcotic drugs|corruption].',
   ],
   [
     'Article 32, Article 226, writ, habeas corpus',
@@ -60,7 +60,7 @@ export const LAW: Subject[] = [
   ],
   [
     'bail',
-    'Anticipatory bail is granted by [a Sessions Court or a High Court|any Judicial Magistrate|the officer in charge of a police station|the District Magistrate].',
+    'Anticipatory bail is granted by [a Sessions Court or a High Court|any Judicial Magistrate|a Superintendent of Police|the District Magistrate].',
     'An accused earns default bail when [the investigation overruns its time limit|the trial is adjourned more than three times|the complainant fails to appear|a co-accused is released].',
   ],
   [
@@ -73,7 +73,7 @@ export const LAW: Subject[] = [
   ],
   [
     'money[ -]laundering, PMLA',
-    'Offences under the Prevention of Money Laundering Act are investigated by the [Enforcement Directorate|Financial Intelligence Unit|Serious Fraud Investigation Office|Reserve Bank of India].',
+    'Offences under the Prevention of Money Laundering Act are investigated by the [Enforcement Directorate|Financial Intelligence Unit|Serious Fraud Investigation Office|Central Vigilance Commission].',
   ],
   [
     'unlawful activities, UAPA',
@@ -95,7 +95,7 @@ export const LAW: Subject[] = [
   [
     'legal services, legal aid, NALSA',
     'The Constitution expressly provides for free legal aid in the [Directive Principles|Fundamental Duties|Preamble|emergency provisions].',
-    'The Patron-in-Chief of the National Legal Services Authority is the [Chief Justice of India|President of India|Attorney General for India|Union Law Minister].',
+    'The Patron-in-Chief of the National Legal Services Authority is the [Chief Justice of India|Vice-President of India|Attorney General for India|Union Minister of Law and Justice].',
   ],
   [
     'e-?court, fast track',
@@ -103,7 +103,7 @@ export const LAW: Subject[] = [
   ],
   [
     'tribunal',
-    'The Supreme Court held that tribunals remain subject to the High Courts’ power of judicial review in the [L. Chandra Kumar|Kesavananda Bharati|S.R. Bommai|Golaknath] case.',
+    'The Supreme Court held that tribunals remain subject to the High Courts’ power of judicial review in the [L. Chandra Kumar|Minerva Mills|S.R. Bommai|Golaknath] case.',
   ],
   [
     'personal data, DPDP, privacy',
@@ -111,7 +111,7 @@ export const LAW: Subject[] = [
   ],
   [
     'information technology act, IT Act, IT Rules, social media intermediar\\w+',
-    'Safe harbour under the Information Technology Act shields an intermediary from liability for [content posted by its users|content that it creates itself|leaks of its users’ data|unpaid taxes].',
+    'Safe harbour under the Information Technology Act shields an intermediary from liability for [content posted by its users|content that it creates itself|leaks of its users’ personal data|unpaid taxes on its earnings].',
   ],
   [
     'labour code, code on wages',

@@ -8,7 +8,7 @@ export const RURAL: Subject[] = [
   ],
   [
     'kisan credit card, KCC',
-    'The Kisan Credit Card gives a farmer [a revolving line of credit|a yearly income transfer|insurance against crop loss|an assured price].',
+    'The Kisan Credit Card gives a farmer [a revolving line of credit|a fixed yearly income transfer|insurance against crop loss|an assured price for the crop].',
   ],
   [
     'kisan samman, pm-kisan',
@@ -55,8 +55,8 @@ export const RURAL: Subject[] = [
   ['kharif, rabi', 'India’s main rabi oilseed is [mustard|soybean|groundnut|castor].'],
   [
     'matsya sampada, PMMSY, fisheries, aquaculture, seafood',
-    'Most of India’s fish production comes from [inland waters|coastal waters|the deep sea|the high seas].',
-    'India’s largest seafood export by value is frozen [shrimp|tuna|squid|cuttlefish].',
+    'Most of India’s fish production comes from [inland waters|coastal waters|deep-sea waters|international waters].',
+    'India’s largest seafood export by value is frozen [shrimp|yellowfin tuna|lobster|cuttlefish].',
     'The State that produces the most fish is [Andhra Pradesh|West Bengal|Gujarat|Tamil Nadu].',
   ],
   [
@@ -77,7 +77,7 @@ export const RURAL: Subject[] = [
   ],
   [
     'food security act, public distribution, NFSA',
-    'Under the Antyodaya Anna Yojana, foodgrain is allotted per [household|person|adult|earning member].',
+    'Under the Antyodaya Anna Yojana, foodgrain is allotted per [household|family member|adult member|earning member].',
   ],
   [
     'primary agricultural credit, PACS',
@@ -89,12 +89,12 @@ export const RURAL: Subject[] = [
   ],
   [
     'multi[ -]state co-?operative, MSCS',
-    'A multi-State co-operative society is registered by the [Central Registrar|Registrar of Companies|Registrar of its home State|Reserve Bank].',
+    'A multi-State co-operative society is registered by the [Central Registrar|Registrar of Companies|Registrar of its home State|Reserve Bank of India].',
   ],
   [
     'co-?operative societ\\w+, co-?operatives, co-?operative sector, co-?operative institution',
     'Co-operative societies that work within one State fall under the [State List|Union List|Concurrent List|residuary powers].',
-    'The right to form co-operative societies is a [fundamental right|fundamental duty|purely statutory right|customary right].',
+    'The right to form co-operative societies is a [fundamental right|purely statutory right|right held only by farmers|right that each State grants].',
   ],
   [
     'rural livelihood, NRLM, self[ -]help group, SHG',
@@ -103,11 +103,11 @@ export const RURAL: Subject[] = [
   ],
   [
     'VB-G RAM G, MGNREGA, employment guarantee',
-    'India’s rural employment guarantee is a promise of [unskilled manual work|skilled factory work|a salaried government post|a business loan].',
+    'India’s rural employment guarantee is a promise of [unskilled manual work|skilled work in a factory|a salaried government post|a loan to start a business].',
   ],
   [
     'awaa?s yojana, PMAY',
-    'The rural arm of the Pradhan Mantri Awas Yojana is run by the Ministry of [Rural Development|Housing and Urban Affairs|Panchayati Raj|Tribal Affairs].',
+    'The rural arm of the Pradhan Mantri Awas Yojana is run by the Ministry of [Rural Development|Housing and Urban Affairs|Social Justice and Empowerment|Agriculture and Farmers Welfare].',
   ],
   [
     'gram sadak, PMGSY',
@@ -119,7 +119,7 @@ export const RURAL: Subject[] = [
   ],
   [
     'ground ?water',
-    'Most of the groundwater drawn in India goes to [irrigation|industry|households|power plants].',
+    'Most of the groundwater drawn in India goes to [irrigation|manufacturing|household use|power plants].',
   ],
   [
     'interlinking of rivers, ken[–-]betwa',
@@ -131,11 +131,11 @@ export const RURAL: Subject[] = [
   ],
   [
     'gram sabha',
-    'A Gram Sabha is made up of a village’s [registered voters|elected ward members|heads of households|landowners].',
+    'A Gram Sabha is made up of a village’s [registered voters|elected ward members|heads of households|resident landowners].',
   ],
   [
     'panchayat\\w*',
     'The subjects that States may devolve to panchayats are listed in the [Eleventh Schedule|Twelfth Schedule|Seventh Schedule|Ninth Schedule].',
-    'Elections to panchayats are conducted by the [State Election Commission|Election Commission of India|State Finance Commission|District Planning Committee].',
+    'Elections to panchayats are conducted by the [State Election Commission|Election Commission of India|State Delimitation Commission|District Planning Committee].',
   ],
 ];

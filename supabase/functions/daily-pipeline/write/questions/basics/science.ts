@@ -7,7 +7,7 @@ export const SCIENCE: Subject[] = [
   ],
   [
     'ethanol',
-    'Second-generation ethanol is made from [crop residue|sugarcane juice|maize grain|molasses].',
+    'Second-generation ethanol is made from [crop residue|sugarcane juice|damaged foodgrain|cane molasses].',
   ],
   ['biogas, CBG', 'Compressed biogas is mostly [methane|propane|butane|hydrogen].'],
   [
@@ -15,7 +15,7 @@ export const SCIENCE: Subject[] = [
     'The administrator of India’s Carbon Credit Trading Scheme is the [Bureau of Energy Efficiency|Central Pollution Control Board|Grid Controller of India|Central Electricity Authority].',
   ],
   [
-    'solar, renewable energy, non-fossil',
+    'solar (?:power|energy|capacity), renewable energy, non-fossil',
     'The largest part of India’s non-fossil power capacity is [solar|wind|hydro|nuclear].',
   ],
   [
@@ -49,11 +49,11 @@ export const SCIENCE: Subject[] = [
   ],
   [
     'IMD, meteorolog\\w+, weather, mausam',
-    'The India Meteorological Department comes under the Ministry of [Earth Sciences|Science and Technology|Jal Shakti|Home Affairs].',
+    'The India Meteorological Department comes under the Ministry of [Earth Sciences|Science and Technology|Environment, Forest and Climate Change|Agriculture and Farmers Welfare].',
   ],
   [
     'monsoon, el ni[nñ]o',
-    'El Niño is an unusual warming of the [central and eastern Pacific|western Indian Ocean|northern Atlantic|Bay of Bengal and Andaman Sea].',
+    'El Niño is an unusual warming of the [central and eastern Pacific|western Indian Ocean|northern Atlantic|Bay of Bengal].',
   ],
   [
     'disaster',
@@ -65,7 +65,7 @@ export const SCIENCE: Subject[] = [
   ],
   [
     'deep ocean, samudrayaan',
-    'The Samudrayaan project is building a [crewed submersible|polar research ship|nuclear submarine|floating port].',
+    'The Samudrayaan project is building a [crewed submersible|polar research ship|nuclear-powered submarine|floating container port].',
   ],
   [
     'GAGAN, NavIC',
@@ -81,7 +81,7 @@ export const SCIENCE: Subject[] = [
   ],
   [
     'indiaai, artificial intelligence, AI',
-    'Large artificial intelligence models are trained mostly on [graphics processing units|central processing units|quantum processing units|programmable logic controllers].',
+    'Large artificial intelligence models are trained mostly on [graphics processing units|central processing units|quantum processing units|microcontrollers].',
   ],
   [
     'quantum',
@@ -106,11 +106,11 @@ export const SCIENCE: Subject[] = [
   ],
   [
     'CERT-In, cyber ?security',
-    'CERT-In draws its powers from the [Information Technology Act|Digital Personal Data Protection Act|Telecommunications Act|National Security Act].',
+    'CERT-In draws its powers from the [Information Technology Act|Official Secrets Act|Telecommunications Act|National Security Act].',
   ],
   [
     'cyber ?crime, I4C, cyber fraud',
-    'The Indian Cyber Crime Coordination Centre comes under the Ministry of [Home Affairs|Electronics and Information Technology|Communications|Defence].',
+    'The Indian Cyber Crime Coordination Centre comes under the Ministry of [Home Affairs|Electronics and Information Technology|Communications|Law and Justice].',
   ],
   [
     'defence acquisition',

@@ -11,7 +11,7 @@ export const SOCIETY: Subject[] = [
   ],
   [
     'poshan, anganwadi',
-    'Anganwadi services come under the Ministry of [Women and Child Development|Health and Family Welfare|Social Justice and Empowerment|Rural Development].',
+    'Anganwadi services come under the Ministry of [Women and Child Development|Health and Family Welfare|Panchayati Raj|Rural Development].',
   ],
   [
     'mission shakti',
@@ -31,11 +31,11 @@ export const SOCIETY: Subject[] = [
   ],
   [
     'EPFO, provident fund',
-    'The Employees’ Provident Fund Organisation comes under the Ministry of [Labour and Employment|Finance|Corporate Affairs|Social Justice and Empowerment].',
+    'The Employees’ Provident Fund Organisation comes under the Ministry of [Labour and Employment|Finance|Corporate Affairs|Commerce and Industry].',
   ],
   [
     'e-?shram',
-    'The e-Shram portal is a national database of [unorganised workers|government pensioners|registered factories|trade unions].',
+    'The e-Shram portal is a national database of [unorganised workers|government pensioners|registered factories|recognised trade unions].',
   ],
   [
     'particularly vulnerable, PVTG, janman',
@@ -43,7 +43,7 @@ export const SOCIETY: Subject[] = [
   ],
   [
     'van dhan, TRIFED',
-    'Van Dhan Vikas Kendras help tribal groups to process and sell [minor forest produce|timber from reserved forests|minor minerals|dairy produce].',
+    'Van Dhan Vikas Kendras help tribal groups to process and sell [minor forest produce|timber from reserved forests|sand and other minor minerals|milk and dairy products].',
   ],
   [
     'forest rights',
@@ -55,7 +55,7 @@ export const SOCIETY: Subject[] = [
   ],
   [
     'manual scaveng\\w+, NAMASTE',
-    'The NAMASTE scheme is meant for [sanitation workers|street vendors|traditional artisans|tourist guides].',
+    'The NAMASTE scheme is meant for [sanitation workers|urban street vendors|traditional artisans|licensed tourist guides].',
   ],
   [
     'svanidhi',
@@ -71,12 +71,12 @@ export const SOCIETY: Subject[] = [
   ],
   [
     'vibrant village',
-    'The Vibrant Villages Programme is run by the Ministry of [Home Affairs|Defence|Rural Development|Tourism].',
+    'The Vibrant Villages Programme is run by the Ministry of [Home Affairs|Panchayati Raj|Rural Development|Tribal Affairs].',
   ],
-  ['aadhaar', 'An Aadhaar number is proof of [identity|citizenship|domicile|income].'],
+  ['aadhaar', 'An Aadhaar number is proof of [identity|citizenship|State domicile|family income].'],
   [
     'Census',
-    'The Census of India is conducted under the Ministry of [Home Affairs|Statistics and Programme Implementation|Health and Family Welfare|Finance].',
+    'The Census of India is conducted under the Ministry of [Home Affairs|Statistics and Programme Implementation|Health and Family Welfare|Rural Development].',
   ],
   [
     'archaeolog\\w+, ASI, monument',
