@@ -31,10 +31,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };
-  const { questions, sampleFor, ...askable } = writeQuestions(
-    { facts, read, understandText },
-    titled,
-  );
+  const { questions, points, sampleFor } = writeQuestions({ facts, read, understandText }, titled);
 
   return {
     title,
@@ -47,11 +44,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
       const { examId } = placement;
       const sample = sampleFor(examId);
       if (!sample) return [];
-      const whyAngle = writeAngle(
-        placement,
-        { story: titled, facts, background, ...askable },
-        sample,
-      );
+      const whyAngle = writeAngle(placement, { story: titled, facts, background, points }, sample);
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

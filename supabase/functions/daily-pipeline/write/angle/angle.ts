@@ -10,6 +10,7 @@ import { mentions } from '../text/patterns.ts';
 import { detailsAmong, inBrief } from './details.ts';
 import { habitsOf, newsKindOf } from './habits.ts';
 import { placeOf } from './syllabus.ts';
+import { themesOf } from './themes.ts';
 import { mixUpsAmong, pointersFor } from './traps.ts';
 
 interface Topic {
@@ -17,14 +18,13 @@ interface Topic {
   facts: string[];
   background: GlossaryEntry[];
   points: Point[];
-  basics: Point[];
 }
 
 const WORDINGS = {
   place: ['File _.', 'Revise _.', 'Study _.'],
   details: ['Fix in memory _.', 'Be sure of _.', 'Memorise _.'],
   pointer: ['Mind the usual slip: _', 'One thing to get right: _', 'Keep this straight: _'],
-  basic: ['It may lead to a static question: _', 'Know the background too: _'],
+  groundwork: ['Alongside it, go over _.', 'Use it as a cue to go over _.'],
 };
 
 /** The one scheme, law or survey of the facts that the title names. */
@@ -41,28 +41,31 @@ function nameOf({ story: { title, citation, abbreviations }, facts }: Topic): st
 
 /** A coach's note: where the topic sits, how the exam uses it, what to learn and the likely trap. It never answers the sample question. */
 export function writeAngle({ examId, subject }: Placement, topic: Topic, sample: Item): string {
-  const { story, facts, background, basics } = topic;
+  const { story, facts, background } = topic;
   const chance = chanceFrom(`${story.release.url} ${examId}`);
   const oneOf = (texts: string[]) => chance.shuffled(texts)[0] ?? '';
   const worded = (part: keyof typeof WORDINGS, words: string) =>
     oneOf(WORDINGS[part]).replace('_', () => words);
   const keepsTheSample = (text: string) => !sample.gaps.some((gap) => tells(text, gap));
 
+  const themes = themesOf(story.title, facts);
+  const place = placeOf(
+    examId,
+    themes.map(({ name }) => name),
+    subject,
+  );
   const points = askedBy(examId, topic.points);
   const details = detailsAmong(points, story).filter(({ name }) => keepsTheSample(name));
-  const traps = [
+  const closings = [
     ...mixUpsAmong(details, story),
     ...pointersFor(background, story.title, facts).map((pointer) => worded('pointer', pointer)),
-    ...basics.map(({ claim }) => worded('basic', claim.text)),
+    ...themes.map(({ groundwork }) => worded('groundwork', groundwork)),
   ];
   return [
-    worded(
-      'place',
-      `${nameOf(topic)} under ${placeOf(examId, subject, story.title, facts.join(' '))}`,
-    ),
+    worded('place', `${nameOf(topic)} under ${place}`),
     oneOf(habitsOf(examId, newsKindOf(story, facts))),
     details.length > 0 && worded('details', inBrief(details, keepsTheSample)),
-    traps.find(keepsTheSample),
+    closings.find(keepsTheSample),
   ]
     .filter(Boolean)
     .join(' ');

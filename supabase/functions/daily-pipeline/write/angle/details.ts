@@ -19,14 +19,15 @@ export interface Detail extends Point {
 
 const ROOM = { details: 3, words: 26 };
 const STANDS_ALONE =
-  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|inflation|exports|imports)|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry) (?:of|for|with|in|on|at|under|during) /;
+  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|exports|imports)|.*(?:retail|food|CPI|WPI) inflation|.* \d{4}|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry) (?:of|for|with|in|on|at|under|during) /;
 const FOR_A_PART = /\bfor (?!(?:the |a )?(?:period|\w+ years|\d|FY))/;
 const HEDGE = pattern()`(?:up to (?=a maximum of $)|${ABOUT}$)`;
 const PER = /^(?: (?:per|a) [a-z]+| of GDP)+(?=[ ,.])/;
 const ACT =
   /^ of (?:the )?(?!Constitution)(?:[A-Z(][\w()-]* (?:(?:of|and|from) )?){0,8}?(?:Act|Sanhita|Code(?! of)|List I+|[A-Z]\w*[A-Z](?! Act| and))\b/;
 
-function provisionName({ before, answer, after }: Point): string | undefined {
+function provisionName({ before, answer, after, kind }: Point): string | undefined {
+  if (kind === 'law') return /\b[Uu]nder (?:the )?$/.test(before) ? `the ${answer}` : undefined;
   if (!/(?:^|, |\b(?:[Uu]nder|per|by|violat\w+|offends|attracts?) )$/.test(before))
     return undefined;
   const [act] = ACT.exec(after) ?? [];
@@ -44,7 +45,7 @@ function ownerOf(point: Point, { abbreviations, matter }: Story): string | undef
 }
 
 function detailOf(point: Point, story: Story): Detail | undefined {
-  const name = point.kind === 'provision' ? provisionName(point) : point.name;
+  const name = /provision|law/.test(point.kind) ? provisionName(point) : point.name;
   // "An allocation of ₹5 crore for buses" is not the whole scheme's.
   if (!name || (point.aspect === 'outlay' && FOR_A_PART.test(point.after))) return undefined;
   if (/partner|place/.test(point.aspect ?? '') && tells(story.title, point)) return undefined;

@@ -1,6 +1,5 @@
 import type { ExamId, EXAMS } from '../../../_shared/study/exams.ts';
-import { countMatches } from '../text/patterns.ts';
-import { type Theme, THEMES } from './themes.ts';
+import type { Theme } from './themes.ts';
 
 type Heads<Exam extends ExamId> = Partial<
   Record<Theme | (typeof EXAMS)[Exam]['subjects'][number], string>
@@ -43,6 +42,7 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
       farmPrices: 'Indian agriculture',
       fisheries: 'agriculture and allied sectors',
       livestock: 'agriculture and allied sectors',
+      cities: 'urbanisation',
       climate: 'sustainable development',
       energy: 'sustainable development',
     },
@@ -111,6 +111,8 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
     'GS Paper I': {
       'History, Culture and Geography': 'heritage, history and geography',
       heritage: 'art and culture',
+      cities: 'urbanisation',
+      minerals: 'natural resources',
     },
     'GS Paper II': {
       'Polity and Governance': 'polity and governance',
@@ -187,23 +189,15 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
   },
 };
 
-const MENTIONS_OF_A_THEME = 4;
-const isTheme = (key: string): key is Theme => key in THEMES;
-
-/** Where a topic sits for an exam, as in "fisheries in the ARD paper". */
-export function placeOf(examId: ExamId, subject: string, title: string, text: string): string {
-  const fitOf = (key: string) =>
-    isTheme(key)
-      ? 3 * countMatches(title, THEMES[key]) + countMatches(text, THEMES[key])
-      : (MENTIONS_OF_A_THEME - 0.5) * Number(key === subject);
-  const [best] = Object.entries(SYLLABI[examId])
-    .flatMap(([paper, heads]) =>
-      Object.entries<string>(heads).map(([key, head]) => ({
-        place: paper ? `${head} in ${paper}` : head,
-        fit: fitOf(key),
-      })),
-    )
-    .filter(({ fit }) => fit > MENTIONS_OF_A_THEME - 1)
-    .sort((a, b) => b.fit - a.fit);
-  return best?.place ?? subject;
+/** Where the first of a topic's themes that an exam lists sits, as in "fisheries in the ARD paper". */
+export function placeOf(examId: ExamId, themes: string[], subject: string): string {
+  const places = new Map(
+    Object.entries(SYLLABI[examId]).flatMap(([paper, heads]) =>
+      Object.entries<string>(heads).map(([key, head]) => [
+        key,
+        paper ? `${head} in ${paper}` : head,
+      ]),
+    ),
+  );
+  return [...themes, subject].map((key) => places.get(key)).find(Boolean) ?? subject;
 }

@@ -1,73 +1,245 @@
-import { wordsLike } from '../text/patterns.ts';
+import { countMatches, wordsLike } from '../text/patterns.ts';
 
-const cue = (words: string) => wordsLike(words, 'gi');
+const theme = (words: string, groundwork: string) => ({ cue: wordsLike(words, 'gi'), groundwork });
 
-/** What news can be about, as finely as the syllabi divide it. */
-export const THEMES = {
-  monetaryPolicy: cue('monetary policy, repo rate, MPC, CRR, SLR, cash reserve ratio'),
-  inflation: cue('inflation, CPI, WPI, price index'),
-  nationalIncome: cue('GDP, GVA, national income'),
-  budget: cue('Budget, fiscal deficit, capex, Finance Commission'),
-  tax: cue('tax\\w*, GST, customs, excise'),
-  trade: cue('exports?, imports?, trade (?:agreement|deficit|deal), FTA, tariffs?, WTO'),
-  forex: cue('foreign exchange, forex, FEMA, FCNR, FDI, external commercial'),
-  payments: cue('UPI, payment systems?, digital payments?, CBDC'),
-  nonBanks: cue('NBFCs?, non-banking, housing finance'),
-  bankRisk: cue(
+/** What news can be about, as finely as the syllabi divide it, each with the model-written groundwork to revise beside it. */
+const THEMES = {
+  monetaryPolicy: theme(
+    'monetary policy, repo rate, MPC, CRR, SLR, cash reserve ratio',
+    'the policy rates, the reserve ratios and how the MPC is made up',
+  ),
+  inflation: theme(
+    'inflation, CPI, WPI, price index',
+    'how the CPI and the WPI differ in coverage, weights and publisher',
+  ),
+  nationalIncome: theme(
+    'GDP, GVA, national income',
+    'GDP against GVA, and real growth against nominal',
+  ),
+  budget: theme(
+    'Budget, fiscal deficit, capex, Finance Commission',
+    'the kinds of deficit, and revenue against capital items',
+  ),
+  tax: theme(
+    'tax\\w*, GST, customs, excise',
+    'direct against indirect taxes, and which of them the States share',
+  ),
+  trade: theme(
+    'exports?, imports?, trade (?:agreement|deficit|deal), FTA, tariffs?, WTO',
+    'India’s main exports and partners, and the kinds of trade agreement',
+  ),
+  forex: theme(
+    'foreign exchange, forex, FEMA, FCNR, FDI, external commercial',
+    'the current and capital accounts, and what the RBI controls under FEMA',
+  ),
+  payments: theme(
+    'UPI, payment systems?, digital payments?, CBDC',
+    'the main payment systems and who operates each',
+  ),
+  nonBanks: theme(
+    'NBFCs?, non-banking, housing finance',
+    'how an NBFC differs from a bank, and the layers of scale-based regulation',
+  ),
+  bankRisk: theme(
     'capital adequacy, Basel, (?:credit|concentration|market) risk, stressed assets?, asset classification, provisioning',
+    'the Basel pillars and the way bad loans are classified',
   ),
-  inclusion: cue(
-    'financial inclusion, Jan Dhan, Mudra, priority sector, microfinance, Kisan Credit, KCC',
+  inclusion: theme(
+    'financial inclusion, Jan Dhan, Mudra, priority sector, microfinance, Kisan Credit, KCC, rural credit',
+    'priority sector lending, and the roles of NABARD and the rural banks',
   ),
-  derivatives: cue('derivatives?, futures, swaps?'),
-  competition: cue('CCI, Competition Commission'),
-  insolvency: cue('insolvency, IBC, NCLT'),
-  industry: cue(
+  derivatives: theme(
+    'derivatives?, futures, swaps?',
+    'how forwards, futures, options and swaps differ',
+  ),
+  competition: theme(
+    'CCI, Competition Commission',
+    'the three things that the Competition Act controls: agreements, dominance and combinations',
+  ),
+  insolvency: theme(
+    'insolvency, IBC, NCLT',
+    'the stages of corporate insolvency and who decides at each',
+  ),
+  industry: theme(
     'MSMEs?, manufacturing, PLI, steel, textiles?, start-?ups?, industrial (?:production|corridors?|parks?)',
+    'how MSMEs are classified and how the PLI schemes work',
   ),
-  infrastructure: cue('highways?, railways?, ports?, airports?, waterways?, logistics, shipping'),
-  energy: cue(
+  infrastructure: theme(
+    'highways?, railways?, ports?, airports?, waterways?, logistics, shipping, maritime, ships?',
+    'PM Gati Shakti and the main models of public-private partnership',
+  ),
+  energy: theme(
     'solar, renewable, coal, electricity, hydrogen, ethanol, biogas, clean energy, non-fossil, nuclear (?:power|energy)',
+    'India’s energy mix and its climate pledges',
   ),
-  jobs: cue('(?:un)?employment, skill\\w*, PLFS, apprentice\\w*, jobseekers'),
-  labour: cue('labour codes?, wages, social security, workers, EPFO'),
-  health: cue(
+  jobs: theme(
+    '(?:un)?employment, skill\\w*, PLFS, apprentice\\w*, jobseekers',
+    'how unemployment is measured, and the main skilling schemes',
+  ),
+  labour: theme(
+    'labour codes?, wages, social security, workers, EPFO',
+    'the four labour codes and the social security bodies',
+  ),
+  health: theme(
     '(?<!soil )health\\w*, hospitals?, Ayushman, diseases?, vaccines?, nutrition, Poshan',
+    'the parts of Ayushman Bharat and the National Health Mission',
   ),
-  education: cue('education, schools?, students, scholarships?'),
-  women: cue('women, girls?, gender, sexual harassment'),
-  tribes: cue('tribal, Scheduled (?:Tribe|Caste)s?, PVTGs?, Janjatiya, disabilit\\w+'),
-  crops: cue('crops?, seeds?, kharif, rabi, pulses, oilseeds?, (?:organic|natural) farming'),
-  farmPrices: cue('MSP, support prices?, e-NAM, mandis?, PM-AASHA'),
-  soil: cue('soils?, fertili[sz]ers?, watershed'),
-  irrigation: cue('irrigation, ground ?water, water resources, interlinking'),
-  horticulture: cue('horticultur\\w+, plantation crops?, spices, coconut, fruits'),
-  foodProcessing: cue('food processing, cold chains?'),
-  livestock: cue('livestock, dairy, milk, cattle, poultry, animal husbandry'),
-  fisheries: cue('fish\\w*, aquaculture, seafood, PMMSY'),
-  cooperatives: cue('co-?operatives?(?! banks?), PACS'),
-  panchayats: cue('panchayat\\w*, Gram Sabhas?'),
-  livelihoods: cue('self[ -]help groups?, SHGs?, NRLM, MGNREGA, G RAM G'),
-  climate: cue('climate, carbon, emissions?'),
-  wildlife: cue('wildlife, species, tigers?, biodiversity, wetlands?, forests?, National Park'),
-  pollution: cue('pollution, air quality, waste'),
-  disasters: cue('disasters?, floods?, cyclones?, earthquakes?'),
-  space: cue(
+  education: theme(
+    'education, schools?, students, scholarships?',
+    'the National Education Policy and the Right to Education Act',
+  ),
+  women: theme(
+    'women, girls?, gender, sexual harassment, POSH',
+    'Mission Shakti and the constitutional provisions for women',
+  ),
+  tribes: theme(
+    'tribal, Scheduled (?:Tribe|Caste)s?, PVTGs?, Janjatiya, disabilit\\w+',
+    'the constitutional safeguards for the group concerned',
+  ),
+  crops: theme(
+    'crops?, seeds?, kharif, rabi, pulses, oilseeds?, (?:organic|natural) farming, cotton, wheat, rice',
+    'the crop seasons and the leading State for each main crop',
+  ),
+  farmPrices: theme(
+    'MSP, support prices?, e-NAM, mandis?, PM-AASHA',
+    'who recommends and who approves support prices, and for which crops',
+  ),
+  soil: theme(
+    'soils?, fertili[sz]ers?, watershed',
+    'India’s soil types and the main plant nutrients',
+  ),
+  irrigation: theme(
+    'irrigation, ground ?water, water resources, interlinking',
+    'the methods of irrigation and the parts of PM Krishi Sinchayee Yojana',
+  ),
+  horticulture: theme(
+    'horticultur\\w+, plantation crops?, spices, coconut, fruits',
+    'the leading fruit and spice States, and the commodity boards',
+  ),
+  foodProcessing: theme(
+    'food processing, cold chains?',
+    'PM Kisan Sampada Yojana and the scheme for micro food enterprises',
+  ),
+  livestock: theme(
+    'livestock, dairy, milk, cattle, poultry, animal husbandry',
+    'the main breeds, the common animal diseases and the leading milk States',
+  ),
+  fisheries: theme(
+    'fish\\w*, aquaculture, seafood, PMMSY',
+    'the parts of PMMSY, and the shares of inland and marine fish',
+  ),
+  cooperatives: theme(
+    'co-?operatives?(?! banks?), PACS',
+    'the tiers of co-operative credit and the constitutional status of co-operatives',
+  ),
+  panchayats: theme(
+    'panchayat\\w*, Gram Sabhas?',
+    'the three tiers, the Gram Sabha and the Eleventh Schedule',
+  ),
+  livelihoods: theme(
+    'self[ -]help groups?, SHGs?, NRLM, MGNREGA, G RAM G',
+    'how self-help groups are linked to banks, and the rural job guarantee',
+  ),
+  climate: theme('climate, carbon, emissions?', 'India’s pledges under the Paris Agreement'),
+  wildlife: theme(
+    'wildlife, species, tigers?, biodiversity, wetlands?, forests?, National Park',
+    'the kinds of protected area and the laws that create them',
+  ),
+  pollution: theme(
+    'pollution, air quality, waste',
+    'the pollution control boards and the Acts that they enforce',
+  ),
+  disasters: theme(
+    'disasters?, floods?, cyclones?, earthquakes?',
+    'the authorities and funds under the Disaster Management Act',
+  ),
+  space: theme(
     'ISRO, Gaganyaan, spaceflight, satellites?, space (?:sector|technology|missions?|debris|policy)',
+    'India’s launch vehicles and the kinds of orbit',
   ),
-  computing: cue('AI, artificial intelligence, quantum, semiconductors?'),
-  cyber: cue('cyber\\w*'),
-  groupings: cue('BRICS, ASEAN, SCO, G20, BIMSTEC, Quad'),
-  parliament: cue('Session of Parliament, Standing Committee, sine die, legislators?'),
-  courts: cue('judiciary, tribunals?, e-?Courts, judges, fast track'),
-  legalAid: cue('legal (?:aid|services), Lok Adalats?, NALSA'),
-  disputes: cue('arbitra\\w+, mediation, dispute resolution'),
-  elections: cue('elections?, electoral, voters'),
-  arrest: cue('bail, arrest\\w*, remand, detention'),
-  speech: cue('freedom of speech, free speech, Article 19'),
-  equality: cue('reservations?, Article 1[456], equality'),
-  federalism: cue('Seventh Schedule, List II, Governor, legislative competence'),
-  heritage: cue('heritage, monuments?, manuscripts?, archaeolog\\w+, museums?'),
+  computing: theme(
+    'AI, artificial intelligence, quantum, semiconductors?',
+    'the basic science of the technology and India’s mission for it',
+  ),
+  cyber: theme(
+    'cyber\\w*',
+    'the Information Technology Act and the agencies that fight cybercrime',
+  ),
+  groupings: theme(
+    'BRICS, ASEAN, SCO, G20, BIMSTEC, Quad',
+    'the grouping’s members, its institutions and its latest summit',
+  ),
+  parliament: theme(
+    'Session of Parliament, Standing Committee, sine die, legislators?',
+    'how a Bill becomes law, and the committee system',
+  ),
+  courts: theme(
+    'judiciary, tribunals?, e-?Courts, judges, fast track',
+    'how judges are appointed, and how a tribunal differs from a court',
+  ),
+  legalAid: theme(
+    'legal (?:aid|services), Lok Adalats?, NALSA',
+    'the Legal Services Authorities Act and the powers of Lok Adalats',
+  ),
+  disputes: theme(
+    'arbitra\\w+, mediation, dispute resolution',
+    'how arbitration, conciliation and mediation differ',
+  ),
+  elections: theme(
+    'elections?, electoral, voters',
+    'the Election Commission’s powers and the Representation of the People Acts',
+  ),
+  arrest: theme(
+    'bail, arrest\\w*, remand, detention',
+    'the kinds of bail and the rights of an arrested person',
+  ),
+  speech: theme(
+    'freedom of speech, free speech, Article 19',
+    'the grounds on which free speech may be restricted',
+  ),
+  equality: theme(
+    'reservations?, Article 1[456], equality',
+    'the tests of reasonable classification and arbitrariness',
+  ),
+  federalism: theme(
+    'Seventh Schedule, List II, Governor, legislative competence',
+    'the three legislative Lists and the doctrine of pith and substance',
+  ),
+  heritage: theme(
+    'heritage, monuments?, manuscripts?, archaeolog\\w+',
+    'the bodies that protect India’s heritage, and UNESCO’s lists',
+  ),
+  cities: theme(
+    'urban(?! co-?operative), cities, AMRUT, municipal\\w*',
+    'the powers of municipalities and the main urban missions',
+  ),
+  minerals: theme(
+    'minerals?, mining, mines, rare earths?',
+    'where India’s main minerals are found and who grants the leases',
+  ),
+  defence: theme(
+    'defence, DRDO, missiles?, navy, army, air force',
+    'India’s main weapon systems and joint exercises',
+  ),
+  welfare: theme(
+    'senior citizens?, pension\\w*, welfare, children',
+    'the Directive Principles and the main social security schemes',
+  ),
 };
 
 export type Theme = keyof typeof THEMES;
+
+const MENTIONS = { ofATheme: 4, forTheTitle: 3 };
+
+/** The themes that a topic dwells on, the main one first. */
+export function themesOf(title: string, facts: string[]) {
+  const text = facts.join(' ');
+  return Object.entries(THEMES)
+    .map(([name, { cue, groundwork }]) => ({
+      name,
+      groundwork,
+      times: MENTIONS.forTheTitle * countMatches(title, cue) + countMatches(text, cue),
+    }))
+    .filter(({ times }) => times >= MENTIONS.ofATheme)
+    .sort((a, b) => b.times - a.times);
+}

@@ -80,7 +80,7 @@ const SIGNS: Sign[] = [
   [
     'target',
     FIGURES,
-    pattern()`\b(?:aims|seeks|plans) to (?:increase|enhance|raise|reduce|expand) (?:the |its )?(?<what>(?:${WORD} ){0,3}${WORD}) to ${ABOUT}_`,
+    pattern()`\b(?:aims|seeks|plans) to (?:increase|enhance|raise|reduce|expand) (?:its )?(?<what>(?:the )?(?:${WORD} ){0,3}${WORD}) to ${ABOUT}_`,
     'the target for $<what>',
   ],
   [
@@ -149,12 +149,22 @@ const SIGNS: Sign[] = [
     ['date'],
     /\b(?:established|set up|formed|enacted|started|introduced|amended|approved) in (?:the year |FY )?_/,
   ],
-  ['rank', ['rank'], /^(?:[^,]*, )?India (?:is|ranks|ranked|has)\b/, 'India’s rank'],
+  [
+    'rank',
+    ['rank'],
+    pattern()`^(?:[^,]*, )?India (?:is|has)\b[^,]* _[ -]largest (?<what>(?:${WORD} ){0,2}${WORD}(?: of (?:the )?(?:${WORD} )?${WORD})?)`,
+    'India’s rank as $<what>',
+  ],
+  [
+    'rank',
+    ['rank'],
+    pattern()`\bIndia rank(?:s|ed) _ (?:globally )?in (?<what>(?:the )?(?:${WORD} ){0,4}${WORD})`,
+    'India’s rank in $<what>',
+  ],
   ['rank', ['rank'], /_/],
   ['provision', ['provision'], /_/],
   ['provision', ['bench'], /_ majority|majority of _/, 'how the bench divided'],
   ['level', ['bench'], /_/, 'the size of the bench'],
-  ['provision', ['law'], /\b(?:[Uu]nder|of) (?:the )?_/, 'the governing Act'],
   ['provision', ['law', 'status'], /_/],
   [
     'body',

@@ -51,8 +51,9 @@ export function tells(text: string, gap: Gap): boolean {
   if (gap.kind === 'basic' && shareIn(keywords(gap.answer), keywords(text)) >= 0.6) return true;
   const [size] = isQuantity(gap) ? sizesIn(gap.answer) : [];
   if (!size) return mentions(text, gap.answer);
+  const leeway = size.value < 1000 && Number.isInteger(size.value) ? Number.EPSILON : ROUNDING;
   return sizesIn(text).some(
-    ({ value, unit }) => unit === size.unit && Math.abs(value / size.value - 1) < ROUNDING,
+    ({ value, unit }) => unit === size.unit && Math.abs(value / size.value - 1) < leeway,
   );
 }
 

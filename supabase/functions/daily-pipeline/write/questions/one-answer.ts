@@ -47,6 +47,7 @@ const withExactBound = (before: string): string =>
     [OVER, DRAWS_A_LINE.test(before) ? '$&' : 'about '],
     [/\b(?:crossed|surpassed|exceeded) $/, 'reached about '],
     [/(?<=\b(?:cumulative|total) [^,]*)exceeding $/, 'of about '],
+    [/(?<=(?:ed|fell|fallen) to )(?:less than|below|under) $/, 'about '],
   ]);
 
 /** An answer that the rest of the sentence adds up, lists or dates. */

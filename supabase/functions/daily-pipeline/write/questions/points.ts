@@ -1,5 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { namesIn } from '../story/names.ts';
+import { unnamedIn } from '../story/references.ts';
 import type { Story } from '../story/story.ts';
 import { STATES } from '../text/places.ts';
 import { keywords, shareIn } from '../text/words.ts';
@@ -37,7 +38,7 @@ const MINOR: [RegExp, cost: number][] = [
     3,
   ],
   [
-    /_ (?:\w+ ){0,2}(?:participants|delegates|personnel|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|saplings|programmes)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_/i,
+    /_ (?:\w+ ){0,2}(?:participants|delegates|personnel|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|saplings|publications|programmes)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_/i,
     4,
   ],
   [/\b(?:[Aa]s o[nf]|dated) _/, 4],
@@ -86,7 +87,8 @@ function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point
     1.5 * nearness -
     0.15 * place -
     0.16 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
-    (meaning?.name ? 0.2 : 0.5) * Math.max(0, sizesIn(gapped).length - 1) -
+    (meaning?.name ? 0.15 : 0.35) * sizesIn(gapped).length -
+    Number(!citation && !claim.label && unnamedIn(gapped).length > 0) -
     0.7 * Number(meaning?.aspect === 'tally' && !isHeadline && TOO_EXACT.test(blank.answer)) -
     0.5 * Number(isAside) -
     2 * Number(meaning?.aspect === 'launch' && (isAside || nearness < 0.3)) -

@@ -152,7 +152,7 @@ Deno.test('a name or a provision that the release mentions is never a wrong opti
 
 Deno.test('a part of a range or of a name is never asked for', () => {
   assert.deepEqual(
-    answersOn(['Mission 2.0 pays 5-6% for 2025-26 on Highway 48, for five to seven years.']),
+    answersOn(['Mission 2.0 pays 5-6% for 2025-26 in Sector 48, for five to seven years.']),
     [],
   );
 });

@@ -2,6 +2,7 @@ import type { ExamId } from '../../../_shared/study/exams.ts';
 import { FEWEST_QUESTIONS } from '../../check/check-topic.ts';
 import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
+import { introduce } from '../text/abbreviations.ts';
 import { basicPoints } from './basics/basics.ts';
 import { filled, type Gap, type Item, tells } from './blank.ts';
 import { chanceFrom } from './chance.ts';
@@ -29,7 +30,7 @@ const givesAway = (item: Item, gap: Gap): boolean =>
 const clash = (a: Item, b: Item): boolean =>
   b.gaps.some((gap) => givesAway(a, gap)) || a.gaps.some((gap) => givesAway(b, gap));
 
-/** A topic's test questions, what is worth asking of its news and its background, and the question that suits each exam best. */
+/** A topic's test questions, what is worth asking of its news, and the question that suits each exam best. */
 export function writeQuestions({ facts, read, understandText }: Taught, story: Story) {
   const chance = chanceFrom(story.release.url);
   const news = pointsIn(claimsOf(facts, read, story), story, chance);
@@ -62,8 +63,9 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
   ask(FEWEST_QUESTIONS, reserves, Object.is);
 
   // The reader shows the headline above the sample, and the case's name beside each fact.
+  const headline = introduce(story.title, story.abbreviations);
   const isHidden = (gap: Gap) =>
-    gap.kind === 'wording' || (gap.kind !== 'case' && !tells(story.title, gap));
+    gap.kind === 'wording' || (gap.kind !== 'case' && !tells(headline, gap));
   function sampleFor(examId: ExamId): Item | undefined {
     const hidden = fair.filter(isHidden);
     const points = askedBy(examId, hidden);
@@ -88,7 +90,6 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
   return {
     questions: set.map(({ question }) => question),
     points: fair,
-    basics: worthAtLeast(WORTH.good, basics),
     sampleFor,
   };
 }

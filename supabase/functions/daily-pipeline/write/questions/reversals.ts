@@ -15,8 +15,8 @@ const bothWays = (list: string) =>
 /** The second of a pair, put in place of the first, makes a sentence false. */
 const IN_ANY_FACT = [
   ...bothWays(`Central Sector Scheme/Centrally Sponsored Scheme, central sector scheme/centrally sponsored scheme, statutory body/constitutional body,
-    is mandatory/is optional, is voluntary/is compulsory, need not/must, prohibited/permitted`),
-  ...turns(`shall not be/shall be, shall not apply/shall apply, shall not/may, must not/may, may not/may, cannot/can, will not/will, will no longer/will still, ineligible/eligible,
+    is mandatory/is optional, is voluntary/is compulsory, prohibited/permitted`),
+  ...turns(`shall not be/shall be, shall not apply/shall apply, shall not/may, need not/must, must not/may, may not/may, cannot/can, will not/will, will no longer/will still, ineligible/eligible,
     exempt from/subject to, exempted from/subject to, does not require/requires, free of cost/for a fee, irrespective of/depending on, decided to withdraw/decided to retain`),
 ];
 

@@ -136,6 +136,7 @@ export function numberScales(gap: Gap, chance: Chance): Scale[] {
   ];
 }
 
+const TARGET_YEARS = [2027, 2028, 2030, 2032, 2035, 2040, 2047, 2050, 2060, 2070, 2075, 2080];
 const AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS = 2;
 
 /** For a year, a month or a day. What has happened stays past, and a deadline stays ahead. */
@@ -148,12 +149,13 @@ export function dateScales(answer: string, publishedOn: string): Scale[] {
     new Date(Date.UTC(year, month + months + Number(isMonthEnd), isMonthEnd ? 0 : day));
   const isPast = (date: Date) => date.getTime() <= Date.parse(publishedOn);
 
-  // Rules start and end with a quarter, and targets are set for round years.
   const age = parseInt(publishedOn) - year;
+  const targets = TARGET_YEARS.filter((target) => target > parseInt(publishedOn)).map(String);
+  if (targets.includes(answer)) return [(steps) => targets[targets.indexOf(answer) + steps]];
+
+  // Rules start and end with a quarter.
   const inMonths = dayText === '1' || isMonthEnd ? 3 : 1;
-  const inYears = age < -3 && yearText.length === 4 && (year % 5 === 0 || age < -15) ? 5 : 1;
-  const strides =
-    monthName && age < AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS ? [inMonths, 1] : [12 * inYears];
+  const strides = monthName && age < AGE_AT_WHICH_ONLY_THE_YEAR_MATTERS ? [inMonths, 1] : [12];
   return strides.map((months) => (steps) => {
     const date = after(steps * months);
     const otherYear = date.getUTCFullYear();

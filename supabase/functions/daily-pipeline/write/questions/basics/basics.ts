@@ -45,7 +45,8 @@ export function basicPoints(
     const times = MENTIONS_OF_A_THEME * Number(isNamed) + timesIn(news, cue) + Number(isExplained);
     if (times === 0) return [];
     const nearness =
-      Math.min(times - MENTIONS_OF_A_THEME, isNamed || isExplained ? 0 : -1) +
+      Math.min(times - MENTIONS_OF_A_THEME, isNamed || isExplained ? 0 : -1) *
+        (isBroad ? 0.6 : 1.2) +
       Math.min(0.5, times / 30);
     return chance
       .shuffled(blanks)

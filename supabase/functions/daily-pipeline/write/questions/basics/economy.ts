@@ -2,7 +2,7 @@ import type { Subject } from './subject.ts';
 
 export const ECONOMY: Subject[] = [
   [
-    'Budget',
+    'Union Budget, Budget \\d+, Budget proposal',
     'The Constitution calls the Union Budget the [annual financial statement|demand for grants|fiscal policy statement|appropriation account].',
     'Demands for grants in the Union Budget are voted by [the Lok Sabha alone|the Rajya Sabha alone|both Houses separately|a joint sitting].',
     'The tax proposals of the Union Budget become law through the [Finance Bill|Appropriation Bill|vote on account|demands for grants].',
@@ -143,7 +143,7 @@ export const ECONOMY: Subject[] = [
     'The armies of India and the United States hold the joint exercise [Yudh Abhyas|Ajeya Warrior|Garuda Shakti|Sampriti].',
   ],
   [
-    'Australia, Quad',
+    'Quad',
     'The Quad is made up of India, Australia, the United States and [Japan|France|Fiji|Indonesia].',
   ],
   [

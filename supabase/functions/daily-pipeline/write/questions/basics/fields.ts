@@ -3,7 +3,7 @@ import type { Subject } from './subject.ts';
 /** Whole fields, for a topic that has nothing nearer to ask about. */
 export const FIELDS: Subject[] = [
   [
-    'RBI, bank',
+    'RBI, banking',
     'The RBI issues directions to banks mainly under the [Banking Regulation Act|Government Securities Act|Negotiable Instruments Act|Insolvency and Bankruptcy Code].',
     'A scheduled bank is one that is listed in a Schedule to the [Reserve Bank of India Act|Banking Regulation Act|Companies Act|Constitution].',
     'The RBI curbs a bank whose capital or asset quality has weakened through [Prompt Corrective Action|open market operations|Ways and Means Advances|variable rate repos].',
@@ -42,14 +42,18 @@ export const FIELDS: Subject[] = [
   ],
   [
     'farmer, agricultur\\w+',
+    'India’s apex body for farm research and education is [ICAR|CSIR|NABARD|APEDA].',
+    'The largest number of India’s farm holdings are classed as [marginal|small|semi-medium|medium].',
     'Under the Constitution, agriculture falls under the [State List|Union List|Concurrent List|residuary powers].',
   ],
   [
     'health, healthcare, disease',
+    'India’s apex body for biomedical research is [ICMR|CSIR|AIIMS|CDSCO].',
     'Under the Constitution, public health falls under the [State List|Union List|Concurrent List|residuary powers].',
   ],
   [
     'education, school, academic',
+    'The right to free and compulsory education covers children aged [six to fourteen|three to six|three to eighteen|six to eighteen].',
     'Under the Constitution, education in general falls under the [Concurrent List|State List|Union List|residuary powers].',
   ],
   [
@@ -83,5 +87,64 @@ export const FIELDS: Subject[] = [
   [
     'electricity, power sector',
     'Under the Constitution, electricity falls under the [Concurrent List|State List|Union List|residuary powers].',
+  ],
+  [
+    'food processing',
+    'The Centre’s scheme for micro food processing enterprises follows the approach of [One District One Product|One Nation One Ration Card|Per Drop More Crop|Lab to Land].',
+    'Standards for food in India are laid down by [FSSAI|APEDA|FCI|ICAR].',
+  ],
+  [
+    'cotton, textile',
+    'Cotton grows best in India’s [black soil|laterite soil|desert soil|peaty soil].',
+    'PM MITRA parks are meant for the [textile|leather|electronics|toy] industry.',
+  ],
+  [
+    'urban(?! co), cities, municipal\\w*',
+    'The functions that States may give to municipalities are listed in the [Twelfth Schedule|Eleventh Schedule|Seventh Schedule|Ninth Schedule].',
+  ],
+  [
+    'women',
+    'The National Commission for Women is a [statutory body|constitutional body|registered society|court of record].',
+  ],
+  [
+    'senior citizen, pensioner',
+    'The Constitution asks the State to give public assistance in old age through the [Directive Principles|Fundamental Rights|Fundamental Duties|Preamble].',
+  ],
+  [
+    'legislature, legislative assembly',
+    'A State’s Legislative Council is created or abolished by [Parliament|the Governor|the President|the Election Commission].',
+  ],
+  [
+    'water, river',
+    'Tribunals for disputes over inter-State rivers are set up by the [Central Government|Supreme Court|Inter-State Council|Central Water Commission].',
+  ],
+  [
+    'coal, mining, mineral',
+    'Most of India’s coal lies in rocks of the [Gondwana|Dharwar|Cuddapah|Vindhyan] system.',
+    'A District Mineral Foundation is funded by [holders of mining leases|the Finance Commission|the District Collector’s own grants|a cess on exports].',
+  ],
+  [
+    'highway, motor vehicle, road transport',
+    'Under the Constitution, national highways fall under the [Union List|State List|Concurrent List|residuary powers].',
+  ],
+  [
+    'railway',
+    'Kavach is a system of Indian Railways for [preventing collisions|booking freight|tracking lost luggage|cleaning coaches].',
+  ],
+  [
+    'aviation, airport',
+    'The safety of civil aviation in India is regulated by the [DGCA|AERA|AAI|CISF].',
+  ],
+  [
+    'telecom\\w*, broadband',
+    'Disputes between telecom operators are decided by [TDSAT|TRAI|NCLAT|APTEL].',
+  ],
+  [
+    'treaty, joint statement, bilateral',
+    'The power to make laws that give effect to a treaty rests with [Parliament|the State Legislatures|the Supreme Court|the Inter-State Council].',
+  ],
+  [
+    'scheme, yojana',
+    'The cost of a Central Sector Scheme is borne by [the Centre alone|the States alone|the Centre and the States|local bodies].',
   ],
 ];

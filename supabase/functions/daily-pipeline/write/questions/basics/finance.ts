@@ -112,7 +112,7 @@ export const FINANCE: Subject[] = [
     'Bonds that a bank means to keep until they are repaid are classed as [held to maturity|available for sale|held for trading|loans and advances].',
   ],
   [
-    'concurrent audit, internal audit',
+    'concurrent audit',
     'A concurrent audit examines transactions [at or near the time they occur|only after the year’s accounts close|only when fraud is suspected|only on a court’s order].',
   ],
   [
@@ -161,7 +161,7 @@ export const FINANCE: Subject[] = [
     'The buyer of a call option has [the right to buy the asset|the right to sell the asset|a duty to buy the asset|a duty to sell the asset].',
   ],
   [
-    'competition commission, CCI',
+    'competition commission, CCI approves',
     'Appeals against orders of the Competition Commission of India go to the [NCLAT|NCLT|TDSAT|CESTAT].',
     'Under the Competition Act, a merger or acquisition above the set thresholds is called a [combination|cartel|dominant position|vertical agreement].',
     'The Competition Commission of India comes under the Ministry of [Corporate Affairs|Finance|Commerce and Industry|Law and Justice].',
