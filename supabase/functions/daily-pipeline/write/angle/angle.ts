@@ -24,7 +24,7 @@ const WORDINGS = {
   place: ['File _.', 'Revise _.', 'Study _.'],
   details: ['Fix in memory _.', 'Be sure of _.', 'Memorise _.'],
   pointer: ['Mind the usual slip: _', 'One thing to get right: _', 'Keep this straight: _'],
-  groundwork: ['Alongside it, go over _.', 'Use it as a cue to go over _.'],
+  groundwork: ['Alongside it, go over _.', 'While you are at it, go over _.'],
 };
 
 /** The one scheme, law or survey of the facts that the title names. */

@@ -1,6 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { filled, tells } from '../questions/blank.ts';
-import { ABOUT } from '../questions/phrases.ts';
+import { ABOUT, THINGS } from '../questions/phrases.ts';
 import type { Point } from '../questions/points.ts';
 import { YEAR } from '../questions/sizes.ts';
 import { namesIn } from '../story/names.ts';
@@ -19,10 +19,11 @@ export interface Detail extends Point {
 
 const ROOM = { details: 3, words: 26 };
 const STANDS_ALONE =
-  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|exports|imports)|.*(?:retail|food|CPI|WPI) inflation|.* \d{4}|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry) (?:of|for|with|in|on|at|under|during) /;
+  /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|exports|imports)|.*(?:retail|food|CPI|WPI) inflation|.* \d{4}|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry|target) (?:of|for|with|in|on|at|under|during) /;
 const FOR_A_PART = /\bfor (?!(?:the |a )?(?:period|\w+ years|\d|FY))/;
 const HEDGE = pattern()`(?:up to (?=a maximum of $)|${ABOUT}$)`;
-const PER = /^(?: (?:per|a) [a-z]+| of GDP)+(?=[ ,.])/;
+const PER = /^(?: (?:per|a) [a-z]+| of GDP| of the (?:\w+ )?cost)+(?=[ ,.])/;
+const COUNTED = pattern()`^ ${THINGS}`;
 const ACT =
   /^ of (?:the )?(?!Constitution)(?:[A-Z(][\w()-]* (?:(?:of|and|from) )?){0,8}?(?:Act|Sanhita|Code(?! of)|List I+|[A-Z]\w*[A-Z](?! Act| and))\b/;
 
@@ -50,11 +51,12 @@ function detailOf(point: Point, story: Story): Detail | undefined {
   if (!name || (point.aspect === 'outlay' && FOR_A_PART.test(point.after))) return undefined;
   if (/partner|place/.test(point.aspect ?? '') && tells(story.title, point)) return undefined;
   const [hedge = ''] = HEDGE.exec(point.before) ?? [];
+  const unit = point.kind === 'count' && !name.includes('number of') ? COUNTED : PER;
   const lacksItsPeriod =
     /level|tally/.test(point.aspect ?? '') && YEAR.test(filled(point)) && !YEAR.test(name);
   const value = lacksItsPeriod
     ? undefined
-    : hedge.toLowerCase() + point.answer + (PER.exec(point.after) ?? '');
+    : hedge.toLowerCase() + point.answer + (unit.exec(point.after) ?? '');
   if (story.citation || STANDS_ALONE.test(name)) return { ...point, name, value };
   const owner = ownerOf(point, story);
   const isOfTheSubject =

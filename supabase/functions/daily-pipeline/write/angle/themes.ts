@@ -40,6 +40,10 @@ const THEMES = {
     'NBFCs?, non-banking, housing finance',
     'how an NBFC differs from a bank, and the layers of scale-based regulation',
   ),
+  cooperativeBanks: theme(
+    'co-?operative banks?, UCBs?',
+    'how the RBI, NABARD and the Registrars share the oversight of co-operative banks',
+  ),
   bankRisk: theme(
     'capital adequacy, Basel, (?:credit|concentration|market) risk, stressed assets?, asset classification, provisioning',
     'the Basel pillars and the way bad loans are classified',
@@ -51,6 +55,10 @@ const THEMES = {
   derivatives: theme(
     'derivatives?, futures, swaps?',
     'how forwards, futures, options and swaps differ',
+  ),
+  intermediaries: theme(
+    'stock (?:broker|exchange)s?, depositor(?:y|ies), mutual funds?',
+    'the market’s intermediaries and what each may do',
   ),
   competition: theme(
     'CCI, Competition Commission',
@@ -93,8 +101,8 @@ const THEMES = {
     'Mission Shakti and the constitutional provisions for women',
   ),
   tribes: theme(
-    'tribal, Scheduled (?:Tribe|Caste)s?, PVTGs?, Janjatiya, disabilit\\w+',
-    'the constitutional safeguards for the group concerned',
+    'tribal, Scheduled (?:Tribe|Caste)s?, PVTGs?, Janjatiya',
+    'the constitutional safeguards for Scheduled Castes and Scheduled Tribes',
   ),
   crops: theme(
     'crops?, seeds?, kharif, rabi, pulses, oilseeds?, (?:organic|natural) farming, cotton, wheat, rice',
@@ -222,7 +230,7 @@ const THEMES = {
     'India’s main weapon systems and joint exercises',
   ),
   welfare: theme(
-    'senior citizens?, pension\\w*, welfare, children',
+    'senior citizens?, pension\\w*, disabilit\\w+, welfare, children',
     'the Directive Principles and the main social security schemes',
   ),
 };

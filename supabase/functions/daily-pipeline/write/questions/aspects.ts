@@ -5,7 +5,7 @@ import { ABOUT, DONE, OPENING, PERIOD, THINGS, WORD } from './phrases.ts';
 
 /** What an examiner asks about, with how much each is worth asking. */
 export const ASPECT_WORTH = {
-  outlay: 4,
+  outlay: 4.5,
   target: 3.5,
   limit: 3.5,
   rank: 3.5,
@@ -40,7 +40,7 @@ const QUANTITY_NOUN = pattern()`\b(?:${OUTLAY_NOUN}|${LIMIT_NOUN}|${LEVEL_NOUN}|
 const valueOf = (noun: string) =>
   pattern()`\b(?:(?:[Aa]n?|[Tt]he|provides|with|and) |(?<=^|, ))(?<what>(?:${WORD}(?<![^s]s|ed) |(?:estimated|approved|installed|revised|administered|\w+-\w+ed) ){0,3}${noun}) (?:of|(?:unchanged )?at) (?:up to (?:a maximum of )?)?${ABOUT}_`;
 const REACHES = anyOf(
-  `(?:is|are|was|were|has been)(?: (?:estimated|projected|fixed|set|kept|assessed|capped|pegged) (?:at|as|to be))?, (?:shall|will) be, st(?:ood|ands?|ays) at, (?:ha(?:s|ve) )?reached,
+  `(?:is|are|was|were|has been)(?: (?:estimated|projected|fixed|set|kept|assessed|capped|pegged) (?:at|as|to be))?, (?:shall|will|must) be, st(?:ood|ands?|ays) at, (?:ha(?:s|ve) )?reached,
   (?:(?:ha(?:s|ve)|was|were|is) )?(?:been )?(?:rose|risen|grew|grown|fell|fallen|(?:increas|declin|expand|reduc|rais|enhanc|improv|decreas|revis)ed)(?: \\w+ly)? to`,
 );
 const STATES_A_VALUE = pattern(
@@ -95,11 +95,17 @@ const SIGNS: Sign[] = [
     pattern()`\b(?:must|shall|(?:ordered|directed) the \w+ to) (?<what>(?!be |ensure |have )[a-z]+ (?:the|an?|its|their) (?:${WORD} ){0,3}${WORD})(?= \(| (?:of|to|with|within) |,)[^_]*\bwithin (?:a period of )?_`,
     'the time allowed to $<what>',
   ],
+  [
+    'limit',
+    QUANTITIES,
+    /(?:^|that |, )the (?!.*\blimit\b)(?<what>(?:(?!that )[^\s,_]+ ){0,9}[^\s,_]+) (?:does|do|must|shall|will|should) not exceed _/,
+    'the cap on the $<what>',
+  ],
   ['limit', ['period'], /\b(?:within|later than) (?:a period of )?_/, 'the time limit'],
   [
     'limit',
     ['amount'],
-    /\b(?<what>loan|deposit|grant|subsidy|cover|assistance|payment)s? (?:of )?up to a maximum of _/,
+    /\b(?<what>loan|deposit|grant|subsidy|cover|assistance|payment|support|incentive)s? (?:of )?up to a maximum of _/,
     'the maximum $<what>',
   ],
   ['limit', ['period'], /^(?!.*%).*(?:\baged? (?:of )?_|_ of age)/, 'the qualifying age'],
@@ -158,7 +164,7 @@ const SIGNS: Sign[] = [
   [
     'rank',
     ['rank'],
-    pattern()`\bIndia rank(?:s|ed) _ (?:globally )?in (?<what>(?:the )?(?:${WORD} ){0,4}${WORD})`,
+    pattern()`\bIndia rank(?:s|ed) _ (?:globally |in the world )?in (?!the world)(?<what>(?:the )?(?:${WORD} ){0,4}${WORD})`,
     'India’s rank in $<what>',
   ],
   ['rank', ['rank'], /_/],
@@ -186,7 +192,7 @@ const SIGNS: Sign[] = [
   [
     'partner',
     ['country'],
-    /\bIndia(?: and |[–-])(?:the )?_|_ and India|\b(?:signed|agreement|MoU|exercise|partnership)\b.* with (?:the )?_/i,
+    /\bIndia(?: and | & |[–-])(?:the )?_|_ and India|\b(?:signed|agreement|MoU|exercise|partnership)\b.* with (?:the )?_/i,
     'the partner country',
   ],
   [

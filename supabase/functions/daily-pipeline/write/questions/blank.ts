@@ -57,10 +57,12 @@ export function tells(text: string, gap: Gap): boolean {
   );
 }
 
+const IN_MANY_NAMES = 'development affairs authority commission board council act';
+
 /** Whether a text shares more words with the right name than with any wrong one. */
 export function hintsAt(text: string, { answer, wrongOptions }: Blank): boolean {
   const rootsOf = (words: string) => new Set([...keywords(words)].map((word) => word.slice(0, 5)));
-  const shown = rootsOf(text);
+  const shown = rootsOf(text).difference(rootsOf(IN_MANY_NAMES));
   const echoOf = (option: string) => rootsOf(option).intersection(shown).size;
   return wrongOptions.every((option) => echoOf(option) < echoOf(answer));
 }

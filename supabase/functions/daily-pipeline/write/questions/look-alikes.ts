@@ -41,7 +41,9 @@ const FAMILIES = [
     'Kazakhstan; Kyrgyzstan; Mongolia; Tajikistan; Uzbekistan',
     'European Union; United Arab Emirates; United Kingdom; United States; Russian Federation; Netherlands',
     'Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia',
-    'Ethiopia; Ghana; Kenya; Namibia; Nigeria; Tanzania',
+    'Ethiopia; Ghana; Kenya; Namibia; Nigeria; Rwanda; Tanzania; Uganda',
+    'Argentina; Chile; Colombia; Mexico; Peru',
+    'Austria; Belgium; Denmark; Finland; Greece; Poland; Spain; Sweden',
   ]),
   ...families('frequency', ['weekly; fortnightly; monthly; quarterly; half-yearly']),
   ...families('body', [

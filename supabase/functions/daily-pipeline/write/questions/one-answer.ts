@@ -36,7 +36,8 @@ function trimmed(gap: Gap): Gap {
 
 /** After these words, "over 50" draws a line. Elsewhere it rounds a total. */
 const DRAWS_A_LINE = wordsLike(
-  'shall, must, should, may, if, when, where, not?, eligible, requir\\w+, mandatory, appl(?:y|ies|icable), aged?, having, (?:for|to) [^,]* with',
+  'shall, must, should, may, [Ii]f, [Ww]hen, [Ww]here, not?, eligible, requir\\w+, mandatory, appl(?:y|ies|icable), aged?, having, (?:for|to) [^,]* with',
+  '',
 );
 
 /** Any smaller total is also "over", and any smaller loan is also "up to", so the words must ask for the very figure. */
@@ -55,11 +56,16 @@ const TOLD_AFTERWARDS =
   /^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely|viz)|^,? (?:i\.e|that is)\b|^ from [^,]*\d.* to ₹?\d|^ \w+(?: \w+)? ?[:—–] ?\w/;
 const SPAN = pattern()`${YEAR}\S* (?:to|till) .{0,14}${YEAR}|${YEAR}[–-]\d`;
 
-function addsUpTo(text: string, { answer }: Gap): boolean {
-  const [total] = sizesIn(answer);
-  const parts = sizesIn(text).filter(({ unit }) => unit === total?.unit);
-  const sum = parts.reduce((sum, { value }) => sum + value, 0);
-  return total !== undefined && Math.abs(sum / total.value - 1) < 0.005;
+/** The sum of the other figures, or the sum or difference of two of them. */
+function canBeWorkedOut(text: string, { answer }: Gap): boolean {
+  const [size] = sizesIn(answer);
+  const parts = sizesIn(text).flatMap(({ value, unit }) => (unit === size?.unit ? value : []));
+  const results = parts.flatMap((a, at) =>
+    parts.slice(at + 1).flatMap((b) => [a + b, Math.abs(a - b)]),
+  );
+  return [parts.reduce((sum, part) => sum + part, 0), ...results].some(
+    (result) => size && Math.abs(result / size.value - 1) < 0.005,
+  );
 }
 
 /** An examiner asks in which year something began, and for the day only while it is news. */
@@ -95,7 +101,7 @@ export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
     : byYear(withoutClause(gap), thisYear);
   const rest = filled(exact, '_');
   const isTold =
-    addsUpTo(rest, exact) ||
+    canBeWorkedOut(rest, exact) ||
     tells(rest, exact) ||
     (isTotal && TOLD_AFTERWARDS.test(exact.after)) ||
     (gap.kind === 'period' && SPAN.test(exact.after)) ||

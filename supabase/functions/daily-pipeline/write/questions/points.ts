@@ -41,7 +41,7 @@ const MINOR: [RegExp, cost: number][] = [
     /_ (?:\w+ ){0,2}(?:participants|delegates|personnel|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|saplings|publications|programmes)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_/i,
     4,
   ],
-  [/\b(?:[Aa]s o[nf]|dated) _/, 4],
+  [/\b(?:[Aa]s o[nf]|dated) _|^Against [^,]*_/, 4],
   // It leans on a text that the reader of a test does not have.
   [
     /\b(?:the (?:above|said)|above cases|aforesaid|thereof|para(?:graph)?s? \d|[Aa]nnex\w*|\d+\.\d+\.\d+|th(?:is|ese) )/,
@@ -86,7 +86,7 @@ function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point
     0.8 * Number(meaning?.name !== undefined) +
     1.5 * nearness -
     0.15 * place -
-    0.16 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
+    (meaning?.name ? 0.12 : 0.16) * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
     (meaning?.name ? 0.15 : 0.35) * sizesIn(gapped).length -
     Number(!citation && !claim.label && unnamedIn(gapped).length > 0) -
     0.7 * Number(meaning?.aspect === 'tally' && !isHeadline && TOO_EXACT.test(blank.answer)) -

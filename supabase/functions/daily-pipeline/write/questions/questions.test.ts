@@ -240,3 +240,8 @@ Deno.test('a judgment is asked by name, and a little-known clause by its section
 Deno.test('a number that counts nothing is not asked for', () => {
   assert.deepEqual(answersOn(['The Pond Mission runs a helpline, 155 Talab Sahayata.']), []);
 });
+
+Deno.test('a figure that the others in its sentence give by subtraction is not asked for', () => {
+  const fact = 'The Pond Mission has 80 tanks with 55 tanks full and 25 tanks dry.';
+  assert.deepEqual(answersOn([fact]), []);
+});

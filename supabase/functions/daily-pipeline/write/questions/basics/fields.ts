@@ -119,8 +119,12 @@ export const FIELDS: Subject[] = [
     'Tribunals for disputes over inter-State rivers are set up by the [Central Government|Supreme Court|Inter-State Council|Central Water Commission].',
   ],
   [
-    'coal, mining, mineral',
+    'coal',
     'Most of India’s coal lies in rocks of the [Gondwana|Dharwar|Cuddapah|Vindhyan] system.',
+    'Most of the coal used in India goes to [power plants|steel plants|cement plants|brick kilns].',
+  ],
+  [
+    'mining, mineral',
     'A District Mineral Foundation is funded by [holders of mining leases|the Finance Commission|the District Collector’s own grants|a cess on exports].',
   ],
   [

@@ -42,7 +42,7 @@ export const SOCIETY: Subject[] = [
     'The State with the most Particularly Vulnerable Tribal Groups is [Odisha|Jharkhand|Kerala|Chhattisgarh].',
   ],
   [
-    'van dhan, TRIFED',
+    'van dhan, VDVK, TRIFED',
     'Van Dhan Vikas Kendras help tribal groups to process and sell [minor forest produce|timber from reserved forests|sand and other minor minerals|milk and dairy products].',
   ],
   [
