@@ -1,12 +1,14 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Release } from '../../types.ts';
-import { withBulletsAsProse, withWholeListItems } from '../text/lists.ts';
+import { withShortListsJoined, withWholeListItems } from '../text/lists.ts';
+import { withNotesAsProse } from '../text/notes.ts';
 import { isHeading, type Paragraph, paragraphsOf, proseOf } from '../text/paragraphs.ts';
 import { countMatches, rewrite } from '../text/patterns.ts';
 import { capitalise, decapitalise } from '../text/words.ts';
 import type { Account, Role } from './account.ts';
 import { wordingFor } from './press-wording.ts';
 import { plainTitle } from './title.ts';
+import { visitOutcomesAsProse } from './visit-outcomes.ts';
 
 const SIGN_OFF =
   /^\*{3}|^\[?(?:This|The above|The(?= information)) (?:information )?was (?:given|stated|informed|provided|shared|submitted)\b|^(?:Annexure\b.{0,8}|References:?)$/i;
@@ -85,9 +87,8 @@ function committeeReportIn({ title, text, publishedAt }: Release, prose: string)
 export function pressReleaseAccount(release: Release): Account {
   const { title, text, issuer, source } = release;
   const wording = wordingFor(release);
-  const all = withBulletsAsProse(
-    withWholeListItems(paragraphsOf(text.replace(POST, '').replace(FOOTNOTE_MARK, ''))),
-  );
+  const body = visitOutcomesAsProse(release) ?? text.replace(POST, '').replace(FOOTNOTE_MARK, '');
+  const all = withNotesAsProse(withShortListsJoined(withWholeListItems(paragraphsOf(body))));
   const end = all.findIndex((paragraph, at) => at > 2 && SIGN_OFF.test(paragraph.text));
   const paragraphs = all
     .slice(0, end < 0 ? undefined : end)

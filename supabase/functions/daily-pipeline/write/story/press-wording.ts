@@ -1,10 +1,73 @@
 import type { Release } from '../../types.ts';
-import type { Rewrite } from '../text/patterns.ts';
+import { FULL_DATE } from '../text/house-style.ts';
+import { anyOf, pattern, type Rewrite } from '../text/patterns.ts';
+import { STATES } from '../text/places.ts';
 
 /** A breakdown means nothing apart from its total, so the two make one sentence. */
 const BREAKDOWNS: Rewrite[] = [
   [/\.(?<=\d[^.]{0,80}\.) This includes (?=[^.]{0,20}\d)/g, ', including '],
-  [/\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this),? (?=[^.]{0,20}\d)/g, ', of which '],
+  [
+    /\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this)(?:, (?=[^.]{0,20}\d)| (?=[^.]{0,20}\d)(?![\d,]+ \w+,))/g,
+    ', of which ',
+  ],
+];
+
+const STARTS_A_SENTENCE =
+  /(?=(?:The|This|These|It|Under the|In the) [a-z]|(?:The|A) (?:Government|Committee|Ministry|Member|Scheme) |(?:However|Further|Moreover), |(?:Over|More than|Nearly) [\d₹])/;
+
+/** The stop that a sentence or a bullet point has lost. */
+const LOST_STOP: Rewrite = [
+  pattern(
+    'g',
+  )`(?<=\b[a-z]{4,}|\d|[%)]|[A-Z]{3}(?= Over| More))(?<!\b(?:that|with|from|under|through|titled|namely|including|like|theme|called|said|while|where|when|which|between)|(?:^|[.:] )[^.:]{0,40})(?: |, (?=Further, |However, |The Committee ))${STARTS_A_SENTENCE}`,
+  '. ',
+];
+
+/** A colon that opens a list whose items are sentences. */
+const COLON_BEFORE_SENTENCE: Rewrite = [
+  /(?:(?<=\bas (?:follows|under|below))[:-]|:(?<=[^.:‘“"]{100} [a-z]+:)(?= (?:The|To|It|Under) )) (?=[A-Z])/g,
+  '. ',
+];
+
+const DATE = pattern()`${FULL_DATE}|\d\d?[./-]\d\d?[./-]\d{4}`;
+const PAPER =
+  /(?:(?:its|an?|the) )?(?:[A-Z]\w+ ){0,2}(?:[Nn]otification|[Oo]rder|letter|[Mm]emorandum|advisory|Decision|O\.?M\b\.?|S\.O\.|G\.?S\.?R\b\.?)(?: ?(?:[Nn]o\b\.?|number|S\.O\.|G\.S\.R\.|[^\s,]*\d[^\s,]*(?<!\.)|\(E\)))*/;
+const DETAILS =
+  /(?:(?:the |its |their )?(?:[\w/]+[ -]wise )?(?:details|list|break-?up)(?: of (?:which|the same)| thereof)?|which)/;
+const ELSEWHERE =
+  /(?:(?:given|placed|provided|enclosed|attached|detailed|tabled|listed|shown|indicated) )?(?:(?:at|in|as) (?:the )?Annex\w*(?:[ –-]+(?:[IVX]+|[A-Z\d])\b)?|annexed|as (?:under|follows|below)|below)/;
+
+/** A sentence keeps its point when it loses the paper that it cites or the annexure that it points to. */
+const POINTERS: Rewrite[] = [
+  [pattern('g')`,? vide ${PAPER},? dated (${DATE})(?! and )`, ' on $1'],
+  [
+    pattern(
+      'g',
+    )`,? vide ${PAPER}(?: and ${PAPER}, respectively)?(?=,? (?!and|dated)[a-z]|\.(?: |$))`,
+    '',
+  ],
+  [/\bvide(?= which| (?:the |an? )?(?:amendment|(?:[A-Z(][\w()]* |and |of ){1,12}Act\b))/g, 'by'],
+  [/\bVide(?= (?:the |an? )?amendment)/g, 'By'],
+  [
+    pattern(
+      'g',
+    )`(?:(?:[,;]|,? and) ${DETAILS} (?:is|are) |,? as (?:per (?:the )?details )?(?!below))${ELSEWHERE}(?:\.|:$|$)`,
+    '.',
+  ],
+  [/(?<=\d[^.]{0,200}),? with the following [a-z ]{3,40}:$/, '.'],
+];
+
+const STATE = pattern()`(?:Jammu (?:and|&) )?${anyOf(STATES.join(', '))}(?! (?:and|&) Nicobar)|[A-Z][a-z]+ [Dd]istrict`;
+const ASKED_ABOUT = pattern()`including (?:in )?(?:the )?(?:[Ss]tates? of )?${STATE}(?:(?:,? and|,| of) ${STATE}){0,3}`;
+const WHOLE_COUNTRY =
+  /(?<=country|India|\bUTs?\)?|Territories|(?:all|all the|across|\d) [Ss]tates)/;
+
+/** A reply names the State of the member who asked, which adds nothing to "the country". */
+const MEMBERS_STATE: Rewrite = [
+  pattern(
+    'g',
+  )`${WHOLE_COUNTRY}(?: \(${ASKED_ABOUT}\)|,? ${ASKED_ABOUT}(?:,(?= (?:is|are|has|have|to|since|into|under|through|for) )|(?=\.|, (?:[a-z]|[A-Z]{2})| [a-z])(?!,? and [A-Z]| including)))(?!.{0,400}\b(?:the|that) [Ss]tate\b(?! of| Gov))`,
+  '',
 ];
 
 const PLAIN_WORDS: Rewrite[] = [
@@ -13,30 +76,15 @@ const PLAIN_WORDS: Rewrite[] = [
     /\b([Tt])h(?:e|is) (?:Ministry|Department|DoF)(?<!\b(?:of|to|for|under|with|in) th\w+ \w+)(?=,? [a-z]|\.)(?! of| for| related)(?<!(?:budget|allocat|expenditure)[^.]{0,200})(?![^.]{0,200}(?:budget|allocat|expenditure|received|spent))/g,
     '$1he Government',
   ],
-  [/(?<=^|\. )(?:An? s|S)um of (?=₹)|(?<=^|\. )An amount of (?=₹)|\ba sum of (?=₹)/g, ''],
+  [/\ba sum of (?=₹)/g, ''],
   [
-    /(?<=implementing )an? (?:flagship|dedicated) (?:scheme|fund)(?: of the|,? namely,?(?: the)?)? (?=[“‘A-Z])/g,
-    'the ',
-  ],
-  [/(?<=^|\. )Ministry(?= has (?:set|launched|issued) )/g, 'The Government'],
-  [
-    /(?<=between |and )the Government of the (?:Republic|State|Kingdom) of (?=[A-Z])(?!Korea|China|Congo)/g,
+    /(?:(?<=[Bb]etween |and )the Government of (?:the )?(?:Republic|State|Kingdom) of |(?<=Republic of India and )(?:the )?Government of |(?<=[Bb]etween )the Government of (?=\w+ and the Government of (?:the )?Republic))(?=[A-Z])(?!Korea|China|Congo)/g,
     '',
   ],
-  [/\bunion budget\b/g, 'Union Budget'],
   [/\bwith effect from\b/g, 'from'],
   [/\b([Tt]he) the\b|(?<= )([a-z]{5,}) \2\b/g, '$1$2'],
-  [/\bthese \w+ \((\w+ and \w+)\)/g, '$1'],
-  [
-    /\b([Tt])his (category|component|module)\b(?<=\2 (?:of|called|named) (“[^”]{3,40}”)[^“]{0,600})/g,
-    '$1he $3 $2',
-  ],
-  [/(?<=\d{4}\)) (?=(?:Over|More than|Nearly) [\d₹])/g, '. '],
   [/, as (?:amended(?: from time to time)?|applicable)(?:,|(?=\.))/g, ''],
-  [
-    /(?<=under )the powers conferred (?:by|under) (?:(?:sub-section|clause) \(\w+\) (?:of|and) )*/g,
-    '',
-  ],
+  [/‘(?![^‘]*[’'])/g, ''],
 ];
 
 /** A ban told without the exception that follows it would be false. */
@@ -93,6 +141,10 @@ function companiesNamedIn(text: string): Rewrite[] {
 
 /** The rewrites that let a press release's sentences be read one at a time. */
 export const wordingFor = ({ title, text }: Release): Rewrite[] => [
+  LOST_STOP,
+  COLON_BEFORE_SENTENCE,
+  MEMBERS_STATE,
+  ...POINTERS,
   ...BREAKDOWNS,
   EXCEPTION,
   ...PLAIN_WORDS,

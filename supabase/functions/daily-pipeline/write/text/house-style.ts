@@ -9,7 +9,6 @@ const SPACING: Rewrite[] = [
   [/\u2011/g, '-'],
   [/\s+/g, ' '],
   [/(?<=\w)\*(?!\*)/g, ''],
-  [/(?<=\))- (?=[a-z]+-?[a-z]* [a-z]+s )/g, ' – '],
   [/(?<=\d) (st|nd|rd|th)\b/g, '$1'],
   [/ ([,.;:%)’”])/g, '$1'],
   [/([(‘“]) /g, '$1'],
@@ -19,12 +18,16 @@ const SPACING: Rewrite[] = [
   [/(?<=[a-z])- (?!and|or|to)(?=[a-z])|(?<=[A-Z]{2})- (?=[A-Z])|(?<=\d{4})- (?=\d{4})/g, '-'],
   [/\([“"‘']([^()]{1,30})[”"’']\)/g, '($1)'],
   [/(?<!\.)\.\.(?!\.)/g, '.'],
+  [
+    /(?<=(?:[a-z]{3}|\d\d|\))\.)(?=[A-Z]\w+ [a-z])|(?<=\w\w|%)(?=\([A-Za-z]{5})|(?<=[a-z],)(?=[A-Za-z])/g,
+    ' ',
+  ],
 ];
 
 const AMOUNTS: Rewrite[] = [
   [/\b(20\d\d) ?([–-]) ?(\d\d)\b(?![,.]\d| [A-Z][a-z]+ 20)/g, '$1$2$3'],
+  [/(?<=\b[A-Z]\w+) ?@ ?(?=20\d\d\b)/g, ' '],
   [/(?:at )?@ ?(?=[\d₹])/g, 'at '],
-  [/%\(/g, '% ('],
   [/(?:\b(?:Rs|RS|INR)\.?|₹\.?) ?(?=\d)/g, '₹'],
   [/(?<=\d) ?\/-/g, ''],
   [/(?<=\d) ?per ?cent\b/gi, '%'],
@@ -34,6 +37,7 @@ const AMOUNTS: Rewrite[] = [
   // "mN" is a unit of thrust.
   [/(?<=\d) ?(?:[Mm]illion|MILLION|[Mm]n)\b/g, ' million'],
   [/\$ (?=\d)/g, '$'],
+  [/\bUSD(?=\d)/g, 'USD '],
   [/~ ?(?=[\d₹])/g, 'about '],
 ];
 
@@ -51,7 +55,9 @@ const DATES: Rewrite[] = [
   ]),
   [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}(?:, ?| )(\d{4})`, '$2 $1 $3'],
   [pattern('g')`\b(?:the (?=\d+\w\w of))?0?(\d{1,2})${ORDINAL} ?(?:of )?(${MONTH})`, '$1 $2'],
-  [pattern('g')`(${MONTH}), ?(\d{4})`, '$1 $2'],
+  [pattern('g')`(${MONTH})(?:, ?|-)(\d{4})`, '$1 $2'],
+  [pattern('g')`(?<=\b[Aa]s )on(?= ${MONTH} \d{4})`, 'of'],
+  [pattern('g')`(?<!based )\bon(?= ${MONTH} \d{4}(?:[.,]| (?:to|for|with|by|in|at|and)\b))`, 'in'],
   [/\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day,? (?:the )?(?=\d)/g, ''],
 ];
 
@@ -70,7 +76,7 @@ const OFFICIALESE: Rewrite[] = [
     /(?<=Department of (?:[A-Z]\w+ |and |& ){0,5}[A-Z]\w+(?: \(\w+\))?), Ministry of (?:[A-Z][\w’']+,? |and |& ){1,8}(?=(?:has|is|had|was|will|[a-z]+ed)\b)/g,
     ' ',
   ],
-  [/ ?[([](?:https?:\/\/)?[\w.]+\.(?:gov|nic|org)\.in\S*?[)\]]/g, ''],
+  [/ ?[([](?:https?:\/\/|url: )?[\w.]+\.(?:gov|nic|org)\.in\S*?[)\]]/g, ''],
   [/\b(?:aforesaid|aforementioned)\b/g, 'said'],
   [/\b([Aa]) total (?:number |amount )?of (?=[\d₹])(?<!(?:^|\. )A total .{3,10})/g, ''],
   [/(?<![\d.,:/–-]|No\. )\b0(?=[1-9] [A-Za-z])/g, ''],
@@ -95,7 +101,6 @@ const OFFICIALESE: Rewrite[] = [
     '',
   ],
   [/(?<=\b(?:[Aa]s per|[Uu]nder|with) )the provisions of /g, ''],
-  [/\b[a-z]+(?:st|nd|rd|th) \((\d+(?:st|nd|rd|th))\)/g, '$1'],
   [/,? i\.e\.,? ?(?=[\d₹])/g, ', that is, '],
   [/(?<=\d)(?=[GM]Wh?\b|Giga)/g, ' '],
   [/(?<=\b[Ii]n )(?:the )?year (?=\d{4}\b(?![–-]))/g, ''],

@@ -1,8 +1,7 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { FINITE_VERB, isWholeSentence } from './grammar.ts';
+import { isWholeSentence } from './grammar.ts';
 import type { Paragraph } from './paragraphs.ts';
-import { pattern } from './patterns.ts';
-import { capitalise, decapitalise, isTitleCased, listOf } from './words.ts';
+import { decapitalise, listOf } from './words.ts';
 
 /** "Banks shall:" and "In case of a breach:" are the start of each item under them. */
 const SHARED_START =
@@ -28,51 +27,57 @@ export function withWholeListItems(paragraphs: Paragraph[]): Paragraph[] {
   });
 }
 
-const FEATURES_OF =
-  /\b(?:features|provisions|highlights|objectives|benefits) of ((?:the )?[^.:,]{3,70}?) (?:are|include)\b[^.]*:$/;
-const VERB_WITHOUT_SUBJECT = pattern(
-  'i',
-)`^(?=\w{3,}s (?!of|and|in|to|from|under|are|were|have))${FINITE_VERB}|^(?:Aims|Seeks) to\b`;
+const COUNTS = 'two three four five six seven eight nine ten'.split(' ');
+const COUNTED = new RegExp(
+  String.raw`\b(?:(?:the )?following )?(?<!(?:last|past|next) )(${COUNTS.join('|')}|(?<![\d,.–-])[2-9]) ((?:[\w-]+ ){0,3}[\w-]+s)(?: are)?(?: as (?:follows|under)|, namely)?:$`,
+);
 const ANNOUNCES_ITEMS =
-  /(?<=\b(?:are|includes?|comprises?(?: of)?|consists? of|covers?)|\b(?:two|three|four|five|six|seven) [\w -]{3,30}s)(?: as (?:follows|under)| the following|, namely)?:$/;
-const ITEMS = { most: 7, wordsEach: 12, wordsInAll: 36 };
+  /(?<=\b(?:are|includes?|including|comprises?(?: of)?|consists? of|covers?))(?: as (?:follows|under)| the following)?:$/;
+const ITEMS = { most: 10, wordsEach: 12, wordsInAll: 48 };
 
-/** The short phrases that a paragraph announces, if it is sure where their list ends. */
-function phrasesAfter(at: number, paragraphs: Paragraph[]): string[] {
+const isPhrase = (item: string): boolean =>
+  countWords(item) <= ITEMS.wordsEach &&
+  !/[:;|]|\. |\bor$|^[\d\W]*$|^\w+[ -](?:[IVX]+|[A-Z\d])$/.test(item) &&
+  !isWholeSentence(item);
+
+/** The items after a paragraph, if their bullets or their announced count make it sure where they end. */
+function itemsAfter(at: number, paragraphs: Paragraph[], count?: number): string[] {
   const next = paragraphs.slice(at + 1, at + ITEMS.most + 2);
-  const end = [...next, undefined].findIndex((paragraph) => !paragraph?.isListItem);
-  const items = next.slice(0, end).map(({ text }) => text.replace(/[;,.]? ?(?:\band)?$/, ''));
-  const isPhrase = (item: string) =>
-    countWords(item) <= ITEMS.wordsEach && !/[:;]|\. |\bor$/.test(item) && !isWholeSentence(item);
-  const fits = end > 1 && end <= ITEMS.most && countWords(items.join(' ')) <= ITEMS.wordsInAll;
-  return fits && items.every(isPhrase) ? items : [];
+  const bullets = [...next, undefined].findIndex((paragraph) => !paragraph?.isListItem);
+  const items = next.map(({ text }) => text.replace(/[;,.]? ?(?:\band)?$/, ''));
+  if (!count) return items.slice(0, Math.max(bullets, 0));
+  // An item that goes on to describe itself is known by its label.
+  const labels = items.map((item) => item.replace(/(?::| [–—]) (?:\S+ ){5}.*/, ''));
+  const length = bullets || [...labels, '.'].findIndex((label) => !isPhrase(label));
+  return length === count ? labels.slice(0, count) : [];
 }
 
-/** Turns a press release's bullet points into prose: a subject for each verb, one sentence for a run of phrases. */
-export function withBulletsAsProse(paragraphs: Paragraph[]): Paragraph[] {
-  let subject: string | undefined;
+/** Makes one sentence of a run of short phrases and the words that announce it. */
+export function withShortListsJoined(paragraphs: Paragraph[]): Paragraph[] {
   return paragraphs.map((paragraph, at) => {
-    const { text, isListItem } = paragraph;
-    const as = (prose: string) => ({ ...paragraph, text: prose });
-    if (text.endsWith(':')) {
-      subject = FEATURES_OF.exec(text.slice(-200))?.[1];
-      const phrases = ANNOUNCES_ITEMS.test(text.slice(-80)) ? phrasesAfter(at, paragraphs) : [];
-      return phrases.length > 0
-        ? as(
-            `${text.replace(ANNOUNCES_ITEMS, ':')} ${listOf(phrases.map(decapitalise))}.`
-              .replace(/(?<=\b(?:are|includes?|comprises?|of|covers?)):/, '')
-              .replace(/: (?=[^:]*$)/, ', namely '),
-          )
-        : paragraph;
-    }
-    const stopped = text.replace(ITEM_END, '.').replace(/(?<=[A-Z\d%])$/, '.');
-    if (subject && VERB_WITHOUT_SUBJECT.test(text))
-      return as(`${capitalise(subject)} ${stopped.charAt(0).toLowerCase()}${stopped.slice(1)}`);
-    const lacksOnlyItsStop =
-      isListItem &&
-      /\b(?:has|have|is|are|was|were)\b/.test(text) &&
-      !isTitleCased(text) &&
-      !/\bor$/.test(text);
-    return lacksOnlyItsStop ? as(stopped) : paragraph;
+    const { text } = paragraph;
+    const ending = text.slice(-100);
+    const [, count = ''] = COUNTED.exec(ending) ?? [];
+    const isAnnounced = ANNOUNCES_ITEMS.test(ending);
+    if (!count && !isAnnounced) return paragraph;
+    const items = itemsAfter(
+      at,
+      paragraphs,
+      count ? Number(count) || COUNTS.indexOf(count) + 2 : undefined,
+    );
+    if (
+      items.length < 2 ||
+      countWords(items.join(' ')) > ITEMS.wordsInAll ||
+      !items.every(isPhrase)
+    )
+      return paragraph;
+    const opening = isAnnounced
+      ? text.replace(ANNOUNCES_ITEMS, '')
+      : text.replace(COUNTED, '$1 $2, namely');
+    const phrases = items.map(decapitalise);
+    const list = items.some((item) => item.includes(', '))
+      ? `${phrases.slice(0, -1).join('; ')}; and ${phrases.at(-1)}`
+      : listOf(phrases);
+    return { ...paragraph, text: `${opening} ${list}.` };
   });
 }

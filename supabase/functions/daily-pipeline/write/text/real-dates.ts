@@ -1,11 +1,13 @@
 import { shiftDay, type Day } from '../../../_shared/study/days.ts';
 import { spellDay } from '../../check/dates.ts';
-import { PAST_VERB } from './grammar.ts';
+import { isInPastTense, pastOf } from './grammar.ts';
 import { FULL_DATE } from './house-style.ts';
 import { pattern } from './patterns.ts';
+import { HAPPENED } from './slips.ts';
 
 const NOWADAYS =
-  /(?:^T|(?<=; )t)oday,? (?=.*\b(?:is|are|has|have|stands?|comes)\b)|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is|are|stands?|hosts|ranks|accounts|ha(?:s|ve) (?!\w+ed\b)))/;
+  /(?:^|(?<=[;,] ))[Tt]oday,? (?=(?:\S+ ){1,8}?(?:is|are|has|have|stands?|comes)\b)(?<!^.{40,}, today,? )|(?<=\b(?:is|are|stands?)) today\b| today(?= (?:is |are |[a-z]{3,}[^s\W]s |ha(?:s|ve) (?!\w+ed\b)))/;
+const TODAYS_NEWS = pattern()` (?:will|${HAPPENED}(?<=ha(?:s|ve) (?:been )?\w+)|ha(?:s|ve) today|today ha(?:s|ve)|today,? [a-z]+ed) `;
 const RELATIVE_DAY =
   /(?:\b(?:here|earlier) )?\b(today|yesterday|tomorrow|^Today|^Yesterday)\b(?!['’])(?: here\b)?/;
 const UP_TO_NOW =
@@ -18,6 +20,7 @@ const DAYS_AWAY: Record<string, number> = { yesterday: -1, tomorrow: 1 };
 export function withRealDates(sentence: string, publishedOn: Day): string {
   const month = spellDay(publishedOn).replace(/^\d+ /, '');
   const text = sentence
+    .replace(/(?<= today )[a-z]+s\b/, (verb) => HAPPENED.exec(pastOf(verb) ?? '')?.[0] ?? verb)
     .replace(NOWADAYS, '')
     .replace(WEEKDAY_OF_AN_EVENT, '')
     .replace(/^As on date\b/, `As of ${month}`)
@@ -32,10 +35,10 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
   if (pattern()`\b(?:till|until|from|[Aa]s o[nf]) ${word}`.test(text))
     return text.replace(phrase, date);
   if (pattern()`\b(?:of|for|in) ${word}`.test(text)) return text;
-  if (word.endsWith('oday') && !PAST_VERB.test(text) && !/\b(?:was|were|\w+ed)\b/.test(text))
-    return text.replace(` ${phrase}`, '');
   if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ ){0,2}${word}`.test(text))
     return text.replace(phrase, `as of ${date}`);
+  if (word.endsWith('oday') && !isInPastTense(text) && !TODAYS_NEWS.test(text))
+    return text.replace(pattern()`^${RELATIVE_DAY},? |, ${RELATIVE_DAY},| ${RELATIVE_DAY}`, '');
   return text
     .replace(/^([^,]*(?:,[^,]*,[^,]*)?), (?=today\.$)/, '$1 ')
     .replace(phrase, `on ${date}`)
