@@ -27,13 +27,15 @@ interface Candidate extends Evidence {
 const POINTS_BY_BREADTH = {
   specific: { always: 0, inTitle: 14 },
   wide: { always: 0, inTitle: 9 },
-  widest: { always: -1.5, inTitle: 5 },
+  widest: { always: -1.5, inTitle: 4 },
   issuer: { always: -4, inTitle: 0 },
 };
 const POINTS = { opening: 1.5, issuer: 1.5, theme: 3, earlyInTitle: 1 };
-const SHARE_FOR_THE_SOURCE_HEADLINE = 0.6;
-const THEME = { fewestMentions: 3, charactersPerMention: 1200 };
-const MOST_SHARED_BY_TWO_ENTRIES = 0.15;
+const SHARE_FOR_THE_SOURCE_HEADLINE = 0.75;
+/** A rule for one kind of lender is about its subject, and not about that kind of lender. */
+const SHARE_BESIDE_A_SPECIFIC_NAME = 0.3;
+const THEME = { fewestInTopic: 3, fewestInRelease: 6, charactersPerMention: 1200 };
+const MOST_SHARED_BY_TWO_ENTRIES = 0.35;
 
 const isSameArea = (a: GlossaryEntry, b: GlossaryEntry): boolean =>
   AREAS.some((area) => area.includes(a) && area.includes(b));
@@ -42,6 +44,14 @@ function breadthOf({ issuer, sector, generic }: GlossaryEntry): keyof typeof POI
   if (issuer) return 'issuer';
   if (sector && generic) return 'widest';
   return sector || generic ? 'wide' : 'specific';
+}
+
+function recurs({ opening, told, body }: Evidence, text: string): boolean {
+  if (!told || !body || body.count < Math.floor(text.length / THEME.charactersPerMention))
+    return false;
+  return (
+    told.count + (opening ? 1 : 0) >= THEME.fewestInTopic || body.count >= THEME.fewestInRelease
+  );
 }
 
 /** Leaves out a name that is met only in passing, and an entry whose figures the release lacks. */
@@ -54,11 +64,7 @@ function candidatesFor(texts: TopicTexts, release: Release): Candidate[] {
     .map(([entry, evidence]) => ({
       ...evidence,
       entry,
-      isTheme:
-        !entry.sector &&
-        !entry.issuer &&
-        (evidence.told?.count ?? 0) + (evidence.opening ? 1 : 0) >= THEME.fewestMentions &&
-        (evidence.body?.count ?? 0) >= Math.floor(text.length / THEME.charactersPerMention),
+      isTheme: !entry.sector && !entry.issuer && recurs(evidence, text),
     }))
     .filter((it) => it.entry.sector || it.title || it.headline || it.opening || it.isTheme)
     .filter(({ entry }) => missingClaims(`${entry.what} ${entry.why}`).length === 0);
@@ -66,7 +72,11 @@ function candidatesFor(texts: TopicTexts, release: Release): Candidate[] {
 
 function pointsForTitle(candidate: Candidate, all: Candidate[]): number {
   const { entry, title, headline, opening, isTheme } = candidate;
-  const inTitle = (named: GlossaryEntry) => POINTS_BY_BREADTH[breadthOf(named)].inTitle;
+  const isOutshone =
+    entry.generic &&
+    all.some((it) => (it.title || it.headline) && breadthOf(it.entry) === 'specific');
+  const inTitle = (named: GlossaryEntry) =>
+    POINTS_BY_BREADTH[breadthOf(named)].inTitle * (isOutshone ? SHARE_BESIDE_A_SPECIFIC_NAME : 1);
   if (title) return inTitle(entry) + POINTS.earlyInTitle / (1 + title.firstAt / 4);
   if (headline) return inTitle(entry) * SHARE_FOR_THE_SOURCE_HEADLINE;
   // Under the title "Help for fishermen", a release on one fisheries scheme is about that scheme.
@@ -83,7 +93,7 @@ function pointsFor(candidate: Candidate, all: Candidate[]): number {
     Math.log2(1 + (body?.count ?? 0)) / 2 +
     (opening ? POINTS.opening : 0) +
     (issuer && entry.sector ? POINTS.issuer : 0) +
-    (isTheme ? POINTS.theme : 0)
+    (isTheme && !entry.generic ? POINTS.theme : 0)
   );
 }
 

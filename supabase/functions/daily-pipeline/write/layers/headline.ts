@@ -77,9 +77,10 @@ export function writeTitle(story: Story, { used: [opening] }: Read): string {
   const { title, subtitle = '', abbreviations } = story;
   const isSentence =
     / (?:ha(?:s|ve)|was|were|is(?= \w+ed )) /.test(title) && headlineHasVerb(title);
-  const own = isSentence ? inHeadlineStyle(title) : capitalise(title.replace(EMPTY_FRAME, ''));
+  const named = withFullName(capitalise(title.replace(EMPTY_FRAME, '')), story);
+  const own = isSentence ? inHeadlineStyle(title) : /[a-z]{3}/.test(named) ? named : title;
   const hidesTheDecision = SETS_A_RATE.test(opening.text) && !own.includes('%');
-  if (isPlain(own, LONGEST_KEPT_TITLE) && !hidesTheDecision) return withFullName(own, story);
+  if (isPlain(own, LONGEST_KEPT_TITLE) && !hidesTheDecision) return own;
   const names = namesIn(title, abbreviations).map(({ text }) =>
     capitalise(text.replace(/^the /, '')),
   );

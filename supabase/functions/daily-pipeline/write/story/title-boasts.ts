@@ -21,7 +21,7 @@ const HELPS = anyOf(
   'provides, enables, strengthens, promotes, empowers, transforms, drives, boosts, plays',
 );
 const NAME = pattern()`^(?!${GOVERNMENT} [a-z]|Department )(?:Under [^,]*, )?([^;:]+?)(?:, an? [^,]*)?`;
-const NAME_THAT_GOES_ON = pattern()`${NAME},? ${GOES_ON} [^\d;]*$`;
+const NAME_THAT_GOES_ON = pattern()`${NAME},? ${GOES_ON}\b[^\d;]*$`;
 const NAME_THAT_HELPS = pattern()`^(?=.{91})(?!\S+ ${HELPS})${NAME},? ${HELPS} [^\d;]*$`;
 
 const BOASTS: Rewrite[] = [

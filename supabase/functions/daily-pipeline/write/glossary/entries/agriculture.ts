@@ -206,6 +206,13 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'Advance estimates of crop output come from the agriculture ministry, and are revised several times before the final figure.',
   },
   {
+    names: ['Bharat-VISTAAR', 'Kisan e-Mitra', 'agricultural extension'],
+    what: 'Agricultural extension carries advice on crops, weather, pests and schemes to farmers, increasingly through digital tools such as Bharat-VISTAAR that answer in their own languages.',
+    why: 'Field officers are too few to reach most farms, and timely advice can save a crop or cut the cost of inputs.',
+    pointer:
+      'Extension is mainly the States’ task, which the Centre supports with funds, Krishi Vigyan Kendras and digital tools.',
+  },
+  {
     names: ['agricultural credit', 'farm credit', 'crop loan', 'agriculture credit'],
     sector: true,
     what: 'Formal farm credit comes from commercial banks, Regional Rural Banks and co-operatives, backed by priority sector targets, interest subvention and NABARD’s refinance.',

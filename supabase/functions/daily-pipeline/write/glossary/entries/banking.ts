@@ -136,7 +136,7 @@ export const BANKING: GlossaryEntry[] = [
       'KYC duties flow from the Prevention of Money Laundering Act, and suspicious transactions are reported to the Financial Intelligence Unit, not the RBI.',
   },
   {
-    names: ['Interest Rate on Deposits'],
+    names: ['Interest Rate on Deposits', 'bulk deposit'],
     what: 'The RBI’s directions on deposit rates leave banks largely free to set their own rates, provided that these are transparent and the same for similar depositors.',
     why: 'Deposit rates decide savers’ returns and banks’ cost of funds, and the RBI adjusts its ceilings on non-resident deposits to influence foreign inflows.',
     pointer:
@@ -268,7 +268,7 @@ export const BANKING: GlossaryEntry[] = [
   },
   {
     names: ['bank governance'],
-    ambiguousNames: ['governance', 'board of directors'],
+    ambiguousNames: ['governance'],
     context: /Reserve Bank of India \(.{0,60}Governance\)/,
     what: 'The RBI’s governance rules set out who may sit on a lender’s board, how long directors and chief executives may serve, and what the board must oversee.',
     why: 'Lenders work mostly with other people’s money, and most failures begin with a weak board or one that insiders control.',
@@ -276,7 +276,12 @@ export const BANKING: GlossaryEntry[] = [
       'The chair leads a bank’s board while the managing director runs its business, and the RBI keeps the two roles apart.',
   },
   {
-    names: ['direct selling agent', 'mis-selling', 'third-party product'],
+    names: [
+      'direct selling agent',
+      'mis-selling',
+      'third-party product',
+      'sale of financial products',
+    ],
     what: 'Lenders sell their own products through outside agents, and also sell other firms’ insurance and investments to their customers for a commission.',
     why: 'Commissions tempt sellers to push products that do not suit the buyer, so the RBI holds the lender answerable for consent, suitability and its agents’ conduct.',
     pointer:
@@ -288,6 +293,31 @@ export const BANKING: GlossaryEntry[] = [
     why: 'A lender may pursue its dues but may not harass or shame the borrower, and it answers for what its agents do.',
     pointer:
       'A default gives the lender legal remedies, but no right to use force or to invade the borrower’s privacy.',
+  },
+  {
+    names: ['credit card', 'debit card'],
+    what: 'A credit card lets its holder buy on short-term credit from the issuer, while a debit card draws directly on the holder’s own bank account.',
+    why: 'Unpaid card balances carry very high interest, so the RBI’s rules stress consent, clear billing and limits on charges.',
+    pointer:
+      'Paying only the minimum due keeps a card account regular, but interest still runs on the rest.',
+  },
+  {
+    names: ['share-linked instrument', 'variable pay', 'material risk taker'],
+    what: 'The RBI’s rules on pay require that part of a senior banker’s reward vary with performance, be deferred and be given in shares or similar instruments.',
+    why: 'Bonuses paid at once reward risks whose losses appear only later, so deferral and disclosure tie pay to the bank’s lasting health.',
+    pointer: 'Malus cancels pay that has not yet vested, whereas clawback recovers pay that has.',
+  },
+  {
+    names: [
+      'outsourcing of financial services',
+      'Managing Risks in Outsourcing',
+      'operational resilience',
+      'operational risk',
+    ],
+    what: 'Operational risk is the chance of loss from failed processes, people or systems, including those of the outside firms on which a lender relies.',
+    why: 'A breakdown or fraud at one provider can stop services at many lenders, so the RBI requires oversight and plans for recovery.',
+    pointer:
+      'A lender may outsource an activity, but not its core management functions or its responsibility to customers.',
   },
   {
     names: ['bank', 'banking', 'lender', 'loan', 'credit', 'depositor', 'borrower'],

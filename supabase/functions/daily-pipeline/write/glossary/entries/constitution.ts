@@ -263,6 +263,13 @@ export const CONSTITUTION: GlossaryEntry[] = [
       'A uniform civil code is a Directive Principle, and States can legislate on it because family law is a concurrent subject.',
   },
   {
+    names: ['delegated legislation', 'subordinate legislation', 'ultra vires'],
+    what: 'Delegated legislation is the body of rules and regulations that governments and regulators make under powers that an Act gives them.',
+    why: 'Courts defer to expert bodies on policy, but strike down a rule that goes beyond its parent Act, violates the Constitution or is manifestly arbitrary.',
+    pointer:
+      'A legislature may delegate details, but not its essential function of laying down policy.',
+  },
+  {
     names: [
       'constitutional validity',
       'unconstitutional',

@@ -88,6 +88,12 @@ export const COOPERATIVES: GlossaryEntry[] = [
       'NCOL sells under the Bharat Organics brand, and both bodies are cooperatives, not government companies.',
   },
   {
+    names: ['Sahara Refund'],
+    what: 'The Sahara refund portal repays genuine depositors of the Sahara group’s multi-State co-operative societies, from money that the Supreme Court released to the Central Registrar.',
+    why: 'Deposits in co-operative societies that are not banks have no insurance, so the case shows what weak oversight can cost small savers.',
+    pointer: 'Multi-State credit societies answer to the Central Registrar, not to the RBI.',
+  },
+  {
     names: [
       'cooperative',
       'Ministry of Cooperation',

@@ -95,7 +95,7 @@ export const CRIMINAL_LAW: GlossaryEntry[] = [
     what: 'Remission is the government’s power to shorten the time that a convict serves, without changing the conviction or the nature of the sentence.',
     why: 'The power serves reform, but courts can set aside an order that is arbitrary or made by the wrong government.',
     pointer:
-      'Remission is decided by the government of the State where the offender was sentenced, not where the crime took place.',
+      'Remission is ordinarily decided by the government of the State where the offender was sentenced, not where the crime took place.',
   },
   {
     names: [
@@ -135,6 +135,19 @@ export const CRIMINAL_LAW: GlossaryEntry[] = [
     why: 'A baseless prosecution is a punishment in itself, but the power is used sparingly so that real cases reach trial.',
     pointer:
       'A court deciding whether to quash takes the allegations at face value, and does not weigh the evidence.',
+  },
+  {
+    names: [
+      'circumstantial evidence',
+      'Evidence Act',
+      'dying declaration',
+      'electronic evidence',
+      'Bankers Books Evidence',
+    ],
+    what: 'The law of evidence decides which facts and records a court may consider, who must prove them and how much weight they carry.',
+    why: 'Strict rules guard against wrong verdicts, and have had to adapt as most records have moved from paper to electronic form.',
+    pointer:
+      'A confession made to a police officer is not admissible, but a fact discovered because of it may be proved.',
   },
   {
     names: ['prison', 'prisoner', 'undertrial', 'jail'],

@@ -80,6 +80,18 @@ export const CROPS: GlossaryEntry[] = [
       'Farmers may save, exchange and sell seed of a protected variety, but not under its brand name.',
   },
   {
+    names: [
+      'National Food Security and Nutrition Mission',
+      'National Food Security Mission',
+      'NFSNM',
+      'NFSM',
+    ],
+    what: 'The National Food Security and Nutrition Mission is a centrally sponsored scheme to raise the output of foodgrains through better seed, demonstrations and training.',
+    why: 'Farmland can hardly be expanded, so feeding a growing population depends on closing the gap between actual and possible yields.',
+    pointer:
+      'The food security mission is about growing grain, whereas the food security Act is about distributing it.',
+  },
+  {
     names: ['seeds', 'Seeds Act', 'Seeds Bill', 'pesticide', 'insecticide'],
     sector: true,
     what: 'The quality of seeds and pesticides is regulated by central laws, under which State inspectors license dealers, test samples and prosecute sellers of spurious goods.',
@@ -131,7 +143,7 @@ export const CROPS: GlossaryEntry[] = [
     names: ['horticulture', 'fruit', 'vegetable', 'mango', 'makhana', 'coconut', 'cashew'],
     sector: true,
     generic: true,
-    what: 'Horticulture covers fruit, vegetables, spices, flowers and plantation crops, and its output in India now exceeds that of foodgrains.',
+    what: 'Horticulture covers fruit, vegetables, spices, flowers and plantation crops, and its output in India now rivals that of foodgrains.',
     why: 'Growers earn more from the same land than with cereals, but the produce spoils quickly, so they depend on storage, processing and ready markets.',
     pointer:
       'Fruit and vegetables have no minimum support price, and are helped through the Market Intervention Scheme.',

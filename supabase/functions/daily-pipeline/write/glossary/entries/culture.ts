@@ -11,7 +11,7 @@ export const CULTURE: GlossaryEntry[] = [
       'The ASI comes under the culture ministry and protects monuments of national importance, while States protect others.',
   },
   {
-    names: ['UNESCO'],
+    names: ['UNESCO', 'World Heritage', 'Intangible Cultural Heritage'],
     what: 'UNESCO is the United Nations agency for education, science and culture, which keeps the lists of World Heritage Sites and of intangible cultural heritage.',
     why: 'A UNESCO listing brings recognition and visitors, along with a duty on the country to protect the site or tradition.',
     pointer:

@@ -58,6 +58,13 @@ export const EARTH: GlossaryEntry[] = [
       'The blue economy covers all ocean activity, whereas the Blue Revolution refers to fisheries alone.',
   },
   {
+    names: ['PRITHVI Vigyan', 'PRITHVI scheme'],
+    what: 'PRITHVI is the Ministry of Earth Sciences’ umbrella scheme for research and services on the atmosphere, the oceans, the polar regions and earthquakes.',
+    why: 'Air, sea, ice and land affect one another, so studying them as one system improves forecasts and warnings of natural hazards.',
+    pointer:
+      'The PRITHVI scheme is about earth sciences, and has nothing to do with the Prithvi missile.',
+  },
+  {
     names: ['Antarctic', 'Antarctica', 'Arctic', 'polar', 'NCPOR', 'glacier'],
     sector: true,
     what: 'India studies the polar regions and the Himalayan ice through research stations run by the National Centre for Polar and Ocean Research in Goa.',
@@ -83,7 +90,10 @@ export const EARTH: GlossaryEntry[] = [
   },
   {
     names: [
-      'weather',
+      'weather forecast',
+      'weather forecasting',
+      'extreme weather',
+      'weather pattern',
       'forecast',
       'forecasting',
       'cyclone',

@@ -46,7 +46,7 @@ export const ENERGY: GlossaryEntry[] = [
       'PM E-DRIVE followed the FAME scheme and belongs to the heavy industries ministry, not the road transport ministry.',
   },
   {
-    names: ['critical mineral', 'rare earth'],
+    names: ['critical mineral', 'rare earth', 'critical and strategic mineral'],
     what: 'Critical minerals, such as lithium, cobalt and rare earths, are those that are essential to modern industry and whose supply is at risk.',
     why: 'Batteries, electronics, clean energy and defence all need critical minerals, and India depends on imports from the few countries that mine and process them.',
     pointer:
@@ -161,6 +161,19 @@ export const ENERGY: GlossaryEntry[] = [
     what: 'Radiation and radioisotopes from the atomic energy programme are used to diagnose and treat cancer, breed new crop varieties and make food keep longer.',
     why: 'Many isotopes decay within days and need special facilities, so capacity at home decides how widely and cheaply these uses spread.',
     pointer: 'Irradiation kills pests and microbes, and does not make food radioactive.',
+  },
+  {
+    names: ['Surya Sarovar', 'floating solar'],
+    what: 'Floating solar plants are panels mounted on reservoirs and other water bodies, which the Centre supports under the Pradhan Mantri Surya Sarovar Yojana.',
+    why: 'Panels on water need no scarce land and reduce evaporation, though they cost more to build than those on the ground.',
+    pointer:
+      'Surya Sarovar is for floating solar plants, whereas Surya Ghar is for household rooftops.',
+  },
+  {
+    names: ['Strategic Petroleum Reserve'],
+    what: 'India’s strategic petroleum reserves are stocks of crude oil that the government keeps in underground caverns, apart from what refiners hold for daily use.',
+    why: 'The country imports most of its oil, much of it through a few narrow straits, so reserves buy time when supply is cut.',
+    pointer: 'The first reserves are at Visakhapatnam, Mangaluru and Padur.',
   },
   {
     names: [

@@ -8,6 +8,7 @@ export const ENVIRONMENT: GlossaryEntry[] = [
       'UNFCCC',
       'Framework Convention on Climate Change',
       'emissions intensity of GDP',
+      'emissions intensity of its GDP',
     ],
     what: 'The Paris Agreement is the treaty under the United Nations climate convention in which each country sets its own climate pledge, called a nationally determined contribution.',
     why: 'India’s pledges under the Paris Agreement drive its policy on clean energy, while it presses richer countries for finance and technology.',

@@ -56,7 +56,13 @@ export const FOREIGN_EXCHANGE: GlossaryEntry[] = [
       'FDI creates no debt and implies a lasting stake, unlike portfolio investment, and its policy is framed by the commerce ministry.',
   },
   {
-    names: ['Authorised Dealer', 'Authorised Persons', 'money changing', 'money changer'],
+    names: [
+      'Authorised Dealer',
+      'Authorised Persons',
+      'money changing',
+      'money changer',
+      'forex counter',
+    ],
     generic: true,
     what: 'Authorised persons are the banks, money changers and other firms that the RBI permits to deal in foreign exchange under the Foreign Exchange Management Act.',
     why: 'Residents must route foreign exchange dealings through them, which makes them the RBI’s first check on cross-border flows and its main source of data.',
@@ -64,7 +70,7 @@ export const FOREIGN_EXCHANGE: GlossaryEntry[] = [
       'Category I authorised dealers are banks that may handle all permitted transactions, whereas money changers deal mainly in currency for travel.',
   },
   {
-    names: ['Net Open Position', 'NOP-INR', 'open position'],
+    names: ['Net Open Position', 'NOP-INR', 'open position', 'foreign exchange risk'],
     what: 'A bank’s net open position is the gap between what it holds and what it owes in foreign currencies, on which it gains or loses when exchange rates move.',
     why: 'Limits on the position cap a bank’s currency risk, and also curb bets against the rupee when it is under pressure.',
     pointer:

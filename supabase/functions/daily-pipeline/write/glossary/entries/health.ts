@@ -150,6 +150,20 @@ export const HEALTH: GlossaryEntry[] = [
       'The ICMR conducts research and issues guidelines, whereas drugs and vaccines are approved by the CDSCO.',
   },
   {
+    names: ['Codex Alimentarius'],
+    what: 'The Codex Alimentarius Commission is the joint body of the Food and Agriculture Organization and the World Health Organization that sets international food standards.',
+    why: 'Trade rules treat these standards as the benchmark, so a say in writing them helps India’s exports of spices and other foods.',
+    pointer:
+      'Codex standards are voluntary, though the WTO relies on them in disputes over food safety.',
+  },
+  {
+    names: ['menstrual'],
+    what: 'Menstrual health programmes give adolescent girls information, low-cost sanitary products and the means to use and dispose of them safely, including at school.',
+    why: 'Stigma and a lack of facilities cause infections and keep girls out of class, so the matter bears on dignity and equal education.',
+    pointer:
+      'The menstrual hygiene scheme for adolescent girls belongs to the health ministry, under the National Health Mission.',
+  },
+  {
     names: ['pharmaceutical', 'pharma', 'biopharma', 'medical device', 'biosimilar'],
     sector: true,
     what: 'India is among the largest suppliers of generic medicines and vaccines, but imports many drug ingredients and most advanced medical devices.',
@@ -167,6 +181,7 @@ export const HEALTH: GlossaryEntry[] = [
       'Unani',
       'Siddha',
       'homoeopathy',
+      'Sowa-Rigpa',
       'medicinal plant',
     ],
     sector: true,

@@ -15,7 +15,6 @@ export const INDUSTRY: GlossaryEntry[] = [
       'Micro, Small and Medium Enterprises',
       'MSME',
       'Micro and Small Enterprises',
-      'MSMED',
       'SME',
       'Udyam',
     ],
@@ -134,6 +133,20 @@ export const INDUSTRY: GlossaryEntry[] = [
     why: 'India has rare earth deposits but imports most finished magnets, chiefly from China, so export curbs abroad can halt its factories.',
     pointer:
       'Rare earths are not scarce in the ground; the difficulty lies in separating and refining them.',
+  },
+  {
+    names: ['Micro, Small and Medium Enterprises Development', 'MSMED', 'Facilitation Council'],
+    what: 'The Micro, Small and Medium Enterprises Development Act defines these enterprises, and gives micro and small suppliers a right to timely payment and a forum to enforce it.',
+    why: 'Small firms are among India’s largest employers, and late payment by big buyers starves them of working capital.',
+    pointer:
+      'The remedy for delayed payment is for micro and small enterprises, and does not extend to medium ones.',
+  },
+  {
+    names: ['Atal Innovation Mission', 'Atal Tinkering Lab'],
+    what: 'The Atal Innovation Mission is NITI Aayog’s programme that sets up tinkering laboratories in schools and incubation centres for startups.',
+    why: 'Making things at school and getting early support for a business idea widen the pool of inventors beyond a few large cities and institutes.',
+    pointer:
+      'The Atal Innovation Mission belongs to NITI Aayog, not the education or science ministry.',
   },
   {
     names: ['semiconductor', 'chip', 'OSAT'],

@@ -66,6 +66,14 @@ export const LIVESTOCK: GlossaryEntry[] = [
       'The animal husbandry fund gives interest subvention on bank loans, and is open to private firms as well as cooperatives.',
   },
   {
+    names: ['Marine Products Export Development Authority', 'MPEDA'],
+    generic: true,
+    what: 'The Marine Products Export Development Authority (MPEDA) is the statutory body under the commerce ministry that promotes and regulates India’s seafood exports.',
+    why: 'Exports depend heavily on frozen shrimp and on a few markets, so quality standards, traceability and more processing decide their growth.',
+    pointer:
+      'MPEDA, based in Kochi, comes under the commerce ministry, not the Department of Fisheries.',
+  },
+  {
     names: [
       'veterinary',
       'animal disease',

@@ -231,6 +231,20 @@ export const MARKETS: GlossaryEntry[] = [
       'An appeal from the Securities Appellate Tribunal goes to the Supreme Court, and only on a question of law.',
   },
   {
+    names: ['short selling', 'securities lending'],
+    what: 'Short selling is the sale of a share that the seller does not own, usually with borrowed stock, in the hope of buying it back for less.',
+    why: 'The practice helps prices to reflect bad news, but can be abused, so SEBI requires disclosure and actual delivery.',
+    pointer:
+      'Short selling is allowed in India, whereas naked short selling, with no means of delivery, is not.',
+  },
+  {
+    names: ['Investor Protection Fund', 'Settlement Guarantee Fund'],
+    what: 'Stock exchanges keep an Investor Protection Fund to compensate the clients of a broker that defaults, and clearing corporations keep a Settlement Guarantee Fund to complete its trades.',
+    why: 'The two funds stop one firm’s failure from spreading to other members or ruining small investors.',
+    pointer:
+      'The protection fund covers a broker’s default, and never a loss caused by a fall in prices.',
+  },
+  {
     names: [
       'securities market',
       'capital market',

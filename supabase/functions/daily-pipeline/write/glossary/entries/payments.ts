@@ -89,7 +89,7 @@ export const PAYMENTS: GlossaryEntry[] = [
     pointer: 'An account aggregator only carries data, and may neither store it nor move money.',
   },
   {
-    names: ['electronic banking transaction', 'customer liability'],
+    names: ['electronic banking transaction', 'customer liability', 'limiting liability'],
     what: 'The RBI’s rules on fraudulent electronic transactions divide the loss between a bank and its customer, according to who was at fault and how soon it was reported.',
     why: 'Limiting the customer’s liability keeps trust in digital payments, and gives banks a reason to invest in stopping fraud.',
     pointer: 'The burden of proving that the customer is liable lies on the bank.',

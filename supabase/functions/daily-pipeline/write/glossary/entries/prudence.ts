@@ -6,6 +6,8 @@ export const PRUDENCE: GlossaryEntry[] = [
       'non-performing asset',
       'GNPA',
       'Income Recognition, Asset Classification and Provisioning',
+      'income recognition',
+      'provisioning',
     ],
     ambiguousNames: ['NPA'],
     context: /\b(?:bank|loan)/i,
@@ -64,6 +66,7 @@ export const PRUDENCE: GlossaryEntry[] = [
   },
   {
     names: ['Presentation and Disclosures'],
+    ambiguousNames: ['financial statements'],
     what: 'The RBI’s directions on financial statements prescribe how a lender lays out its accounts and what it must disclose in the notes to them.',
     why: 'Uniform disclosure lets depositors, investors and supervisors compare lenders’ capital, bad loans and risks, which supports market discipline.',
     pointer:
@@ -250,5 +253,12 @@ export const PRUDENCE: GlossaryEntry[] = [
     what: 'After a flood, drought or other calamity, the RBI lets lenders reschedule the loans of affected borrowers and give them fresh credit.',
     why: 'Borrowers who were paying on time should not be marked as defaulters for a loss beyond their control, or be cut off from credit when they most need it.',
     pointer: 'Rescheduling gives more time to repay, whereas a waiver cancels the debt.',
+  },
+  {
+    names: ['unsecured advance', 'unsecured loan'],
+    what: 'An unsecured loan is one given without any asset that the lender can sell if the borrower fails to repay.',
+    why: 'Loans of this kind reach people who own little, but a default can mean a total loss, so the RBI restrains them through ceilings or higher capital.',
+    pointer:
+      'A higher risk weight does not ban a kind of loan, but makes the lender hold more capital against it.',
   },
 ];

@@ -128,6 +128,13 @@ export const RURAL: GlossaryEntry[] = [
       'Aspirational districts are ranked by their improvement, not by their level of development.',
   },
   {
+    names: ['Atmanirbhar Panchayat', 'Own Source Revenue', 'Own Sources of Revenue', 'OSR'],
+    what: 'A panchayat’s own source revenue is what it raises itself from taxes, fees and its assets, under powers that the State legislature gives it.',
+    why: 'Most panchayats depend almost wholly on grants, so raising their own money lets them set their own priorities and makes them more answerable to residents.',
+    pointer:
+      'The Constitution gives panchayats no tax directly, and leaves it to State law to assign them any.',
+  },
+  {
     names: ['land records', 'DILRMP', 'ULPIN', 'Bhu-Aadhaar', 'NAKSHA', 'Land Resources'],
     sector: true,
     what: 'Land records are kept by the States, and the Centre funds their digitisation, with maps, registration and a unique number for each plot.',

@@ -128,6 +128,13 @@ export const SECURITY: GlossaryEntry[] = [
     pointer: 'A positive indigenisation list names items that may not be imported after set dates.',
   },
   {
+    names: ['Operation Sindoor'],
+    what: 'Operation Sindoor was India’s military strike on terrorist camps in Pakistan and Pakistan-occupied Kashmir after the attack on tourists at Pahalgam.',
+    why: 'The fighting that followed showed the importance of drones, air defence and joint action by the services, and has shaped defence purchases since.',
+    pointer:
+      'Operation Sindoor was a military strike, whereas Operation Sindhu evacuated Indians from Iran and Israel.',
+  },
+  {
     names: [
       'missile',
       'rocket system',

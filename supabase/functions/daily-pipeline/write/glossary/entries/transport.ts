@@ -116,7 +116,7 @@ export const TRANSPORT: GlossaryEntry[] = [
       'The developer bears the traffic risk in a toll concession, whereas the government bears it under the hybrid annuity model.',
   },
   {
-    names: ['road safety', 'road accident', 'bus transport'],
+    names: ['road safety', 'road accident', 'vehicle safety', 'road ambulance', 'bus transport'],
     sector: true,
     what: 'Road transport is governed by the central Motor Vehicles Act, while the States issue licences and permits, run bus services and enforce traffic rules.',
     why: 'India has more road deaths than any other country, so the design of roads and vehicles and the quality of enforcement are matters of public health.',

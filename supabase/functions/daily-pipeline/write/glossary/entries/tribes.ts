@@ -74,6 +74,13 @@ export const TRIBES: GlossaryEntry[] = [
       'Janjatiya Gaurav Divas marks the birth of Birsa Munda, whose revolt is known as the Ulgulan.',
   },
   {
+    names: ['Adi Karmayogi'],
+    what: 'The Adi Karmayogi Abhiyan is the tribal affairs ministry’s campaign to train officials and community volunteers, who help tribal villages to draw up their own plans.',
+    why: 'Many schemes fail to reach remote villages, so the campaign works on the people who deliver them instead of adding new benefits.',
+    pointer:
+      'Adi Karmayogi is about governance in tribal areas, whereas Mission Karmayogi trains civil servants in general.',
+  },
+  {
     names: ['tribal', 'tribe', 'Scheduled Tribe', 'Adivasi'],
     sector: true,
     what: 'Scheduled Tribes are the communities notified for each State by the President, for whom the Constitution provides reservation and special protection of land and culture.',

@@ -134,7 +134,7 @@ export const WELFARE: GlossaryEntry[] = [
       'The maintenance law treats anyone aged sixty or more as a senior citizen, and claims go to a tribunal.',
   },
   {
-    names: ['disability', 'Divyangjan', 'Divyang', 'disabled', 'accessibility'],
+    names: ['disability', 'Divyangjan', 'Divyang', 'PwBD', 'disabled', 'accessibility'],
     sector: true,
     what: 'Indian law gives persons with disabilities rights to equality, accessibility and reasonable accommodation, with reservation in public jobs and higher education.',
     why: 'What excludes people is often a barrier in buildings, websites or rules, so courts look at what a person can do with support.',

@@ -95,6 +95,20 @@ export const WILDLIFE: GlossaryEntry[] = [
     pointer: 'West Bengal has India’s largest mangrove cover, followed by Gujarat.',
   },
   {
+    names: ['Central Zoo Authority', 'zoo'],
+    what: 'The Central Zoo Authority is the statutory body under the Wild Life (Protection) Act that recognises zoos, sets their standards and coordinates the breeding of threatened species.',
+    why: 'Animals bred in captivity are an insurance against extinction, and can be used to restock the wild.',
+    pointer:
+      'Zoos and seed banks are ex-situ conservation, whereas national parks and sanctuaries are in-situ.',
+  },
+  {
+    names: ['human-wildlife conflict', 'human-animal conflict'],
+    what: 'Human-wildlife conflict arises where animals such as elephants, tigers and leopards share shrinking or broken habitats with farms and villages.',
+    why: 'Deaths and crop losses turn local people against conservation, so quick compensation, early warnings and safe corridors protect both sides.',
+    pointer:
+      'A State’s Chief Wildlife Warden may permit the hunting of a dangerous animal, whereas only the Centre can declare a species vermin.',
+  },
+  {
     names: [
       'forest',
       'afforestation',

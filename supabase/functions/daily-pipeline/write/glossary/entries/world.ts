@@ -133,6 +133,19 @@ export const WORLD: GlossaryEntry[] = [
     pointer: 'Chabahar is in Iran on the Gulf of Oman, whereas Gwadar is in Pakistan.',
   },
   {
+    names: ['Human Development Index', 'Human Development Report'],
+    what: 'The Human Development Index, published by the United Nations Development Programme, ranks countries by life expectancy, years of schooling and income per person.',
+    why: 'The index shows whether growth is turning into longer and better lives, which income alone cannot tell.',
+    pointer: 'The Human Development Index uses gross national income per person, not GDP.',
+  },
+  {
+    names: ['Coalition for Disaster Resilient Infrastructure', 'CDRI'],
+    what: 'The Coalition for Disaster Resilient Infrastructure is a partnership of countries and agencies, launched by India, that promotes infrastructure able to withstand climate and disaster risks.',
+    why: 'Building well at the start costs far less than rebuilding, which matters most to small island and poorer states.',
+    pointer:
+      'The coalition’s secretariat is in New Delhi, and it is not an agency of the United Nations.',
+  },
+  {
     names: ['United Nations', 'Security Council', 'peacekeeping'],
     sector: true,
     generic: true,
