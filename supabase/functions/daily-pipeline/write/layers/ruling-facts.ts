@@ -23,7 +23,9 @@ export function saysAgain({ forms: [text = ''] }: RulingPoint, told: string): bo
 }
 
 export const spelledOut = (text: string, abbreviations: Abbreviations, before?: string): string =>
-  introduce(text, abbreviations, before).replace(/^An (?=[^AEIOUaeiou][a-z])/, 'A ');
+  introduce(text, abbreviations, before)
+    .replace(/^An (?=[^AEIOUaeiou][a-z])/, 'A ')
+    .replace(/^A (?=[AEIO][a-z]|Urban)/, 'An ');
 
 /** The ways to put a point as a fact, the clearest first and the shortest last. */
 function wordingsOf(

@@ -1,11 +1,19 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
-import { byWorth, POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
+import { POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
 import type { Story } from '../story/story.ts';
 import type { Read } from './read.ts';
 import { saysAgain, spelledOut } from './ruling-facts.ts';
 
 const ENOUGH_WORDS = 70;
+const SHORT_POINT_WORDS = 24;
 const SHARED_SUBJECT = /^The (?:Court|majority|circular|change|rulebook) /;
+
+/** Two short rules say more than one long one. */
+const worthForItsLength = ({ worth, forms }: RulingPoint): number =>
+  worth -
+  0.08 *
+    Math.max(0, countWords(forms.at(-1) ?? '') - SHORT_POINT_WORDS) *
+    Number(worth >= POINT_WORTH.main);
 
 /** The lead and the points of most worth, in the ruling's order. Lesser ones only make up the length. */
 export function writeRulingRead({ lead = '', points = [], abbreviations, sentences }: Story): Read {
@@ -19,9 +27,9 @@ export function writeRulingRead({ lead = '', points = [], abbreviations, sentenc
       .reduce((text, form) => `${text} ${spelledOut(form, abbreviations, text)}`, lead);
 
   let told = new Map<RulingPoint, string>();
-  for (const point of byWorth(points)) {
+  for (const point of points.toSorted((a, b) => worthForItsLength(b) - worthForItsLength(a))) {
     const { forms, worth, follows } = point;
-    if (worth < POINT_WORTH.main && countWords(textOf(told)) >= ENOUGH_WORDS) break;
+    if (worth < POINT_WORTH.main && countWords(textOf(told)) >= ENOUGH_WORDS) continue;
     if (
       (follows && !told.has(follows)) ||
       [...told.values()].some((form) => saysAgain(point, form))

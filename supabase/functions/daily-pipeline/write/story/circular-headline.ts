@@ -31,7 +31,7 @@ function firstHeading(provisions: Provision[]): string | undefined {
     .flatMap(({ headings }) => headings)
     .find((words) => namesAMatter(words) && !/^\w+ \w+ and \w+$/.test(words));
   return rules.filter(({ headings }) => headings.includes(heading ?? '')).length > rules.length / 3
-    ? heading?.replace(/^Prudential Norms on /, '')
+    ? heading?.replace(/^(?:Prudential Norms|Directions|Guidelines) on /, '')
     : undefined;
 }
 

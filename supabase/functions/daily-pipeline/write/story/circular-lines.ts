@@ -1,3 +1,4 @@
+import { MAX_TEXT_CHARACTERS } from '../../collect/release.ts';
 import type { Release } from '../../types.ts';
 import { inHouseStyle, MONTH } from '../text/house-style.ts';
 import { mentions, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
@@ -109,8 +110,11 @@ function lineOf(block: string): Line {
 
 /** The body of a circular in whole paragraphs. */
 export function linesOf({ title, text }: Release): Line[] {
+  // A long text is cut off in mid-sentence, or even in mid-figure.
+  const whole =
+    text.length > 0.99 * MAX_TEXT_CHARACTERS ? text.slice(0, text.lastIndexOf('.\n') + 1) : text;
   const printed = withTablesAsSentences(
-    withoutCoveringMatter(rewrite(text.normalize('NFKC'), PAGE_MATTER)),
+    withoutCoveringMatter(rewrite(whole.normalize('NFKC'), PAGE_MATTER)),
   )
     .split('\n')
     .map((line) => line.trim())

@@ -4,7 +4,7 @@ import { isEnglishWord } from '../text/dictionary.ts';
 import { pattern } from '../text/patterns.ts';
 
 const NAME =
-  /(?:[A-Z(][a-z]+\)? )+(?:(?:Act|Card|Scheme|Regulations)\b|Rules,)|(?:Institute|Bank|Government) of (?:[A-Z]\w+ |of )*India|Bank Rate|Reserve Bank|(?<=\d )[A-Z][a-z]+(?= \d)|(?:US )?Dollar(?:-Rupee)?/;
+  /[A-Z][a-z]+ (?:[A-Z][a-z]+ |\([^()]+\) )*(?:(?:Act|Card|Scheme|Regulations)\b|Rules,)|(?:Institute|Bank|Government) of (?:[A-Z]\w+ |of )*India|Bank Rate|Reserve Bank|(?<=\d )[A-Z][a-z]+(?= \d)|(?:US )?Dollar(?:-Rupee)?/;
 const ORDINARY_WORD =
   /^(?:Co|Non|Re|Pre|Micro|Rupee|Standalone|Cyber|Cybersecurity|Sandbox|Forex|Demat)$|(?:tion|ial|[eo]r|or(?:y|ie)|it(?:y|ie)|ing|ment|line|ure|ive|[sz]ed|nce|able|man|mic|ful)s?$/;
 const CAPITALISED = pattern(

@@ -81,7 +81,8 @@ function fromRulebookName({ title, text }: Release, { theme, bindsOnlySome }: Fi
   const amends = name.amends ?? name.plainAmends ?? name.amendedLater;
   const matter = lowered(
     (name.matter ?? name.plainMatter ?? '')
-      .replace(/^(.+?) ?: ?(.+)/, '$1')
+      .replace(/^(\w+), (\w+)(?=:)/, '$1 and $2')
+      .replace(/ ?:.+/, '')
       .replace(/^Miscellaneous$|^(?:Prudential Norms on|.* Framework for) /, '')
       .replace('Cash Reserve Ratio and Statutory Liquidity Ratio', 'CRR and SLR'),
   );

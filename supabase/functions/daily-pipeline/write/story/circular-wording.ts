@@ -191,10 +191,10 @@ const PURPOSE = anyOf('ensure, facilitate, enable, avoid, prevent, promote, expe
 export const SPARE_WORDS = [
   / \((?:i\.e|e\.g|, that is|namely|such as|including|for example)(?:[^()]|\([^()]*\))*\)| \([^()]*etc\.?\)/g,
   pattern()`^(?:To ${PURPOSE}|With a view to|Notwithstanding|Regardless of) [^,]*, (?![^,]*,[^,]*\b(?:must|may|will)\b)`,
-  pattern()`(?:,? so (?:as to|that)|,? with a view to|, to ${PURPOSE}) [^,]*(?=\.$)`,
+  pattern()`(?:(?<!manner|way),? so (?:as to|that)|,? with a view to|, to ${PURPOSE}) [^,]*(?=\.$)`,
   /, (?:including|such as) [^,]*(?:,(?= (?:must|will|may) )|(?=, (?:an?|the|all|as per) ))|,? at (?:its|their) discretion,?/g,
   /, (?:along with|based on|as per) [^,]*,(?= [a-z])|,? or such lower limit .*(?=\.$)| \([a-z]+ [a-z][^()]*\)/g,
-  /(?<!(?:days|months|years),?),? (?:such as|including) (?!.*\b(?:must|will|may|is|are|within|by|to|before|after|from)\b).*(?=\.$)/,
+  /(?<!(?:days|months|years),?|\b(?:comprise|consist|include|means|except|only)\b.*),? (?:such as|including) (?!.*\b(?:must|will|may|is|are|within|by|to|before|after|from)\b).*(?=\.$)/,
 ];
 
 /** Spells out "the above three limits" from the list in the sentence before. */

@@ -22,7 +22,7 @@ const SIGNS: [sign: RegExp, weight: number][] = [
   [pattern()`\d ${MONTH}`, 0.8],
   [
     wordsLike(
-      'exceed\\w*, minimum, maximum, at least, up to, ceiling, cap(?:ped)?, limited to, risk weights?, threshold, lock-in, (?:and|or) (?:above|more), lower of',
+      'exceed\\w*, minimum, maximum, at least, up to, more than, ceiling, cap(?:ped)?, limited to, risk weights?, threshold, lock-in, (?:and|or) (?:above|more), lower of',
     ),
     1,
   ],

@@ -369,3 +369,20 @@ Deno.test('a day in May is not read as a year', () => {
     'The circular takes effect on 15 May 2026.',
   ]);
 });
+
+Deno.test('the sentence at which a long text is cut off is left out', () => {
+  const padding = Array(400).fill('The keys are of steel or brass.');
+  assert.deepEqual(
+    rulesOf(...padding, 'A bank shall:', '(a) insure every locker for at least ₹5'),
+    [],
+  );
+});
+
+Deno.test('a list of members is never cut short', () => {
+  const [{ forms }] = storyOf(
+    circular([
+      'The locker panel shall comprise at least 3 banks, including rural banks, and two insurers.',
+    ]),
+  ).points;
+  assert.equal(forms.length, 1);
+});

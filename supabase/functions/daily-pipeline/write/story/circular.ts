@@ -88,6 +88,7 @@ export function circularAccount(release: Release): Account {
     ...opening,
     ...toldBy([...rules, ...closing]),
     spareFacts: [...spares.map((fact) => `${capitalise(opening.label)}: ${fact}`), opening.lead],
-    jargon: [...abbreviations],
+    // The title and each label name the lenders, so their short form needs no spelling out.
+    jargon: [...abbreviations].filter(([, name]) => !lenders?.includes(name.toLowerCase())),
   };
 }

@@ -106,3 +106,13 @@ Deno.test('the lead says how the bench divided', () => {
     /^A five-judge bench .*, by a majority of 4:1\.$/,
   );
 });
+
+Deno.test('what the Court did is never put down to a party', () => {
+  const [, { forms }] = judgment(
+    '',
+    'The Court found that the Board had denied a hearing and set aside the licence.',
+  ).points;
+  assert.deepEqual(forms, [
+    'The Court found that the Board had denied a hearing and set aside the licence.',
+  ]);
+});
