@@ -6,7 +6,8 @@ import { capitalise, keywords, shareIn } from '../text/words.ts';
 
 const WORDS = { most: 35, ofASpare: 40, ofAMainRule: 55 };
 const WORDS_THAT_NAME_A_MATTER = 2;
-const ROUTINE_WORTH = 1.8;
+const ROUTINE_WORTH = 1.6;
+const OUTSTANDING_WORTH = 6;
 const MOST_LONG_FACTS = 2;
 const SHARE_OF_A_REPEAT = 0.66;
 
@@ -77,10 +78,16 @@ export function writeRulingFacts(story: Story): string[] {
     take(
       point,
       REMEMBER_FACTS.max,
-      longFacts() === 0 && (point.worth >= POINT_WORTH.chief || facts.size < 2),
+      longFacts() < (point.worth >= OUTSTANDING_WORTH ? MOST_LONG_FACTS : 1) &&
+        (point.worth >= POINT_WORTH.chief || facts.size < 2),
     );
   for (const point of ranked) take(point, REMEMBER_FACTS.min, false);
-  for (const point of main) take(point, REMEMBER_FACTS.min - 1, longFacts() < MOST_LONG_FACTS);
+  for (const point of ranked)
+    take(
+      point,
+      REMEMBER_FACTS.min - 1,
+      longFacts() < MOST_LONG_FACTS && point.worth > ROUTINE_WORTH + 1,
+    );
 
   const rules = [...facts.keys()].filter(({ worth }) => worth < POINT_WORTH.essential);
   if (!hasSubstance(rules)) return [];

@@ -56,7 +56,7 @@ export function legalBasisOf(text: string): string | undefined {
 }
 
 const ADDRESSEE =
-  /^(?:To,?\s+)?(?:All (?:the )?)?(?:recogni[sz]ed |registered )?([\w -]{5,70}?)(?: \(\W?\w+\W?\))?(?: through .*)?[,/;]?$/i;
+  /^(?:To,?\s+)?(?:All (?:the )?|(?=.* through ))(?:recogni[sz]ed |registered )?([\w -]{5,70}?)(?: \(\W?\w+\W?\))?(?: through .*)?[,/;]?$/i;
 const MOST_ADDRESSEES = 3;
 
 /** Whom a circular is addressed to. A class with exceptions is not named. */

@@ -23,7 +23,7 @@ export function deedIn(provisions: Provision[], title: string): string | undefin
 }
 
 const STATED_THEME =
-  /(?:(?:revised|comprehensive) instructions|review of (?:\w+ )?(?:instructions|regulations)|clarification) (?:pertaining to|on|regarding) (?!the subject)((?:(?!(?<!, \w+) and \w+ of )[^.])+)|amend the same to review ([^.]+)|^Instructions on ‘([^’]+)’/m;
+  /(?:(?:revised|comprehensive) instructions|review of (?:\w+ )?(?:instructions|regulations)|clarification) (?:pertaining to|on|regarding) (?!the subject)((?:(?!(?<!, \w+) and \w+ of )[^.])+)|amend the (?:same to review|provisions? relating to) ([^.]+)|^Instructions on ‘([^’]+)’/m;
 
 function firstHeading(provisions: Provision[]): string | undefined {
   const rules = provisions.filter(({ text }) => /\b(?:shall|may)\b.*\.$/.test(text));

@@ -33,11 +33,12 @@ const PAGE_MATTER: Rewrite[] = [
   ],
   [/^(?!.*Yours).*[\u0900-\u097f].*\n+(?:Securities and Exchange Board of India\n)?/gm, ''],
   [/^ *Page \d+ of \d+ *\n/gm, ''],
+  [/(?<=been)\s(?:further|also|now)(?=\sdecided)/g, ''],
   [/\bDy\. ?/g, 'Deputy '],
   [/‘([^‘’]{3,60})’(?=\s\([A-Z])/g, '$1'],
   [/(?<=\w-)\n(?=\w)/g, ''],
   [
-    /(?<=\b(?:that|to|shall|may|namely|under|follows|below|following|if|for|stating)),? ?[–—-]$/gm,
+    /(?<=\b(?:that|to|shall|may|namely|under|follows|below|following|if|for|stating|decided)),? ?[–—-]$/gm,
     ':',
   ],
   [/(?<=^Provided(?: further)? that),?$|(?<=\bas (?:under|follows))[.;]?$/gm, ':'],

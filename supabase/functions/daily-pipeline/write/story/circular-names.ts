@@ -32,7 +32,11 @@ function cutTo(limit: number, words: string): string {
     .filter(
       (start, at) => at === phrases.length - 1 || (start.includes(' ') && !HANGS.test(start)),
     );
-  return starts.findLast((start) => countWords(start) <= limit) ?? starts[0] ?? words;
+  // A few words too many are better than a stump.
+  const fits = starts.findLastIndex((start) => countWords(start) <= limit);
+  const isStump =
+    countWords(starts[fits] ?? '') < limit / 3 && countWords(starts[fits + 1] ?? '') <= 1.4 * limit;
+  return starts[fits + Number(isStump)] ?? starts[Math.max(0, fits)] ?? words;
 }
 
 /** As much of a long subject as fits, ending where a phrase ends. Short forms are used if they save a cut. */
@@ -54,7 +58,8 @@ export const withArticle = (subject: string): string =>
 const JARGON =
   `AD: Authorised Dealer; AIF: Alternative Investment Fund; AIFI: All India Financial Institution; AMC: Asset Management Company;
   ANBC: Adjusted Net Bank Credit; PSL: priority sector lending; PSLC: Priority Sector Lending Certificate; ARC: Asset Reconstruction Company; CRAR: capital to risk-weighted assets ratio;
-  CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank; CCF: credit conversion factor;
+  CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank; CCR: counterparty credit risk; QCCP: qualifying central counterparty; HTM: Held to Maturity; AFS: Available for Sale;
+  ACB: Audit Committee of the Board; CCF: credit conversion factor;
   NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio; SPV: special purpose vehicle;
   MII: Market Infrastructure Institution; MSE: micro and small enterprise; NDTL: net demand and time liabilities; PPM: private placement memorandum;
   CRA: credit rating agency; PSB: public sector bank; RTA: Registrar and Transfer Agent; ELM: extreme loss margin; StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`

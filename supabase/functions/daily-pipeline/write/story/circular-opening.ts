@@ -7,7 +7,7 @@ import { lowered, withArticle, within } from './circular-names.ts';
 
 const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>(?:(?! by )[^–)])+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])|(?=\))))?(?<matter>.*?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,20}(?:Amendment|Repeal))?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
-const WORDS = { label: 7, citation: 11, title: 12, lead: 22 };
+const WORDS = { label: 8, citation: 11, title: 14, lead: 22 };
 
 const TITLE_FRAMES: Rewrite[] = [
   [/^(?:Measures? for )?Ease of Doing [\w ]+?(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i, ''],
@@ -22,6 +22,11 @@ const TITLE_FRAMES: Rewrite[] = [
   [/^(.+) [–-] (?:Review|Amendments?)\b.*/, 'Review of $1'],
   [
     /^.*\b(?:Act|Memorandum|Regulations)\b.* [–-] | [–-] (?:\w+, .*|\w+ Guidelines)$|(?<=Framework), \d{4}$|^Guidelines to \w+ /g,
+    '',
+  ],
+  // A slogan says nothing of the matter.
+  [
+    / [–-] \w+ing .*|^(?:(?:Enhanc|Strengthen|Promot|Improv)ing (?!of).*?|Operational Efficiency) in |^Frequently Asked .*? (?:on|related to) /gi,
     '',
   ],
   [/^([\w ]{3,30}) [–-] ([\w -]+)$/, '$2 for $1'],
@@ -64,6 +69,7 @@ function fromSubjectLine(title: string, body: string) {
     .replace(/^\w+ circular$/, (bare) => (quoted ? `the rules on ${lowered(quoted)}` : bare));
   return {
     kind: 'circular',
+    lenders: undefined,
     headline: `${does} ${withArticle(within(WORDS.title, subject))}`,
     news: `${did} ${withArticle(countWords(subject) > WORDS.lead ? within(WORDS.lead, subject) : subject)}`,
     matter: subject.replace(/^the (?!rules)/, '').replace(PREAMBLE, ''),
@@ -122,10 +128,8 @@ export function openingOf(release: Release, regulator: string, findings: Finding
   const date = spellDay(release.publishedAt.slice(0, 10));
   const [month, year] = [date.replace(/^\d+ /, ''), release.publishedAt.slice(0, 4)];
   const name = release.source.toUpperCase();
-  const { kind, headline, news, matter, lenders, itself } = {
-    lenders: undefined,
-    ...(fromRulebookName(release, findings) ?? fromSubjectLine(release.title, findings.body)),
-  };
+  const { kind, headline, news, matter, lenders, itself } =
+    fromRulebookName(release, findings) ?? fromSubjectLine(release.title, findings.body);
   return {
     title: `${name} ${findings.deed ?? headline}`,
     lead: `On ${date}, ${regulator} ${news}.`,

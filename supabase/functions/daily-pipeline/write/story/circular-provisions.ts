@@ -15,7 +15,7 @@ export interface Provision {
 }
 
 const LONGEST_LIST_WORDS = 70;
-const SETS_CASE = /^(?:In (?:the )?(?:case|event|respect)|If|Where|When|For(?! the purpose))\b/;
+const SETS_CASE = /^(?:In (?:the )?(?:cases?|event|respect)|If|Where|When|For(?! the purpose))\b/;
 const ORDERS = wordsLike(
   'shall, must, may, will, should, would, can, means, (?:is|are) (?:\\w+ )?(?:advised|permitted|required)',
   '',
@@ -39,7 +39,7 @@ const LIST_HEADINGS: Rewrite[] = [
 ];
 /** Its items are conditions, cases or contents of something else, and no rules by themselves. */
 const GOVERNS = wordsLike(
-  'conditions?, criteria, cases?, circumstances, situations, if, where, when, which, who, provided, subject to, unless, except, eligible, means?, includ\\w+, namely, such as, may',
+  'conditions?, criteria, cases?, circumstances, situations, if, where, when, which, who, provided, subject to the following(?! (?:\\w+ )?(?:ceilings|limits)), unless, except, eligible, means?, includ\\w+, such as, may',
 );
 const ANNOUNCES = /\b(?:following|as under|as follows|below)\b/;
 
@@ -97,22 +97,27 @@ function withoutItsList(opening: string): string {
 }
 
 /** The items of a list that hold by themselves, each with what its opening lends it. */
-function itemsOf(opening: string, items: Clause[]): Provision[] {
-  const leave = opening.replace(GRANTS_LEAVE, '$1 may:');
-  if (items.some(({ text }) => /[;,] (?:and\/)?or$/.test(text))) return [];
-  if (ENDS_MID_RULE.test(leave)) return provisionsOf(items, capitalise(leave.replace(/,?:$/, ' ')));
-  if (SETS_CASE.test(opening) && !ORDERS.test(opening) && !ANNOUNCES.test(opening))
-    return provisionsOf(items, opening.replace(/,?:$/, ', '));
-
-  if (/\bmeanings? assigned\b/.test(opening)) return provisionsOf(items);
-  const [form, heading = ''] = LIST_HEADINGS.find(([words]) => words.test(opening)) ?? [];
-  if (form)
-    return provisionsOf(items).map((item) =>
-      Object.assign(item, { headings: [...item.headings, opening.replace(form, heading)] }),
+function itemsOf(whole: string, items: Clause[]): Provision[] {
+  const opening = capitalise(
+    whole.replace(GRANTS_LEAVE, '$1 may:').replace(/^With a view to [^,]*, /, ''),
+  );
+  const under = (heading: string) =>
+    provisionsOf(items).map((item) =>
+      Object.assign(item, { headings: [...item.headings, heading] }),
     );
-  const [setting = ''] = (SETS_CASE.test(opening) && /^[^,]+, (?=[^,]*$)/.exec(opening)) || [];
-  const rest = opening.slice(setting.length);
-  return GOVERNS.test(rest) || SETS_CASE.test(rest) ? [] : provisionsOf(items, setting);
+  if (items.some(({ text }) => /[;,] (?:and\/)?or$/.test(text))) return [];
+  if (ENDS_MID_RULE.test(opening)) return provisionsOf(items, opening.replace(/,?:$/, ' '));
+  if (/\bmeanings? assigned\b/.test(opening)) return provisionsOf(items);
+  if (SETS_CASE.test(opening)) {
+    if (!/\b(?:shall|may|will)\b/.test(opening) && !ANNOUNCES.test(opening))
+      return provisionsOf(items, opening.replace(/,?:$/, ', '));
+    const [, setting] =
+      /^([^,]+), [^,]* (?:shall|must) (?:ensure|comply|adhere|follow)[^,]*$/.exec(opening) ?? [];
+    return setting ? under(setting) : [];
+  }
+  const [form, heading = ''] = LIST_HEADINGS.find(([words]) => words.test(opening)) ?? [];
+  if (form) return under(opening.replace(form, heading));
+  return ANNOUNCES.test(opening) && !GOVERNS.test(opening) ? provisionsOf(items) : [];
 }
 
 /** Every sentence of an outline with its provisos. `start` is the words that open their list. */
@@ -143,7 +148,8 @@ export function provisionsOf(clauses: Clause[], start = ''): Provision[] {
       }
       const isOwnRule =
         (at > 0 || (/^[A-Z]/.test(sentence) && ORDERS.test(sentence))) &&
-        !/(?:,|that) $/.test(start);
+        !start.endsWith(', ') &&
+        !(at === 0 && start.endsWith('that '));
       const whole = start && !isOwnRule ? start + decapitalise(sentence) : capitalise(sentence);
       const opensList = whole.endsWith(':');
       if (opensList && OPENS_OLD_WORDING_OR_EXAMPLE.test(whole)) continue;

@@ -9,12 +9,14 @@ const DIVIDERS =
   keywords(`preliminary introduction background general other miscellaneous role responsibilities governance oversight board senior management
   guidelines instructions directions regulations conduct framework scope requirements approval approved norms prudential provisions conditions terms definitions clarifications
   applicability applicable eligibility eligible criteria limits ceiling procedure process policy reporting monitoring system quantum parameters features aspects matters
-  short title commencement purpose objective tenure tenor extension operational principles additional specific review treatment measures mechanism payable restrictions timelines exposure leverage design table annex period validity financing consequences penal entities appointment`);
+  short title commencement purpose objective tenure tenor extension operational principles additional specific review treatment measures mechanism payable restrictions timelines exposure leverage design table annex period validity financing consequences penal entities appointment key structure capital cases implementation plan authorisation`);
 const CLASS =
   /\b(?:banks|companies|NBFCs?|UCBs|layer|borrowers|investors|accounts|loans|deposits|entities|branches|schemes|funds|farmers)\b/i;
 const ANY_LENDER = keywords('bank company RBI SEBI');
 const NARROWS = /\b(?:not|other than|only|having|excluding|above|below|up to)\b/i;
 const SETS_CASE = /^(?:If|Where|For|In case|to be)\b/;
+/** A rule that repeats nearly all of a long case has named it. */
+const WORDS_PER_UNSAID_WORD = 4;
 const LONGEST_SCOPE_WORDS = 11;
 
 const rootsOf = (words: Set<string>) => new Set([...words].map((word) => word.slice(0, 5)));
@@ -49,7 +51,8 @@ export function scopeOf(
   const scope = openings
     .filter((opening, at) => {
       const words = wordsOf(opening);
-      if (!opening.startsWith('on')) return !words.isSubsetOf(said);
+      if (!opening.startsWith('on'))
+        return words.difference(said).size > Math.floor(words.size / WORDS_PER_UNSAID_WORD);
       const inner = wordsOf(openings.slice(at + 1).join(' '));
       // A heading that lists several matters only gathers those under it.
       const gathers =
@@ -61,7 +64,8 @@ export function scopeOf(
         !gathers
       );
     })
-    .join(', ');
+    .join(', ')
+    .replace(/\bon ([^,]*), on (.*)/, 'on $2 for $1');
   return countWords(scope) <= LONGEST_SCOPE_WORDS ? scope : undefined;
 }
 

@@ -24,7 +24,7 @@ const inThirdPerson = (decider: string): Rewrite[] => [
   ],
   [/, in (?:supersession|partial modification) of .{0,90}?\d{4},/, ''],
   [/\b[Ii]t has (?:\w+ )?been decided by (the [A-Z][\w ()]{3,60}?) (?=to|that)/, '$1 has decided '],
-  [/\b[Ii]t (?:has (?:\w+ )?been|is) decided that,? (?=.* (?:shall|will|may) )/, ''],
+  [/\b[Ii]t (?:has (?:\w+ )?been|is) decided that,? (?=.* (?:shall|will|may|should) )/, ''],
   [/\b[Ii]t (?:has (?:\w+ )?been|is) decided\b(?! by)/g, `${decider} has decided`],
   [
     /(?:^For [\w ]+ (?:doubts?|clarity), )?\b[Ii]t (?:is|may be) (?:\w+ )?(?:advised|clarified|informed|specified|reiterated|noted) that,? /g,
@@ -46,8 +46,11 @@ const WITHOUT_POINTERS: Rewrite[] = [
     /,? \(?as (?:the case may be|applicable|(?:amended|updated) from time to time)\)?(?:,(?= (?:shall|may|will)))?(?=[ ,.])(?! to| for)| from time to time|,? if any,?(?= )/g,
     '',
   ],
-  [/^(?:As announced in|In order to ensure compliance with) [^,]*, /, ''],
-  [pattern()`^In terms of (?:${RULEBOOK}|[Rr]egulation [^,]*(?:, \d{4}[^,]*)?), `, ''],
+  [
+    /^(?:As announced in|In order to ensure compliance with|Keeping in view) [^,]*, | under this Chapter\b/,
+    '',
+  ],
+  [pattern()`^In terms of (?:${RULEBOOK}|A\.P\. [^,]*|[Rr]egulation [^,]*(?:, \d{4}[^,]*)?), `, ''],
   [
     pattern(
       'g',
@@ -57,7 +60,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
   [
     pattern(
       'g',
-    )` \(as ${POINTED_AT} (?:[^()]|\([^()]*\))*\)| as defined (?:under|in|at) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
+    )` \(as ${POINTED_AT} (?:[^()]|\([^()]*\))*\)|(?: as defined (?:under|in|at)|(?<=(?:qualif\w+ as|, consisting of) [\w ]+) (?:in terms of|as per)) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
     '',
   ],
   [
@@ -82,12 +85,12 @@ const WITHOUT_POINTERS: Rewrite[] = [
   ],
   [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
   [/\b[Ss]uch an? (?=(?:certificate|policy|report|register|notice) )/g, 'the '],
-  [/\bthe said (?=timeline|[Cc]ircular|\d)/g, 'the '],
+  [/\bthe (?:said|afore-mentioned) (?=period of |timeline|[Cc]ircular|\d)/g, 'the '],
 ];
 
 /** After these, "shall" tells how things will stand and lays no duty on anyone. */
 const STATES =
-  anyOf(`apply(?! for), attract, mean, consist, constitute, continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
+  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute, continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
   be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
 
 const SHORTER_WORDS = Object.entries({
@@ -105,7 +108,7 @@ const SHORTER_WORDS = Object.entries({
   '(?<=for |of )not less than': 'at least',
   'at any point (?:of|in) time': 'at any time',
   '(?<=will (?:not |only )?)be applicable(?! (?:only )?for)': 'apply',
-  '(?<!(?:which|that|who|No) .*)(?:is|are) permitted to(?! an? | the )': 'may',
+  '(?<!(?:which|that|who|No) .*)(?:is|are) (?:also )?permitted to(?! an? | the )': 'may',
 }).map(([words, plain]): Rewrite => [pattern('g')`\b(?:${words})\b`, plain]);
 
 const PLAIN_WORDS: Rewrite[] = [
@@ -132,13 +135,14 @@ const PLAIN_WORDS: Rewrite[] = [
   [/\bshall (mean)\b|(?<=[”’"] )shall (include)\b/g, '$1$2s'],
   [pattern('g')`\bshall(?= (?:not |only |now )?${STATES}(?!\w))`, 'will'],
   [/(?<=(?:^No|\bno) (?:\S+ ){1,6})shall\b/g, 'may'],
+  [/(?<=\bensure that [^,;]*)(?<!and )shall\b/g, 'will'],
   [/\bshall\b/g, 'must'],
   [/\b(for|within|of) a (minimum |maximum )?period of (?<!(?:minimum|maximum) period of )/g, '$1 '],
   [/\bon (?:an? )?(daily|weekly|monthly|quarterly|half-yearly) basis\b/g, '$1'],
   ...SHORTER_WORDS,
   [/\b[Ii]n (?:respect|the case) of\b(?! which)/g, 'for'],
   [pattern('g')`\b(?:latest by|not later than|on or before) (?=\d+ ${MONTH})`, 'by '],
-  [/(?<=\b(?:may|must|will|should|is|are)), however,/, ''],
+  [/(?<!\b(?:may|must|will|should|is|are) .+), however,/, ''],
   [/[,;] however, /, ', but '],
   [/^In (?:case,? (?!of)(?:where )?|(?:cases|scenarios|situations),? where )/, 'If '],
   [/,? i\.e\.?,? /g, ', that is, '],
@@ -193,7 +197,7 @@ export const SPARE_WORDS = [
   pattern()`^(?:To ${PURPOSE}|With a view to|Notwithstanding|Regardless of) [^,]*, (?![^,]*,[^,]*\b(?:must|may|will)\b)`,
   pattern()`(?:(?<!manner|way),? so (?:as to|that)|,? with a view to|, to ${PURPOSE}) [^,]*(?=\.$)`,
   /, (?:including|such as) [^,]*(?:,(?= (?:must|will|may) )|(?=, (?:an?|the|all|as per) ))|,? at (?:its|their) discretion,?/g,
-  /, (?:along with|based on|as per) [^,]*,(?= [a-z])|,? or such lower limit .*(?=\.$)| \([a-z]+ [a-z][^()]*\)/g,
+  /, (?:along with|based on|as per|whether) [^,]*,(?= [a-z])|,? or such lower limit .*(?=\.$)| \([a-z]+ [a-z][^()]*\)/g,
   /(?<!(?:days|months|years),?|\b(?:comprise|consist|include|means|except|only)\b.*),? (?:such as|including) (?!.*\b(?:must|will|may|is|are|within|by|to|before|after|from)\b).*(?=\.$)/,
 ];
 
@@ -204,25 +208,3 @@ export const withNamedItems = (paragraph: string): string =>
     (_, items: string, start: string) =>
       `${items}. ${start}the ${items}`.replace(/\([ivx]+\) /g, ''),
   );
-
-const OLD_RULE_OPENING =
-  /^(?:At present|Presently|Currently|(?:As per|Under) the (?:existing|current) [\w ]{3,30}), /;
-const IN_THE_PAST: Record<string, string> = {
-  is: 'was',
-  are: 'were',
-  can: 'could',
-  has: 'had',
-  have: 'had',
-  must: 'had to',
-};
-
-/** The rule that a circular replaces, put in the past. Undefined unless all its verbs can be. */
-export function asFormerRule(sentence: string): string | undefined {
-  if (!OLD_RULE_OPENING.test(sentence) || / (?:will|may|must not) /.test(sentence))
-    return undefined;
-  const past = sentence.replace(
-    /(?<!to |must )\b(?:is|are|can|has|have|must)\b/g,
-    (verb) => IN_THE_PAST[verb] ?? verb,
-  );
-  return past === sentence ? undefined : past.replace(OLD_RULE_OPENING, 'Previously, ');
-}

@@ -19,7 +19,7 @@ const FORBIDS_OR_ALLOWS =
 const SIGNS: [sign: RegExp, weight: number][] = [
   [AMOUNT, 1],
   [FIGURE, 2.5],
-  [pattern()`\d ${MONTH}`, 0.8],
+  [pattern()`\d ${MONTH}|\b(?:must|will|may) now\b`, 1.3],
   [
     wordsLike(
       'exceed\\w*, minimum, maximum, at least, up to, more than, ceiling, cap(?:ped)?, limited to, risk weights?, threshold, lock-in, (?:and|or) (?:above|more), lower of',

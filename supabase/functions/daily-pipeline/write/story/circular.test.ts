@@ -386,3 +386,30 @@ Deno.test('a list of members is never cut short', () => {
   ).points;
   assert.equal(forms.length, 1);
 });
+
+Deno.test('what follows a definition belongs to the term, and a bare "if" is no rule', () => {
+  assert.deepEqual(
+    rulesOf(
+      '‘Key Office’ means a room for spare keys. Visits of more than 10 minutes shall not be permitted.',
+    ),
+    [],
+  );
+  assert.deepEqual(
+    rulesOf(
+      'A locker will be reopened:',
+      '(1) if the rent for 2 years should be found paid; and',
+      '(2) on a written request',
+    ),
+    [],
+  );
+});
+
+Deno.test('limits are kept though their list notes exclusions elsewhere', () => {
+  assert.deepEqual(
+    rulesOf(
+      'A bank shall keep to the following ceilings, subject to the exclusions in the next part:',
+      '(1) Locker loans shall not exceed 4% of all loans.',
+    ),
+    ['Locker loans must not exceed 4% of all loans.'],
+  );
+});

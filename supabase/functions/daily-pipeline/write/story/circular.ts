@@ -1,5 +1,6 @@
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { mentions } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
 import type { Account } from './account.ts';
 import {
@@ -89,6 +90,8 @@ export function circularAccount(release: Release): Account {
     ...toldBy([...rules, ...closing]),
     spareFacts: [...spares.map((fact) => `${capitalise(opening.label)}: ${fact}`), opening.lead],
     // The title and each label name the lenders, so their short form needs no spelling out.
-    jargon: [...abbreviations].filter(([, name]) => !lenders?.includes(name.toLowerCase())),
+    jargon: [...abbreviations].filter(
+      ([, name]) => !mentions(lenders ?? '', `${name.replace(/s$/, '')}s`),
+    ),
   };
 }

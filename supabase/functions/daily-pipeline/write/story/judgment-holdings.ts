@@ -1,22 +1,23 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
 import { anyOf, pattern, wordsLike } from '../text/patterns.ts';
-import { isUsable } from '../text/unusable.ts';
 import { capitalise, decapitalise, keywords } from '../text/words.ts';
 import type { Statement } from './judgment-voices.ts';
-import { leansOnPrevious } from './references.ts';
-import { formsOf, POINT_WORTH, type RulingPoint } from './ruling.ts';
+import { formsOf, isProse, POINT_WORTH, pointsBack, type RulingPoint } from './ruling.ts';
 
 const HELD = anyOf('held, ruled, declared, clarified, reiterated, concluded, affirmed, reaffirmed');
 const SAID = anyOf(
   'found, observed, noted, stated, reasoned, explained, emphasi[sz]ed, stressed, acknowledged, highlighted, recogni[sz]ed',
 );
 const ORDERED = anyOf(
-  'upheld, struck down, overruled, overturned, quashed, set[ -](?:aside|up), declared, directed, ordered, granted, waived, constituted, (?:laid down|issued|established|framed) (?:\\w+ )?guidelines, delivered a split, recogni[sz]ed the',
+  'upheld, struck down, overruled, overturned, quashed, set[ -](?:aside|up), declared, directed, ordered, granted, rejected the \\S+ (?:demand|challenge|plea), found .* guilty, acquitted, established an?, waived, constituted, (?:laid down|issued|established|framed) (?:\\w+ )?guidelines, delivered a split, recogni[sz]ed the',
 );
 const COURT = /\b[Tt]he (?:Court|majority)(?:, [^,]+,)? (?:\w+ly )?/;
 const ATTRIBUTION = pattern()`^${COURT}(?:${HELD}|${SAID}) that,? `;
-const ORDER = pattern()`${COURT}${ORDERED}`;
+const DECIDES = pattern()`${COURT}(?:${ORDERED}|held|${HELD} that)`;
+const MAKES_LAW = wordsLike(
+  'overruled, overturned the judge?ment, struck down, unconstitutional, split verdict, right (?:to|against)',
+);
 
 const STATES_LAW = wordsLike(
   'is, are, can, cannot, must, should, shall, may, need not, does not, do not, ha(?:s|ve) (?:the|no|an?), would (?:not )?\\w+, will, requires?, means, includes?, protects, guarantees, violates?, applies',
@@ -33,7 +34,7 @@ const OF_THE_PARTIES = wordsLike(
 );
 /** An argument, or what another court or an earlier case said, is not the law. */
 const ANOTHERS_VIEW = wordsLike(
-  `authored, argued, contended, prayed, claimed, alleged that, submitted that, (?:High|[Tt]rial) Court (?:had )?(?:held|found|\\w+ed), (?:[Ii]n|of) (?:[A-Z][\\w.]* )+v\\.?, ^In [A-Z]\\w+, (?<!overruled (?:the|its) )(?:decision|judge?ment|Court|Bench|observations?|directions issued|order) in (?:the )?[A-Z][\\w.]*, had held`,
+  `authored, argued, contended, prayed, claimed, alleged that, submitted that, (?:High|[Tt]rial) Court (?:had )?(?:held|found|\\w+ed), (?:[Ii]n|of) (?:[A-Z][\\w.]* )+v\\.?, ^In [A-Z]\\w+, (?<!over(?:rul|turn)ed (?:the|its) )(?:decision|judge?ment|Court|Bench|observations?|directions issued|order) in (?:the )?[A-Z][\\w.]*, had held`,
   '',
 );
 const POINTS_BACK =
@@ -53,32 +54,24 @@ function worthOf(
   isDecision: boolean,
 ): number {
   const holding = text.replace(ATTRIBUTION, '');
-  const isHeld = pattern()`${COURT}${HELD}`.test(text);
+  const decides = DECIDES.test(text);
   const isLaw = STATES_LAW.test(holding) && !/\b(?:was|were|had|did)\b/.test(holding);
-  const isOrder = ORDER.test(text);
-  const tellsNothing =
-    holding === text &&
-    pattern()`^${COURT}\w+ed\b`.test(text) &&
-    !isOrder &&
-    !text.includes(' that ');
+  const signs: [holds: boolean, weight: number][] = [
+    [isDecision, decides ? 2.5 : 1.5],
+    [decides, 1.5],
+    [!decides && (holding !== text || isHeading || concludes), 1],
+    [isLaw || (decides && FIGURE.test(text)), 1],
+    [!isLaw && !decides && !(isDecision && holding !== text), -1],
+    [PROVISION.test(text), 0.8],
+    [MAKES_LAW.test(text), 1],
+    [holding === text && /\bCourt (?:directed|ordered)\b/.test(text), -1.5],
+    [OF_THE_PARTIES.test(text), isDecision && decides ? -1 : -2],
+    [!decides && !text.includes(' that ') && pattern()`^${COURT}\w+ed\b`.test(text), -3],
+    [LEAVES_OPEN.test(text), -2],
+  ];
   return (
-    (isDecision ? 1.5 + Number(isHeld || isOrder) : 0) +
-    (isHeld || isOrder ? 1.5 : Number(holding !== text || isHeading || concludes)) +
-    (isLaw || (isHeld && FIGURE.test(text))
-      ? 1
-      : isHeld || isOrder || (isDecision && holding !== text)
-        ? 0
-        : -1) +
-    0.8 * Number(PROVISION.test(text)) +
-    Number(
-      /\b(?:overruled|struck down|unconstitutional|split verdict|right (?:to|against))\b/.test(
-        text,
-      ),
-    ) +
+    signs.reduce((sum, [holds, weight]) => sum + Number(holds) * weight, 0) +
     0.3 * Math.min(5, keywords(holding).intersection(issue).size) -
-    2 * Number(OF_THE_PARTIES.test(text)) -
-    3 * Number(tellsNothing) -
-    2 * Number(LEAVES_OPEN.test(text)) -
     0.05 * Math.max(0, countWords(holding) - 28)
   );
 }
@@ -97,18 +90,18 @@ const standsAlone = (text: string): boolean => {
     '',
   );
   return (
-    [text, holding].some((words) => isUsable(words.replace(/: (?=[A-Z])/, ', '))) &&
+    [text, holding].some(isProse) &&
     !ANOTHERS_VIEW.test(text) &&
     !hasGluedWords(text) &&
     (/^It (?:is|was) \w+ (?:for|to|that) /.test(holding) ||
-      !(leansOnPrevious(opening) || POINTS_BACK.test(holding)))
+      !(pointsBack(opening) || POINTS_BACK.test(holding)))
   );
 };
 
-/** A holding goes with its exception, or says that it has one. */
+/** A holding is told with its exception, or not at all. */
 function withException({ text, exception }: Statement): string[] {
   if (!exception) return formsOf(text, SPARE_WORDS);
-  const joined = `${text.slice(0, -1)}, but ${decapitalise(exception.replace(ATTRIBUTION, '')).replace(/^parliament/, 'Parliament')}`;
+  const joined = `${text.slice(0, -1)}, but ${decapitalise(exception.replace(ATTRIBUTION, '').replace(/^The Court /, text.startsWith('The Court') ? '' : '$&')).replace(/^parliament/, 'Parliament')}`;
   return ANOTHERS_VIEW.test(exception) ? [] : formsOf(joined, SPARE_WORDS);
 }
 
@@ -117,7 +110,7 @@ function withAndWithoutSpeaker(form: string): string[] {
   const bare = capitalise(form.replace(ATTRIBUTION, ''));
   if (
     bare === form ||
-    pattern()` and (?:\w+ly |thus |therefore )?(?:that|${HELD}|${SAID}|${ORDERED}|allowed|dismissed|rejected|referred)\b`.test(
+    pattern()` (?:and|but) (?:\w+ly |thus |therefore )?(?:that|${HELD}|${SAID}|${ORDERED}|allowed|dismissed|rejected|referred)\b`.test(
       bare,
     )
   )
@@ -131,23 +124,35 @@ export function holdingsIn(
   issue: string,
   isDecision: boolean,
 ): RulingPoint[] {
-  return statements
-    .flatMap((statement) => {
-      if (!statement.isHeading) return statement;
-      const isRule =
-        STATES_LAW.test(statement.text) &&
-        !/^(?:Whe|What|How|Why|Can|Is|Are|Do)|\?|: /.test(statement.text);
-      return isRule &&
-        / [a-z]{4}/.test(statement.text) &&
-        !keywords(statement.text).isDisjointFrom(keywords(issue))
-        ? { ...statement, text: statement.text.replace(/:?$/, '.') }
-        : [];
-    })
-    .filter(({ text }) => standsAlone(text))
-    .map((statement) => ({
-      forms: withException(statement).flatMap(withAndWithoutSpeaker),
-      worth: worthOf(statement, keywords(issue), isDecision),
-      isBackground: OF_THE_PARTIES.test(statement.text) && !PROVISION.test(statement.text),
-    }))
-    .filter(({ forms, worth }) => forms.length > 0 && worth > POINT_WORTH.filler);
+  return (
+    statements
+      .flatMap((statement) => {
+        if (!statement.isHeading) return statement;
+        const isRule =
+          STATES_LAW.test(statement.text) &&
+          !/^(?:Whe|What|How|Why|Can|Is|Are|Do)|\?|: /.test(statement.text);
+        return isRule &&
+          / [a-z]{4}/.test(statement.text) &&
+          !keywords(statement.text).isDisjointFrom(keywords(issue))
+          ? { ...statement, text: statement.text.replace(/:?$/, '.') }
+          : [];
+      })
+      // An exception that is told without its rule turns the outcome round.
+      .filter(
+        ({ text }) =>
+          standsAlone(text) &&
+          !(
+            isDecision &&
+            statements.some((rule) => rule.exception === text && DECIDES.test(rule.text))
+          ),
+      )
+      .map((statement) => ({
+        forms: withException(statement).flatMap(withAndWithoutSpeaker),
+        worth: worthOf(statement, keywords(issue), isDecision),
+        isBackground:
+          OF_THE_PARTIES.test(statement.text) &&
+          !(DECIDES.test(statement.text) && (isDecision || PROVISION.test(statement.text))),
+      }))
+      .filter(({ forms, worth }) => forms.length > 0 && worth > POINT_WORTH.filler)
+  );
 }

@@ -1,6 +1,6 @@
 import { TITLE_MAX_CHARACTERS } from '../../check/check-topic.ts';
 import { presentOf } from '../text/grammar.ts';
-import { decapitalise, isTitleCased, keywords } from '../text/words.ts';
+import { capitalise, decapitalise, isTitleCased, keywords } from '../text/words.ts';
 import { lowered } from './circular-names.ts';
 import { byWorth, type RulingPoint } from './ruling.ts';
 
@@ -26,6 +26,20 @@ function asHeadline(holding: string): string | undefined {
     : `Supreme Court: ${holding.slice(0, -1).replace(/^It was /, 'It is ')}`;
 }
 
+function fromHeadnote(headnote: string): string[] {
+  const plain = isTitleCased(headnote) ? lowered(headnote) : headnote;
+  const matter = decapitalise(plain)
+    .replace(/^Whe/, 'whe')
+    .replace(NEEDS_ARTICLE, 'the ')
+    .replace(/^when (is|can) ((?:an?|the) \w+)/, 'when $2 $1');
+  const isAHolding =
+    /^(?!whe)(?:(?! that | which | who | whether ).)* (?:is|are|can|cannot|must) /.test(matter);
+  return [
+    ...(isAHolding ? [] : [`Supreme Court rules on ${matter}`]),
+    `Supreme Court: ${capitalise(plain)}`,
+  ];
+}
+
 /** What was held, if a short holding answers the headnote. Otherwise what the case was about. */
 export function titleOf(headnote: string, holdings: RulingPoint[], name: string): string {
   const held = byWorth(holdings)
@@ -43,18 +57,7 @@ export function titleOf(headnote: string, holdings: RulingPoint[], name: string)
         ? headline
         : [];
     });
-  const matter = isTitleCased(headnote) ? lowered(headnote) : headnote;
-  const titles = [
-    ...held,
-    ...(headnote
-      ? [
-          `Supreme Court rules on ${decapitalise(matter)
-            .replace(NEEDS_ARTICLE, 'the ')
-            .replace(/^when (is|can) ((?:an?|the) \w+)/, 'when $2 $1')}`,
-          `Supreme Court: ${matter}`,
-        ]
-      : []),
-  ];
+  const titles = [...held, ...(headnote ? fromHeadnote(headnote) : [])];
   const within = (limit: number) => titles.find(({ length }) => length <= limit);
   return within(BEST_TITLE_CHARACTERS) ?? within(TITLE_MAX_CHARACTERS) ?? name;
 }

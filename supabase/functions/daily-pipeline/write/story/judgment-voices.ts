@@ -21,6 +21,7 @@ const HEADING_END =
 
 export const withLineBreaks = (section: string): string =>
   section
+    .replace(/\.(?=” ?\(¶)| (?=\.)/g, '')
     .replace(/ ?\(¶(?:[^()]|\([^()]*\))*\)\.?/g, '.')
     .replace(/\.\.+|\.(?=,| [a-z]{3})(?<!\b(?:v|i\.e|etc|[A-Z]\w{0,2})\.)/g, (stop) =>
       stop.slice(1, 2),
@@ -44,7 +45,7 @@ const PLAIN_COURT: Rewrite[] = [
     / the (?:principle|fact|view)(?= that )(?<=^The \w+ \w+ the \w+)| the following [\w ]{3,40}:(?= [A-Z]\w+ \d)|(?<=was|is|are|have) also\b/g,
     '',
   ],
-  [/(?<=Sections? \d[\w()-]*) (?:of )?(?=IPC|CrPC|[A-Z]{3,} Act)/g, ' of the '],
+  [/(?<=Sections? \d[\w()-]*) (?:of )?(?=IPC|CrPC|PMLA|UAPA|[A-Z]{3,} Act)/g, ' of the '],
   [/(?<=Court )set-(?=up|aside)/, 'set '],
   [/(?<=^The Court),? by an? (?:\d:\d majority|majority of \d:\d),?/i, ''],
   [/(?<=Court|majority|^[Ii]t) (?:accordingly|further|also|therefore|thus|then)\b/g, ''],

@@ -116,3 +116,12 @@ Deno.test('what the Court did is never put down to a party', () => {
     'The Court found that the Board had denied a hearing and set aside the licence.',
   ]);
 });
+
+Deno.test('the lesser part of an outcome is never told without the main part', () => {
+  const { points, title } = judgment(
+    '',
+    'The Court found the boatman guilty of sailing without a hearing. However, the Court upheld his right to keep the boat.',
+  );
+  assert.equal(points.filter(({ forms }) => forms[0].includes('upheld')).length, 1);
+  assert.doesNotMatch(title, /upholds/);
+});

@@ -16,7 +16,7 @@ const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;
 const CASE_LINE = /^(?<parties>[^a-z\n]{5,300}?)\s?\d{4} INSC \d+/m;
 /** The list of judges may lack a name, so only a stated size is sure. */
-const BENCH_SIZE = /^.{0,40}\b(two|three|five|seven|nine)[ -]?judge/is;
+const BENCH_SIZE = /(?:^.{0,40}|\bThis )\b(two|three|five|seven|nine)[ -]?judge/is;
 const LONGEST_QUESTION_WORDS = 40;
 
 export const isJudgmentSummary = ({ text }: Release): boolean =>

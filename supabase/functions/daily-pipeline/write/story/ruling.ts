@@ -1,6 +1,8 @@
 import { wordsLike } from '../text/patterns.ts';
+import { isUsable } from '../text/unusable.ts';
 import { capitalise } from '../text/words.ts';
 import type { Account } from './account.ts';
+import { leansOnPrevious } from './references.ts';
 
 /** One thing that a circular or a judgment says, ready to be told as it stands. */
 export interface RulingPoint {
@@ -14,10 +16,20 @@ export interface RulingPoint {
   isBackground?: boolean;
 }
 
-export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.4, essential: 20 };
+export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2, essential: 20 };
 
 export const byWorth = (points: RulingPoint[]): RulingPoint[] =>
   points.toSorted((a, b) => b.worth - a.worth);
+
+/** A drafter's "such" and "the same" often point within their own sentence. */
+const POINTS_WITHIN =
+  /\bthese(?=[^.]*: )|\bsuch(?= (?:\w+ ){1,3}(?:as|where)\b| time)|(?<=only )such|\bthe(?= balance in| \w+ (?:for|during) which| same (?:\w+ )?day| same (\w+)\b(?<=\b\1\b.+))/g;
+
+export const pointsBack = (sentence: string): boolean =>
+  leansOnPrevious(sentence.replace(POINTS_WITHIN, 'some').replace(/^Those(?= .* whose )/, 'Some'));
+
+export const isProse = (sentence: string): boolean =>
+  isUsable(sentence.replace(/: (?=[A-Z])/, ', '));
 
 const KEEPS_THE_SENSE = wordsLike(
   'subject to, provided, unless, except, excluding, only, if, other than, but, not, net of, per cent, minutes, hours?, days?, months?, years?',
