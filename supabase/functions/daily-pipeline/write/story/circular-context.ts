@@ -5,7 +5,7 @@ import { pointsBack } from './ruling.ts';
 
 const SETS_CASE =
   /^(?:(?:(?! shall | may | will ).)*, )?(?:in (?:the )?(?:case|event|respect)|in \w+,? where|if|where|when|for(?! the purpose))\b|^An? [\w-]+,? (?:which|who|that|\w+ing) /i;
-const DEFINES = /^[‘“"].{3,80}[’”"].* means?\b/;
+const DEFINES = /^[‘“"](.{3,80}?)[’”"].* means?\b/;
 const DEFINITE_SUBJECT =
   /^(?:[^,]*, )?[Tt]he ((?:(?!revised)\w+(?:ed|en) |additional |other )?[\w-]+ )(?:must|will|may|should)\b/;
 const ACTOR =
@@ -47,6 +47,9 @@ export function depends(rule: string, before: Provision[], known: string): boole
     pointsBack(rule) ||
     isUnnamed ||
     /^(?:Thus|Therefore|(?:If|Where|When) (?:its?|they|their))\b/.test(rule) ||
-    before.some(({ text }) => SETS_CASE.test(text) || DEFINES.test(text))
+    before.some(({ text }) => {
+      const term = DEFINES.exec(text)?.[1];
+      return term ? !mentions(rule, term.replace(/ .*/, '')) : SETS_CASE.test(text);
+    })
   );
 }

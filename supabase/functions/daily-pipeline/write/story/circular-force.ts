@@ -43,16 +43,20 @@ export function startOf(text: string, issuedOn: string): string | undefined {
 const SECTION = /\d+[ -]?[A-Z]{0,2}(?: ?\(\w+\))*/;
 const LEGAL_BASIS = pattern()`(?:exercise of (?:the )?powers|issued under).{0,50}?\b[Ss]ections? (${SECTION}(?:(?:,| and|, and|,? read with) (?:[Ss]ection )?${SECTION})*) of (?:Chapter \w+ of )?(?:[Tt]he )?([A-Z][\w ()]{1,60}? Act|FEMA)(?: \(\w+ ?\w*\))?,? ?(\d{4})([^.]{0,90}? Act\b)?`;
 
+const AMONG_OTHERS = ', among other laws';
 const CHAPTER_AS_BASIS =
-  /exercise of (?:the )?powers.{0,40}?\b(Chapter [IVX]+[ -]?[A-Z]? of the [A-Z][\w ]{1,60}? Act, \d{4})(?![^.]{0,90} Act\b)/;
+  /exercise of (?:the )?powers.{0,40}?\b(Chapter [IVX]+[ -]?[A-Z]? of the [A-Z][\w ]{1,60}? Act, \d{4})([^.]{0,90} Act\b)?/;
 
 export function legalBasisOf(text: string): string | undefined {
   const [, sections, act = '', year, otherAct] = LEGAL_BASIS.exec(text) ?? [];
-  if (!sections) return CHAPTER_AS_BASIS.exec(text)?.[1];
+  if (!sections) {
+    const [, chapter, more] = CHAPTER_AS_BASIS.exec(text) ?? [];
+    return chapter && (more ? chapter + AMONG_OTHERS : chapter);
+  }
   const name = withoutShortForms(act)
     .replace(/^Securities and Exchange .*India/, 'SEBI')
     .replace('FEMA', 'Foreign Exchange Management Act');
-  return `Section${/, \d|and \d/.test(sections) ? 's' : ''} ${sections.replace(/(?<=\d) (?=\(|[A-Z]\b)|,(?= read| and)/g, '')} of the ${name}, ${year}${otherAct ? ', among other laws' : ''}`;
+  return `Section${/, \d|and \d/.test(sections) ? 's' : ''} ${sections.replace(/(?<=\d) (?=\(|[A-Z]\b)|,(?= read| and)/g, '')} of the ${name}, ${year}${otherAct ? AMONG_OTHERS : ''}`;
 }
 
 const ADDRESSEE =

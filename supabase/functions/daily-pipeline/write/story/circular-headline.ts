@@ -5,9 +5,13 @@ import { keywords } from '../text/words.ts';
 import { lowered, within } from './circular-names.ts';
 import type { Provision } from './circular-provisions.ts';
 import { namesAMatter } from './circular-scope.ts';
+import { FIGURE } from './circular-worth.ts';
 
 const WORDS = { deed: 13, theme: 11 };
 const FEWEST_USES_OF_A_THEME = 4;
+
+const MOST_RULES_ON_ONE_TERM = 3;
+const NAMES_A_BODY = /Banks?\b|India|Compan|Dealer|’/;
 
 const DECISION = pattern()`\bdecided to (\w+ly )?(${anyOf('allow, permit, introduce, withdraw, open, raise, increase, reduce, exempt, discontinue, cap, enhance, remove, include, extend')}) (?:an? |the )?(.+)\.$`;
 
@@ -43,10 +47,18 @@ function commonTerm(body: string, provisions: Provision[]): string | undefined {
     }))
     .filter(
       ({ name, uses }) =>
-        uses >= Math.max(FEWEST_USES_OF_A_THEME, provisions.length / 4) &&
-        !/Banks?\b|India|Compan|Dealer|’/.test(name),
+        uses >= Math.max(FEWEST_USES_OF_A_THEME, provisions.length / 4) && !NAMES_A_BODY.test(name),
     )
     .sort((a, b) => b.uses - a.uses)[0]?.name;
+}
+
+/** The one thing that a short amendment names as it sets a figure. */
+export function termIn(provisions: Provision[]): string | undefined {
+  const rules = provisions.filter(({ text }) => FIGURE.test(text));
+  const [term] = abbreviationsIn(rules[0]?.text ?? '').values();
+  return term && rules.length <= MOST_RULES_ON_ONE_TERM && !NAMES_A_BODY.test(term)
+    ? lowered(term)
+    : undefined;
 }
 
 /** An amendment to a wide rulebook is often about one thing, which it states, heads or keeps naming. */

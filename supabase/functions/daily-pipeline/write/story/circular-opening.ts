@@ -78,7 +78,7 @@ function fromSubjectLine(title: string, body: string) {
 }
 
 /** One of the RBI's rulebooks, or an amendment to one. Its name gives the lenders and the matter. */
-function fromRulebookName({ title, text }: Release, { theme, bindsOnlySome }: Findings) {
+function fromRulebookName({ title, text }: Release, { theme, term, bindsOnlySome }: Findings) {
   const ownName = /(?<=shall be (?:called|termed as) ).{0,200}/.exec(text)?.[0] ?? '';
   const name = [title, ownName]
     .map((words) => DIRECTIONS_TITLE.exec(inHouseStyle(words)))
@@ -105,7 +105,7 @@ function fromRulebookName({ title, text }: Release, { theme, bindsOnlySome }: Fi
   const update = pattern()`Updated as on (${FULL_DATE})`.exec(inHouseStyle(title))?.[1];
   return {
     kind: `directions${covering()}`,
-    headline: `${does} rules${covering(within(WORDS.title, (amends && theme) || matter))}`,
+    headline: `${does} rules${covering(within(WORDS.title, (amends && theme) || matter))}${amends && term && !theme ? `: ${term}` : ''}`,
     news: `${did} directions${covering((amends && theme) || matter)}${update ? `, given here as updated to ${update}` : ''}`,
     matter,
     lenders,
@@ -120,6 +120,8 @@ interface Findings {
   deed?: string;
   /** The one thing in a wide rulebook that an amendment is about. */
   theme?: string;
+  /** What its figure is for, if it has no theme. */
+  term?: string;
   bindsOnlySome: boolean;
 }
 
@@ -138,5 +140,8 @@ export function openingOf(release: Release, regulator: string, findings: Finding
     citation: `${regulator}’s ${month} ${kind}${matter && ` on ${withArticle(within(WORDS.citation, matter))}`}`,
     itself,
     lenders,
+    /** A rulebook of odds and ends has no one subject that its facts could be filed under. */
+    isMiscellany:
+      matter === '' && itself === 'The rulebook' && release.text.includes('Miscellaneous)'),
   };
 }

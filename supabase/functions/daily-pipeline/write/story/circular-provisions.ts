@@ -128,8 +128,8 @@ export function provisionsOf(clauses: Clause[], start = ''): Provision[] {
     const found: Provision[] = [];
     for (const [at, sentence] of splitSentences(text).entries()) {
       if (PROVISO.test(sentence)) {
-        // A formal proviso may limit any sentence of its paragraph, so only the last can take its words.
-        const limited = paragraph.slice(sentence.startsWith('Provided') ? 0 : -1);
+        // Some provisos may limit any sentence of its paragraph, so only the last can take its words.
+        const limited = paragraph.slice(/^Provided|\bthese\b/.test(sentence) ? 0 : -1);
         for (const each of limited) each.provisos.push(each === limited.at(-1) ? sentence : '');
         // A proviso that sets a figure is a rule too.
         if (

@@ -36,12 +36,12 @@ function qualified(rule: string, provisos: string[], { inPlainWords }: Setting):
   const fits =
     others.length === 0 && isFit(limit) && countWords(joined) <= LONGEST_RULE_WITH_PROVISO_WORDS;
   const hedged = forms.map((form) =>
-    / may (?!be)/.test(form)
+    / may (?!be|not)/.test(form)
       ? form.replace(
           /\.$/,
           form.includes('subject to') ? ', among other conditions.' : ', subject to conditions.',
         )
-      : `As a general rule, ${decapitalise(form)}`,
+      : `As a general rule, ${decapitalise(form).replace(' generally', '')}`,
   );
   // When the proviso holds the figure, it is the point of the rule.
   return fits ? [...formsOf(joined, SPARE_WORDS), ...(FIGURE.test(limit) ? [] : hedged)] : hedged;

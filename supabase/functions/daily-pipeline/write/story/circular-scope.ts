@@ -9,7 +9,7 @@ const DIVIDERS =
   keywords(`preliminary introduction background general other miscellaneous role responsibilities governance oversight board senior management
   guidelines instructions directions regulations conduct framework scope requirements approval approved norms prudential provisions conditions terms definitions clarifications
   applicability applicable eligibility eligible criteria limits ceiling procedure process policy reporting monitoring system quantum parameters features aspects matters
-  short title commencement purpose objective tenure tenor extension operational principles additional specific review treatment measures mechanism payable restrictions timelines exposure leverage design table annex period validity financing consequences penal entities appointment key structure capital cases implementation plan authorisation`);
+  short title commencement purpose objective tenure tenor extension operational principles additional specific review treatment measures mechanism payable restrictions timelines exposure leverage design table annex period validity financing consequences penal entities appointment key structure capital cases implementation plan authorisation directors issue`);
 const CLASS =
   /\b(?:banks|companies|NBFCs?|UCBs|layer|borrowers|investors|accounts|loans|deposits|entities|branches|schemes|funds|farmers)\b/i;
 const ANY_LENDER = keywords('bank company RBI SEBI');

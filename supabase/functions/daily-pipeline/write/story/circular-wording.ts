@@ -90,7 +90,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
 
 /** After these, "shall" tells how things will stand and lays no duty on anyone. */
 const STATES =
-  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute, continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
+  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
   be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
 
 const SHORTER_WORDS = Object.entries({
@@ -135,7 +135,7 @@ const PLAIN_WORDS: Rewrite[] = [
   [/\bshall (mean)\b|(?<=[”’"] )shall (include)\b/g, '$1$2s'],
   [pattern('g')`\bshall(?= (?:not |only |now )?${STATES}(?!\w))`, 'will'],
   [/(?<=(?:^No|\bno) (?:\S+ ){1,6})shall\b/g, 'may'],
-  [/(?<=\bensure that [^,;]*)(?<!and )shall\b/g, 'will'],
+  [/(?<=\bensure that [^;]*)(?<!and )shall\b/g, 'will'],
   [/\bshall\b/g, 'must'],
   [/\b(for|within|of) a (minimum |maximum )?period of (?<!(?:minimum|maximum) period of )/g, '$1 '],
   [/\bon (?:an? )?(daily|weekly|monthly|quarterly|half-yearly) basis\b/g, '$1'],

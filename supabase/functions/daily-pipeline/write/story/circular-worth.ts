@@ -59,6 +59,7 @@ export function worthOfRule(rule: string, subject: string, abbreviations: Abbrev
       0,
     ) +
     0.5 * Math.min(3, shared) -
+    Number(shared === 0 && harm === 1) -
     0.5 *
       new Set(unexplainedIn(rule, abbreviations).filter((short) => !subject.includes(short))).size -
     0.15 * countMatches(rule, /\//) -

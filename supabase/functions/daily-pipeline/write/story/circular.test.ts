@@ -413,3 +413,17 @@ Deno.test('limits are kept though their list notes exclusions elsewhere', () => 
     ['Locker loans must not exceed 4% of all loans.'],
   );
 });
+
+Deno.test("a short amendment's title names what its figure is for", () => {
+  assert.equal(
+    storyOf(circular(['The rent for a Night Safe (NS) shall not exceed ₹900.'], AMENDMENT)).title,
+    'RBI amends rules for payments banks on branch services: night safe',
+  );
+});
+
+Deno.test('a limit on "these" items marks every rule of its paragraph', () => {
+  const [first] = rulesOf(
+    'Gold shall be valued at 90% for a locker loan. Silver shall be valued at 70%. However, these metals together shall count for at most ₹2 lakh.',
+  );
+  assert.match(first, /^As a general rule, gold/);
+});

@@ -11,7 +11,7 @@ import {
   reachOf,
   startOf,
 } from './circular-force.ts';
-import { deedIn, themeOf } from './circular-headline.ts';
+import { deedIn, termIn, themeOf } from './circular-headline.ts';
 import { linesOf } from './circular-lines.ts';
 import { shortFormsIn } from './circular-names.ts';
 import { openingOf } from './circular-opening.ts';
@@ -35,17 +35,18 @@ export function circularAccount(release: Release): Account {
   const provisions = provisionsOf(outlineOf(lines));
   const abbreviations = shortFormsIn(whole);
   const { whom, isLimited } = reachOf(whole);
-  const { itself, lenders, ...opening } = openingOf(release, regulator, {
+  const { itself, lenders, isMiscellany, ...opening } = openingOf(release, regulator, {
     body: whole,
     deed: deedIn(provisions, release.title),
     theme: themeOf(whole, provisions),
+    term: termIn(provisions),
     bindsOnlySome: isLimited,
   });
   // A regulator also passes on what the Government has decided.
   const decider = /Government of India has (?:approved|decided)/.test(whole)
     ? 'the Government'
     : regulator;
-  const rules = rulesIn(provisions, {
+  const rules = rulesIn(isMiscellany ? [] : provisions, {
     subject: opening.label,
     title: `${opening.title} ${opening.label}`,
     abbreviations,
