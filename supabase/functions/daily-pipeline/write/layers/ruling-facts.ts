@@ -7,7 +7,6 @@ import { capitalise, keywords, shareIn } from '../text/words.ts';
 const WORDS = { most: 35, ofASpare: 40, ofAMainRule: 55 };
 const WORDS_THAT_NAME_A_MATTER = 2;
 const ROUTINE_WORTH = 1.6;
-const OUTSTANDING_WORTH = 6;
 const MOST_LONG_FACTS = 2;
 const SHARE_OF_A_REPEAT = 0.66;
 
@@ -78,8 +77,7 @@ export function writeRulingFacts(story: Story): string[] {
     take(
       point,
       REMEMBER_FACTS.max,
-      longFacts() < (point.worth >= OUTSTANDING_WORTH ? MOST_LONG_FACTS : 1) &&
-        (point.worth >= POINT_WORTH.chief || facts.size < 2),
+      longFacts() === 0 && facts.size < (point.worth >= POINT_WORTH.chief ? 3 : 1),
     );
   for (const point of ranked) take(point, REMEMBER_FACTS.min, false);
   for (const point of ranked)
