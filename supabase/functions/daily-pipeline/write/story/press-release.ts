@@ -18,11 +18,13 @@ const LONGEST_SUBJECT_WORDS = 7;
 const HEADER_ROW =
   /^(?:S[lr]?\. ?No\b|(?:(?:[A-Z(][\w()/-]*|No\.|of|and|&|\/) ){3,}(?:(?<=(?:\S+ ){5})(?:The|An?)|1\.?) )/;
 const CELL_JOINT = /[a-z\d)%] (?:The|This|These|It|In|Under|No|Any) [a-z]/g;
+const TWO_LAWS_SIDE_BY_SIDE = /^(?:[^.]{0,150}?\b(?:Act|Bill|Code|Rules),? \d{4} (?=[A-Z])){2}/;
 
 /** A table run into one line can't be read safely: its columns may set the old rule beside the new, or a myth beside the truth. */
 const isFlattenedTable = (paragraph: string): boolean =>
   paragraph.includes(' | ') ||
   HEADER_ROW.test(paragraph) ||
+  TWO_LAWS_SIDE_BY_SIDE.test(paragraph) ||
   countMatches(paragraph, CELL_JOINT) > 1 ||
   /\b(?:Earlier|Before|BEFORE|Existing|Old)\b[^.]{0,40}\b(?:Now|After|AFTER|Revised|Proposed|New)\b/.test(
     paragraph.slice(0, 150),

@@ -26,7 +26,7 @@ Deno.test('a sentence is whole whatever its verb', () =>
 
 Deno.test('a note without a verb is no sentence', () =>
   assertReads([
-    'Highest daily count of passengers recorded at 55,000 in Assam. =>',
+    'Night patrols stationed at all the busy crossings in Assam. =>',
     'Free carriage of bicycles incorporated into the Ferry Rules, 2025. =>',
     'Collaborate on the design of safer boats and landing stages. =>',
   ]),
@@ -38,6 +38,7 @@ Deno.test('a spokesman goes, but a State that reports its own figure stays', () 
     '40 jetties are open in all, the reply further said. => 40 jetties are open in all.',
     'It was informed in the meeting that 40 jetties are open in all. => 40 jetties are open in all.',
     'The Minister said that 40 jetties are open in all and stressed that rivers matter. => 40 jetties are open in all.',
+    'The Ministry of Ports has informed that under the plan, it has built 40 jetties.',
     'The Government of Assam has informed that 40 jetties are open.',
   ]),
 );
@@ -74,6 +75,7 @@ Deno.test('the slips of official prose are mended', () =>
   assertReads([
     'The ferry pass, is valid on 40 routes. => The ferry pass is valid on 40 routes.',
     'The ferry pass, a paper card, is valid on 40 routes.',
+    'Government agencies have built 40 jetties in Assam.',
     'The fleet comprises of 40 boats and 9 barges. => The fleet comprises 40 boats and 9 barges.',
     'Inland Ferries Board (IFB) has built 40 jetties during last five years. => The Inland Ferries Board (IFB) has built 40 jetties during the last five years.',
     'The night ferry was opened on September 2024. => The night ferry was opened in September 2024.',
@@ -91,6 +93,7 @@ Deno.test('headings come off, and names keep their colons and dashes', () =>
   assertReads([
     'River Day River Day is observed every year in Assam. => River Day is observed every year in Assam.',
     'Safer crossings – More than 400 boats have life jackets. => More than 400 boats have life jackets.',
+    'Automatic Boat Tracking (ABT) ABT devices are fitted on 400 boats. => ABT devices are fitted on 400 boats.',
     'Nadi Yojana – Gramin is open to 400 river villages.',
     'The study ‘Slow Boats: A Survey’ was released in Patna.',
   ]),
@@ -105,6 +108,7 @@ Deno.test('sentences that were run together are parted', () =>
 Deno.test('a sentence outlives the paper that it cites and the annexure that it points to', () =>
   assertReads([
     'The ferry rules were notified vide G.S.R. 77(E) dated 5 May 2025. => The ferry rules were notified on 5 May 2025.',
+    'Work on 40 jetties has begun and its progress is as under: =>',
     '170 boat yards have been given licences, State-wise details are at Annexure-II. => 170 boat yards have been given licences.',
   ]),
 );
@@ -121,6 +125,8 @@ Deno.test('notes get their subject, verb or stop, and a headline does not', () =
     'Jetty Mission: Covers 40 districts along the northern rivers. => Jetty Mission covers 40 districts along the northern rivers.',
     'Jetty Mission\nLaunched in May 2025 with an outlay of ₹900 crore. => Jetty Mission was launched in May 2025 with an outlay of ₹900 crore.',
     '4,100 boat sheds sanctioned across the northern rivers. => 4,100 boat sheds have been sanctioned across the northern rivers.',
+    'Highest daily count of passengers recorded at 55,000. => Highest daily count of passengers stood at 55,000.',
+    'Component II – Renovation of 400 jetties in Assam. => Component II covers the renovation of 400 jetties in Assam.',
     'Total cargo capacity: Around 550 tonnes in July 2025. => Total cargo capacity stood at around 550 tonnes in July 2025.',
     'The Board has taken these steps:\nCreation of a ₹90 crore fund for boat repairs. => The steps taken include the creation of a ₹90 crore fund for boat repairs.',
     'Ferries are the pride of the northern rivers\n\nThe Board has counted its boats again.\n\nIn all, 400 boats have life jackets\n\nOutlook => The Board has counted its boats again. + In all, 400 boats have life jackets.',
@@ -131,6 +137,12 @@ Deno.test('a list without bullets is joined only if it has as many items as anno
   assertReads([
     'The plan has the following three pillars:\nSafe boats\nDeep channels\nFair fares => The plan has three pillars, namely safe boats, deep channels and fair fares.',
     'The plan has the following four pillars:\nSafe boats\nDeep channels\nFair fares =>',
+  ]),
+);
+
+Deno.test('a table of an old law beside a new one is left out', () =>
+  assertReads([
+    'Subject The Ferries Act, 1978 The Ferries Bill, 2026 Fines Overloading attracts a fine of ₹100. Overloading attracts a fine of ₹900. =>',
   ]),
 );
 

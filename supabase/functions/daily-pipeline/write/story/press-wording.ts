@@ -51,7 +51,7 @@ const POINTERS: Rewrite[] = [
   [
     pattern(
       'g',
-    )`(?:(?:[,;]|,? and) ${DETAILS} (?:is|are) |,? as (?:per (?:the )?details )?(?!below))${ELSEWHERE}(?:\.|:$|$)`,
+    )`(?:(?:[,;]|,? and) ${DETAILS} (?:is|are) |(?<!\b(?:is|are|was|were)),? as (?:per (?:the )?details )?(?!below))${ELSEWHERE}(?:\.|:$|$)`,
     '.',
   ],
   [/(?<=\d[^.]{0,200}),? with the following [a-z ]{3,40}:$/, '.'],

@@ -50,7 +50,7 @@ const AFTER_A_SUBJECT = pattern()`(?<!\b(?:[Tt]he|[Aa]n?|its|their|every|all|and
 const QUANTITY =
   /(?:(?:about|over|nearly|around|almost|approximately|more than|up to) )?(?:[\d₹$]|USD|(?:two|three|four|five|six|seven|eight|nine|ten) )/;
 const OBJECT = pattern()`(?:out |up )?(?:(?:the|an?|its|their|this|these|[A-Z]\w+['’]s) |${QUANTITY})`;
-const ANY_PAST = pattern()`(?:(?!based|dated|aged|titled|named|related|united)[a-z]{2,}[^e\W]ed|${PAST_VERB}|arose|built|drew|lost|sent|sold|sought)\b`;
+const ANY_PAST = pattern()`(?:(?!based|dated|aged|titled|named|related|united)[a-z]{2,}[^e\W]ed|${IRREGULAR_PAST.join('|')}|agreed|arose|built|drew|lost|sent|sold|sought|used)\b`;
 /** They take no object, so a preposition after them does not make them passive. */
 const INTRANSITIVE_PAST =
   anyOf(`accounted, agreed, amounted, arose, arrived, became, began, benefit+ed, called(?= for| on| upon), came, climbed, collaborated, commenced, concluded, concurred,
@@ -73,7 +73,7 @@ const SUBORDINATE_CLAUSE =
   /\b(?:which|who|where|wherein|whether|(?<!of |in )that|if|when|before)\b.*?(?:,|$)/g;
 const OPENS_WITH_VERB = pattern(
   'i',
-)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE_VERB}|${PAST_VERB}) (?:the|a|an|that|all|every|their|towards)\b|(?:provides|promotes|ensures|enables|encourages|develops|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|establish|collaborate|create|facilitate|expand|explore|undertake|whether)\b)`;
+)`^(?:${AUXILIARY} (?!\d)|(?:${PRESENT}|${BASE_VERB}|${PAST_VERB}) (?:the|a|an|that|all|every|their|towards)\b|(?:provides|promotes|ensures|enables|encourages|develops|aims|seeks|recommends|includes|covers|facilitates|supports|offers|provide|promote|ensure|encourage|strengthen|enhance|improve|develop|make|take|bring|build|establish|collaborate|create|facilitate|expand|explore|undertake|whether)\b)`;
 const OPENS_WITH_PHRASE = /^(?:To|By|With|[A-Z][a-z]+ing(?= (?:the|a|an|up|and)\b)) [^,]*$/;
 const OPENS_WITH_ACTIVITY = /^(?!The |An? )(?:\w+ )?\w+(?:[ts]ion|ment|ing) of |^For [^,]*$/;
 const MODAL = wordsLike('shall, will, must, may, ha(?:s|ve) been', '');
@@ -89,7 +89,7 @@ const isVerb = (stem = ''): boolean =>
 
 const OPENS_WITH_PRESENT = pattern(
   'i',
-)`^(?:${PRESENT}|[a-z]{3,}i[sz]es|elevates|renews) (?!of |and |in |from |under |for the \w+ (?:is|are) |${AUXILIARY} |${PAST_VERB} ${PREPOSITION} |(?<!aims |seeks )to )`;
+)`^(?:${PRESENT}|[a-z]{3,}i[sz]es|elevates|renews) (?!of |and |in |from |under |for the \w+ (?:is|are) |${AUXILIARY} |${ANY_PAST} ${PREPOSITION} |(?<!aims |seeks )to )`;
 
 /** "Covers 40 districts", but not "Exports of fish" or "Reports show". */
 export const opensWithPresentVerb = (text: string): boolean =>

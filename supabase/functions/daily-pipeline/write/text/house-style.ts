@@ -119,7 +119,7 @@ const OFFICIALESE: Rewrite[] = [
   [/ ?\((?:hereinafter|hereafter)[^()]*\)/gi, ''],
   // A treaty defines its terms by repeating them in brackets.
   [/ \(([A-Z][a-z]+ [A-Z][a-z]+)\)(?<=\1.{1,70} \(\1\))/g, ''],
-  [/ ?\((?:¶|Para(?:graph)? \d|[Ss]ee |Annex|Fig|Table)(?:[^()]|\([^()]*\))*\)/g, ''],
+  [/ ?\((?:¶|Para(?:graph)? \d|[Ss]ee |Annex|Fig|Table|Source:)(?:[^()]|\([^()]*\))*\)/g, ''],
 ];
 
 /** One spelling for spaces, amounts and dates, and plain words for office shorthand. */

@@ -31,6 +31,9 @@ const MISSING_VERBS: Rewrite[] = [
     pattern()`^((?:[\w-]+ ){1,4}(?:capacity|production|exports|imports|enrolment))(?<!(?:[Tt]arget|[Pp]lanned|[Pp]rojected|[Ee]xpected).*): (?=${ROUGHLY}₹?\d[\d,.]* (?:\w+ ){0,3}(?:in|as o[nf]|during) (?:\S+ ){0,2}20\d\d)`,
     '$1 stood at ',
   ],
+  [/(?<=^[A-Z][^,]{15,120}) (?:recorded|observed) (?:at|as) (?=\d)/, ' stood at '],
+  [/(?<=^[^,]{0,40}\b(?:Rate|Ratio|[A-Z]{3,})\b[^,]{0,80}) (?=estimated at \d)/, ' was '],
+  [/^((?:Component|Pillar)[ -][IVX\d]+) ?[–:-] (?=[A-Z][a-z]+(?:tion|ment) of )/, '$1 covers the '],
 ];
 
 const lowerFirst = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
@@ -64,8 +67,11 @@ function asSentence(note: string, { subject, listsStepsTaken }: Setting): string
   const mended =
     listsStepsTaken && A_STEP.test(note)
       ? `The steps taken include the ${lowerFirst(note)}`
-      : rewrite(note, MISSING_VERBS).replace(/(?<= stood at )[A-Z](?=[a-z])/, lowerFirst);
-  return mended === note || isWholeSentence(value) ? note : mended;
+      : rewrite(note, MISSING_VERBS).replace(
+          /(?<= stood at | covers the )[A-Z](?=[a-z])/,
+          lowerFirst,
+        );
+  return mended === note || isWholeSentence(value.replace(/ wherein .*/, '.')) ? note : mended;
 }
 
 /** A headline has no stop either, but tells its news in the present tense or in capitals. */

@@ -1,5 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Release } from '../../types.ts';
+import { isEnglishWord } from './dictionary.ts';
 import { hasClosedBrackets, isWholeSentence } from './grammar.ts';
 import { inHouseStyle } from './house-style.ts';
 import { pattern } from './patterns.ts';
@@ -36,10 +37,17 @@ function continues([previous = '', line = '', next = '']: string[], isWrapped: b
   if (/^[a-z]/.test(previous) && /^[‘“]/.test(line)) return true;
   const lastWord = previous.split(' ').at(-1) ?? '';
   if (isFunctionWord(lastWord) || /[,.(&“‘₹–-]$|^(?:Shri|FY)$/.test(lastWord)) return true;
+  const [firstWord = ''] = line.split(/[ ,]/);
+  const opensSentence =
+    isFunctionWord(firstWord) ||
+    (/^[A-Z][a-z]/.test(line) &&
+      isEnglishWord(firstWord) &&
+      !isTitleCased(line) &&
+      /^[A-Z]/.test(previous));
   return (
     /^[a-z]/.test(lastWord) &&
     (countWords(line) < 12 || /^(?:₹|Rs)/.test(line)) &&
-    !isFunctionWord(line.split(' ')[0] ?? '') &&
+    !opensSentence &&
     !SENTENCE_END.test(line) &&
     // A name set in bold has more of its sentence after it, and an item of a list has not.
     (/^[a-z,.;:(]/.test(next) || /^₹| [a-z]{1,4}$|,$/.test(line)) &&
@@ -73,7 +81,8 @@ const TITLE_WORDS =
 const GLUED_HEADING = pattern()`^${TITLE_WORDS}(?<! (?:of|for|and|to|in|on|the|&) )(?:[–-] ?(?=[A-Z][a-z]+ (?!(?:is|was|has|scheme|and|for)\b)[a-z]+ [a-z]|(?:The|Although|In|Under) )|(?=(?:The|This|These|Both|India and(?= [A-Z]\w+ \w+ed )|Since|Under|Launched) |(?:An?|In|To|It|As|Over|With) [a-z\d](?<!(?:Part|Group|Grade|Category|Class|Schedule|Form|Vitamin) A .))|(?<=(?:\)|Programme|Scheme|Mission|Yojana) )(?=(?!(?:19|20)\d\d|\d\.0)[\d₹][\d,.]* [a-z]))`;
 
 /** "Pond Day Pond Day is", or "Pond Rules The Pond Rules are". */
-const DOUBLED_HEADING = /^([A-Z][^.]{2,80}) (?=(?:The )?\1[ ,])/;
+const DOUBLED_HEADING =
+  /^([A-Z][^.]{2,80}) (?=(?:The )?\1[ ,])|^(?:(?:[A-Z]\w+|and|of) ){2,8}\(?([A-Z]\w{2,})\)? (?=\2 [a-z])/;
 /** In "Awas Yojana – Gramin is" the dash is part of a name, so what follows it must open as a sentence does. */
 const DASHED_HEADING =
   /^(?!(?:The|Under|In|As|To|For|With) )[A-Z][^,.;:“‘"]{2,90}?(?:(?<=\b[a-z]+) ?[–—-] (?=[A-Z\d₹])| ?[–—-] (?=(?:The|An?|As|In|Over|Across|Around|Nearly|More|Under|Since|India) (?!\()|[\d₹][\d,.]* [a-z](?<! (?:19|20)\d\d .| \d(?:\.0)? .)))/;

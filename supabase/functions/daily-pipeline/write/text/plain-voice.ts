@@ -55,7 +55,7 @@ const DIGNITARIES: Rewrite[] = [
 ];
 
 const CONNECTIVE =
-  anyOf(String.raw`Further, Furthermore, Also, Moreover, Additionally, (?:In addition|Besides|Apart)(?: to| from)?(?: this| these| (?:the )?above)?, That apart, Accordingly, Consequently,
+  anyOf(String.raw`Further(?:,? to (?:this|(?:the )?above))?, Furthermore, Also, Moreover, Additionally, (?:In addition|Besides|Apart)(?: to| from)?(?: this| these| (?:the )?above)?, That apart, Accordingly, Consequently,
   Yes, Friends, At (?:around |about )?[\d:]+ [AP]M, As per (?:the )?available information, Pursuant thereto, In fact, In reality, In contrast, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
   (?:(?:In order t|T)o \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Recogni[sz]ing|Along(?:side| with)|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, At its core,
   As an? (?:overall )?result, Looking ahead, Going forward, Similarly, In the same way, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
@@ -89,7 +89,7 @@ const GESTURE = anyOf(
 
 const OPENINGS: Rewrite[] = [
   [
-    pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|[io]n\b|[A-Z]{2})|(?:Meanwhile|Additionally|Furthermore) )+`,
+    pattern()`^(?:${CONNECTIVE}, ?|(?:Further|Also|Accordingly|Moreover) (?=the|an?\b|it\b|[io]n\b|[A-Z]{2})|(?:And|Meanwhile|Additionally|Furthermore),? |In (?:view of this|this regard) (?=the |[A-Z]))+`,
     '',
   ],
   [
@@ -132,7 +132,7 @@ const ORNAMENTS: Rewrite[] = [
   ...PRAISING_WORDS,
   [/(?<!but|\bas|,) also\b(?! known| called)/, ''],
   [
-    /(?<=\bha(?:s|ve)) further\b| further(?= (?:held|recommends|notes|proposes|provides|noted|clarified|directed|observed|states))/,
+    /(?<=\bha(?:s|ve)) further\b| further(?= (?:held|recommends|suggests|notes|proposes|provides|noted|clarified|directed|observed|states))/,
     '',
   ],
   [
@@ -143,7 +143,10 @@ const ORNAMENTS: Rewrite[] = [
     / (?:achieved|reached|crossed|marked) (?:an?|another|the) (?:\w+ )?(?:milestone|landmark)(?: in [^,\d]{0,60}?)? (?:by|of) (cross|reach|install|complet|achiev|surpass)ing /,
     ' $1ed ',
   ],
-  [/,? (?:therefore|accordingly),(?= [a-z])| therefore(?= [a-z])/, ''],
+  [
+    /,? (?:therefore|accordingly|in this (?:connection|regard)(?<=^The \w+, .*)),(?= [a-z])| therefore(?= [a-z])/,
+    '',
+  ],
   [/\bis of the (?:considered )?(?:view|opinion) that/, 'holds that'],
   [/\s+/g, ' '],
   [
@@ -165,13 +168,13 @@ const TRAILING_ATTRIBUTION = pattern()`, (?:he|she|(?:the )?(?:Union )?Minister\
 /** What the speaker went on to say or do, which has no subject once the speaker is gone. */
 const SPOKE_ON = pattern()`,? (?:and (?:also |further )?${SAID}|(?:while |and,? )?(?:adding|noting|stating|stressing|emphasi[sz]ing)) that,? |,? and (?=(?:urged|acknowledged|called (?:for|upon|on)|expressed|assured|stressed|emphasi[sz]ed|highlighted|reiterated) \D*$)`;
 
-const SPOKESMAN = pattern()`(?:(?:[Tt]he|A) (?:[Ss]enior |written )?(?:reply|[Oo]fficial)|Officials)(?: (?:of|in) the \w+)?|The (?:Ministry|Department) of [^.]{3,70}? has`;
+const SPOKESMAN = pattern()`(?:(?:[Tt]he|A) (?:[Ss]enior |written )?(?:reply|[Oo]fficial)|Officials)(?: (?:of|in) the \w+)?|(?:[Tt]he )?(?:Ministry|Department) of [^.]{3,70}? has`;
 /** The release's own voice, under another name. */
 const OWN_ATTRIBUTIONS: Rewrite[] = [
   [/^(?:In (?:a |his |her )?(?:written )?reply|Replying to)[^,]*, /, ''],
   [/ has (?:informed|stated) that it(?= (?:has|[a-z]+ed) )/, ''],
   [
-    pattern()`^${SPOKESMAN} (?:further |also )?(?:said|stated|informed|added|noted|highlighted) that,? (?!they)`,
+    pattern()`(?<=^|^\w+, )${SPOKESMAN} (?:further |also )?(?:(?:said|stated|informed|added|noted|highlighted) that,?|said(?= as per| the)) (?!they|(?:[^,]*, )?its? )`,
     '',
   ],
   [/,? adding that (?=.*\d)/, ', and '],

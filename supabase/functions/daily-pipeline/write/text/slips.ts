@@ -1,4 +1,3 @@
-import { FINITE_VERB } from './grammar.ts';
 import { MONTH } from './house-style.ts';
 import { anyOf, pattern, rewrite, type Rewrite, wordsLike } from './patterns.ts';
 
@@ -36,11 +35,11 @@ const COMMAS: Rewrite[] = [
     '$1',
   ],
   [
-    pattern()`^((?!${OPENER} )[^,]*[A-Z)]\w*, (?:an?|under the) (?:(?!\b(?:which|that|who|where|is|was|has)\b)[^,])+?)(?<!and)(?= (?:has|is|was) )(?<! ${FINITE_VERB}.*,.*)`,
+    pattern()`^((?!${OPENER} )[^,]*[A-Z)]\w*, (?:an?|under the) (?:(?!\b(?:which|that|who|where|is|was|has)\b)[^,])+?)(?<!and)(?= (?:has|is|was) )(?<! [a-z]+(?:ed|s) .*,.*)`,
     '$1,',
   ],
   [pattern()`(?<=^(?:As o[fn]|On) (?:\d+ )?${MONTH} \d{4}) (?=[\d₹]|the )`, ', '],
-  [/(?<=^Since|^Although|\bsuch as|\bthereby|\bunder which),(?= [^,]{25}| [“‘"])/g, ''],
+  [/(?<=^Since|^Although|\bsuch as|\bthereby|\bunder which|\bincluding),(?= [^,]{25}| [“‘"])/g, ''],
   [/(?<=[a-z)]),? namely[;,:]? /g, ', namely '],
 ];
 
@@ -53,6 +52,9 @@ const WORDS: Rewrite[] = [
   [/^(Total n|N)umber of (?=[a-z])/, 'The number of '],
   [/(?<=^The number of (?:(?!who|that|which)\w+ ){1,4})have\b/, 'has'],
   [/^Total(?:ly)? (?=\d)|^(?:An amount|A sum) of (?=₹)|^The (?=India['’]s |Mission [A-Z])/, ''],
+  [/(?<= )a(?= (?!eu|on[ec])[aeio][a-z]{4})/g, 'an'],
+  [/(?<=\bha(?:s|ve) )lead(?= to)/, 'led'],
+  [/(?<=\bincludes?);|(?<=^A total) number(?= of \d)/, ''],
   [/^In order to\b/, 'To'],
 ];
 
@@ -61,7 +63,7 @@ const BODY_OR_SCHEME =
   Ministry, Mission, Office, Organi[sz]ation, Plan, Policy, Programme, Scheme`);
 const NAME_WORD = /(?:[A-Z][a-z]+|of|and|for|on|&)/;
 /** "Central Water Commission (CWC) has" lacks its article. "Mission Mausam" and "Each Board" do not. */
-const BARE_NAME = pattern()`(?=(?:National|Central|Union|Indian?|Reserve) |(?:Ministry|Department|Directorate|Bureau|Council|Government) |[^(,]+ \([A-Z]+\) )(?!${OPENER} |(?:The|This|That|Each|Every|No|Any|An|One|Its|Another|Mission|Pradhan|Prime) )(?=(?:${NAME_WORD} ){0,7}${BODY_OR_SCHEME}(?: (?:General )?(?:of|for|on)(?: ${NAME_WORD}){1,8})?(?: ?\([^()]+\))?(?:, | ${FINITE_VERB}| [a-z]+ed ))`;
+const BARE_NAME = pattern()`(?=(?:National|Central|Union|Indian?|Reserve) |(?:Ministry|Department|Directorate|Bureau|Council|Government) |[^(,]+ \([A-Z]+\) )(?!${OPENER} |(?:The|This|That|Each|Every|No|Any|An|One|Its|Another|Mission|Pradhan|Prime) )(?=(?:${NAME_WORD} ){0,7}${BODY_OR_SCHEME}(?: (?:General )?(?:of|for|on)(?: ${NAME_WORD}){1,8})?(?: ?\([^()]+\))?(?:, | (?:had|will|shall|[a-z]+(?:ed|s))(?<! as| across|Government \w{4,}s) ))`;
 
 const ARTICLES: Rewrite[] = [
   ...['country', 'project', 'scheme', 'majority', 'vast majority'].map((noun): Rewrite => [

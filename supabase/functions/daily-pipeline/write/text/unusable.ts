@@ -6,7 +6,8 @@ import { wordsLike } from './patterns.ts';
 const SENTENCE_WORDS = { min: 6, max: 95 };
 
 const NOT_FOR_STUDY = {
-  unfinished: /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e)\.$/,
+  unfinished:
+    /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e|the|of|and|including)\.$|^\w\.,/,
   quotation: /[,:] ['‘]The [^'’]*$|^[“"”][^”"]{60}|(?:“|\B"\b)[^”"]{160}|\bthat “[^”]{60}/,
   firstPerson:
     /\b(?:[Ww]e|[Oo]ur|[Mm]y(?! [A-Z])|us|me|[Yy]ou|[Yy]our|Sir(?=,))\b|(?:^|\b[a-z]+ |, )I (?:am|shall|have|would|will|[a-z]+ed)\b/,
@@ -36,7 +37,7 @@ const NOT_FOR_STUDY = {
     /: ?\(?(?:i|a|1)[.)] (?!.*\(?(?:ii|b|2)[.)] )|\s(?:[ivx]+|\d)\.$(?<=[:;.] \w+\.)|^[^([“]*:(?!\d)[^([“]*:(?!\d)/,
   pointsElsewhere:
     wordsLike(`annex\\w*, appendix, enclosed, attached (?:as|at|herewith), as (?:under|follows|below), the following(?! (?:\\w+ )?(?:years?|months?|day)),
-    (?:given|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,4} (?:below|above)(?! \\S*\\d|[ -](?:the )?(?:poverty|normal)), the above(?! \\S*\\d), above[- ]mentioned,
+    (?:given|enumerated|listed|shown|mentioned|detailed|table|graph|stated|specified|indicated|provided|referred)(?: \\S+){0,5} (?:below|above)(?! \\S*\\d|[ -](?:the )?(?:poverty|normal)), the above(?! \\S*\\d), above[- ]mentioned,
     (?:the )?details (?:of(?! \\d)|are|regarding)\\b.*\\b(?:are|is) (?:given|available|provided|placed|at|maintained), (?:may|can) be (?:seen|accessed|viewed|downloaded),
     ^details are, available (?:at|on) .*(?:website|link), ibid, have the (?:same )?meaning, herein\\w*, supra, vide`),
   ceremony:
