@@ -59,3 +59,9 @@ test('an event replaces one with its id, and a log goes with its last event', ()
   expect(eventsOf(logs.get('topic'))).toEqual([moved]);
   expect(withoutEvents(logs, [first]).size).toBe(0);
 });
+
+test('logs are kept in the order of their ids', () => {
+  const first = (topicId) => ({ ...rated(0, 0, 'good'), topicId });
+  const logs = withEvents(withEvents(new Map(), ['c', 'a'].map(first)), [first('b')]);
+  expect([...logs.keys()]).toEqual(['a', 'b', 'c']);
+});

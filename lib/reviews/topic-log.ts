@@ -1,3 +1,4 @@
+import { byId } from '@study/calendar';
 import { type Day, shiftDay } from '@study/days';
 import type { ReviewEvent } from '@study/entries';
 import type { Standing } from '@study/exam-cap';
@@ -24,6 +25,13 @@ export interface TopicLog {
 
 export type TopicLogs = ReadonlyMap<string, TopicLog>;
 
+/** The plan starts from this order, and keeping it is cheaper than sorting for every plan. */
+export function inIdOrder(logs: TopicLogs): TopicLogs {
+  const ordered = new Map<string, TopicLog>();
+  for (const log of [...logs.values()].sort(byId)) ordered.set(log.topicId, log);
+  return ordered;
+}
+
 interface Fold {
   today: Day;
   history: TopicHistory | null;
@@ -38,14 +46,14 @@ function fold(topicId: string, events: readonly ReviewEvent[], today: Day): Fold
 /** Takes at least one event. */
 export function packLog(topicId: string, events: readonly ReviewEvent[]): TopicLog {
   const lastOn = events.map(({ on }) => on).reduce((a, b) => (a > b ? a : b));
-  const { item } = fold(topicId, events, shiftDay(lastOn, 1));
+  const { history, item } = fold(topicId, events, shiftDay(lastOn, 1));
   return {
     topicId,
     rows: JSON.stringify(events.map(toEventRow)),
     count: events.length,
     lastOn,
-    importance: item?.importance,
-    standing: item?.now ?? null,
+    importance: history?.importance,
+    standing: item?.now ? { dueOn: item.now.dueOn, lastRatedOn: item.now.lastRatedOn } : null,
   };
 }
 
@@ -66,7 +74,14 @@ export const historyOf = (log: TopicLog, today: Day) => foldOf(log, today).histo
 export function queueItemOf(log: TopicLog, today: Day): QueueItem | null {
   if (today <= log.lastOn) return foldOf(log, today).item;
   const { topicId, importance, standing } = log;
-  return importance ? { topicId, importance, atDawn: standing, now: standing } : null;
+  if (!importance) return null;
+  const review = standing && {
+    topicId,
+    importance,
+    dueOn: standing.dueOn,
+    lastRatedOn: standing.lastRatedOn,
+  };
+  return { topicId, atDawn: review, now: review };
 }
 
 /** Takes `events` out of their topics' logs, and puts them back in as given if `areKept`. */
@@ -83,7 +98,7 @@ function repack(logs: TopicLogs, events: readonly ReviewEvent[], areKept: boolea
     if (ofTopic.length > 0) changed.set(topicId, packLog(topicId, ofTopic));
     else changed.delete(topicId);
   }
-  return changed;
+  return changed.size > logs.size ? inIdOrder(changed) : changed;
 }
 
 /** An event replaces one with the same id. */

@@ -1,4 +1,4 @@
-import { packLog, type TopicLog } from '@/lib/reviews/topic-log';
+import { inIdOrder, packLog, type TopicLog } from '@/lib/reviews/topic-log';
 import type { AccountState } from '@/store/account-state';
 import { withUnsent } from '@/store/outbox';
 import type { DeviceStore } from './device-store';
@@ -64,7 +64,7 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     cursor: (isWhole && sync?.cursor) || 0,
     eventCounts,
     download: (isWhole && download) || null,
-    ...withUnsent({ outbox: [], logs }, [...all(RECORDS.outbox).values()]),
+    ...withUnsent({ outbox: [], logs: inIdOrder(logs) }, [...all(RECORDS.outbox).values()]),
     attempts,
     headings,
     texts,

@@ -93,7 +93,7 @@ export const rating = (
   importance: Importance = 2,
 ) =>
   stamped({
-    kind: 'rate',
+    kind: 'rate' as const,
     topicId,
     rating: given,
     importance,

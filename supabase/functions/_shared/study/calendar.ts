@@ -23,18 +23,29 @@ export interface Calendar {
 
 const ascending = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 
+export const byId = (a: Pick<Review, 'topicId'>, b: Pick<Review, 'topicId'>): number =>
+  a.topicId < b.topicId ? -1 : 1;
+
 export const mostPressingFirst = (a: Review, b: Review): number =>
-  b.importance - a.importance || ascending(a.dueOn, b.dueOn) || ascending(a.topicId, b.topicId);
+  b.importance - a.importance || ascending(a.dueOn, b.dueOn) || byId(a, b);
 
-const longestUnseenFirst = (a: Review, b: Review): number =>
-  b.importance - a.importance ||
-  ascending(a.lastRatedOn, b.lastRatedOn) ||
-  ascending(a.topicId, b.topicId);
-
-function place({ days }: Calendar, day: Day, reviews: Review[]): void {
+function place(days: Calendar['days'], day: Day, review: Review): void {
   const placed = days.get(day);
-  if (placed) placed.push(...reviews);
-  else if (reviews.length > 0) days.set(day, reviews);
+  if (placed) placed.push(review);
+  else days.set(day, [review]);
+}
+
+const placeAll = ({ days }: Calendar, day: Day, reviews: Review[]) =>
+  reviews.forEach((review) => place(days, day, review));
+
+/** Higher importance, then the earlier day; ties keep their order. It compares only the days. */
+function ranked(reviews: Review[], day: keyof Standing): Review[] {
+  const days: Calendar['days'] = new Map();
+  for (const review of reviews) place(days, review[day], review);
+  const levels: Record<Importance, Review[]> = { 1: [], 2: [], 3: [] };
+  for (const key of [...days.keys()].sort())
+    days.get(key)?.forEach((review) => levels[review.importance].push(review));
+  return levels[3].concat(levels[2], levels[1]);
 }
 
 /** Fills the cap day, then as few days before it as the excess needs. Returns what is left. */
@@ -53,25 +64,25 @@ function placeHeld(calendar: Calendar, held: Review[], firstDay: Day, capDay: Da
   ).flatMap((day) => Array<Day>(roomOn(day)).fill(day));
   const excess = Math.min(freePlaces.length, unrevised.length, held.length - roomOn(capDay));
   for (const day of freePlaces.slice(freePlaces.length - excess))
-    place(calendar, day, unrevised.splice(0, 1));
+    placeAll(calendar, day, unrevised.splice(0, 1));
 
   const rest = unrevised.concat(revised);
-  place(calendar, capDay, rest.splice(0, roomOn(capDay)));
+  placeAll(calendar, capDay, rest.splice(0, roomOn(capDay)));
   return rest;
 }
 
 /** Returns those that would fall after `lastDay`. */
 function placeCarried(calendar: Calendar, firstDay: Day, lastDay: Day | null, perDay: number) {
-  const carried = calendar.carried.sort(mostPressingFirst);
+  const { carried } = calendar;
   for (let start = 0; start < carried.length; start += perDay) {
     const day = shiftDay(firstDay, start / perDay);
     if (lastDay && day > lastDay) return carried.slice(start);
-    place(calendar, day, carried.slice(start, start + perDay));
+    placeAll(calendar, day, carried.slice(start, start + perDay));
   }
   return [];
 }
 
-/** Gives each review a day from `firstDay` on, so that no day has a pile. */
+/** Gives each review a day from `firstDay` on, so that no day has a pile. Takes them in id order. */
 export function layOut(
   reviews: Review[],
   firstDay: Day,
@@ -80,14 +91,17 @@ export function layOut(
 ): Calendar {
   const capDay = capDayFor(examDate, today);
   const isCapAhead = capDay !== null && capDay >= firstDay;
-  const calendar: Calendar = { days: new Map(), carried: [], ifTimeAllows: [], waiting: [] };
-  const held: Review[] = [];
+  const days: Calendar['days'] = new Map();
+  const capped: Review[] = [];
+  const passed: Review[] = [];
   for (const review of reviews) {
-    if (isHeldByCap(review, capDay)) held.push(review);
-    else if (review.dueOn < firstDay) calendar.carried.push(review);
-    else place(calendar, review.dueOn, [review]);
+    if (isHeldByCap(review, capDay)) capped.push(review);
+    else if (review.dueOn < firstDay) passed.push(review);
+    else place(days, review.dueOn, review);
   }
-  held.sort(longestUnseenFirst);
+  const held = ranked(capped, 'lastRatedOn');
+  const carried = ranked(passed, 'dueOn');
+  const calendar: Calendar = { days, carried, ifTimeAllows: [], waiting: [] };
   const lastDay = capDay && today > capDay ? examDate : capDay;
   const unplaced = placeCarried(calendar, firstDay, lastDay, carriedADay);
   const leftByCap = isCapAhead ? placeHeld(calendar, held, firstDay, capDay) : held;

@@ -1,6 +1,6 @@
+import type { Review } from './calendar.ts';
 import { type Day, daysBetween, istDay } from './days.ts';
 import { oldestFirst, type ReviewEvent } from './entries.ts';
-import type { Standing } from './exam-cap.ts';
 import type { Importance } from './exams.ts';
 import { type DatedRating, scheduleTopic } from './schedule.ts';
 
@@ -49,29 +49,27 @@ export function foldEvents(events: readonly ReviewEvent[], today: Day): TopicHis
 
 export interface QueueItem {
   topicId: string;
-  importance: Importance;
   /** Before today's ratings; null if it was not in the queue then. */
-  atDawn: Standing | null;
+  atDawn: Review | null;
   /** Null while it rests. */
-  now: Standing | null;
+  now: Review | null;
 }
 
 export type Ratings = Pick<TopicHistory, 'importance' | 'ratings' | 'restedOn'>;
 
 export function toQueueItem(topicId: string, history: Ratings, today: Day): QueueItem {
   const { importance, ratings, restedOn } = history;
-  const standingAfter = (given: DatedRating[]): Standing | null => {
+  const reviewAfter = (given: DatedRating[]): Review | null => {
     const last = given.at(-1);
     if (!last) return null;
     const { dueOn } = scheduleTopic({ importance, ratings: given, examDate: null, today });
-    return { dueOn, lastRatedOn: last.on };
+    return { topicId, importance, dueOn, lastRatedOn: last.on };
   };
-  const current = standingAfter(ratings);
+  const current = reviewAfter(ratings);
   const earlier = ratings.filter(({ on }) => on < today);
-  const atDawn = earlier.length === ratings.length ? current : standingAfter(earlier);
+  const atDawn = earlier.length === ratings.length ? current : reviewAfter(earlier);
   return {
     topicId,
-    importance,
     atDawn: restedOn && restedOn < today ? null : atDawn,
     now: restedOn ? null : current,
   };

@@ -180,6 +180,14 @@ test('every queued topic is in the plan exactly once', () => {
   );
 });
 
+test('the plan is the same whatever order the queue comes in', () => {
+  fc.assert(
+    fc.property(anyQueue, anyUser, (all, user) => {
+      expect(plan(all.toReversed(), user)).toEqual(plan(all, user));
+    }),
+  );
+});
+
 test('no session of a day exceeds its minutes or 15 carried items, and the portion only shrinks', () => {
   fc.assert(
     fc.property(

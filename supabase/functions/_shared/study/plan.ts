@@ -1,4 +1,4 @@
-import { layOut, mostPressingFirst, MOVED_A_DAY, type Review } from './calendar.ts';
+import { byId, layOut, mostPressingFirst, MOVED_A_DAY, type Review } from './calendar.ts';
 import { type Day, shiftDay } from './days.ts';
 import { FREE_REVIEWS_A_DAY } from './entitlement.ts';
 import type { QueueItem } from './history.ts';
@@ -28,42 +28,34 @@ export interface DayPlan {
   hasStudiedToday: boolean;
 }
 
-function reviewsOf(queue: readonly QueueItem[], moment: 'atDawn' | 'now'): Review[] {
-  const reviews: Review[] = [];
-  for (const { topicId, importance, [moment]: standing } of queue) {
-    if (standing) {
-      reviews.push({
-        topicId,
-        importance,
-        dueOn: standing.dueOn,
-        lastRatedOn: standing.lastRatedOn,
-      });
-    }
-  }
-  return reviews;
-}
+const reviewsOf = (queue: readonly QueueItem[], moment: 'atDawn' | 'now'): Review[] =>
+  queue.map((item) => item[moment]).filter((review) => review !== null);
 
 const idsOf = (items: { topicId: string }[]) => items.map(({ topicId }) => topicId);
 
 /** The one plan behind Today, Revise and every session. It never changes a due date. */
 export function planDay(input: PlanInput): DayPlan {
-  const { queue, today } = input;
+  const { today } = input;
+  const queue = [...input.queue].sort(byId);
   const ratedToday = queue.filter(({ now }) => now && now.lastRatedOn >= today);
   const rated = new Set(idsOf(ratedToday));
   const settled = new Set([...rated, ...idsOf(queue.filter(({ now }) => !now))]);
-  const open = (reviews: Review[]) => idsOf(reviews).filter((id) => !settled.has(id));
+  const open = (reviews: Review[], most: number) =>
+    idsOf(reviews.slice(0, most + settled.size))
+      .filter((id) => !settled.has(id))
+      .slice(0, most);
 
   // The portion comes from the queue as it stood at dawn, so that working cannot refill it.
   const dawn = layOut(reviewsOf(queue, 'atDawn'), today, input);
   const dawnPortion = (dawn.days.get(today) ?? []).sort(mostPressingFirst);
   const offered = dawnPortion.concat(dawn.waiting);
-  const reviewed = offered.filter(({ topicId }) => rated.has(topicId)).length;
+  const rationed = input.hasFullAccess ? [] : offered;
+  const reviewed = rationed.filter(({ topicId }) => rated.has(topicId)).length;
   const allowance = input.hasFullAccess ? Infinity : Math.max(0, FREE_REVIEWS_A_DAY - reviewed);
 
-  const portion = open(dawnPortion).slice(0, allowance);
+  const portion = open(dawnPortion, allowance);
   const repeats = idsOf(ratedToday.filter(({ now }) => now && now.dueOn <= today));
   const forToday = new Set([...portion, ...repeats]);
-  const waiting = open(offered);
   const extra = portion.length > 0 ? 0 : Math.min(MOVED_A_DAY, allowance);
 
   const later = reviewsOf(queue, 'now').filter(({ topicId }) => !forToday.has(topicId));
@@ -73,7 +65,6 @@ export function planDay(input: PlanInput): DayPlan {
     input,
     input.hasFullAccess ? MOVED_A_DAY : FREE_REVIEWS_A_DAY,
   );
-  const carried = open(dawn.carried);
 
   return {
     portion,
@@ -82,10 +73,10 @@ export function planDay(input: PlanInput): DayPlan {
       .map(([day, reviews]) => ({ day, topicIds: idsOf(reviews.sort(mostPressingFirst)) }))
       .sort((a, b) => (a.day < b.day ? -1 : 1)),
     ifTimeAllows: idsOf(ahead.ifTimeAllows),
-    nextCarried: carried.slice(0, extra),
-    aFewMore: waiting.slice(0, extra),
-    locked: new Set(waiting.slice(allowance)),
-    hasCarried: carried.length > 0,
+    nextCarried: open(dawn.carried, extra),
+    aFewMore: open(offered, extra),
+    locked: new Set(open(rationed, Infinity).slice(allowance)),
+    hasCarried: open(dawn.carried, 1).length > 0,
     hasStudiedToday: ratedToday.length > 0,
   };
 }
