@@ -64,7 +64,11 @@ Deno.test('a figure that cannot be named exactly is left out', () => {
     'The Pond Mission gives a loan and a grant of ₹90 crore and ₹2 crore respectively.',
     'Work began with a total cost of ₹90 crore.',
   ])
-    assert.doesNotMatch(angleOf([fact]), /₹90/, fact);
+    assert.doesNotMatch(
+      angleOf(['The Pond Mission revives old ponds in dry districts.', fact]),
+      /\(₹90/,
+      fact,
+    );
 });
 
 Deno.test('a figure that the news replaces is named as a trap', () => {
@@ -83,4 +87,11 @@ Deno.test('a pointer is given only when it is about what the topic says', () => 
   assert.ok(
     !isGiven({ names: ['pond'], sector: true, pointer: 'Canals lose more water than pipes.' }),
   );
+});
+
+Deno.test('a main fact that has no name is quoted, and two of one name get no figure', () => {
+  const share = 'India held 12% of the world’s ponds in 2025.';
+  assert.ok(angleOf([share]).endsWith(`: ${share}`));
+  const limits = ['Wages must be paid within 7 days.', 'Claims must be heard within 30 days.'];
+  assert.match(angleOn(topicWith(limits, { citation: 'the pond rules' })), / each time limit\./);
 });

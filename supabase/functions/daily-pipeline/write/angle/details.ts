@@ -1,7 +1,8 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { filled, tells } from '../questions/blank.ts';
 import { ABOUT, THINGS } from '../questions/phrases.ts';
-import type { Point } from '../questions/points.ts';
+import { type Point, WORTH } from '../questions/points.ts';
+import { dated } from '../questions/setting.ts';
 import { YEAR } from '../questions/sizes.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
@@ -20,6 +21,7 @@ export interface Detail extends Point {
 const ROOM = { details: 3, words: 26 };
 const STANDS_ALONE =
   /^(?!the )|^the (?:venue|partner country|(?:\w+ )+(?:deficit|exports|imports)|.*(?:retail|food|CPI|WPI) inflation|.* \d{4}|(?:policy )?repo rate)$|['’]s |(?<!number|date|ministry|target) (?:of|for|with|in|on|at|under|during) /;
+const OWNERS = /^(?:Scheme|Bill|Act|Rules|Policy|Survey|Portal)|Project$/;
 const FOR_A_PART = /\bfor (?!(?:the |a )?(?:period|\w+ years|\d|FY))/;
 const HEDGE = pattern()`(?:up to (?=a maximum of $)|${ABOUT}$)`;
 const PER = /^(?: (?:per|a) [a-z]+| of GDP| of the (?:\w+ )?cost)+(?=[ ,.])/;
@@ -40,9 +42,17 @@ function ownerOf(point: Point, { abbreviations, matter }: Story): string | undef
   const sentence = /launch|outlay/.test(point.aspect ?? '')
     ? filled(point).replace(/\b[Uu]nder [^,]*/g, '')
     : filled(point);
-  const names = namesIn(sentence, abbreviations);
-  if (names.length > 0) return names.length === 1 ? names[0]?.text : undefined;
-  return matter && point.aspect === 'outlay' && mentions(sentence, matter) ? matter : undefined;
+  const [names = []] = [sentence, point.claim.label ?? '']
+    .map((text) => namesIn(text, abbreviations))
+    .filter((found) => found.length > 0);
+  const [name, ...others] = names;
+  // A scheme has an outlay. A cost that is named beside it is that of some work.
+  const mayOwn = point.name?.endsWith('cost') ? /Project$/ : OWNERS;
+  if (name)
+    return others.length === 0 && mayOwn.test(`${name.kind} ${name.text}`) ? name.text : undefined;
+  return matter && /outlay|launch|body/.test(point.aspect ?? '') && mentions(sentence, matter)
+    ? matter
+    : undefined;
 }
 
 function detailOf(point: Point, story: Story): Detail | undefined {
@@ -64,18 +74,21 @@ function detailOf(point: Point, story: Story): Detail | undefined {
   return owner || isOfTheSubject ? { ...point, name, value, owner } : undefined;
 }
 
-/** The first few points that can be named beyond doubt. A name with two answers is in doubt. */
+/** The first few points that can be named beyond doubt. A name with two answers gets neither. */
 export function detailsAmong(points: Point[], story: Story): Detail[] {
   const details = points.flatMap((point) => detailOf(point, story) ?? []);
-  const isSure = (detail: Detail) =>
-    details.find(({ answer }) => answer === detail.answer) === detail &&
-    details.every(
-      ({ name, owner, answer }) =>
-        name !== detail.name || owner !== detail.owner || answer === detail.answer,
-    );
+  const distinct = details.filter(
+    (detail) => details.find(({ answer }) => answer === detail.answer) === detail,
+  );
+  const named = [
+    ...Map.groupBy(distinct, ({ name, owner }) => `${name} ${owner}`).values(),
+  ].flatMap(([first, ...others]) =>
+    first && others.length > 0
+      ? { ...first, name: first.name.replace(/^the/, 'each'), value: undefined }
+      : (first ?? []),
+  );
   const wordsIn = (some: Detail[]) => countWords(inBrief(some, () => true));
-  return details
-    .filter(isSure)
+  return named
     .slice(0, ROOM.details)
     .filter((_, at, all) => at === 0 || wordsIn(all.slice(0, at + 1)) <= ROOM.words);
 }
@@ -89,4 +102,13 @@ export function inBrief(details: Detail[], mayTell: (text: string) => boolean): 
     return value && mayTell(value) && !name.includes(value) ? `${named} (${value})` : named;
   });
   return listOf(phrases);
+}
+
+/** Short facts to quote, for a topic with no detail that can be named. */
+export function keyFactsAmong(points: Point[], story: Story): string[] {
+  return points
+    .filter(({ worth }) => worth >= WORTH.good)
+    .filter(({ claim }) => story.citation || !claim.label || mentions(story.title, claim.label))
+    .map((point) => dated(filled(point), point, story))
+    .filter((fact) => countWords(fact) <= ROOM.words);
 }

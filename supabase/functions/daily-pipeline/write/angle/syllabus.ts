@@ -161,7 +161,6 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
   },
   CLAT_PG: {
     'constitutional law': {
-      'Constitutional Law': 'rights and the powers of the State',
       speech: 'freedom of speech',
       equality: 'equality',
       federalism: 'the federal scheme',
@@ -175,6 +174,7 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
     'criminal law': { 'Criminal Law': 'offences and procedure', arrest: 'arrest and bail' },
     'administrative law': { 'Administrative Law': 'the control of executive power' },
     '': {
+      'Constitutional Law': 'constitutional law',
       'Commercial and Tax Law': 'commercial and tax law',
       'Family and Property Law': 'family and property law',
       'Labour and Environmental Law': 'labour and environmental law',

@@ -74,7 +74,7 @@ const THEMES = {
   ),
   infrastructure: theme(
     'highways?, railways?, ports?, airports?, waterways?, logistics, shipping, maritime, ships?',
-    'PM Gati Shakti and the main models of public-private partnership',
+    'India’s main programmes for roads, railways and ports',
   ),
   energy: theme(
     'solar, renewable, coal, electricity, hydrogen, ethanol, biogas, clean energy, non-fossil, nuclear (?:power|energy)',
@@ -194,7 +194,7 @@ const THEMES = {
     'how arbitration, conciliation and mediation differ',
   ),
   elections: theme(
-    'elections?, electoral, voters',
+    'elections?, electoral, voters?, EVMs?',
     'the Election Commission’s powers and the Representation of the People Acts',
   ),
   arrest: theme(
@@ -210,7 +210,7 @@ const THEMES = {
     'the tests of reasonable classification and arbitrariness',
   ),
   federalism: theme(
-    'Seventh Schedule, List II, Governor, legislative competence',
+    'Seventh Schedule, List II, State List, State Legislature\\S*, Governor, legislative competence',
     'the three legislative Lists and the doctrine of pith and substance',
   ),
   heritage: theme(

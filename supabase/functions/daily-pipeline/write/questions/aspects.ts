@@ -14,6 +14,7 @@ export const ASPECT_WORTH = {
   body: 3,
   partner: 3,
   level: 2.5,
+  holding: 2.4,
   launch: 2,
   place: 2,
   tally: 0.9,
@@ -45,7 +46,7 @@ const REACHES = anyOf(
 );
 const STATES_A_VALUE = pattern(
   'i',
-)`^${OPENING}(?:the |(?=[^,_]*${QUANTITY_NOUN}))(?<what>(?:(?!(?:that|which|has|have|is|are|was|were|will|shall|said) )[^\s,_₹]+ ){0,15}?[^\s,_]+) ${REACHES} ${ABOUT}_(?<period>${PERIOD})(?=[.,]| \(| as | per | \w+ing | of GDP)`;
+)`^${OPENING}(?:the |(?=[^,_]*${QUANTITY_NOUN}))(?<what>(?:(?!(?:as|that|which|has|have|is|are|was|were|will|shall|said) )[^\s,_₹]+ ){0,15}?[^\s,_]+) ${REACHES} ${ABOUT}_(?<period>${PERIOD})(?=[.,]| \(| as | per | \w+ing | of GDP)`;
 const RUNS = anyOf(
   'implement\\w+, administer\\w+, launched, developed, released, conduct\\w+, notified, approved, publish\\w+, prepared, regulat\\w+, established, issued, constituted, introduced, funded, organi[sz]ed',
 );
@@ -101,7 +102,12 @@ const SIGNS: Sign[] = [
     /(?:^|that |, )the (?!.*\blimit\b)(?<what>(?:(?!that )[^\s,_]+ ){0,9}[^\s,_]+) (?:does|do|must|shall|will|should) not exceed _/,
     'the cap on the $<what>',
   ],
-  ['limit', ['period'], /\b(?:within|later than) (?:a period of )?_/, 'the time limit'],
+  [
+    'limit',
+    ['period'],
+    /(?<!recorded |achieved )\b(?:within|later than) (?:a period of )?_/,
+    'the time limit',
+  ],
   [
     'limit',
     ['amount'],
@@ -168,6 +174,7 @@ const SIGNS: Sign[] = [
     'India’s rank in $<what>',
   ],
   ['rank', ['rank'], /_/],
+  ['holding', ['wording'], /_/],
   ['provision', ['provision'], /_/],
   ['provision', ['bench'], /_ majority|majority of _/, 'how the bench divided'],
   ['level', ['bench'], /_/, 'the size of the bench'],
@@ -212,7 +219,7 @@ const SIGNS: Sign[] = [
     ['State', 'country'],
     /_(?:['’]s)? (?:\w+ ){0,3}(?:top(?:s|ped)|leads|highest|largest|first)\b/,
   ],
-  ['level', ['percentage'], /_ of /],
+  ['level', ['percentage'], /_ of |\b(?:is|was) _/],
   ['level', FIGURES, valueOf(`${WORD.source} ${LEVEL_NOUN}`), 'the $<what>'],
   [
     'level',
@@ -255,7 +262,7 @@ const SIGNS: Sign[] = [
 ];
 
 const EMPTY_WORDS =
-  /\b(?:overall|positive|(?:total )?financial(?= outlay)|total(?= outlay| cost)|record|strong|key|present|robust|healthy|impressive|significant|highest[ -]ever) | ?\([^()]*\)|(?<=^)the (?=\S+['’]s |an? |each |every )/gi;
+  /\b(?:overall|positive|(?:total )?financial(?= outlay)|total(?= outlay| cost)|record|strong|key|present|robust|healthy|impressive|significant|highest[ -]ever) | ?\([^()]*\)|(?<=^)the (?!country|world)(?=\S+['’]s |an? |each |every )/gi;
 
 /** What the answer is to its sentence. Undefined for a date or a name that is there in passing. */
 export function meaningOf(gap: Gap): Meaning | undefined {

@@ -46,8 +46,7 @@ const ROUNDING = 0.06;
 
 /** Whether a text states the answer, even rounded or in another unit. */
 export function tells(text: string, gap: Gap): boolean {
-  if (gap.kind === 'wording' || gap.kind === 'case')
-    return shareIn(keywords(filled(gap)), keywords(text)) >= 0.6;
+  if (gap.kind === 'wording') return shareIn(keywords(filled(gap)), keywords(text)) >= 0.6;
   if (gap.kind === 'basic' && shareIn(keywords(gap.answer), keywords(text)) >= 0.6) return true;
   const [size] = isQuantity(gap) ? sizesIn(gap.answer) : [];
   if (!size) return mentions(text, gap.answer);

@@ -1,8 +1,8 @@
 import type { Story } from '../story/story.ts';
 import { inMidSentence } from '../story/subject.ts';
-import type { Blank } from './blank.ts';
+import { keywords } from '../text/words.ts';
+import { type Item, itemOf } from './blank.ts';
 import type { Chance } from './chance.ts';
-import { HOLDING } from './reversals.ts';
 
 const RECENT_CASES = [
   'Anuradha Bhasin v Union of India',
@@ -23,25 +23,29 @@ const RECENT_CASES = [
 export const caseNameOf = ({ citation = '' }: Story): string | undefined =>
   /^(.+ v .+|In re .+) \(\d{4}\)$/.exec(citation)?.[1];
 
-/** Asks which case laid down a holding. The main one may come without "the Court held that". */
-export function caseBlank(
-  holding: string,
-  isMain: boolean,
-  story: Story,
-  chance: Chance,
-): Blank | undefined {
+const baseOf = (verb: string) => verb.replace(/ies$/, 'y').replace(/(?<=sh|ss)es$|s$/, '');
+
+/** Asks in which case the Court did what the topic's title says. */
+export function caseQuestion(story: Story, chance: Chance): Item | undefined {
+  const { title, citation, release } = story;
   const answer = caseNameOf(story);
-  const rule = inMidSentence(holding.replace(HOLDING, '')).slice(0, -1);
-  const isARule =
-    (isMain || HOLDING.test(holding)) && !/^the (?:Supreme )?(?:Court|majority)/.test(rule);
-  // A case with no parties is named after its subject, which would give it away.
-  if (!answer?.includes(' v ') || !isARule) return undefined;
-  const isCited = (name: string) => story.release.text.includes(name.replace(/ v .*/, ''));
-  return {
-    before: `The Supreme Court held that ${rule} in `,
-    answer,
-    after: '.',
-    kind: 'case',
-    wrongOptions: chance.shuffled(RECENT_CASES.filter((name) => !isCited(name))).slice(0, 3),
-  };
+  const [, verb, matter] = /^Supreme Court(?: ([a-z]+s)|:) (.+)$/.exec(title) ?? [];
+  const firstParty = (name: string) => name.replace(/ v .*/, '');
+  if (!answer || !matter || !keywords(firstParty(answer)).isDisjointFrom(keywords(matter)))
+    return undefined;
+
+  const deed = verb ? `${baseOf(verb)} ${matter}` : `hold that ${inMidSentence(matter)}`;
+  const uncited = RECENT_CASES.filter((name) => !release.text.includes(firstParty(name)));
+  return itemOf(
+    `In which case did the Supreme Court ${deed}?`,
+    {
+      before: '',
+      answer,
+      after: '',
+      kind: 'case',
+      wrongOptions: chance.shuffled(uncited).slice(0, 3),
+    },
+    `The Court did so in ${citation}.`,
+    chance,
+  );
 }

@@ -78,11 +78,16 @@ function byYear(gap: Gap, thisYear: string): Gap {
     : gap;
 }
 
-/** A made-up section with the same clauses would look made up, so only a famous clause is asked for. */
-const withoutClause = (gap: Gap): Gap =>
-  gap.kind === 'provision' && ladderScales(gap.answer).length === 0
-    ? { ...gap, answer: gap.answer.replace(/\(.*/, '') }
-    : gap;
+/** A made-up section with the same clauses would look made up, and a heading in brackets tells its number. */
+function asBareProvision(gap: Gap): Gap {
+  const isFamous = ladderScales(gap.answer).length > 0;
+  const answer = isFamous ? gap.answer : gap.answer.replace(/\(.*/, '');
+  return {
+    ...gap,
+    answer,
+    after: gap.after.replace(/^((?: of the Constitution)?) \([^()]{9,}\)/, '$1'),
+  };
+}
 
 /** Rewords a sentence so that only one option fits its gap, and nothing else in it tells which. */
 export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
@@ -98,13 +103,15 @@ export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
             words.startsWith(' from') && !earlierFigureOf(gap) ? words : '',
           ),
       }
-    : byYear(withoutClause(gap), thisYear);
+    : byYear(gap.kind === 'provision' ? asBareProvision(gap) : gap, thisYear);
   const rest = filled(exact, '_');
   const isTold =
     canBeWorkedOut(rest, exact) ||
     tells(rest, exact) ||
     (isTotal && TOLD_AFTERWARDS.test(exact.after)) ||
     (gap.kind === 'period' && SPAN.test(exact.after)) ||
-    /respectively|(?:month|year)s? from [^,]* (?:to|till) _/.test(rest);
+    /respectively|\bby [\d.]+%,? from [^_]* to _|(?:month|year)s? from [^,]* (?:to|till) _/.test(
+      rest,
+    );
   return isTold ? undefined : exact;
 }

@@ -6,7 +6,7 @@ import { STATES } from '../text/places.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import { ASPECT_WORTH, type Meaning, meaningOf } from './aspects.ts';
 import { type Blank, filled, type Gap, isQuantity, tells } from './blank.ts';
-import { caseBlank, caseNameOf } from './cases.ts';
+import { caseNameOf } from './cases.ts';
 import type { Chance } from './chance.ts';
 import type { Claim } from './claims.ts';
 import { figureGapsIn } from './figures.ts';
@@ -47,7 +47,10 @@ const MINOR: [RegExp, cost: number][] = [
     /\b(?:the (?:above|said)|above cases|aforesaid|thereof|para(?:graph)?s? \d|[Aa]nnex\w*|\d+\.\d+\.\d+|th(?:is|ese) )/,
     3,
   ],
-  [/\bits powers under\b|\bsub-(?:section|clause)\b|_ and \d+\(/, 2],
+  [
+    /\bits powers under\b|\bsub-(?:section|clause)\b|_ and \d|\bCourt (?:directed|ordered)\b.* (?:within|by) _/,
+    2.5,
+  ],
   [/\b(?:component|sub-scheme|campaign|helpline|feature)\b.* launched .*_/, 2],
   // What happened to one party is not the law.
   [/\b(?:[Aa]ppellant|[Pp]etitioner|[Rr]espondent)/, 1],
@@ -74,11 +77,7 @@ function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point
     );
   const nearness = shareIn(subjectWords, keywords(gapped));
   const isHeadline = isQuantity(blank) && !blank.before.endsWith('from ') && tells(title, blank);
-  const base = /wording|case/.test(blank.kind)
-    ? WORTH.good
-    : meaning
-      ? ASPECT_WORTH[meaning.aspect]
-      : -2;
+  const base = meaning ? ASPECT_WORTH[meaning.aspect] : -2;
   const worth =
     base +
     2 * Number(isHeadline) -
@@ -103,17 +102,14 @@ export function pointsIn(claims: Claim[], story: Story, chance: Chance): Point[]
     const wrongOptions = gap && wrongOptionsFor(gap, story.release, chance);
     return gap && wrongOptions ? [{ ...gap, wrongOptions, earlier: earlierFigureOf(whole) }] : [];
   };
-  const points = claims
+  return claims
     .flatMap((claim, place) =>
       [
         ...[...figureGapsIn(claim.text), ...nameGapsIn(claim.text)]
           .filter(({ kind, answer }) => kind !== 'date' || !story.date.endsWith(answer))
           .flatMap(blanksOf),
         reversalIn(claim.text, caseNameOf(story) !== undefined),
-        caseBlank(claim.text, place === 0, story, chance),
       ].flatMap((blank) => (blank ? pointOf(blank, claim, place, story) : [])),
     )
     .sort((a, b) => b.worth - a.worth);
-  const bestCase = points.find(({ kind }) => kind === 'case');
-  return points.filter((point) => point.kind !== 'case' || point === bestCase);
 }

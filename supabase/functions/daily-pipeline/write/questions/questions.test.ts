@@ -225,8 +225,11 @@ Deno.test('a label leaves a claim, but the colon in a name stays', () => {
 
 Deno.test('a judgment is asked by name, and a little-known clause by its section alone', () => {
   assert.equal(
-    stemFor('Hill Graziers Union v State of Goa', HOLDINGS[0], JUDGMENT),
-    'In which case did the Supreme Court hold that a grazing fee is not a tax?',
+    stemFor('Hill Graziers Union v State of Goa', 'The appeal was heard.', {
+      ...JUDGMENT,
+      title: 'Supreme Court quashes a fee on herds',
+    }),
+    'In which case did the Supreme Court quash a fee on herds?',
   );
   assert.ok(
     stemFor(

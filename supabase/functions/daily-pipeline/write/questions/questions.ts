@@ -5,6 +5,7 @@ import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { basicPoints } from './basics/basics.ts';
 import { filled, type Gap, type Item, tells } from './blank.ts';
+import { caseQuestion } from './cases.ts';
 import { chanceFrom } from './chance.ts';
 import { claimsOf } from './claims.ts';
 import { type Point, pointsIn, WORTH } from './points.ts';
@@ -45,6 +46,8 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
   const statementsOn = (points: Point[]) =>
     [statementsQuestion(points, story, chance) ?? []].flat();
 
+  const onTheCase = [caseQuestion(story, chance) ?? []].flat();
+
   const set: Item[] = [];
   const ask = (upTo: number, items: Item[], isBarred = clash) => {
     for (const item of items)
@@ -57,15 +60,14 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
   ask(QUESTIONS.enough, singlesOn(good));
   ask(QUESTIONS.most, statementsOn(unasked(good)));
   ask(FEWEST_QUESTIONS, [...singlesOn(fair), ...statementsOn(unasked(fair))]);
-  ask(1, statementsOn([...fair, ...mainBasic]));
+  ask(1, [...onTheCase, ...statementsOn([...fair, ...mainBasic])]);
   ask(QUESTIONS.enough, singlesOn(mainBasic));
   ask(FEWEST_QUESTIONS, reserves);
   ask(FEWEST_QUESTIONS, reserves, Object.is);
 
-  // The reader shows the headline above the sample, and the case's name beside each fact.
+  // The reader shows the headline above the sample.
   const headline = introduce(story.title, story.abbreviations);
-  const isHidden = (gap: Gap) =>
-    gap.kind === 'wording' || (gap.kind !== 'case' && !tells(headline, gap));
+  const isHidden = (gap: Gap) => gap.kind === 'wording' || !tells(headline, gap);
   function sampleFor(examId: ExamId): Item | undefined {
     const hidden = fair.filter(isHidden);
     const points = askedBy(examId, hidden);
@@ -80,6 +82,7 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
       [
         ...(inItsStyle[examId] ?? []).flatMap(statementsOn),
         ...singlesOn(points),
+        ...onTheCase,
         ...statementsOn([...points, ...mainBasic]),
         ...singlesOn(mainBasic),
         ...set,

@@ -28,7 +28,7 @@ const IN_A_HOLDING = [
   ...bothWays(`does not violate/violates, does not apply/applies, did not violate/violated, would not violate/would violate,
     unconstitutional/constitutionally valid, struck down/upheld, overruled/affirmed`),
   ...turns(
-    'is not/is, are not/are, was not/was, were not/were, could not/could, does not have/has, do not have/have, has the power/has no power, have the power/have no power, is no absolute/is an absolute',
+    'is not/is, are not/are, was not/was, were not/were, could not/could, does not have/has, do not have/have, has the power/has no power, have the power/have no power, is no absolute/is an absolute, upheld the constitutional validity of/struck down',
   ),
   ...turns('is/is not, are/are not', `${LEGAL_STANDING} `),
   ...turns('can/cannot'),

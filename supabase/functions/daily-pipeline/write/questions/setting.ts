@@ -10,17 +10,19 @@ import { filled, tells } from './blank.ts';
 import type { Point } from './points.ts';
 import { YEAR } from './sizes.ts';
 
+const OF_INDIA = /(?<!-)\bIndia\b/;
+
 function namesItsSubject(point: Point, story: Story): boolean {
   const { abbreviations, citation, matter, subjectWords } = story;
-  if (point.kind === 'basic' || point.kind === 'case') return true;
+  if (point.kind === 'basic') return true;
   if (citation) return false;
   const { label } = point.claim;
   const text = introduce(filled(point, '_'), abbreviations);
   if (label) return mentions(text, label);
   if (namesIn(text, abbreviations).length > 0 || (matter && mentions(text, matter))) return true;
-  if (matter && !PROPER_NAME.test(text) && !/\bIndia\b/.test(text)) return false;
+  if (matter && !PROPER_NAME.test(text) && !OF_INDIA.test(text)) return false;
   const shared = subjectWords.intersection(keywords(text)).size;
-  const anchors = shared + Number(PROPER_NAME.test(text)) + 2 * Number(/\bIndia\b/.test(text));
+  const anchors = shared + Number(PROPER_NAME.test(text)) + 2 * Number(OF_INDIA.test(text));
   return unnamedIn(text).length === 0 && anchors >= 2;
 }
 
@@ -50,9 +52,9 @@ const HAPPENED =
   /\b(?:was|were|ha(?:s|ve) \w+(?:ed|en|wn)|will|now|currently|proposes?|approved|signed)\b/;
 
 /** A sentence or a question with its month, if it has no year and would not stay true without one. */
-export function dated(text: string, point: Point, { month }: Story): string {
+export function dated(text: string, point: Point, { month, citation }: Story): string {
   const { asOf, text: whole } = point.claim;
-  const isTimeless = !asOf && !HAPPENED.test(whole);
-  if (isTimeless || YEAR.test(text) || /date|basic|case/.test(point.kind)) return text;
+  const isTimeless = citation || (!asOf && point.aspect !== 'level' && !HAPPENED.test(whole));
+  if (isTimeless || YEAR.test(text) || /date|basic/.test(point.kind)) return text;
   return text.replace(/[.?]$/, ` (${asOf ? 'as of ' : ''}${month})$&`);
 }

@@ -72,11 +72,6 @@ const SHAPES: [readonly Kind[], RegExp, question: string][] = [
     'when does $<subject> take effect',
   ],
   [
-    ['case'],
-    /^The Supreme Court held (?<rest>.*) in _\.$/,
-    'in which case did the Supreme Court hold $<rest>',
-  ],
-  [
     ['ministry', 'body'],
     pattern()`${START}(?:[Tt]he )?_ (?<what>(?:is|has|${DONE}) )${REST}`,
     'which $<kind> $<what>$<rest>',

@@ -34,13 +34,14 @@ function settles(a: Point, b: Point): boolean {
 
 /** The two points that make the best short statements, neither of which settles the other. */
 function pairAmong(points: Point[]): Point[] | undefined {
-  // A statement tests what a thing is more often than its exact size.
+  // A statement tests what a thing is more often than its exact size. One that opens on a digit runs into its number.
   const appeal = (point: Point) =>
-    point.worth +
+    point.worth -
+    Number(/^\d/.test(filled(point))) +
     Number(!isQuantity(point) && !/date|basic/.test(point.kind)) -
     0.1 * Math.max(0, countWords(filled(point)) - STATEMENT_WORDS.comfortable);
   const ranked = points
-    .filter((point) => point.kind !== 'case' && falseOptionsOf(point).length > 0)
+    .filter((point) => falseOptionsOf(point).length > 0)
     .filter((point) => countWords(filled(point)) <= STATEMENT_WORDS.max)
     .sort((a, b) => appeal(b) - appeal(a));
   return ranked

@@ -2,6 +2,7 @@ import { claimsMissingFrom } from '../../../check/claims.ts';
 import type { Story } from '../../story/story.ts';
 import { anyOf, countMatches, mentions, pattern } from '../../text/patterns.ts';
 import { type Blank, filled } from '../blank.ts';
+import { caseNameOf } from '../cases.ts';
 import type { Chance } from '../chance.ts';
 import { type Point, WORTH } from '../points.ts';
 import { ECONOMY } from './economy.ts';
@@ -23,6 +24,7 @@ export const BASICS = [ECONOMY, FINANCE, LAW, RURAL, SCIENCE, SOCIETY, FIELDS].f
     cue: pattern('g')`\b${anyOf(names)}s?\b`,
     blanks: sentences.map(blankOf),
     isBroad: subjects === FIELDS,
+    suitsAJudgment: subjects === FIELDS || subjects === LAW,
   })),
 );
 
@@ -35,29 +37,36 @@ const timesIn = (text: string, cue: RegExp) =>
 export function basicPoints(
   news: string,
   background: string,
-  { title, release }: Story,
+  story: Story,
   chance: Chance,
 ): Point[] {
+  const { title, release } = story;
   const missingClaims = claimsMissingFrom([release]);
-  return BASICS.flatMap(({ cue, blanks, isBroad }) => {
-    const isNamed = timesIn(title, cue) > 0;
-    const isExplained = timesIn(`${background} ${release.issuer}`, cue) > 0;
-    const times = MENTIONS_OF_A_THEME * Number(isNamed) + timesIn(news, cue) + Number(isExplained);
-    if (times === 0) return [];
-    const nearness =
-      Math.min(times - MENTIONS_OF_A_THEME, isNamed || isExplained ? 0 : -1) *
-        (isBroad ? 0.6 : 1.2) +
-      Math.min(0.5, times / 30);
-    return chance
-      .shuffled(blanks)
-      .filter((blank) => missingClaims(filled(blank)).length === 0)
-      .map((blank) => ({
-        ...blank,
-        claim: { text: filled(blank) },
-        worth:
-          (isBroad ? WORTH.fair : WORTH.good) +
-          nearness +
-          0.3 * Number(mentions(`${news} ${background}`, blank.answer)),
-      }));
-  }).sort((a, b) => b.worth - a.worth);
+  const subjects = caseNameOf(story)
+    ? BASICS.filter(({ suitsAJudgment }) => suitsAJudgment)
+    : BASICS;
+  return subjects
+    .flatMap(({ cue, blanks, isBroad }) => {
+      const isNamed = timesIn(title, cue) > 0;
+      const isExplained = timesIn(`${background} ${release.issuer}`, cue) > 0;
+      const times =
+        MENTIONS_OF_A_THEME * Number(isNamed) + timesIn(news, cue) + Number(isExplained);
+      if (times === 0) return [];
+      const nearness =
+        Math.min(times - MENTIONS_OF_A_THEME, isNamed || isExplained ? 0 : -1) *
+          (isBroad ? 0.6 : 1.2) +
+        Math.min(0.5, times / 30);
+      return chance
+        .shuffled(blanks)
+        .filter((blank) => missingClaims(filled(blank)).length === 0)
+        .map((blank) => ({
+          ...blank,
+          claim: { text: filled(blank) },
+          worth:
+            (isBroad ? WORTH.fair : WORTH.good) +
+            nearness +
+            0.3 * Number(mentions(`${news} ${background}`, blank.answer)),
+        }));
+    })
+    .sort((a, b) => b.worth - a.worth);
 }

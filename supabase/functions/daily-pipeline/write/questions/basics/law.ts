@@ -34,7 +34,7 @@ export const LAW: Subject[] = [
     'A legislator’s constitutional immunity from court proceedings covers [speeches and votes in the House|speeches at election rallies|crimes committed during a session|bribes taken for a vote].',
   ],
   [
-    'election commission, electoral',
+    'election commission, electoral, voting machine',
     'Members of the Election Commission of India are appointed by the [President|Speaker|Chief Justice of India|Prime Minister].',
   ],
   [

@@ -52,11 +52,11 @@ export const SCIENCE: Subject[] = [
     'The India Meteorological Department comes under the Ministry of [Earth Sciences|Science and Technology|Environment, Forest and Climate Change|Agriculture and Farmers Welfare].',
   ],
   [
-    'monsoon, el ni[nñ]o',
+    'monsoon (?:rainfall|forecast|science), el ni[nñ]o',
     'El Niño is an unusual warming of the [central and eastern Pacific|western Indian Ocean|northern Atlantic|Bay of Bengal].',
   ],
   [
-    'disaster',
+    'disaster, SDRF, NDMA',
     'The National Disaster Management Authority is chaired by the [Prime Minister|Home Minister|Cabinet Secretary|Defence Minister].',
   ],
   [
