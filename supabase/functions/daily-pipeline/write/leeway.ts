@@ -1,7 +1,7 @@
 import type { ExamId } from '../../_shared/study/exams.ts';
 import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import type { WritingBrief } from '../types.ts';
-import type { GlossaryEntry } from './glossary/glossary.ts';
+import type { GlossaryEntry } from './glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from './layers/remember.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];

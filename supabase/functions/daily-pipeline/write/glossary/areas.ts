@@ -41,7 +41,7 @@ import { WORK } from './entries/work.ts';
 import { WORLD } from './entries/world.ts';
 import type { GlossaryEntry } from './entry.ts';
 
-/** Every entry, by area of public affairs. Neighbouring areas are akin. */
+/** Every entry, by area of public affairs. */
 export const AREAS: readonly GlossaryEntry[][] = [
   MONETARY,
   BANKING,

@@ -27,6 +27,10 @@ export const properNamesIn = (text: string): string[] =>
     return /^[A-Z]/.test(name) && isShown && !isEverLowered ? [name] : [];
   });
 
+/** The schemes, bodies, laws and terms that a headline names. */
+export const subjectsIn = (headline: string): string[] =>
+  mentionsIn(headline).flatMap(({ entry, name }) => (entry.issuer || entry.sector ? [] : [name]));
+
 /** The entries named in each of a topic's texts. Any of the texts may settle an ambiguous name. */
 export function presenceIn<Part extends string>(
   texts: Record<Part, string>,

@@ -1,7 +1,8 @@
+import { subjectsIn } from '../glossary/presence.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { BOAST } from '../story/title-boasts.ts';
-import { TITLE_CHARACTERS } from '../story/title-cuts.ts';
+import { TITLE_CHARACTERS } from '../story/title-forms.ts';
 import { plainTitle } from '../story/title.ts';
 import { abbreviate, isFamiliar } from '../text/abbreviations.ts';
 import { clausesOf } from '../text/clauses.ts';
@@ -10,7 +11,6 @@ import { FULL_DATE } from '../text/house-style.ts';
 import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
 import type { Read } from './read.ts';
-import { SETS_A_RATE } from './worth.ts';
 
 const HEADLINE_STYLE: Rewrite[] = [
   [pattern('g')`^On ${FULL_DATE},? |,? on ${FULL_DATE},?(?= \w+(?:ed|s)\b)`, ''],
@@ -62,35 +62,52 @@ function withFullName(title: string, { abbreviations }: Story): string {
   return full.length <= TITLE_CHARACTERS.most ? capitalise(full) : title;
 }
 
+/** Every ministry comments on the Budget, so the title says whose part of it this is. */
+const withPortfolio = (title: string, { release: { issuer } }: Story): string =>
+  /^(?:Union )?Budget(?: \S+)?$/.test(title) && issuer.startsWith('Ministry of ')
+    ? `${title}: ${issuer.replace('Ministry of ', '').replace('&', 'and')}`
+    : title;
+
 /** A title that is a little too long still says more than a stand-in would. */
 const LONGEST_KEPT_TITLE = 110;
 
 /** Beside a figure, a boast is at least news. */
 const isPlain = (title: string, longest: number): boolean =>
   !/(?:^|: | between)$/.test(title) &&
+  /[a-z]/.test(title) &&
   title.length <= longest &&
   (!BOAST.test(title) || /[₹%]/.test(title));
 
+/** What else could head a topic whose own title is a slogan or too long, the best first. */
+function standInsFor(opening: string, story: Story): string[] {
+  const { title, subtitle = '', abbreviations, release } = story;
+  const subjects = BOAST.test(title) ? subjectsIn(release.title) : [];
+  return [
+    headlineFrom(opening, story) ?? '',
+    ...namesIn(title, abbreviations).map(({ text }) => text.replace(/^the /, '')),
+    /^(?!\w+ing |\d)(?:\S+ ){3}/.test(subtitle) ? subtitle : '',
+    ...subjects.filter((name) => / |.[A-Z]/.test(name)),
+  ].map((standIn) => withFullName(capitalise(standIn), story));
+}
+
+function ownTitleOf(story: Story): string {
+  const { title } = story;
+  if (/ (?:ha(?:s|ve)|was|were) /.test(title) && headlineHasVerb(title))
+    return inHeadlineStyle(title);
+  const named = withFullName(capitalise(title.replace(EMPTY_FRAME, '')), story);
+  return withPortfolio(/[a-z]{3}/.test(named) ? named : title, story);
+}
+
+/** A policy statement is headed only by its date. */
+const SETS_THE_REPO_RATE = /\brepo rate\b.*\d%/;
+
 /** The release's own title if it is short and plain, and otherwise the news in Read's opening or the subject's name. */
 export function writeTitle(story: Story, { used: [opening] }: Read): string {
-  if (story.lead || !opening) return story.title;
-  const { title, subtitle = '', abbreviations } = story;
-  const isSentence =
-    / (?:ha(?:s|ve)|was|were|is(?= \w+ed )) /.test(title) && headlineHasVerb(title);
-  const named = withFullName(capitalise(title.replace(EMPTY_FRAME, '')), story);
-  const own = isSentence ? inHeadlineStyle(title) : /[a-z]{3}/.test(named) ? named : title;
-  const hidesTheDecision = SETS_A_RATE.test(opening.text) && !own.includes('%');
-  if (isPlain(own, LONGEST_KEPT_TITLE) && !hidesTheDecision) return own;
-  const names = namesIn(title, abbreviations).map(({ text }) =>
-    capitalise(text.replace(/^the /, '')),
-  );
-  const standIns = [
-    headlineFrom(opening.text, story),
-    ...names,
-    /^(?!\w+ing |\d)(?:\S+ ){3}/.test(subtitle) ? subtitle : '',
-  ];
-  return withFullName(
-    standIns.find((standIn = '') => isPlain(standIn, TITLE_CHARACTERS.most)) ?? own,
-    story,
+  if (story.lead || story.label || !opening) return story.title;
+  const own = ownTitleOf(story);
+  if (SETS_THE_REPO_RATE.test(opening.text)) return headlineFrom(opening.text, story) ?? own;
+  if (isPlain(own, LONGEST_KEPT_TITLE)) return own;
+  return (
+    standInsFor(opening.text, story).find((title) => isPlain(title, TITLE_CHARACTERS.most)) ?? own
   );
 }

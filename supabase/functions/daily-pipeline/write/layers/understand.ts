@@ -1,5 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import type { GlossaryEntry } from '../glossary/glossary.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';

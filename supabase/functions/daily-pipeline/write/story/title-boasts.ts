@@ -6,7 +6,7 @@ export const BOAST =
   wordsLike(`commitment, vision(?! \\d), milestones?, transform(?:s|ed|ing)?, revolution, Viksit Bharat(?!’|[ –-]*(?:G|Ro[zj]gar|Shiksha)),
   Amrit (?:Kaal|Peedhi), Aa?tmanirbhar Bharat, historic, unprecedented, journey, global (?:\\w+ ){0,2}leadership, new (?:era|chapter|heights), catalyst, game.changer,
   (?:significant|major|big) (?:step|boost|push|relief|success), superpower, powerhouse, global (?:\\w+ )?(?:hub|leader), strong foundation,
-  centre stage, horizon, hails, gratitude, reflects, empowering, future begins`);
+  centre stage, time for India, not just, where every, essential player, remains committed, holds promise, horizon, hails, gratitude, reflects, empowering, future begins`);
 
 const GOVERNMENT =
   /(?:The )?(?:(?:Central |Union )?Government|Centre|India|Ministry(?: of (?:[A-Z]\w+,? |and )*[A-Z]\w+)?|Department of [A-Z]\w+)/;
@@ -24,6 +24,9 @@ const NAME = pattern()`^(?!${GOVERNMENT} [a-z]|Department )(?:Under [^,]*, )?([^
 const NAME_THAT_GOES_ON = pattern()`${NAME},? ${GOES_ON}\b[^\d;]*$`;
 const NAME_THAT_HELPS = pattern()`^(?=.{91})(?!\S+ ${HELPS})${NAME},? ${HELPS} [^\d;]*$`;
 
+/** After a subject and a colon, these words open a slogan. */
+const SLOGAN = /(?<=^(?!.*Budget)[^‘“:]+ [^‘“:]+): (?:\w+ing|from|towards|better) \D*$/i;
+
 const BOASTS: Rewrite[] = [
   [
     / (?:successful(?:ly)?|massive|first-of-its-kind|(?:the )?entire spectrum of|high.level(?! committee)|an all-time high of|(?<=an? )dedicated)(?= |$)/gi,
@@ -36,7 +39,7 @@ const BOASTS: Rewrite[] = [
   [/ (?:achieves|marks|crosses) (?:an? )?(?:\w+ )?milestone (?:with|of) (?=\d)/, ' reaches '],
   [/^India (?:achieves|takes|marks) (?:an? )?(?:\w+ )?(?:milestone|step|leap)\b.*? with /, ''],
   [
-    /(?:(?<=^|: )|delivers |gives )(?:an? )?(?:major|big|unprecedented) (?:push|boost) (?:to|for)\b/i,
+    /(?:(?<=^|[:,] |announces )|delivers |gives )(?:an? )?(?:major|big|unprecedented) (?:push|boost) (?:to|for)\b/i,
     'support for',
   ],
   [/(?<=Budget \S+\d) (?=support for)/, ': '],
@@ -54,6 +57,13 @@ const BOASTS: Rewrite[] = [
   ],
   [/ reaffirms? (?:\w+ )?commitment (?=to (?:strengthen|deepen|expand)\b)/, ' '],
   [/^Modi Gov(?:ernmen)?t\b/, 'Government'],
+  [
+    /^Transforming India into an? global (.+) hub$|^India['’]s ((?:\S+ )?\S+) (?:journey|future|story)(?::\D*)?$/,
+    'India’s $1$2 sector',
+  ],
+  [/(?<=^(?:Union )?Budget \S+) as .*/, ''],
+  [SLOGAN, ''],
+  [/(?<=: )continued commitment to /, ''],
   [/ graces /, ' attends '],
   [NAME_THAT_GOES_ON, '$1'],
   [NAME_THAT_HELPS, '$1'],

@@ -1,4 +1,4 @@
-import { FINITE_VERB } from '../text/grammar.ts';
+import { BASE_VERB, FINITE_VERB } from '../text/grammar.ts';
 import { anyOf, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { withoutDignitaries } from '../text/plain-voice.ts';
 
@@ -6,12 +6,12 @@ const HONORIFIC = /\b(?:Shri|Sh|Smt|Sushri|Dr|Prof)\b\.?/;
 const SAYS = anyOf(
   'says, tells, highlights, outlines, underlines, underscores, stresses, emphasi[sz]es, hails, lauds, commends',
 );
-const ACTS = pattern()`(?:to )?(?:${FINITE_VERB}|(?:launch|inaugurate|release|review|chair|dedicates|asks|urges|interacts|awards|graces|attends|confers|${SAYS})\b)`;
+const ACTS = pattern()`(?:to ${BASE_VERB}|${FINITE_VERB}|(?:review|dedicates|asks|urges|interacts|presides|awards|graces|attends|confers|${SAYS})\b)`;
 
 /** A minister at the head of a headline, by office or by name. The Prime Minister's acts are news in themselves. */
 const MINISTER = pattern(
   'i',
-)`^(?!.{0,12}(?:Prime Minister|President|PM\b))(?:(?:(?:Union|MoS|Raksha|Minister|(?:\S+ ){1,3}Minister)\b.{0,150}?)?${HONORIFIC}(?: [\w.]+){1,4}?|(?:Union(?: \w+){0,3}?|(?!Chief)\w+) Minister(?: \w+){0,3}?|Raksha Mantri),? (?:formally |virtually )?(?=${ACTS} )`;
+)`^(?!.{0,12}(?:Prime Minister|President|PM\b))(?:(?:(?:Union|MoS|Raksha|Minister|(?:\S+ ){1,3}Minister)\b.{0,150}?)?${HONORIFIC}(?: [\w.]+){1,4}?|(?:Union(?: \w+){0,3}?|(?!Chief)\w+) Minister(?: \w+){0,3}?|Raksha Mantri|FM \w+ \w+),? (?:formally |virtually )?(?=${ACTS} )`;
 
 const PARTICIPLES: Record<string, string> = {
   launch: 'launched',
@@ -27,7 +27,7 @@ const DECIDES =
   /^(?:approves|sanctions|releases|announces|orders|directs|notifies|asks|urges|reviews?|introduces|proposes) /i;
 const ATTENDS = pattern(
   'i',
-)`^(?:(?:to )?(?:chair|address|attend|grace|hold)(?:e?s|ed)?|delivers .*?address at|${SAYS}(?: that)?) `;
+)`^(?:(?:to )?(?:chair|address|attend|grace|hold)(?:e?s|ed)?|presides over|delivers .*?address at|${SAYS}(?: that)?) `;
 
 /** What a minister did, without the minister: a decision is the Centre's, and an event is its own news. */
 function withoutMinister(clause: string): string {
@@ -43,6 +43,8 @@ function withoutMinister(clause: string): string {
     : `Minister ${deed}`;
 }
 
+const BARE_NAME = /^[A-Z][a-z]+ [A-Z][a-z]+|(?<=: ?|[Ss]ays )(?:[A-Z][a-z]+ ){1,2}[A-Z][a-z]+$/g;
+
 const BYSTANDERS: Rewrite[] = [
   [
     pattern(
@@ -51,7 +53,7 @@ const BYSTANDERS: Rewrite[] = [
     '',
   ],
   [
-    /(?: ?: |,? says )(?:Union (?:\w+ ){0,3}Minister(?: \w+){0,3}|(?:Prime Minister|PM)(?: Modi)?|Vice.President|Lok Sabha Speaker|Government)$/i,
+    /(?: ?: |,? says )(?:Union (?:\w+ ){0,3}Minister(?: \w+){0,3}|(?:Prime Minister|PM)(?: Modi)?|Vice.President|Lok Sabha Speaker|Raksha Mantri|Government)$/i,
     '',
   ],
   [/^[“"].*[”"],? says .*? as |^.* co-chair(?:s|ed)? (?:the )?/i, ''],
@@ -64,16 +66,21 @@ const BYSTANDERS: Rewrite[] = [
   [/ (?:in|under) (?:\w+ ){0,4}\w+['’]s (?:presence|leadership)/i, ''],
 ];
 
-/** Drops a closing ": Name", when the release shows that the name is a speaker's. */
-const withoutClosingName = (headline: string, prose: string): string =>
-  headline.replace(/(?: ?: ?|, [Ss]ays )((?:[A-Z][a-z]+ ){1,2}[A-Z][a-z]+)$/, (ending, name) =>
-    pattern()`Minister[^.]{0,90}${name}`.test(prose) ? '' : ending,
-  );
+/** Marks a bare name at either end as a person's, when the release shows it to be one. */
+const withHonorifics = (headline: string, prose: string): string =>
+  headline.replace(BARE_NAME, (name, at: number) => {
+    const sign = at === 0 ? HONORIFIC : pattern()`Minister[^.]{0,90}|${HONORIFIC}`;
+    return pattern()`${sign} ?${name}`.test(prose) ? `Shri ${name}` : name;
+  });
+
+/** In "Minister opens a port; reviews its work", the second deed has no subject once the minister is gone. */
+const FURTHER_DEED = pattern('i')`[:;] (?=\w+s )${ACTS} .*`;
 
 /** A headline without the people who said, opened or watched what it reports. */
 export const withoutSpeakers = (headline: string, prose: string): string =>
   withoutDignitaries(
-    withoutClosingName(rewrite(headline, BYSTANDERS), prose)
+    rewrite(withHonorifics(headline, prose), BYSTANDERS)
+      .replace(FURTHER_DEED, (deed, _, whole) => (MINISTER.test(whole) ? '' : deed))
       .split(/(?<=[:;] )/)
       .map((clause) => clause.replace(/^.*?(?=[:;] $|$)/, withoutMinister))
       .join(''),

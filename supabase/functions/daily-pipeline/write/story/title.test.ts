@@ -79,3 +79,17 @@ Deno.test('a title that is little more than a short form gives the full name', a
   const { title } = await builtInWriter.write(briefFor(releaseWith({ title: 'UPDATE ON VSBS' })));
   assert.equal(title, 'Village Seed Bank Scheme (VSBS)');
 });
+
+Deno.test("a ministry's praise of the Budget is titled by its portfolio", async () => {
+  const release = releaseWith({
+    title: 'Union Budget 2026-27 is historic and will lift every village: Shri A B',
+    issuer: 'Ministry of Rural Development',
+  });
+  const { title } = await builtInWriter.write(briefFor(release));
+  assert.equal(title, 'Union Budget 2026-27: Rural Development');
+});
+
+Deno.test('a headline of the greatest length allowed still gives a title that passes', () => {
+  const title = plainTitle('Ferry plan for the river: boats to run; '.repeat(15), '');
+  assert.match(title, /^Ferry plan for (?:the )?river.{0,66}$/);
+});

@@ -5,8 +5,9 @@ import { inHouseStyle, spellNumericDates } from '../text/house-style.ts';
 import { rewrite, type Rewrite } from '../text/patterns.ts';
 import { inSentenceCase } from '../text/sentence-case.ts';
 import { unglue } from '../text/unglue.ts';
+import { capitalise } from '../text/words.ts';
+import { shortTitle } from './short-title.ts';
 import { withoutBoasts } from './title-boasts.ts';
-import { shortTitle } from './title-cuts.ts';
 import { withoutSpeakers } from './title-speakers.ts';
 
 const FRAMES: Rewrite[] = [
@@ -16,7 +17,7 @@ const FRAMES: Rewrite[] = [
   ],
   [/ ?\((?:updated|revised|target\b|acquirer\b|on a )[^()]*\)| \b[A-Z]+\/\S+\/\S*\d\S*/gi, ''],
   [/(?<=[a-z]):(?=[A-Za-z])|(?<=[a-z\d])- (?=[A-Z])/, ': '],
-  [/(?<=\bIndia) [–-] (?=[A-Z])/, '-'],
+  [/(?<=\bIndia) [–-] (?=[A-Z])/i, '-'],
   [/(?<!of|for),? (?:from )?\b(?:today|tomorrow|yesterday|this month)\b(?!['’])/gi, ''],
   [/; [“"].*|: \d+ \w+ \d{4}$|[.:\s]+$/, ''],
 ];
@@ -36,7 +37,10 @@ const OFFICIALESE: Rewrite[] = [
   [/ (?:(?:Private|Pvt\.?) )?(?:Limited|Ltd\.?|LTD|Inc\.?)(?= |,|$)(?<=^CCI .*)/g, ''],
   [/(?<=^CCI approves )(?:the )?(?:proposed )?(?:combination involving (?:the )?)?/, ''],
   [/\b(?:certain|(?<=% ))(?: ?equity)? ?shareholding (?:of|in)\b/, 'stake in'],
-  [/ on base \d{4}=100| via video conferencing/i, ''],
+  [
+    / on base \d{4}=100| via video conferencing|,? \b(?:[PA]?VSM|UYSM|[VSN]M)\b(?=.* (?:takes|assumes))/gi,
+    '',
+  ],
   [/ & /g, ' and '],
   [/ with and into /, ' into '],
   [/(?<!^(?:.{0,7}|.* that .*)) (?:is|are|was|were|ha(?:s|ve) been) (?=(?:\w+ed|held)\b)/, ' '],
@@ -55,10 +59,8 @@ export function plainTitle(headline: string, prose: string): string {
   const bare = rewrite(inHouseStyle(withWholeNames(unglue(headline), prose)), FRAMES);
   const news = rewrite(withoutSpeakers(bare, prose), OFFICIALESE);
   const plain = inSentenceCase(news, prose, properNamesIn(news));
-  const title = shortTitle(
-    withoutBoasts(spellNumericDates(inHouseStyle(plain), () => true)),
-    prose,
-  );
+  const dated = spellNumericDates(inHouseStyle(plain), () => true);
+  const title = shortTitle(withoutBoasts(capitalise(dated)), prose);
   return title.length > TITLE_MAX_CHARACTERS
     ? title.slice(0, TITLE_MAX_CHARACTERS).replace(/,? \S*$/, '')
     : title;

@@ -18,7 +18,7 @@ const FIXED_NAME = pattern(
   'gi',
 )`\b${anyOf(`(?:prime|chief|finance|home|defence) minister(?:['’]s office)?, vice.president, new (?:delhi|zealand), (?:supreme|high) courts?,
   scheduled (?:caste|tribe)s?, union territor\\w+, united (?:states|nations|kingdom), north.east(?:ern region)?, indian (?:navy|army|railways|ocean),
-  (?:west|south|central) asia, (?:make|made).in.india, digital india, economic survey, (?:gulf|bay|strait|republic|house) of \\w+, (?:vice )?chief of (?:the )?\\w+ staff, census(?= \\d), (?<=both )houses, ${STATES.join(', ')}`)}\b`;
+  (?:west|south|central) asia, (?:make|made).in.india, digital india, economic survey, (?<=yojana ?[–-] ?)(?:urban|rural), (?:gulf|bay|strait|republic|house) of \\w+, (?:vice )?chief of (?:the )?\\w+ staff, census(?= \\d), (?<=both )houses, ${STATES.join(', ')}`)}\b`;
 const ENDS_A_PORTFOLIO = anyOf('affair\\S*, development, industries, sciences, welfare');
 const NOT_IN_A_NAME = anyOf('in, to, under, by, with, at, the, an?, as, from, \\w+ed, \\w+ing');
 /** "National … Mission" is a name even where the release never writes it in a sentence. */

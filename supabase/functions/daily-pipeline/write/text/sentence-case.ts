@@ -11,6 +11,9 @@ const ALWAYS_CAPITALISED = pattern(
 /** The word that closes a name whose other words have kept their capitals. */
 const END_OF_A_NAME =
   /(?<=\S (?!India )[A-Z][a-z]+ )(?:mission|commission|council|board|authority|index|yojana)\b|(?<=[A-Z]\w+ )(?:rules|regulations)(?=, \d{4})/g;
+/** An adjective that describes the ordinary noun after it, as in "Joint statement". */
+const STRAY_ADJECTIVE =
+  /(?<= )(?:Joint|Mega|Socio|[A-Z][a-z]+(?:ional|ical|ial|ural))(?=[ -]([a-z]+))/g;
 const ENGLISH_ENDING = /(?:[sz]e[sd]|ing|tions?|ity|ives?|ments?)$/;
 
 export const isShouted = (headline: string): boolean =>
@@ -50,7 +53,8 @@ export function inSentenceCase(headline: string, prose: string, knownNames: stri
     const spelling = (): string => {
       const isQuoted = /(?:^| )[‘“'"][^’”'"]*$/.test(before);
       if (!inCapitals && (isShortForm(word) || isQuoted)) return word;
-      if (word.length === 1 && /[&(-]$/.test(before)) return word;
+      if (word.length === 1 && /(?:[&(-]|(?:Group|Grade|Category|Part|Phase) )$/i.test(before))
+        return word;
       const shortForm = inCapitals && shortFormOf(word, seen, before.endsWith('('));
       if (shortForm) return shortForm;
       if (word === 'IT' && seen.includes(word)) return word;
@@ -65,5 +69,9 @@ export function inSentenceCase(headline: string, prose: string, knownNames: stri
     };
     return spelling() + possessive.toLowerCase();
   });
-  return cased.replace(END_OF_A_NAME, capitalise);
+  return cased
+    .replace(END_OF_A_NAME, capitalise)
+    .replace(STRAY_ADJECTIVE, (adjective, next) =>
+      isFunctionWord(next) ? adjective : adjective.toLowerCase(),
+    );
 }

@@ -147,7 +147,7 @@ export const MARKETS: GlossaryEntry[] = [
     what: 'Algorithmic trading is the placing of orders by a computer program that follows set rules, without a person deciding each trade.',
     why: 'Programs add speed and liquidity, but a faulty or mis-sold one can cause large losses, so SEBI makes brokers answerable for those that their clients use.',
     pointer:
-      'Providers of trading algorithms are empanelled with the exchanges and act as the broker’s agents, instead of registering with SEBI.',
+      'Providers of trading algorithms are empanelled with the exchanges and act as the broker’s agents, so complaints go to the broker.',
   },
   {
     names: ['commodity derivative'],

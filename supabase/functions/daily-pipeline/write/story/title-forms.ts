@@ -1,13 +1,8 @@
-import {
-  abbreviate,
-  type Abbreviations,
-  abbreviationsIn,
-  isFamiliar,
-} from '../text/abbreviations.ts';
+import { abbreviate, type Abbreviations, isFamiliar } from '../text/abbreviations.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
 import { BASE_VERB, FINITE_VERB, hasClosedBrackets, headlineHasVerb } from '../text/grammar.ts';
 import { anyOf, countMatches, pattern } from '../text/patterns.ts';
-import { capitalise, isFunctionWord, keywords } from '../text/words.ts';
+import { isFunctionWord } from '../text/words.ts';
 import { BOAST } from './title-boasts.ts';
 
 export const TITLE_CHARACTERS = { best: 70, most: 90 };
@@ -20,24 +15,15 @@ interface Form {
 
 const COSTS = {
   familiarShortForm: 0.03,
-  ownShortForm: 0.2,
+  ownShortForm: 0.25,
   strangeShortForm: 0.5,
-  secondClause: 0.3,
   label: 0.1,
   firstClause: 0.45,
-  boast: 0.7,
-  perCharacterOverBest: 0.005,
-  overMost: 0.1,
-  perCharacterOverMost: 0.02,
 };
 const FEWEST_WORDS_OF_A_CUT = 4;
-const WEIGHT_OF_A_FIGURE = 5;
-const WORDS_THAT_A_NAME_IS_WORTH = 2;
-const MOST_FORMS = 600;
+const MOST_FORMS = 200;
 
 const BETWEEN_PARTS = /; | \| |(?<=[a-z]{4}|\d)\. (?=[A-Z])|(?<!Ghar): (?!20\d\d)| ?— ?/g;
-/** After a colon, these words open a slogan. */
-const SLOGAN = /: (?:\w+ing|from|towards|continued|better) \D*$/i;
 
 /** The places where a headline can end, with the cost of ending there. */
 const ENDINGS: [RegExp, number][] = [
@@ -66,10 +52,10 @@ const ENDINGS: [RegExp, number][] = [
 /** Words that wait for what would have followed them. */
 const UNFINISHED = pattern(
   'i',
-)`\bfrom \S*\d(?!.* to )|\b(?:between|among) (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b${anyOf(`steps, measures, framework, MoU, able, efforts?, association, collaboration, consultation, partnership,
-  line, focus, emphasis, impact, access, reports?, based, up, set, ready, forward, (?:aim|seek|call|lay)s?, (?<=to )${BASE_VERB}, (?<=be )\\w+, (?!launched|inaugurated|unveiled|signed|released|notified|approved|passed)[a-z]{3,}ed, [a-z]{3,}ing`)}$`;
+)`\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b${anyOf(`steps, measures, framework, MoU, able, efforts?, association, collaboration, consultation, partnership,
+  line, focus, emphasis, impact, access, reports?, based, up, set, ready, forward, (?:aim|seek|call|lay)s?, (?<=to )${BASE_VERB}, (?<=be )\\w+, (?!launched|inaugurated|unveiled|signed|released|notified|approved)[a-z]{3,}ed, held, puts \\w+, [a-z]{3,}ing`)}$`;
 
-const ACTING_MINISTRY = pattern()`^(?:Ministry|Department) (?:of|for) (?:[A-Z]\w+,? |and )+(?:\(\w+\) )?(?=has |is |(?=\w+s )${FINITE_VERB})`;
+export const ACTING_MINISTRY = pattern()`^(?:Ministry|Department) (?:of|for) (?:[A-Z]\w+,? |and )+(?:\(\w+\) )?(?=has |is |(?=\w+s )${FINITE_VERB})`;
 
 /** Shorter ways to say the same, each with its cost. */
 const ECONOMIES: [(text: string) => string, number][] = [
@@ -116,7 +102,7 @@ function splitsAPhrase(text: string, at: number): boolean {
 
 const isBalanced = (text: string): boolean =>
   hasClosedBrackets(text) &&
-  countMatches(text, /(?:^| )['‘]/) <= countMatches(text, /\S['’](?!s\b)/);
+  countMatches(text, /(?:^| )['‘]/) <= countMatches(text, /\S['’](?!s\b)/i);
 
 function isWhole(cut: string, from: string): boolean {
   const words = cut.split(' ');
@@ -144,7 +130,7 @@ function partsOf(headline: string): Form[] {
         : COSTS.label);
     // A later part must be a sentence with a subject of its own.
     const standsAlone = (text: string) =>
-      start === 0 || (/^[A-Z₹]/.test(text) && (headlineHasVerb(text) || text.includes('₹')));
+      start === 0 || (/^[A-Z₹]/.test(text) && (headlineHasVerb(text) || /₹|\d\.\d/.test(text)));
     return ends
       .map((end) => ({ text: headline.slice(start, end), cost }))
       .filter(({ text }) => text === headline || (isBalanced(text) && standsAlone(text)));
@@ -160,7 +146,8 @@ const cutsOf = ({ text, cost }: Form): Form[] =>
     isWhole(cut.text.split(BETWEEN_PARTS).at(-1) ?? '', text.split(BETWEEN_PARTS).at(-1) ?? ''),
   );
 
-function formsOf(headline: string, abbreviations: Abbreviations): Form[] {
+/** Every way to shorten a headline that still ends where a phrase ends, and the headline itself. */
+export function formsOf(headline: string, abbreviations: Abbreviations): Form[] {
   const shortForms = [...abbreviations].map(([short, name]): (typeof ECONOMIES)[number] => [
     (text) =>
       abbreviate(
@@ -188,61 +175,4 @@ function formsOf(headline: string, abbreviations: Abbreviations): Form[] {
         ? [form, ...cutsOf(form)]
         : [form],
     );
-}
-
-/** The share of a headline's meaning that a form keeps. A word counts for more the more its release uses it. */
-function meaningIn(
-  headline: string,
-  prose: string,
-  abbreviations: Abbreviations,
-): (text: string) => number {
-  const lowerProse = prose.toLowerCase();
-  const termsIn = (text: string): Set<string> => {
-    const named = [...abbreviations].reduce(
-      (short, [letters, name]) => short.replace(name, letters),
-      text.replace(ACTING_MINISTRY, '').replace('Budget', ''),
-    );
-    return keywords(named).union(
-      new Set(named.match(/[₹$]?\d[\d,.]*(?:%| lakh| crore| billion| [GM]W)/g)),
-    );
-  };
-  const names = keywords([...abbreviations.keys()].join(' '));
-  const weightOf = (term: string) =>
-    /\d/.test(term)
-      ? WEIGHT_OF_A_FIGURE
-      : Math.log2(1 + lowerProse.split(term).length) *
-        (names.has(term) ? WORDS_THAT_A_NAME_IS_WORTH : 1);
-  const weights = new Map([...termsIn(headline)].map((term) => [term, weightOf(term)]));
-  const total = (text: string) =>
-    [...termsIn(text)].reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
-  const whole = Math.max(1, total(headline));
-  return (text) => total(text) / whole;
-}
-
-function costOfReading(text: string): number {
-  const over = (limit: number) => Math.max(0, text.length - limit);
-  return (
-    COSTS.perCharacterOverBest * over(TITLE_CHARACTERS.best) +
-    COSTS.perCharacterOverMost * over(TITLE_CHARACTERS.most) +
-    (text.length > TITLE_CHARACTERS.most ? COSTS.overMost : 0) +
-    (text.includes(';') ? COSTS.secondClause : 0) +
-    (BOAST.test(text) ? COSTS.boast : 0)
-  );
-}
-
-/** The form of a headline that says the most in the least space, and still ends where a phrase ends. */
-export function shortTitle(headline: string, prose: string): string {
-  const subject = headline.replace(SLOGAN, '');
-  const plain =
-    subject.includes(' ') && isBalanced(subject) && !subject.includes('Budget')
-      ? subject
-      : headline;
-  const abbreviations = new Map(
-    [...abbreviationsIn(`${plain}. ${prose}`)].filter(([, name]) => plain.includes(name)),
-  );
-  const meaningOf = meaningIn(plain, prose, abbreviations);
-  const [best] = formsOf(plain, abbreviations)
-    .map(({ text, cost }) => ({ text, worth: meaningOf(text) - cost - costOfReading(text) }))
-    .sort((a, b) => b.worth - a.worth);
-  return capitalise((best?.text ?? plain).replace(/^(?:the|an?) /i, ''));
 }
