@@ -7,7 +7,7 @@ import { STATES } from '../text/places.ts';
 const BREAKDOWNS: Rewrite[] = [
   [/\.(?<=\d[^.]{0,80}\.) This includes (?=[^.]{0,20}\d)/g, ', including '],
   [
-    /\.(?<=\d[^.]{0,80}\.) (?:Out of|Of) (?:which|these|this)(?:, (?=[^.]{0,20}\d)| (?=[^.]{0,20}\d)(?![\d,]+ \w+,))/g,
+    /\.(?<=\d[^.%\d]{0,80}\.) (?:Out of|Of) (?:which|these|this)(?:, (?=[^.]{0,20}\d)| (?=[^.]{0,20}\d)(?![\d,]+ \w+,))/g,
     ', of which ',
   ],
 ];
@@ -89,7 +89,7 @@ const PLAIN_WORDS: Rewrite[] = [
 
 /** A ban told without the exception that follows it would be false. */
 const EXCEPTION: Rewrite = [
-  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot|do(?:es)? not,?) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
+  /\.(?<=(?:\bNo [^.]{0,120} shall|shall not|cannot|do(?:es)? not(?=,? (?:\w+,? ){0,3}(?:need|require|apply|attract)),?) [^.]{0,200}\.)(?<!(?:except|unless|without) [^.]{0,200}\.)(?= (?:[^.]{0,200}\. )?(?:However|Such [^.]{0,60} may ))/g,
   ', with exceptions.',
 ];
 

@@ -81,7 +81,7 @@ const OFFICIALESE: Rewrite[] = [
   [/\b([Aa]) total (?:number |amount )?of (?=[\d₹])(?<!(?:^|\. )A total .{3,10})/g, ''],
   [/(?<![\d.,:/–-]|No\. )\b0(?=[1-9] [A-Za-z])/g, ''],
   [
-    /\b[a-z]+(?:-[a-z]+)? \(0?(\d{1,3})\)(?<=\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w+ty) \(\d+\))/g,
+    /\b[a-z]+(?:-[a-z]+)? \(0?(\d{1,3})\)(?<=\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w+ty) \(\d+\))/gi,
     '$1',
   ],
   [/(?<=[A-Za-z)]) ?\/ (?=[A-Za-z])/g, '/'],

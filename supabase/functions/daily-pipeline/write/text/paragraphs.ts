@@ -76,7 +76,7 @@ export const isHeading = (paragraph: string): boolean =>
   countWords(paragraph) <= 14 && !/[.;,][”"’]?$/.test(paragraph);
 
 const TITLE_WORDS =
-  /(?!(?:The|An?|In|On|Under|As|By|For|From|With|At|Since|During|After|Through|Till|Of|Out|Across|To) )[A-Z]\S*(?<!,) (?:(?:[A-Z(&]\S*(?:(?<!,)|, \d{4}(?= (?:The|To|Under) ))|of|for|and|or|to|in|on|the) ){0,13}?/;
+  /(?!(?:The|An?|In|On|Under|As|By|For|From|With|At|Since|During|After|Through|Till|Of|Out|Across|To) )[A-Z]\S*(?<!,) (?:(?:[A-Z(&]\S*(?:(?<!,)|, \d{4}(?= (?:The|To|Under) ))|\d+\)|of|for|and|or|to|in|on|the) ){0,13}?/;
 /** A heading that lost its line break shows by the start of a sentence in mid-sentence. */
 const GLUED_HEADING = pattern()`^${TITLE_WORDS}(?<! (?:of|for|and|to|in|on|the|&) )(?:[–-] ?(?=[A-Z][a-z]+ (?!(?:is|was|has|scheme|and|for)\b)[a-z]+ [a-z]|(?:The|Although|In|Under) )|(?=(?:The|This|These|Both|India and(?= [A-Z]\w+ \w+ed )|Since|Under|Launched) |(?:An?|In|To|It|As|Over|With) [a-z\d](?<!(?:Part|Group|Grade|Category|Class|Schedule|Form|Vitamin) A .))|(?<=(?:\)|Programme|Scheme|Mission|Yojana) )(?=(?!(?:19|20)\d\d|\d\.0)[\d₹][\d,.]* [a-z]))`;
 

@@ -23,7 +23,7 @@ const DIGNITARIES: Rewrite[] = [
   [
     pattern(
       'g',
-    )`(?:,(?<!^(?:\w+ing|In|On|To|Since) [^,]*,))? ?\b(?:[Uu]nder|[Ii]n line with|[Gg]uided by|[Ii]nspired by) the (?:\w+ )?(?:leadership|guidance|vision) of ${PRIME_MINISTER}(?![a-z]| [A-Z])(?: and (?:the )?(?:\w+ )?guidance of [^,]{0,60}?${HONORIFIC}${PERSON}(?![a-z]))?(?! and),?`,
+    )`(?:,(?<!^(?:\w+ing|In|On|To|Since) [^,]*,))? ?\b(?:[Uu]nder|[Ii]n line with|[Gg]uided by|[Ii]nspired by) the (?:\w+ ){0,2}(?:leadership|guidance|vision) of ${PRIME_MINISTER}(?![a-z]| [A-Z])(?: and (?:the )?(?:\w+ )?guidance of [^,]{0,60}?${HONORIFIC}${PERSON}(?![a-z]))?(?! and),?`,
     '',
   ],
   [
@@ -55,9 +55,9 @@ const DIGNITARIES: Rewrite[] = [
 ];
 
 const CONNECTIVE =
-  anyOf(String.raw`Further(?:,? to (?:this|(?:the )?above))?, Furthermore, Also, Moreover, Additionally, (?:In addition|Besides|Apart)(?: to| from)?(?: this| these| (?:the )?above)?, That apart, Accordingly, Consequently,
+  anyOf(String.raw`Further(?:,? to (?:this|(?:the )?above))?, Furthermore, Also, Moreover, Additionally, (?:In addition|Besides|Apart)(?: to| from)?(?: this| these| (?:the )?above)?, That apart, As (?:mentioned|stated) (?:previously|earlier|above), Accordingly, Consequently,
   Yes, Friends, At (?:around |about )?[\d:]+ [AP]M, As per (?:the )?available information, Pursuant thereto, In fact, In reality, In contrast, (?:Speaking o|O)n (?:this|the) occasion, To(?:wards)? this end,
-  (?:(?:In order t|T)o \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Complementing|Recogni[sz]ing|Along(?:side| with)|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, At its core,
+  (?:(?:In order t|T)o \w+(?: \w+)?|In (?:pursuance|line|continuation) \w+|Building on|Carrying|Complementing|Recogni[sz]ing|Along(?:side| with)|Against) (?:this|these)(?: [a-z-]+){0,3}, At the outset, At its core,
   As an? (?:overall )?result, Looking ahead, Going forward, Similarly, In the same way, Likewise, Meanwhile, Notably, Importantly, Significantly, Concurrently, Simultaneously, In parallel, At the same time,
   (?:First|Second|Third|Last)ly, (?:Subsequently|Thereafter)(?=.* (?:in|on|from) (?:\S+ ){0,2}(?:19|20)\d\d), In this (?:regard|context|connection|direction), In view of (?:this|the above), Overall, Therefore, Thus, Hence, However`);
 const PRAISE = anyOf(
@@ -147,7 +147,7 @@ const ORNAMENTS: Rewrite[] = [
     /,? (?:therefore|accordingly|in this (?:connection|regard)(?<=^The \w+, .*)),(?= [a-z])| therefore(?= [a-z])/,
     '',
   ],
-  [/\bis of the (?:considered )?(?:view|opinion) that/, 'holds that'],
+  [/\bis of the (?:considered )?(?:view|opinion)(?: that)+/, 'holds that'],
   [/\s+/g, ' '],
   [
     /(?<!and|,) (?:hereby|officially|accordingly(?= \w+(?:s|ed) )|successfully|formally|actively|proactively)\b(?! and|,)/g,

@@ -34,7 +34,7 @@ export function withRealDates(sentence: string, publishedOn: Day): string {
     return text.replace(pattern()`,? ?${RELATIVE_DAY}(?:,? i\.e\.,?|, that is,)?`, '');
   if (pattern()`\b(?:till|until|from|[Aa]s o[nf]) ${word}`.test(text))
     return text.replace(phrase, date);
-  if (pattern()`\b(?:of|for|in) ${word}`.test(text)) return text;
+  if (pattern()`\b(?:of|for|in) ${word}|^${word} was`.test(text)) return text;
   if (pattern()`\bto (?:\w+ ){0,2}\S*\d\S* (?:\w+ ){0,2}${word}`.test(text))
     return text.replace(phrase, `as of ${date}`);
   if (word.endsWith('oday') && !isInPastTense(text) && !TODAYS_NEWS.test(text))

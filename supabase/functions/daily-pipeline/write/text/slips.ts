@@ -31,7 +31,7 @@ const NO_COMMA = /(?:[^,]|,(?=\d| \d{4}\b))/;
 
 const COMMAS: Rewrite[] = [
   [
-    pattern()`^((?:${OPENER} ${NO_COMMA}+, (?!(?:which|who|an?|\w+ed|\w+ing|however)\b)|(?!${OPENER} ))${NO_COMMA}+),(?= (?:is|are|was|were|has|have|aims|provides|seeks) )(?<! (?:is|are|was|were|has|have|[a-z]+s (?:to|the|an?)) .*)`,
+    pattern()`^((?:${OPENER} ${NO_COMMA}+, (?!(?:which|who|an?|\w+ed|\w+ing|however)\b)|(?!${OPENER} ))${NO_COMMA}+),(?= (?:is|are|was|were|has|have|can|does|aims|provides|seeks) )(?<! (?:is|are|was|were|has|have|[a-z]+s (?:to|the|an?)) .*)`,
     '$1',
   ],
   [
@@ -55,6 +55,8 @@ const WORDS: Rewrite[] = [
   [/(?<= )a(?= (?!eu|on[ec])[aeio][a-z]{4})/g, 'an'],
   [/(?<=\bha(?:s|ve) )lead(?= to)/, 'led'],
   [/(?<=\bincludes?);|(?<=^A total) number(?= of \d)/, ''],
+  [pattern()`(?<=ed )in(?= \d\d? ${MONTH} \d{4})`, 'on'],
+  [/(?<=\breached) to(?= [\d₹A-Z])/, ''],
   [/^In order to\b/, 'To'],
 ];
 
