@@ -36,6 +36,22 @@ export interface AccountState {
   problem: Error | null;
 }
 
+export const EMPTY_STATE: AccountState = {
+  nowMs: 0,
+  profile: null,
+  cursor: 0,
+  eventCounts: {},
+  download: null,
+  outbox: [],
+  logs: new Map(),
+  attempts: new Map(),
+  headings: new Map(),
+  texts: new Map(),
+  session: null,
+  isSyncing: false,
+  problem: null,
+};
+
 const NO_SETTINGS: Settings = { examId: null, examDate: null, timezone: 'UTC', windows: [] };
 
 const dayOf = memoizeOne(localDay);

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
 import { chunksOf } from '@/lib/chunks';
 import { rateTopic } from '@/lib/reviews/actions';
-import { selectHistory } from '@/lib/reviews/study-day';
+import { historyOf } from '@/lib/reviews/topic-log';
 import { CONTROL_HEIGHT, RADIUS, textScaled, usePalette } from '@/lib/theme/theme';
 import { type Heading, shownPlacement } from '@/lib/topics/topic';
 import { useKeys } from '@/lib/use-keys';
@@ -34,7 +34,8 @@ export function RatingBar({ heading, isEarly }: Props) {
   const { accentTint } = usePalette();
   const { examId, examDate } = useAccountState(selectSettings);
   const today = useAccountState(selectToday);
-  const history = useAccountState((state) => selectHistory(state, heading.id));
+  const log = useAccountState(({ logs }) => logs.get(heading.id));
+  const history = historyOf(log, today);
   const { run, failure } = useTask();
   const { importance } = history ?? shownPlacement(heading, examId);
   const previews = previewRatings({

@@ -7,6 +7,7 @@ import { loadState } from '@/lib/storage/load-state';
 import { RECORDS } from '@/lib/storage/records';
 import { createSyncLoop } from '@/lib/sync/sync-loop';
 import { giveUpTexts } from '@/lib/topics/stored-texts';
+import { EMPTY_STATE } from '@/store/account-state';
 import { addUnsent } from '@/store/outbox';
 import type { User } from './sign-in';
 import type { Host, Workspace } from './workspace';
@@ -31,17 +32,22 @@ export async function openAccount(
   onSignedOut: () => void,
 ): Promise<Account> {
   const device = openDeviceStore(host.disk, user.id, () => giveUpTexts(workspace));
-  const state = await loadState(device, host.now());
+  // A store holds its first state for good, so that must not be the one with the whole queue.
+  const store = createStore(() => EMPTY_STATE);
   const workspace: Workspace = {
     host,
     device,
-    store: createStore(() => state),
+    store,
     server: openConnection(host, device),
     queries: createQueryClient(),
     billing: host.openBilling(device),
   };
-  const report = (problem: Error) => workspace.store.setState({ problem });
-  await keepQueries(workspace.queries, device, report);
+  const report = (problem: Error) => store.setState({ problem });
+  const [stored] = await Promise.all([
+    loadState(device),
+    keepQueries(workspace.queries, device, report),
+  ]);
+  store.setState({ ...stored, nowMs: host.now() });
   const loop = createSyncLoop(workspace, onSignedOut);
 
   return {

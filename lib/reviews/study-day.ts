@@ -1,6 +1,6 @@
 import type { Day } from '@study/days';
 import type { ExamId } from '@study/exams';
-import type { QueueItem, TopicHistory } from '@study/history';
+import type { QueueItem } from '@study/history';
 import { planDay } from '@study/plan';
 import memoizeOne from 'memoize-one';
 import { recentTopics } from '@/lib/topics/editions';
@@ -15,10 +15,9 @@ import { historyOf, queueItemOf, type TopicLogs } from './topic-log';
 
 const EARLIER_TOPICS_SHOWN = 3;
 
-export function selectHistory(state: AccountState, topicId: string): TopicHistory | null {
-  const log = state.logs.get(topicId);
-  return log ? historyOf(log, selectToday(state)) : null;
-}
+/** A new object each time, so a hook must select a part of it. */
+export const selectHistory = (state: AccountState, topicId: string) =>
+  historyOf(state.logs.get(topicId), selectToday(state));
 
 const recentTopicsOf = memoizeOne(recentTopics);
 

@@ -3,7 +3,7 @@ import { type Day, shiftDay } from '@study/days';
 import type { ReviewEvent } from '@study/entries';
 import type { Standing } from '@study/exam-cap';
 import type { Importance } from '@study/exams';
-import { foldEvents, type QueueItem, toQueueItem, type TopicHistory } from '@study/history';
+import { foldEvents, type QueueItem, toQueueItem } from '@study/history';
 import { type EventRow, fromEventRow, toEventRow } from '@/lib/storage/event-rows';
 
 /**
@@ -32,15 +32,9 @@ export function inIdOrder(logs: TopicLogs): TopicLogs {
   return ordered;
 }
 
-interface Fold {
-  today: Day;
-  history: TopicHistory | null;
-  item: QueueItem | null;
-}
-
-function fold(topicId: string, events: readonly ReviewEvent[], today: Day): Fold {
+function fold(topicId: string, events: readonly ReviewEvent[], today: Day) {
   const history = foldEvents(events, today);
-  return { today, history, item: history && toQueueItem(topicId, history, today) };
+  return { history, item: history && toQueueItem(topicId, history, today) };
 }
 
 /** Takes at least one event. */
@@ -60,20 +54,12 @@ export function packLog(topicId: string, events: readonly ReviewEvent[]): TopicL
 export const eventsOf = (log: TopicLog | undefined): ReviewEvent[] =>
   log ? (JSON.parse(log.rows) as EventRow[]).map((row) => fromEventRow(log.topicId, row)) : [];
 
-// A rating replaces one topic's log, so only that topic is folded again.
-const folds = new WeakMap<TopicLog, Fold>();
-
-function foldOf(log: TopicLog, today: Day): Fold {
-  let known = folds.get(log);
-  if (known?.today !== today) folds.set(log, (known = fold(log.topicId, eventsOf(log), today)));
-  return known;
-}
-
-export const historyOf = (log: TopicLog, today: Day) => foldOf(log, today).history;
+export const historyOf = (log: TopicLog | undefined, today: Day) =>
+  foldEvents(eventsOf(log), today);
 
 export function queueItemOf(log: TopicLog, today: Day): QueueItem | null {
-  if (today <= log.lastOn) return foldOf(log, today).item;
-  const { topicId, importance, standing } = log;
+  const { topicId, lastOn, importance, standing } = log;
+  if (today <= lastOn) return fold(topicId, eventsOf(log), today).item;
   if (!importance) return null;
   const review = standing && {
     topicId,

@@ -7,8 +7,10 @@ import { type recordKind, RECORDS } from './records';
 import { countEvents } from './stored-logs';
 import { parseTextKey, textKey } from './text-keys';
 
+type StoredState = Omit<AccountState, 'nowMs' | 'isSyncing' | 'problem'>;
+
 /** Reads all but the texts. Whatever is damaged or gone is fetched again by the next sync. */
-export async function loadState(device: DeviceStore, nowMs: number): Promise<AccountState> {
+export async function loadState(device: DeviceStore): Promise<StoredState> {
   const keys = await device.keys();
   const records = await device.read(keys.filter((key) => !RECORDS.text.owns(key)));
   let hasDamage = false;
@@ -59,7 +61,6 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     headings.size >= (download?.headingCount ?? 0);
 
   return {
-    nowMs,
     profile: sync?.profile ?? null,
     cursor: (isWhole && sync?.cursor) || 0,
     eventCounts,
@@ -69,7 +70,5 @@ export async function loadState(device: DeviceStore, nowMs: number): Promise<Acc
     headings,
     texts,
     session,
-    isSyncing: false,
-    problem: null,
   };
 }
