@@ -19,9 +19,12 @@ Deno.test('the angle places the topic, names what to learn and warns of a mix-up
   assert.match(angle, /^\w+ the Pond Mission under .* in the ARD paper\. /);
   assert.match(
     angle,
-    / the outlay of the Pond Mission \(₹4,280 crore\) and the grant \(₹18 lakh per village\)\. /,
+    / the outlay of the Pond Mission \(₹4,280 crore\) and the grant \(₹18 lakh per village\)\.$/,
   );
-  assert.match(angle, /swap these sums\.$/);
+  assert.match(
+    angleOf([MONEY[0], 'The Pond Mission has a corpus of ₹900 crore.']),
+    /swap these sums\.$/,
+  );
 });
 
 Deno.test('every subject has a place in its syllabus, and a theme gives a finer one', () => {

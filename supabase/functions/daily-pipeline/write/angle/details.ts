@@ -2,7 +2,7 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { filled, tells } from '../questions/blank.ts';
 import { ABOUT, THINGS } from '../questions/phrases.ts';
 import { type Point, WORTH } from '../questions/points.ts';
-import { dated } from '../questions/setting.ts';
+import { captionFor, dated } from '../questions/setting.ts';
 import { YEAR } from '../questions/sizes.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
@@ -49,7 +49,11 @@ function ownerOf(point: Point, { abbreviations, matter }: Story): string | undef
   // A scheme has an outlay. A cost that is named beside it is that of some work.
   const mayOwn = point.name?.endsWith('cost') ? /Project$/ : OWNERS;
   if (name)
-    return others.length === 0 && mayOwn.test(`${name.kind} ${name.text}`) ? name.text : undefined;
+    return others.length === 0 &&
+      !/Scheme for [a-z]/.test(sentence) &&
+      mayOwn.test(`${name.kind} ${name.text}`)
+      ? name.text
+      : undefined;
   return matter && /outlay|launch|body/.test(point.aspect ?? '') && mentions(sentence, matter)
     ? matter
     : undefined;
@@ -58,7 +62,11 @@ function ownerOf(point: Point, { abbreviations, matter }: Story): string | undef
 function detailOf(point: Point, story: Story): Detail | undefined {
   const name = /provision|law/.test(point.kind) ? provisionName(point) : point.name;
   // "An allocation of ₹5 crore for buses" is not the whole scheme's.
-  if (!name || (point.aspect === 'outlay' && FOR_A_PART.test(point.after))) return undefined;
+  if (
+    !name ||
+    ((point.aspect === 'outlay' || name.endsWith('assistance')) && FOR_A_PART.test(point.after))
+  )
+    return undefined;
   if (/partner|place/.test(point.aspect ?? '') && tells(story.title, point)) return undefined;
   const [hedge = ''] = HEDGE.exec(point.before) ?? [];
   const unit = point.kind === 'count' && !name.includes('number of') ? COUNTED : PER;
@@ -107,8 +115,8 @@ export function inBrief(details: Detail[], mayTell: (text: string) => boolean): 
 /** Short facts to quote, for a topic with no detail that can be named. */
 export function keyFactsAmong(points: Point[], story: Story): string[] {
   return points
-    .filter(({ worth }) => worth >= WORTH.good)
-    .filter(({ claim }) => story.citation || !claim.label || mentions(story.title, claim.label))
+    .filter(({ worth }) => worth >= WORTH.good + 0.5)
+    .filter((point) => story.citation || !captionFor([point], story))
     .map((point) => dated(filled(point), point, story))
     .filter((fact) => countWords(fact) <= ROOM.words);
 }

@@ -70,10 +70,10 @@ const THEMES = {
   ),
   industry: theme(
     'MSMEs?, manufacturing, PLI, steel, textiles?, start-?ups?, industrial (?:production|corridors?|parks?)',
-    'how MSMEs are classified and how the PLI schemes work',
+    'the sector’s share in output and exports, and the schemes that support it',
   ),
   infrastructure: theme(
-    'highways?, railways?, ports?, airports?, waterways?, logistics, shipping, maritime, ships?',
+    'highways?, rail(?:ways?)?, ports?, airports?, waterways?, logistics, shipping, maritime, ships?',
     'India’s main programmes for roads, railways and ports',
   ),
   energy: theme(
@@ -89,7 +89,7 @@ const THEMES = {
     'the four labour codes and the social security bodies',
   ),
   health: theme(
-    '(?<!soil )health\\w*, hospitals?, Ayushman, diseases?, vaccines?, nutrition, Poshan',
+    '(?<!soil )health\\w*, hospitals?, Ayushman, diseases?, vaccin\\w+, immuni[sz]ation, nutrition, Poshan',
     'the parts of Ayushman Bharat and the National Health Mission',
   ),
   education: theme(
@@ -169,6 +169,14 @@ const THEMES = {
     'AI, artificial intelligence, quantum, semiconductors?',
     'the basic science of the technology and India’s mission for it',
   ),
+  research: theme(
+    'research, biotechnology, scientists',
+    'the bodies and missions that fund India’s research',
+  ),
+  telecom: theme(
+    'telecom\\w*, broadband, BharatNet',
+    'BharatNet and the roles of TRAI and the Department of Telecommunications',
+  ),
   cyber: theme(
     'cyber\\w*',
     'the Information Technology Act and the agencies that fight cybercrime',
@@ -237,7 +245,7 @@ const THEMES = {
 
 export type Theme = keyof typeof THEMES;
 
-const MENTIONS = { ofATheme: 4, forTheTitle: 3 };
+const MENTIONS = { ofATheme: 3, forTheTitle: 3 };
 
 /** The themes that a topic dwells on, the main one first. */
 export function themesOf(title: string, facts: string[]) {

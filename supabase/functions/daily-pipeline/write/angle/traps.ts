@@ -1,4 +1,5 @@
 import type { GlossaryEntry } from '../glossary/entry.ts';
+import { sizesIn } from '../questions/sizes.ts';
 import type { Story } from '../story/story.ts';
 import { mentions } from '../text/patterns.ts';
 import { keywords, shareIn } from '../text/words.ts';
@@ -6,13 +7,20 @@ import type { Detail } from './details.ts';
 
 const EASILY_SWAPPED = { amount: 'sums', percentage: 'percentages', period: 'periods' };
 
+const MOST_TIMES_APART = 20;
+
+function areAlike(details: Detail[]): boolean {
+  const sizes = details.map(({ answer }) => sizesIn(answer)[0]?.value ?? 1);
+  return sizes.length > 1 && Math.max(...sizes) <= MOST_TIMES_APART * Math.min(...sizes);
+}
+
 /** The ways in which the details just named can be mixed up, the most telling first. */
 export function mixUpsAmong(details: Detail[], { citation, date }: Story): string[] {
   const ofChanges = details.flatMap(({ earlier }) =>
     earlier ? `The earlier figure, ${earlier}, makes a tempting wrong option.` : [],
   );
   const ofPairs = Object.entries(EASILY_SWAPPED).flatMap(([kind, plural]) =>
-    details.filter((detail) => detail.kind === kind).length > 1
+    areAlike(details.filter((detail) => detail.kind === kind))
       ? `A wrong option is likely to swap these ${plural}.`
       : [],
   );

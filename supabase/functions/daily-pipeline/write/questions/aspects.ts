@@ -13,11 +13,11 @@ export const ASPECT_WORTH = {
   deadline: 2.4,
   body: 3,
   partner: 3,
-  level: 2.5,
+  level: 1.9,
   holding: 2.4,
   launch: 2,
   place: 2,
-  tally: 0.9,
+  tally: 0.7,
 };
 
 export type Aspect = keyof typeof ASPECT_WORTH;
@@ -126,7 +126,7 @@ const SIGNS: Sign[] = [
     /_ (?:per|a) (?:month|year|annum|ha|hectare|quintal|family|beneficiary|day)\b/,
   ],
   ['limit', ['ratio'], /\b(?:Centre|fund|shar|cost)/i, 'the funding ratio'],
-  ['limit', ['frequency'], /_/],
+  ['limit', ['frequency'], /\b(?:must|shall|will)\b/],
   [
     'target',
     ['date'],
@@ -147,8 +147,14 @@ const SIGNS: Sign[] = [
   [
     'deadline',
     ['date'],
-    /\b(?:(?:shall|must) .* by|(?:exten[ds]|defer|continu|valid|exempt|holiday|withdr|deadline|last date).* (?:to|till|until)) (?:FY )?_/,
+    /\b(?:(?:shall|must) .* by|(?:defer|deadline|timeline|last date).* (?:to|till|until)) (?:FY )?_/,
     'the deadline',
+  ],
+  [
+    'deadline',
+    ['date'],
+    /\b(?:exten[ds]|continu|valid|exempt|holiday|withdr).* (?:to|till|until) (?:FY )?_/,
+    'the end date',
   ],
   [
     'launch',
@@ -175,7 +181,7 @@ const SIGNS: Sign[] = [
   ],
   ['rank', ['rank'], /_/],
   ['holding', ['wording'], /_/],
-  ['provision', ['provision'], /_/],
+  ['provision', ['provision'], /[a-z] _|_ (?:of|does|is|\w+s)\b/],
   ['provision', ['bench'], /_ majority|majority of _/, 'how the bench divided'],
   ['level', ['bench'], /_/, 'the size of the bench'],
   ['provision', ['law', 'status'], /_/],

@@ -6,7 +6,7 @@ export const OPENING =
   /(?:(?:[Aa]s (?:o[nf]|per)|[Ii]n|[Uu]nder|[Dd]uring|[Ss]ince|[Tt]ill|According to) (?:[^,_]|, (?=\d{4})){3,80}, |(?:So far|Cumulatively), )*/;
 export const PERIOD = /(?: (?:in|for|during) (?:[\w–-]+ ){0,3}(?:FY)?\d{4}(?:[–-]\d+)?)?/;
 const NOT_IN_A_NOUN = anyOf(
-  `the, an?, of, in, to, for, and, or, with, its, by, at, on, from, ha[sd], have, is, are, was, were, that, which, who, under, as, be, been, shall, will, may, must,
+  `the, an?, of, in, to, for, and, or, with, its, by, at, on, from, ha[sd], have, is, are, was, were, that, which, who, under, as, be, been, shall, will, may, must, can, could, should, would,
   their, this, such, any, all, no, over, per, across, through, more, other, about, during, since, so, also, into, including, having, within, between`,
 );
 export const WORD = pattern()`(?!${NOT_IN_A_NOUN} )[A-Za-z][\w’'/-]*`;

@@ -83,7 +83,7 @@ function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point
     2 * Number(isHeadline) -
     0.8 * Number(/^[Ss]ection/.test(blank.answer)) +
     0.8 * Number(meaning?.name !== undefined) +
-    1.5 * nearness -
+    2 * nearness -
     0.15 * place -
     (meaning?.name ? 0.12 : 0.16) * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
     (meaning?.name ? 0.15 : 0.35) * sizesIn(gapped).length -

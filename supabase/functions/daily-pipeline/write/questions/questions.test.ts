@@ -248,3 +248,7 @@ Deno.test('a figure that the others in its sentence give by subtraction is not a
   const fact = 'The Pond Mission has 80 tanks with 55 tanks full and 25 tanks dry.';
   assert.deepEqual(answersOn([fact]), []);
 });
+
+Deno.test('a title that only looks like a provision is not asked as one', () => {
+  assert.deepEqual(topicWith(['Article 21 won the prize for best play.']).points, []);
+});

@@ -71,11 +71,14 @@ export function statementsQuestion(
     ({ before }) => HOLDING.test(before) && !/ that (?:its?|the Court) /.test(before),
   );
 
-  const statements = pair.map((point, at) => {
+  const statements: string[] = [];
+  for (const [at, point] of pair.entries()) {
     const text = isTrue(at) ? filled(point) : misstated(point, chance);
     const bare = areHoldings ? capitalise(text.replace(HOLDING, '')) : text;
-    return `${at + 1}. ${caption ? bare : dated(bare, point, story)}`;
-  });
+    const full =
+      point.kind === 'basic' ? bare : introduce(bare, story.abbreviations, statements.join());
+    statements.push(`${at + 1}. ${caption ? full : dated(full, point, story)}`);
+  }
   const stem = [
     ...(caption ? [`${caption}:`] : []),
     'Consider the following statements.',
@@ -92,7 +95,7 @@ export function statementsQuestion(
     .join(' ');
   return {
     question: {
-      stem: introduce(stem, story.abbreviations),
+      stem,
       options: VERDICTS,
       correctIndex,
       explanation,

@@ -92,6 +92,10 @@ export const ECONOMY: Subject[] = [
     'NITI Aayog was created by [a Cabinet resolution|an Act of Parliament|a constitutional amendment|an ordinance].',
   ],
   [
+    'quality control order, indian standards, BIS',
+    'A Quality Control Order makes it compulsory for a product to be certified by [BIS|QCI|DGFT|CCI].',
+  ],
+  [
     'geographical indication, GI',
     'India’s Geographical Indications Registry is at [Chennai|Mumbai|Kolkata|New Delhi].',
   ],

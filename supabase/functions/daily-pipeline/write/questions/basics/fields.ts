@@ -71,7 +71,7 @@ export const FIELDS: Subject[] = [
     'The National Board for Wild Life is chaired by the [Prime Minister|Environment Minister|Cabinet Secretary|President].',
   ],
   [
-    'environment\\w*',
+    'environmental',
     'Eco-sensitive zones are notified under the [Environment (Protection) Act|Wild Life (Protection) Act|National Green Tribunal Act|Biological Diversity Act].',
   ],
   [
@@ -101,6 +101,10 @@ export const FIELDS: Subject[] = [
   [
     'urban(?! co), cities, municipal\\w*',
     'The functions that States may give to municipalities are listed in the [Twelfth Schedule|Eleventh Schedule|Seventh Schedule|Ninth Schedule].',
+  ],
+  [
+    'research, biotechnology, scientist',
+    'India’s statutory body for funding research across disciplines is [ANRF|CSIR|ICMR|DRDO].',
   ],
   [
     'women',
@@ -142,6 +146,7 @@ export const FIELDS: Subject[] = [
   [
     'telecom\\w*, broadband',
     'Disputes between telecom operators are decided by [TDSAT|TRAI|NCLAT|APTEL].',
+    'BharatNet was set up to bring broadband to [gram panchayats|railway stations|smart cities|border posts].',
   ],
   [
     'treaty, joint statement, bilateral',

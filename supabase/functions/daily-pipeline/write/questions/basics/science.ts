@@ -38,6 +38,7 @@ export const SCIENCE: Subject[] = [
   [
     'ramsar, wetland',
     'The Montreux Record lists [Ramsar sites under ecological threat|wetlands that two or more countries share|endangered migratory birds|natural World Heritage Sites].',
+    'The Ramsar Convention is named after a city in [Iran|Iraq|Oman|Egypt].',
   ],
   [
     'ganga, gange',
@@ -97,7 +98,7 @@ export const SCIENCE: Subject[] = [
     'The safety of India’s nuclear power plants is regulated by the [AERB|NPCIL|CERC|CEA].',
   ],
   [
-    'biotechnology, BioE3, genetically modified',
+    'genetically modified, transgenic',
     'The environmental release of genetically modified crops is appraised by the [GEAC|ICAR|FSSAI|CACP].',
   ],
   [
