@@ -109,7 +109,7 @@ const SYLLABI: { [Exam in ExamId]: Record<string, Heads<Exam>> } = {
   },
   UPSC_CSE: {
     'GS Paper I': {
-      'History, Culture and Geography': 'heritage, history and geography',
+      'History, Culture and Geography': 'history, culture and geography',
       heritage: 'art and culture',
       cities: 'urbanisation',
       minerals: 'natural resources',

@@ -39,7 +39,7 @@ const LEVEL_NOUN = anyOf(
 const QUANTITY_NOUN = pattern()`\b(?:${OUTLAY_NOUN}|${LIMIT_NOUN}|${LEVEL_NOUN}|target)\b`;
 
 const valueOf = (noun: string) =>
-  pattern()`\b(?:(?:[Aa]n?|[Tt]he|provides|with|and) |(?<=^|, ))(?<what>(?:${WORD}(?<![^s]s|ed) |(?:estimated|approved|installed|revised|administered|\w+-\w+ed) ){0,3}${noun}) (?:of|(?:unchanged )?at) (?:up to (?:a maximum of )?)?${ABOUT}_`;
+  pattern()`\b(?:(?:[Aa]n?|[Tt]he|provid(?:es|ing)|with|and) |(?<=^|, ))(?<what>(?:${WORD}(?<![^s]s|ed) |(?:estimated|approved|installed|revised|administered|\w+-\w+ed) ){0,3}${noun}) (?:of|(?:unchanged )?at) (?:up to (?:a maximum of )?)?${ABOUT}_`;
 const REACHES = anyOf(
   `(?:is|are|was|were|has been)(?: (?:estimated|projected|fixed|set|kept|assessed|capped|pegged) (?:at|as|to be))?, (?:shall|will|must) be, st(?:ood|ands?|ays) at, (?:ha(?:s|ve) )?reached,
   (?:(?:ha(?:s|ve)|was|were|is) )?(?:been )?(?:rose|risen|grew|grown|fell|fallen|(?:increas|declin|expand|reduc|rais|enhanc|improv|decreas|revis)ed)(?: \\w+ly)? to`,

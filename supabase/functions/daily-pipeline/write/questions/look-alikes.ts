@@ -26,6 +26,7 @@ const FAMILIES = [
     [
       'Revenue; Expenditure; Economic Affairs; Financial Services; Public Enterprises; Commerce',
       'Justice; Legal Affairs; Personnel and Training; Consumer Affairs; Official Language',
+      'Fisheries; Animal Husbandry and Dairying; Land Resources; Food and Public Distribution; Drinking Water and Sanitation',
       'Space; Atomic Energy; Biotechnology; Science and Technology; Telecommunications',
     ],
     'Department of ',
@@ -41,7 +42,7 @@ const FAMILIES = [
     'Kazakhstan; Kyrgyzstan; Mongolia; Tajikistan; Uzbekistan',
     'European Union; United Arab Emirates; United Kingdom; United States; Russian Federation; Netherlands',
     'Bahrain; Egypt; Kuwait; Oman; Qatar; Saudi Arabia',
-    'Ethiopia; Ghana; Kenya; Namibia; Nigeria; Rwanda; Tanzania; Uganda',
+    'Ethiopia; Ghana; Kenya; Namibia; Mali; Nigeria; Rwanda; Tanzania; Uganda',
     'Argentina; Chile; Colombia; Mexico; Peru',
     'Austria; Belgium; Denmark; Finland; Greece; Poland; Spain; Sweden',
   ]),
@@ -76,6 +77,7 @@ const FAMILIES = [
     Legal Metrology Act, 2009; Food Safety and Standards Act, 2006`,
   ]),
   ...families('status', [
+    'Concurrent List; Union List; State List; Ninth Schedule',
     'State subject; Union subject; concurrent subject; residuary subject',
     'Fifth Schedule; Sixth Schedule; Seventh Schedule; Eighth Schedule; Ninth Schedule; Tenth Schedule; Eleventh Schedule',
   ]),

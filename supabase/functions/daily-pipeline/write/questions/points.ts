@@ -24,10 +24,10 @@ export interface Point extends Blank, Partial<Meaning> {
   earlier?: string;
 }
 
-/** Below `fair` lies trivia. A `good` point is asked even when the topic has its two questions. */
-export const WORTH = { fair: 1, good: 2.2 };
+/** A `least` point is asked only when the news offers no other. A `good` point is asked even when the topic has its two questions. */
+export const WORTH = { least: 0.2, fair: 1, good: 2.2 };
 
-const COMFORTABLE_WORDS = 24;
+const COMFORTABLE_WORDS = 27;
 const TOO_EXACT = /(?:\d[,.]?){4}[1-9]/;
 
 /** Each is read with "_" for the answer. */

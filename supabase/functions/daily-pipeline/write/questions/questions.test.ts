@@ -252,3 +252,10 @@ Deno.test('a figure that the others in its sentence give by subtraction is not a
 Deno.test('a title that only looks like a provision is not asked as one', () => {
   assert.deepEqual(topicWith(['Article 21 won the prize for best play.']).points, []);
 });
+
+Deno.test('a measure is found in the singular too', () => {
+  assert.equal(
+    stemFor('41.5 lakh tonne', 'The output of the Pond Mission rose to 41.5 lakh tonne in 2025.'),
+    'The output of the Pond Mission rose to _____ in 2025.',
+  );
+});

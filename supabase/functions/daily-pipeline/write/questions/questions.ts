@@ -60,7 +60,11 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
   ask(QUESTIONS.enough, singlesOn(good));
   ask(QUESTIONS.most, statementsOn(unasked(good)));
   ask(FEWEST_QUESTIONS, [...singlesOn(fair), ...statementsOn(unasked(fair))]);
-  ask(1, [...onTheCase, ...statementsOn([...fair, ...mainBasic])]);
+  ask(1, [
+    ...onTheCase,
+    ...statementsOn([...fair, ...mainBasic]),
+    ...singlesOn(worthAtLeast(WORTH.least, news).filter(({ kind }) => kind !== 'count')),
+  ]);
   ask(QUESTIONS.enough, singlesOn(mainBasic));
   ask(FEWEST_QUESTIONS, reserves);
   ask(FEWEST_QUESTIONS, reserves, Object.is);
@@ -75,6 +79,7 @@ export function writeQuestions({ facts, read, understandText }: Taught, story: S
       UPSC_CSE: [
         [...points, ...mainBasic],
         [...hidden, ...worthAtLeast(WORTH.fair, basics)],
+        [...hidden, ...basics.slice(0, 3)],
       ],
       CLAT_PG: [points.filter(({ kind }) => story.citation && kind === 'wording')],
     };

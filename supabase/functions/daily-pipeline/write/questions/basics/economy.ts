@@ -147,7 +147,7 @@ export const ECONOMY: Subject[] = [
     'The armies of India and the United States hold the joint exercise [Yudh Abhyas|Ajeya Warrior|Garuda Shakti|Sampriti].',
   ],
   [
-    'Quad',
+    'Quad, India[–-]Australia',
     'The Quad is made up of India, Australia, the United States and [Japan|France|Fiji|Indonesia].',
   ],
   [

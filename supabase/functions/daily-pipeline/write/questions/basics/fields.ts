@@ -93,10 +93,11 @@ export const FIELDS: Subject[] = [
     'The Centre’s scheme for micro food processing enterprises follows the approach of [One District One Product|One Nation One Ration Card|Per Drop More Crop|Lab to Land].',
     'Standards for food in India are laid down by [FSSAI|APEDA|FCI|ICAR].',
   ],
+  ['cotton', 'Cotton grows best in India’s [black soil|laterite soil|desert soil|peaty soil].'],
   [
-    'cotton, textile',
-    'Cotton grows best in India’s [black soil|laterite soil|desert soil|peaty soil].',
+    'textile',
     'PM MITRA parks are meant for the [textile|leather|electronics|toy] industry.',
+    'Technical textiles are those made mainly for their [function|appearance|export value|heritage value].',
   ],
   [
     'urban(?! co), cities, municipal\\w*',

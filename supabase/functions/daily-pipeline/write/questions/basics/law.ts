@@ -50,7 +50,7 @@ export const LAW: Subject[] = [
     'The collegium system of appointing judges comes from [Supreme Court judgments|an Act of Parliament|a constitutional amendment|a Presidential order].',
   ],
   [
-    'standing committee',
+    'standing committee, Committee on',
     'The recommendations of a department-related Standing Committee are [advisory in nature|binding on the ministry|binding on both Houses|enforceable in court].',
     'A department-related Standing Committee of Parliament cannot include [Ministers|nominated members|Rajya Sabha members|whips].',
   ],
@@ -64,7 +64,7 @@ export const LAW: Subject[] = [
     'An accused earns default bail when [the investigation overruns its time limit|the trial is adjourned more than three times|the complainant fails to appear|a co-accused is released].',
   ],
   [
-    'bharatiya nyaya, BNS, IPC, new criminal laws',
+    'bharatiya nyaya, BNS, IPC, criminal law',
     'The Bharatiya Nyaya Sanhita replaced the [Indian Penal Code|Code of Criminal Procedure|Indian Evidence Act|Police Act].',
   ],
   [

@@ -75,7 +75,7 @@ export const SOCIETY: Subject[] = [
   ],
   ['aadhaar', 'An Aadhaar number is proof of [identity|citizenship|State domicile|family income].'],
   [
-    'Census',
+    '(?<!ulture |ultural )Census',
     'The Census of India is conducted under the Ministry of [Home Affairs|Statistics and Programme Implementation|Health and Family Welfare|Rural Development].',
   ],
   [
