@@ -15,6 +15,8 @@ const grades = perExam(() => z.int().check(z.gte(0), z.lte(3)));
 const gradesOfOne = z.object({ url: z.string(), ...grades });
 const gradesOfMany = z.object({ pibIds: z.array(z.int()), ...grades });
 
+export const pibIdOf = (url: string): number => Number(/PRID=(\d+)/.exec(url)?.[1]);
+
 /**
  * Reads a data folder: its `releases/`, and the `grades.jsonl` that grades whole weeks of them.
  * `further` are the project's own model-labelled grades of other days, which only ever train.
@@ -36,8 +38,6 @@ export function readGradedData(folder: string | undefined) {
   return {
     releases,
     graded: gradedBy((url) => byUrl.get(url)),
-    further: gradedBy((url) =>
-      byUrl.has(url) ? undefined : byPibId.get(Number(/PRID=(\d+)/.exec(url)?.[1])),
-    ),
+    further: gradedBy((url) => (byUrl.has(url) ? undefined : byPibId.get(pibIdOf(url)))),
   };
 }

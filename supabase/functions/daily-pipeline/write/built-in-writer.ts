@@ -27,7 +27,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const told = [news.text, ...facts].join(' ');
   const [opening = ''] = splitSentences(news.text);
   const background = backgroundFor({ title, opening, told }, story.release);
-  const spares = story.citation ? [] : sparesFor(brief, background[0]);
+  const spares = story.citation ? [] : sparesFor(leeway, background[0]);
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };
@@ -38,7 +38,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     eventDate: story.release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText,
-    rememberFacts: withSpares(facts, leeway.withoutFigure, spares),
+    rememberFacts: withSpares(facts, spares),
     questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;

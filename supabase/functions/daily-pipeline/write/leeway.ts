@@ -6,33 +6,33 @@ import { FACT_WORDS, type Leeway } from './layers/remember.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 
-const isMajor = ({ placements }: WritingBrief): boolean =>
-  placements.some(({ importance }) => importance === 3);
+/** An event that has stand-ins is dropped rather than written with little to learn by heart. */
+const LEEWAYS = {
+  first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0 },
+  minor: { withoutFigure: 2, tooLong: 0, leastWorth: -0.4, spares: 1 },
+  wanted: { withoutFigure: 3, tooLong: 1, leastWorth: -1.2, spares: 2 },
+  major: { withoutFigure: 4, tooLong: 1, leastWorth: -2.5, spares: 2 },
+} satisfies Record<string, Leeway>;
 
-const isWanted = ({ placements }: WritingBrief): boolean =>
-  placements.some(
+export function leewayFor({ attempt, placements }: WritingBrief): Leeway {
+  if (attempt === 'first') return LEEWAYS.first;
+  if (placements.some(({ importance }) => importance === 3)) return LEEWAYS.major;
+  const isWanted = placements.some(
     ({ examId, importance }) => importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
   );
-
-/** An event that has stand-ins is dropped rather than written with little to learn by heart. */
-export function leewayFor(brief: WritingBrief): Leeway {
-  if (brief.attempt === 'first') return { withoutFigure: 1, tooLong: 0 };
-  if (isMajor(brief)) return { withoutFigure: REMEMBER_FACTS.min, tooLong: 1 };
-  return isWanted(brief) ? { withoutFigure: 3, tooLong: 1 } : { withoutFigure: 1, tooLong: 0 };
+  return isWanted ? LEEWAYS.wanted : LEEWAYS.minor;
 }
 
-/** A retry may count a definition as a fact. Only news that must not be missed is worth two. */
-export function sparesFor(brief: WritingBrief, background?: GlossaryEntry): string[] {
-  if (brief.attempt === 'first' || !background) return [];
-  if ((background.generic || background.sector) && !isWanted(brief)) return [];
-  return isMajor(brief) ? [background.what, background.pointer] : [background.what];
+/** Standing facts on a topic's subject, for a release that is short of its own. */
+export function sparesFor(leeway: Leeway, background?: GlossaryEntry): string[] {
+  if (!background || (leeway === LEEWAYS.minor && (background.generic || background.sector)))
+    return [];
+  return [background.what, background.pointer].slice(0, leeway.spares);
 }
 
-/** Fills a short list with spares, but never with more than it has of substance. */
-export function withSpares(facts: string[], allowance: number, spares: string[]): string[] {
-  const unusedAllowance = allowance - facts.filter((fact) => !/\d/.test(fact)).length;
-  const ofSubstance = facts.filter((fact) => !/takes effect on [\w ]+\.$/.test(fact)).length;
-  const count = Math.min(REMEMBER_FACTS.min - facts.length, unusedAllowance, ofSubstance);
+/** Fills a short list with spares, but never with more than it has of its own. */
+export function withSpares(facts: string[], spares: string[]): string[] {
+  const count = Math.min(REMEMBER_FACTS.min - facts.length, facts.length);
   const short = spares.filter((spare) => countWords(spare) <= FACT_WORDS.max);
   return [...facts, ...short.slice(0, Math.max(0, count))];
 }

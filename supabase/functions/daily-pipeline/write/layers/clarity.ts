@@ -2,6 +2,7 @@ import { kindOf, namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { mentions } from '../text/patterns.ts';
+import { SURE } from './fact-subject.ts';
 
 /** Returns a test of whether a reader who has seen only some text would take the sentence as meant. */
 export function clarityOf(
@@ -10,7 +11,10 @@ export function clarityOf(
 ): (seen: string) => boolean {
   const { text, scheme, leansOnPrevious } = sentence;
   const unnamed = unnamedIn(text);
-  const isUnderScheme = scheme !== undefined && namesIn(text, abbreviations).length === 0;
+  const isUnderScheme =
+    scheme !== undefined &&
+    sentence.appraisalOf(text).standsAlone < SURE.alone &&
+    namesIn(text, abbreviations).length === 0;
   // A figure from a paragraph on one scheme must not be read as another's.
   const needsScheme =
     isUnderScheme && (/\d/.test(text) || unnamed.some((noun) => kindOf(noun) === 'Scheme'));

@@ -1,59 +1,34 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { themeOf } from '../story/matter.ts';
-import { namesIn, PROPER_NAME } from '../story/names.ts';
+import { namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
-import { FINITE_VERB, headlineHasVerb } from '../text/grammar.ts';
-import { mentions, pattern, wordsLike } from '../text/patterns.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
+import { subjectOf } from '../story/subject.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
+import { mentions, pattern } from '../text/patterns.ts';
+import { capitalise, keywords } from '../text/words.ts';
 
 const LONGEST_LABEL_WORDS = 8;
+/** The least chances, by the network, at which a sentence is taken to stand. */
+export const SURE = { underTitle: 0.6, ofABorrowedSubject: 0.7, alone: 0.6, aloneWithAName: 0.35 };
 
-/** What a scheme has paid, built or laid down, which is true only with the scheme's name. */
-const OF_A_SCHEME = wordsLike(
-  `sanctioned, released, disbursed, allocat\\w+, approved, covered, benefit\\w*, beneficiaries, eligible, assistance, subsidy, incentives?, grants?, outlay, target\\w*,
-  penalty, premium, provided, supported, trained, completed, applications, projects, proposals`,
-);
-/** A label would credit a scheme with the whole country's figure. */
+/** A label would credit a scheme with the whole country's figure, or with those of other schemes. */
 const OF_THE_NATION =
-  /\bIndia['’]s|\bcountry['’]s|\b(?:exports|imports|production|output) (?:stood|rose|grew|increased|reached)|\b(?:are|is) (?:functioning|operating|registered)\b.*\b(?:the country|India)\b|\bin India\b/;
+  /^India\b|\bIndia['’]s|\bcountry['’]s|\b(?:exports|imports|production|output) (?:stood|rose|grew|increased|reached)|\bin India\b|\b(?:various|different|other) schemes\b/;
 const SCHEME_NOUN = /^(?:scheme|mission|yojana|programme|abhiyan)$/;
 const THE_SCHEME =
   /\bthe (proposed )?(?:scheme|mission|programme|yojana|abhiyan)\b(?! \w+ (?:basket|period))/i;
 const THE_AMENDMENT = /^The (?:amendment|(?:\d{4} )?Bill)(?= \w+s )/;
 const SETTING = /^(?:sector|state|region|district|city)$/;
 const PARTIES = /^(?:sides|leaders|countries)$/;
-const BARE_SUBJECT = pattern()`^(?:[^,]{0,40}, t|T)he (?!government|country)(?:[a-z-]+ ){1,3}${FINITE_VERB}`;
+/** "The amount" is whatever the sentences before it spoke of. */
 const PART_OF_SOMETHING =
-  /(?:^T|, t)he (?:\w+ )?(?:amounts?|funds|payments?|subsidy|assistance|benefits?|aim|focus|launch|rollout|signing|move|decision|approval|discussions|changes|beneficiaries|concessions|Acquirers?|Target|winner|reform|helpline|centre|tool|State Government|Ministry|Department|Society|Corporation|Plan|works?|results?),? (?!of \D(?<!₹)|for|under)/;
-
-/** How far a sentence says by itself what it is about. */
-function bearingsOf(form: string, { subjectWords, openingWords }: Story) {
-  const words = keywords(form);
-  const shared = subjectWords.intersection(words).size;
-  const unnamed = unnamedIn(form.replace(/\bthe (?=District and|[Ss]tate legislatures)/, ''));
-  // "The amount" is whatever the sentences before it spoke of.
-  const isBare =
-    PART_OF_SOMETHING.test(form) ||
-    (unnamed.length === 0 && shared === 0 && BARE_SUBJECT.test(form));
-  const isNamed = PROPER_NAME.test(form);
-  const isPlaced = /\b(?:India|the country|nationwide|20\d\d\b)/i.test(form);
-  const echoesOpening = shareIn(words, openingWords) >= 0.3;
-  return {
-    shared,
-    unnamed,
-    isBare,
-    isNamed,
-    anchors: shared + Number(isNamed || echoesOpening) + Number(isPlaced),
-  };
-}
+  /(?:^T|, t)he (?:\w+ )?(?:amounts?|funds|payments?|launch|signing|move|decision|approval|discussions|concessions|winner|reform|State Government|Ministry|Department|Society|Corporation|works?|results?),? (?!of \D(?<!₹)|for|under)/;
 
 /** "The platform" is the release's own subject when its title or first sentence speaks of one. */
 function isItsOwn(noun: string, { title, sentences }: Story): boolean {
-  return (
-    PARTIES.test(noun) ||
-    mentions(SETTING.test(noun) ? title : `${title} ${sentences[0]?.text}`, noun)
-  );
+  return PARTIES.test(noun)
+    ? /\bIndia\b/.test(title)
+    : mentions(SETTING.test(noun) ? title : `${title} ${sentences[0]?.text}`, noun);
 }
 
 /** "The Commission" is sure when the release names only one. */
@@ -70,73 +45,37 @@ function onlyBodyCalled([noun = '', ...others]: string[], { release }: Story): s
   return rivals.length === 0 && name?.endsWith(capitalise(noun)) ? name : undefined;
 }
 
-/** The name that a sentence needs beside it: none, a name, or null if it is not sure which. */
-function labelFor(form: string, sentence: Sentence, story: Story): string | null {
-  const { scheme, opensParagraph, isListItem, role } = sentence;
-  const { title, matter, law } = story;
-  const { shared, unnamed, isBare, isNamed, anchors } = bearingsOf(form, story);
-  if (story.label) {
-    return unnamed.some((noun) => /list|policy|process/.test(noun))
-      ? null
-      : (shared >= 2 && story.shortLabel) || story.label;
-  }
-  if (
-    !(opensParagraph && sentence === story.sentences[0]) &&
-    (isBare || /\bth(?:is|ese)\b|^It (?!is mandatory)/.test(form))
-  )
-    return null;
+const topicOf = (story: Story): string | undefined =>
+  [story.label, subjectOf(story), story.title].find(
+    (name, at) =>
+      name && (at === 0 || (countWords(name) <= LONGEST_LABEL_WORDS && !headlineHasVerb(name))),
+  );
 
-  const isComplete = unnamed.length === 0;
-  const alias = [...story.abbreviations]
-    .find(([, name]) => matter && name.startsWith(matter))?.[0]
-    .replace(/s$/, '');
-  const namesItsMatter = [matter, alias].some((name) => name && form.includes(name));
+/** The name that a sentence needs beside it: none, a name, or undefined if it is not sure which. */
+function labelFor(form: string, sentence: Sentence, story: Story): string | undefined {
+  const { scheme, role } = sentence;
+  const { law, citation, label, subjectWords, abbreviations } = story;
+  const { standsAlone, standsUnderTitle } = sentence.appraisalOf(form);
+  const unnamed = unnamedIn(form.replace(/\bthe (?=District and|[Ss]tate legislatures)/i, ''));
+  const isNamed = namesIn(form, abbreviations).length > 0;
+  const isOnSubject = !keywords(form).isDisjointFrom(subjectWords);
+  const body = onlyBodyCalled(unnamed, story);
+  if (body) return body;
+  if (standsUnderTitle < SURE.underTitle || PART_OF_SOMETHING.test(form)) return undefined;
+  if (citation || (label && /\bCommittee\b/.test(form))) return label;
+  if (law && role === 'provisions') return isNamed ? '' : law.short;
   if (
-    isComplete &&
-    (namesItsMatter || /^India\b/.test(form) || namesIn(form, story.abbreviations).length > 0)
+    unnamed.length === 0 &&
+    standsAlone >= (isNamed || OF_THE_NATION.test(form) ? SURE.aloneWithAName : SURE.alone)
   )
     return '';
-  const body = unnamed.length > 0 && onlyBodyCalled(unnamed, story);
-  if (body) return body;
-  if (law && role === 'provisions') return law.short;
-  const isApart = isComplete && !OF_A_SCHEME.test(form);
-  if (isApart && OF_THE_NATION.test(form)) return anchors > 0 ? '' : null;
-  if (scheme !== undefined) {
-    if (scheme === null)
-      return isApart && (anchors >= 2 || isNamed || (opensParagraph && shared > 0)) ? '' : null;
-    if (
-      isComplete &&
-      isNamed &&
-      ((isApart && opensParagraph) || form.startsWith('The Government has'))
-    )
-      return '';
-    return unnamed.every((noun) => SCHEME_NOUN.test(noun) || noun === 'projects')
-      ? scheme.text
-      : null;
-  }
 
-  const topic = matter ?? themeOf(title);
-  if (isComplete) {
-    const footing = anchors - Number(isListItem && !role);
-    if (footing >= (opensParagraph || isNamed ? 1 : 2)) return '';
-    return isListItem && footing <= 0 ? null : (topic ?? (footing > 0 ? '' : null));
-  }
-  const lacksItsScheme =
-    unnamed.some((noun) => SCHEME_NOUN.test(noun)) && (!matter || namesItsMatter);
-  if (
-    isListItem ||
-    lacksItsScheme ||
-    !unnamed.every((noun) => role === 'provisions' || isItsOwn(noun, story))
-  )
-    return null;
-  return (
-    topic ??
-    (countWords(title) <= LONGEST_LABEL_WORDS && !headlineHasVerb(title)
-      ? title
-      : isNamed && anchors >= 2
-        ? ''
-        : null)
-  );
+  // From here on the sentence borrows its subject, so nothing else may be in view.
+  if (standsUnderTitle < SURE.ofABorrowedSubject || OF_THE_NATION.test(form)) return undefined;
+  if (!unnamed.every((noun) => (SCHEME_NOUN.test(noun) ? scheme !== null : isItsOwn(noun, story))))
+    return undefined;
+  if (scheme === null && !isOnSubject && unnamed.length === 0) return undefined;
+  return scheme?.text ?? topicOf(story) ?? (isOnSubject && !THE_SCHEME.test(form) ? '' : undefined);
 }
 
 /** The name goes in place of "the scheme" or "the survey" where it can, and otherwise in front. */
@@ -161,5 +100,5 @@ export function withSubject(form: string, sentence: Sentence, story: Story): str
   const { law } = story;
   const fact = law ? form.replace(THE_AMENDMENT, () => capitalise(law.short)) : form;
   const label = labelFor(fact, sentence, story);
-  return label === null ? undefined : labelled(fact, label, sentence, story);
+  return label === undefined ? undefined : labelled(fact, label, sentence, story);
 }

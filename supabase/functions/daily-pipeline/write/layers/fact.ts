@@ -8,7 +8,7 @@ import { withSubject } from './fact-subject.ts';
 
 /** True on the day, but a fact is drilled for months. */
 const GOES_STALE = wordsLike(
-  '(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, upcoming, next \\w+ days, years ago',
+  '(?<!same \\w+ (?:of )?)(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, upcoming, next \\w+ days, years ago',
 );
 const RUNNING_TOTAL =
   /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) (?!an? )[^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|^(?=.*\d).*\b(?:now|[Cc]urrently|[Pp]resent(?:ly)?|stands at|ongoing|[Tt]here are \d[\d,]*|is \w+ing (?:out )?\d+|yet to|under (?:construction|various)|(?:last|past|next) \w+ years)\b/;

@@ -1,5 +1,6 @@
 import { subjectsIn } from '../glossary/presence.ts';
 import { namesIn } from '../story/names.ts';
+import { SETS_A_RATE } from '../appraisal/signs.ts';
 import type { Story } from '../story/story.ts';
 import { BOAST } from '../story/title-boasts.ts';
 import { TITLE_CHARACTERS } from '../story/title-forms.ts';

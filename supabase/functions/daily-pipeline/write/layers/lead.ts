@@ -1,4 +1,3 @@
-import { DAY_MS } from '../../../_shared/study/days.ts';
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
@@ -7,50 +6,15 @@ import { headlineHasVerb } from '../text/grammar.ts';
 import { FULL_DATE } from '../text/house-style.ts';
 import { pattern } from '../text/patterns.ts';
 import { shorterForms } from '../text/shorten.ts';
-import { keywords, shareIn } from '../text/words.ts';
-import { clarityOf } from './clarity.ts';
-import { waffleIn } from './waffle.ts';
-import { hasFigureOf, isGenerality, SETS_A_RATE, worthOf } from './worth.ts';
 
 const WORDS = { comfortable: 24, max: 68 };
-const CANDIDATES = 16;
+const CANDIDATES = 4;
 const NEARLY_AS_GOOD = 2.5;
-const DAYS_STILL_NEWS = 7;
 
-const SAYS_WHAT_IT_IS = /[A-Z)]\w* (?:is an?|was (?:launched|approved)|aims to) /;
-
-const hasDateOfTheNews = (text: string, { date }: Story): boolean =>
-  [...text.matchAll(pattern('g')`(?<![Aa]s o[nf] )${FULL_DATE}`)].some(
-    ([stated]) => Math.abs(Date.parse(stated) - Date.parse(date)) <= DAYS_STILL_NEWS * DAY_MS,
-  );
-
-const tellsOfAnEarlierYear = (text: string, { date }: Story): boolean =>
-  /\b(?:[Ii]n|[Oo]n) (?:\w+ ){0,2}(?:19|20)\d\d\b(?![–-])/.test(text) &&
-  !text.includes(date.slice(-4));
-
-/** A good opening says what the headline says, comes early, dates the event and needs nothing before it. */
-function worthAsLead(form: string, sentence: Sentence, story: Story): number {
-  const { title, sentences, abbreviations } = story;
-  const isNews = headlineHasVerb(title);
-  const isFirst = sentence === sentences[0] && sentence.opensParagraph;
-  const echo = shareIn(keywords(title), keywords(introduce(form, abbreviations)));
-  const datesTheNews = hasDateOfTheNews(form, story) && (!isNews || echo > 0.25);
-  const merits =
-    0.5 * worthOf(form, sentence, story) +
-    (isNews ? 6 : 3) * echo +
-    2 * Number(datesTheNews) +
-    Number(hasFigureOf(title, form)) +
-    1.5 * Number(!isNews && echo >= 0.5 && SAYS_WHAT_IT_IS.test(form)) +
-    6 * Number(SETS_A_RATE.test(form)) +
-    (datesTheNews ? 3 : 1.5) * Number(isFirst) +
-    0.5 * Number(sentence.opensParagraph);
-  const faults =
-    waffleIn(form) +
-    2 * Number(!isNews && isGenerality(form)) +
-    1.5 * Number(isNews && tellsOfAnEarlierYear(form, story)) +
-    3 * Number(!isFirst && !clarityOf(sentence, story)('')) +
-    Number(sentence.isListItem || sentence.role !== undefined);
-  return merits - faults;
+/** A good opening says what happened, and needs nothing before it. */
+function worthAsLead(form: string, sentence: Sentence): number {
+  const { opensWell, central, standsUnderTitle, standsAlone } = sentence.appraisalOf(form);
+  return Math.log(opensWell * central ** 2 * standsUnderTitle * Math.sqrt(standsAlone));
 }
 
 const OWN_DATE = pattern()`(?<!\b(?:dated|by|till|launch on) )${FULL_DATE}`;
@@ -68,18 +32,16 @@ function dated(form: string, { date, month, house, title }: Story): string {
 }
 
 /** The dated sentences that Read could open with, the best first. */
-export function leadsOf(story: Story): { text: string; sentence?: Sentence }[] {
-  if (story.lead) return [{ text: story.lead }];
+export function leadsOf(story: Story): { text: string; sentence: Sentence; worth: number }[] {
   const leads = story.sentences
-    .filter(
-      (sentence, at) =>
-        (at < CANDIDATES || SETS_A_RATE.test(sentence.text)) && !sentence.leansOnPrevious,
-    )
+    .filter((sentence) => !sentence.leansOnPrevious)
+    .sort((a, b) => worthAsLead(b.text, b) - worthAsLead(a.text, a))
+    .slice(0, CANDIDATES)
     .flatMap((sentence) =>
       [sentence.text, ...clausesOf(sentence.text)].flatMap(shorterForms).map((form) => {
         const spelled = introduce(form, story.abbreviations);
         const excess = Math.max(0, countWords(spelled) - WORDS.comfortable);
-        const worth = worthAsLead(form, sentence, story) - 0.04 * excess;
+        const worth = worthAsLead(form, sentence) - 0.03 * excess;
         return { text: dated(spelled, story), sentence, worth };
       }),
     )

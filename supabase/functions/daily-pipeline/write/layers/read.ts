@@ -8,13 +8,13 @@ import { clarityOf } from './clarity.ts';
 import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
 import { withKindsForNames, withShortDoer, withShortForms } from './second-mention.ts';
-import { TRIVIA } from './waffle.ts';
-import { saysNothing, worthOf } from './worth.ts';
 
 const WORDS = { leastOfNews: 45, least: 70, best: 80, longestSentence: 48 };
 const LEADS_TRIED = 4;
 const CANDIDATES = 16;
-const LEAST_WORTH = -4;
+const LEAST_PASSABLE = 0.15;
+const WORTH_OF_A_WORD = 0.05;
+const COST_OF_DOUBT = { inItsPlace: 1, moved: 5 };
 
 export interface Read {
   text: string;
@@ -29,20 +29,18 @@ interface Summary extends Read {
   worth: number;
 }
 
+/** Below zero for what an editor would probably cut. */
+function worthOf(form: string, sentence: Sentence): number {
+  const { passable, memorable, central, badlyWorded } = sentence.appraisalOf(form);
+  return 0.3 + 1.5 * central + memorable - 4 * (1 - passable) - 2 * badlyWorded;
+}
+
 /** The sentences most worth telling, in the release's order. */
-const candidatesOf = (story: Story): Sentence[] =>
-  story.sentences
-    .filter(
-      ({ text, isKey }) => isKey || story.lead || !(TRIVIA.test(text) || saysNothing(text, story)),
-    )
-    .map((sentence) => ({
-      sentence,
-      worth: worthOf(sentence.text, sentence, story) - 2 * Number(sentence.leansOnPrevious),
-    }))
-    .filter(({ worth }) => worth > LEAST_WORTH)
-    .sort((a, b) => b.worth - a.worth)
+const candidatesOf = ({ sentences }: Story): Sentence[] =>
+  sentences
+    .filter(({ text, appraisalOf }) => appraisalOf(text).passable >= LEAST_PASSABLE)
+    .sort((a, b) => worthOf(b.text, b) - worthOf(a.text, a))
     .slice(0, CANDIDATES)
-    .map(({ sentence }) => sentence)
     .sort((a, b) => a.place - b.place);
 
 function tellingsOf(text: string, sentence: Sentence, story: Story, inLead: Name[]) {
@@ -50,7 +48,7 @@ function tellingsOf(text: string, sentence: Sentence, story: Story, inLead: Name
     const forms = shorterForms(part);
     const core = countWords(forms.at(-1) ?? part);
     return forms
-      .filter((form) => sentence.isKey || countWords(form) <= WORDS.longestSentence)
+      .filter((form) => countWords(form) <= WORDS.longestSentence)
       .map((form) => {
         // Worth grows with length, or a string of short sentences would always win. Words that can be cut add little.
         const size = core + 0.3 * (countWords(form) - core);
@@ -61,7 +59,8 @@ function tellingsOf(text: string, sentence: Sentence, story: Story, inLead: Name
             inLead.some((told) => told.kind === name.kind && !isSameName(told, name)),
           ),
           gist: gistOf(form, story.law?.full),
-          worth: (worthOf(form, sentence, story) - (sentence.isBackground ? 2.5 : 0)) * size ** 0.8,
+          worth: worthOf(form, sentence) * (size / 20) ** 0.6,
+          doubt: 1 - sentence.appraisalOf(form).standsUnderTitle,
         };
       });
   });
@@ -99,7 +98,7 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
     for (const summary of [...byLength.values()]) {
       const isNext = endsJustBefore(sentence, summary);
       if (!isNext && !isClearAfter(summary.text)) continue;
-      for (const { form, brief, hasRivals, gist, worth } of isNext ? inContext : alone) {
+      for (const { form, brief, hasRivals, gist, worth, doubt } of isNext ? inContext : alone) {
         if (summary.gists.some((earlier) => repeats(gist, earlier))) continue;
         const added = withShortForms(
           withShortDoer(summary.hasRivals ? form : brief, summary.text),
@@ -115,7 +114,10 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
           used: [...summary.used, sentence],
           gists: [...summary.gists, gist],
           hasRivals: summary.hasRivals || hasRivals,
-          worth: summary.worth + (worth > 0 ? worth * freshness : worth),
+          worth:
+            summary.worth +
+            (worth > 0 ? worth * freshness : worth) -
+            COST_OF_DOUBT[isNext ? 'inItsPlace' : 'moved'] * doubt,
         };
         const isBest = longer.worth > (byLength.get(longer.words)?.worth ?? -Infinity);
         if (isBest && longer.words <= READ_WORDS.max) byLength.set(longer.words, longer);
@@ -126,29 +128,28 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
 }
 
 const appeal = ({ words, worth }: Summary): number =>
-  worth - 1.5 * Math.max(0, words - WORDS.best) - 20 * Math.max(0, WORDS.least - words);
+  worth -
+  0.03 * Math.max(0, words - WORDS.best) -
+  (words < WORDS.least ? 0.3 : 0) -
+  5 * Math.max(0, READ_WORDS.min - words);
 
 /** About 80 words: a dated opening, then the sentences that say the most. */
 export function writeRead(story: Story): Read {
   const candidates = candidatesOf(story);
-  let longest: Read = { text: '', used: [] };
-  for (const { text, sentence } of leadsOf(story).slice(0, LEADS_TRIED)) {
-    const used = sentence ? [sentence] : [];
-    const opening = {
-      text,
-      used,
-      words: countWords(text),
-      gists: used.map((told) => gistOf(told.text, story.law?.full)),
-      hasRivals: false,
-      worth: 0,
-    };
-    const [best = opening] = summariesFrom(opening, candidates, story).sort(
-      (a, b) => appeal(b) - appeal(a),
-    );
-    if (best.words >= WORDS.least) return best;
-    if (best.text.length > longest.text.length) longest = best;
-  }
-  return longest;
+  const summaries = leadsOf(story)
+    .slice(0, LEADS_TRIED)
+    .flatMap(({ text, sentence, worth }) => {
+      const opening = {
+        text,
+        used: [sentence],
+        words: countWords(text),
+        gists: [gistOf(text, story.law?.full)],
+        hasRivals: false,
+        worth: 2 * worth + WORTH_OF_A_WORD * countWords(text),
+      };
+      return summariesFrom(opening, candidates, story);
+    });
+  return summaries.sort((a, b) => appeal(b) - appeal(a))[0] ?? { text: '', used: [] };
 }
 
 /** A brief announcement is completed with one sentence on what its subject is. */

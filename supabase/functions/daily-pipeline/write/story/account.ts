@@ -20,8 +20,6 @@ export interface Account {
   points?: RulingPoint[];
   /** True but minor facts, for a topic that is short of them. */
   spareFacts?: string[];
-  /** The sentences of this kind of release that are not worth studying. */
-  skip?: RegExp;
   /** Short forms that its readers are taken to know, with their names. */
   jargon?: [short: string, name: string][];
   paragraphs: (Paragraph & {

@@ -8,127 +8,108 @@ import { isSameName, KIND_WORD, kindOf, type Name, namesIn } from './names.ts';
 export interface Context {
   /** The names in the release's title. */
   subjects: Name[];
-  /** The last names of each kind in the paragraphs before. */
-  recent: Name[];
-  /** The names in the paragraph just before. */
-  justBefore: Name[];
   heading: string;
   /** The paragraph so far, with its heading. */
   before: string[];
-  /** The names in `before`. */
-  named: Name[];
+  /** The last sentences of any paragraph, the latest first. */
+  read: { text: string; names: Name[] }[];
   abbreviations: Abbreviations;
 }
 
 const MEMORY = 12;
-/** It may be a scheme's, though it is not known for one. */
-const ANY_NAME = /[A-Z]\w* ?[A-Z]/;
 
 export const afterReading = (text: string, context: Context): Context => ({
   ...context,
   before: [...context.before, text].slice(-MEMORY),
-  named: [...context.named, ...namesIn(text, context.abbreviations)].slice(-MEMORY),
+  read: [{ text, names: namesIn(text, context.abbreviations) }, ...context.read].slice(0, MEMORY),
 });
 
-export const atNewParagraph = ({ named, recent, ...context }: Context): Context => ({
+export const atNewParagraph = (context: Context): Context => ({
   ...context,
-  recent: [...named, ...recent.filter(({ kind }) => !named.some((name) => name.kind === kind))],
-  justBefore: named,
   heading: '',
   before: [],
-  named: [],
 });
 
-/** The one name of a kind that can be meant. Null when there are rivals. */
-function nameInView(
-  kind: string | undefined,
-  { subjects, recent, named }: Context,
-): Name | null | undefined {
+const bare = ({ text }: Name): string => text.replace(/^the /, '');
+
+/** "The scheme" and "is a central scheme" speak of one that is known already. */
+const KNOWN_ONE = pattern(
+  'g',
+)`\b(?:[Tt]h(?:e|is) (?:said |entire )?|(?:is|as|,) an? (?:[\w%-]+,? ){0,5})(?:${KIND_WORD}|${KIND_WORD.toLowerCase()})\b(?! (?:for|titled|named?|called))`;
+const ANY_ONE = pattern('gi')`\b${KIND_WORD}\b`;
+const OPENS_ON_A_SHORT_FORM =
+  /^(?:The |Under (?:the )?)?[A-Z]{3}[\w-]+ (?:\(|\d\.0|ran|aims|focuses|provides|was launched)/;
+
+/** Whether a sentence brings in a thing of some kind whose name was not recognised. */
+function hasStranger(kind: string, { text, names }: Context['read'][number], context: Context) {
+  const rest = names
+    .flatMap((name) => [context.abbreviations.get(bare(name)) ?? bare(name), bare(name)])
+    .reduce((left, name) => left.replaceAll(name, '_'), text)
+    .replace(/_\W*(?:\d\.0 )?(?:scheme|programme|initiative|portal|platform)\b/gi, '')
+    .replace(KNOWN_ONE, '');
+  return (
+    (kind === 'Scheme' && OPENS_ON_A_SHORT_FORM.test(rest)) ||
+    (rest.match(ANY_ONE) ?? []).some(
+      (word) => kindOf(word) === kind && !/^(?:fund|act|code)$/.test(word),
+    )
+  );
+}
+
+/** The name that "the scheme" or the like would stand for here. Null when it may be one of several. */
+function nameInView(kind: string, context: Context): Name | null | undefined {
+  const { subjects, read, before } = context;
   const ofKind = (names: Name[]) => names.filter((name) => name.kind === kind);
-  const near = ofKind(named);
-  const [name, ...rivals] = near.length > 0 ? near : ofKind([...subjects, ...recent]);
-  return name && (rivals.every((rival) => isSameName(rival, name)) ? name : null);
+  const only = ([name, ...others]: Name[]) =>
+    name && (others.every((other) => isSameName(other, name)) ? name : null);
+  const ofTitle = only(ofKind(subjects));
+  for (const [back, sentence] of read.entries()) {
+    const name = hasStranger(kind, sentence, context) ? null : only(ofKind(sentence.names));
+    if (name === undefined) continue;
+    if (name && ofTitle && isSameName(name, ofTitle))
+      return /\d$/.test(name.text) === /\d$/.test(ofTitle.text) ? ofTitle : name;
+    return back < before.length || (!ofTitle && /Bill|Act/.test(kind)) ? name : null;
+  }
+  return ofTitle;
 }
 
 /**
  * A paragraph often drifts from the scheme that it names, so only the title's scheme or a
  * heading's is sure to cover a sentence. Null when some scheme may cover it.
  */
-export function schemeOf(context: Context, opensOnItsOwn: boolean): Name | null | undefined {
-  const { subjects, before, named, heading, abbreviations } = context;
-  const inView = nameInView('Scheme', context);
-  if (inView === undefined) return undefined;
-  const owners = [...subjects, ...namesIn(heading, abbreviations)];
-  const hasUnnamedRival = before
-    .slice(0, -1)
-    .some(
-      (text) =>
-        /\b(?:this|an?(?: \S+){0,3}) (?:programme|scheme|initiative|module)\b/i.test(text) &&
-        namesIn(text, abbreviations).length === 0,
-    );
-  const isInParagraph =
-    named.length > 0 || !before.slice(0, -1).some((text) => ANY_NAME.test(text));
-  if (
-    inView &&
-    isInParagraph &&
-    !hasUnnamedRival &&
-    owners.some((owner) => isSameName(owner, inView))
-  )
-    return inView;
-  return opensOnItsOwn ? undefined : null;
+export function schemeOf(context: Context): Name | null | undefined {
+  const name = nameInView('Scheme', context);
+  const owners = [...context.subjects, ...namesIn(context.heading, context.abbreviations)];
+  return name && (owners.some((owner) => isSameName(owner, name)) ? name : null);
 }
 
 const REFERENCE = pattern(
   'i',
-)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?! (?:of|on|for|period|guidelines|implemented|repo|rate|cost)\b| [(\d]|[-'’])`;
-/** Anything at all may be called an initiative or a platform. */
-const LOOSE_WORD = /initiative|campaign|program|platform|fund|policy|project|session|summit/i;
-const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|scheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
-const OTHER_SCHEME =
-  /(?<![Tt]he |[Tt]his |Sector |Sponsored )\bScheme\b|^[A-Z]{3,}[ -](?:[IVX]+|\d\.0) /;
+)`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?!,? (?:of|on|for|period|guidelines|implemented|repo|rate|cost|titled|name\w+|called)\b| [(\d“‘]|[-'’])`;
+const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
 const DOER =
-  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $/;
+  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $|s $/;
+/** What was made or launched is as likely to be "it" as its maker. */
+const BRINGS_IN_A_THING = /\b(?:[a-z]+ed|set up|to \w+(?: off)?) (?:an?|the|its|India['’]s) /;
 
 function withoutIt(sentence: string, previous = ''): string {
-  const [, subject] =
-    NAMED_SUBJECT.exec(previous.replace(/^The implementation of the /, 'The ')) ?? [];
-  const isSure =
-    subject &&
+  const told = previous.replace(/^The implementation of the /, 'The ');
+  const [, subject] = NAMED_SUBJECT.exec(told) ?? [];
+  return subject &&
     !DOER.test(subject) &&
-    !/\b(?:launched|developed|introduced|established|set up|issued) (?:an?|the) /.test(previous);
-  return isSure
+    !BRINGS_IN_A_THING.test(told.replace(/\baims to \w+/, ''))
     ? sentence.replace(/^It (?!(?:is|was|has been) (?:\w+ ){1,2}that)/, subject.replace(/, $/, ' '))
     : sentence;
 }
 
-/** The name that "the <word>" stands for, if the paragraph or the title leaves no doubt. */
 function referentOf(word: string, context: Context): Name | undefined {
-  const { subjects, named, before, abbreviations } = context;
-  const name = nameInView(kindOf(word), context);
+  const name = nameInView(kindOf(word) ?? '', context);
   if (!name) return undefined;
-  const subject = subjects.find(
-    (each) => isSameName(each, name) && /\d$/.test(each.text) === /\d$/.test(name.text),
-  );
-  const isSubject = subjects.some((each) => isSameName(each, name));
-  const fullName = abbreviations.get(name.text.replace(/^the /, '')) ?? name.text;
+  const isSubject = context.subjects.some((each) => isSameName(each, name));
+  const fullName = context.abbreviations.get(bare(name)) ?? name.text;
   const fits =
-    (isSubject && !/initiative|program/i.test(word)) ||
-    !LOOSE_WORD.test(word) ||
-    fullName.includes(capitalise(word));
-  const runsOn =
-    !LOOSE_WORD.test(word) &&
-    context.justBefore.includes(name) &&
-    !before.some((text) => ANY_NAME.test(text));
-  const isNear = isSubject || runsOn || named.includes(name) || /Bill|Act/.test(name.kind);
-  const another = pattern()`\ban? (?:\S+ ){0,3}${word.toLowerCase()}\b`;
-  const hasUnnamedRival = before.some(
-    (text) => another.test(text) && !text.includes(name.text.replace(/^the /, '')),
-  );
-  // A paragraph may be about a scheme whose name was not recognised.
-  const isElsewhere = !named.includes(name) && before.some((text) => OTHER_SCHEME.test(text));
-  return fits && isNear && !(name.kind === 'Scheme' && isElsewhere) && !hasUnnamedRival
-    ? (subject ?? name)
-    : undefined;
+    fullName.includes(capitalise(word)) ||
+    (isSubject ? !/initiative|program|code/i.test(word) : /scheme|act/i.test(word));
+  return fits ? name : undefined;
 }
 
 /** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */
@@ -136,6 +117,7 @@ export function withNames(sentence: string, context: Context): string {
   const named = sentence.replace(REFERENCE, (phrase, word: string, index: number) => {
     const hasOwnName =
       /^ [A-Z]/.test(sentence.slice(index + phrase.length)) ||
+      namesIn(sentence.slice(0, index), context.abbreviations).length > 0 ||
       namesIn(sentence, context.abbreviations).some(({ kind }) => kind === kindOf(word));
     return (!hasOwnName && referentOf(word, context)?.text) || phrase;
   });

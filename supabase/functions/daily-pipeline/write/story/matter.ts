@@ -14,6 +14,7 @@ const NAME_RUN =
 const NOT_A_MATTER = pattern()`\b(?:Minist|Budget|Supreme Court|Department|Government|Cabinet|President|Parliament|Sabha|Secretary|Modi|${MONTH})|^${anyOf(`India, Indian, Centre, PM, FY.*, USD?, New Delhi, ${STATES.join(', ')}`)}$`;
 const LONGEST_WORDS = 8;
 const FEWEST_MENTIONS = 2;
+const OPENING_CHARACTERS = 900;
 
 /** The name in a title that its release keeps coming back to. Never a slogan, a place or a person. */
 export function matterOf(title: string, text: string): string | undefined {
@@ -35,6 +36,10 @@ export function matterOf(title: string, text: string): string | undefined {
         !title.includes(` and the ${name}`) &&
         !/\bbetween\b/.test(title.split(name)[0] ?? '') &&
         !title.includes(`${name}, `),
+    )
+    .filter(
+      (name) =>
+        text.slice(0, OPENING_CHARACTERS).includes(name) && !/^(?:Act|Bill|Rules)\b/.test(name),
     )
     .map((name) => ({ name, count: text.split(name).length - 1 }))
     .filter(

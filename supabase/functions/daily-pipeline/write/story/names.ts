@@ -38,14 +38,14 @@ export const PROPER_NAME =
 const NAME_WORD = /\b(?:e-?)?[A-Z][\w’/–-]*|\([A-Z][a-z][\w ]+\)/;
 const FULL_NAME = pattern(
   'g',
-)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), ){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z]\w+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
+)`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), (?:and )?){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z][\w-]+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
   /[“‘"]Scheme (?:for|to|of) [^“”‘’"]{8,90}[”’"]|(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
 const BRANDED_SCHEME =
   /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
 /** Some names put their kind first, as "Mission Mausam" does. */
 const KIND_FIRST =
-  /(?<![A-Z]\w+ (?<!The |Under ))\b(?:Mission|Project) (?!Director|Manage|Monitor|Report|Mode|Steering|Implement|Approv)[A-Z]\w+(?: \d\.0)?(?![\w-]| [A-Z]|, [A-Z])/g;
+  /(?<![A-Z]\w+ (?<!The |Under ))\b(?:Mission|Project) (?!Team|Director|Manage|Monitor|Report|Mode|Steering|Implement|Approv)[A-Z]\w+(?: \d\.0)?(?![\w-]| [A-Z]|, [A-Z])/g;
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model?|Mission|Draft|New) )*\w+(?:,? \d+)?$/;
 
@@ -79,7 +79,11 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
     ([match, word = '']) => {
       const words = match.split(' ');
       const name = words
-        .slice(words.findIndex((first) => !isFunctionWord(first) && !/^[GM]W$/.test(first)))
+        .slice(
+          words.findIndex(
+            (first) => (first === 'All' || !isFunctionWord(first)) && !/^[GM]W$/.test(first),
+          ),
+        )
         .join(' ');
       const kind = kindOf(word);
       const isAlias = short.some(({ text: known }) => {
@@ -87,7 +91,9 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
         const spelled = abbreviations.get(letters) ?? letters;
         return name.includes(letters) || spelled.includes(name) || name.includes(spelled);
       });
-      return kind && !isAlias && !NOT_A_NAME.test(name) ? [{ kind, text: `the ${name}` }] : [];
+      return kind && !isAlias && !NOT_A_NAME.test(name) && !/[^s]’ /.test(name)
+        ? [{ kind, text: `the ${name}` }]
+        : [];
     },
   );
   const known = [...short, ...full];

@@ -38,13 +38,13 @@ const BORROWINGS: Record<string, (sentence: string, context: Context) => boolean
     SPAN_OR_WHOLE.test(before.at(-1) ?? '') &&
     !SPAN_OR_WHOLE.test(sentence) &&
     /^(?!.*\b20\d\d\b).*\bha(?:s|ve) been\b/.test(sentence),
-  heading: (sentence, { heading, named }) =>
+  heading: (sentence, { heading, before, read }) =>
     /: ?$/.test(heading) &&
     keywords(heading).size <= 3 &&
     !/key|progress|achievements|status|highlights|features|benefits|impact|background/i.test(
       heading,
     ) &&
-    named.length === 0 &&
+    read.slice(0, before.length).every(({ names }) => names.length === 0) &&
     !PROPER_NAME.test(sentence) &&
     !/\b(?:shall|must)\b/.test(sentence) &&
     keywords(heading).isDisjointFrom(keywords(sentence)),

@@ -9,7 +9,7 @@ import { inPlainVoice, reportedClaim, speakerIn } from '../text/plain-voice.ts';
 import { withRealDates } from '../text/real-dates.ts';
 import { splitSentences } from '../text/split.ts';
 import { isUsable } from '../text/unusable.ts';
-import { decapitalise, keywords, shareIn } from '../text/words.ts';
+import { decapitalise, isFunctionWord, keywords, shareIn } from '../text/words.ts';
 import type { Account, Role } from './account.ts';
 import { afterReading, atNewParagraph, type Context, schemeOf, withNames } from './context.ts';
 import { type Name, namesIn, PROPER_NAME } from './names.ts';
@@ -17,7 +17,7 @@ import { houseOf } from './press-release.ts';
 import { leansOnPrevious } from './references.ts';
 import { borrowsScope } from './scope.ts';
 
-export interface Sentence {
+export interface PlainSentence {
   /** As it reads straight after the sentence before it. */
   inContext: string;
   /** With names in place of "the scheme" and the like, where they are certain. */
@@ -28,6 +28,10 @@ export interface Sentence {
   /** The scheme that surely covers it. Null when some scheme may, but it is not sure which. */
   scheme: Name | null | undefined;
   opensParagraph: boolean;
+  /** The nearest heading above it. */
+  heading: string;
+  /** The sentences before it in its paragraph, or the paragraph before if it opens one. */
+  before: string;
   /** In a list or under a heading, either of which may limit what it applies to. */
   isListItem: boolean;
   isBackground?: boolean;
@@ -38,9 +42,9 @@ export interface Sentence {
 }
 
 const CAPTION = /^(?:Fig(?:ure)?|Note|Source|Table|Photo|Image)\b/;
-/** A release has only one of these, if it opens with one. */
-const THIS_EVENT =
-  /\b([Tt])his (agreement|framework|report|study|exercise|MoU|amendment|visit|arrangement|technology)\b/;
+/** "This agreement" is the one that the release opens with. */
+const THIS_THING = /\b([Tt])his (?!year|month|week|regard)([A-Za-z]+)\b/;
+const RECENTLY = /(?<=\bha(?:s|ve)) recently\b/;
 /** A law told as in force, without the next words that say it fell, would be false. */
 const UNDOES =
   /^ (?:However|But|Subsequently|Later)\b.{0,250}\b(?:struck down|unconstitutional|quashed|set aside|stayed|withdrawn|repealed|discontinued|lapsed)/;
@@ -78,7 +82,7 @@ export function sentencesOf(
   account: Account,
   release: Release,
   abbreviations: Abbreviations,
-): Sentence[] {
+): PlainSentence[] {
   const isFaithful = faithfulTo(release);
   const inPlainWords = (text: string) =>
     spellNumericDates(
@@ -86,27 +90,19 @@ export function sentencesOf(
       isFaithful,
     );
   const isReply = houseOf(release) !== undefined;
-  const titleWords = keywords(account.title);
   const subjects = subjectsOf(account, abbreviations);
-  let context: Context = {
-    subjects,
-    abbreviations,
-    recent: [],
-    justBefore: [],
-    heading: '',
-    before: [],
-    named: [],
-  };
+  let context: Context = { subjects, abbreviations, heading: '', before: [], read: [] };
   let place = 0;
-  let lastParagraph = '';
+  let [lastParagraph, lastHeading] = ['', ''];
   let speaker = /\b(?:Prime Minister|Vice[- ]President|President|Minister)\b/.exec(
     release.text,
   )?.[0];
   const startSection = (heading: string) => {
     context = afterReading(heading, { ...atNewParagraph(context), heading });
+    lastHeading = heading;
     place++;
   };
-  const sentences: Sentence[] = [];
+  const sentences: PlainSentence[] = [];
 
   for (const { text: paragraph, ...marks } of account.paragraphs) {
     if (isHeading(paragraph)) {
@@ -128,16 +124,16 @@ export function sentencesOf(
 
       const original = whole.slice(heading.length);
       const claim = reportedClaim(original);
-      const inContext = inPlainWords(claim ?? original).replace(
-        THIS_EVENT,
-        (phrase, initial, noun) =>
-          mentions(`${account.title} ${sentences[0]?.text}`, noun)
+      const inContext = inPlainWords(claim ?? original)
+        .replace(RECENTLY, '')
+        .replace(THIS_THING, (phrase, initial, noun) =>
+          !isFunctionWord(noun) && mentions(`${account.title} ${sentences[0]?.text}`, noun)
             ? `${initial}he ${noun}`
             : phrase,
-      );
+        );
       const text = withNames(inContext, context);
       const leans =
-        place > 1 &&
+        (sentences.length > 0 || at > 0) &&
         (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
           /^(?:However|Similar)|^(?:\S+ ){2,4}(?:thus|so) \w+ed\b/.test(original) ||
           THEM_WITHOUT_A_PLURAL.test(text) ||
@@ -151,16 +147,17 @@ export function sentencesOf(
       isSpoken ||= claim !== undefined && !isReply;
       speaker = speakerIn(original) ?? speaker;
       isListItem ||= heading !== '';
+      const before = context.before.join(' ') || lastParagraph;
       context = afterReading(text, context);
-      if (!isUsable(inContext) || account.skip?.test(original) || !isFaithful(text)) continue;
+      if (!isUsable(inContext) || !isFaithful(text)) continue;
 
       const opensParagraph = at === 0 && !heading;
-      const namesSomething = PROPER_NAME.test(text) || shareIn(titleWords, keywords(text)) > 0;
-      const opensOnItsOwn = /^India\b/.test(text) || (opensParagraph && namesSomething);
       const standing = {
         place,
         leansOnPrevious: leans,
         opensParagraph,
+        heading: lastHeading,
+        before,
         isListItem,
         isSpoken,
       };
@@ -177,7 +174,7 @@ export function sentencesOf(
         ...standing,
         inContext: attributed(inContext),
         text: attributed(text),
-        scheme: schemeOf(context, opensOnItsOwn),
+        scheme: schemeOf(context),
       });
     }
     context = atNewParagraph(context);

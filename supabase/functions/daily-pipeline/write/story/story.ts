@@ -1,5 +1,7 @@
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { type Sentence, withAppraisals } from '../appraisal/appraised.ts';
+import type { Network } from '../appraisal/network.ts';
 import { type Abbreviations, abbreviationsIn } from '../text/abbreviations.ts';
 import { mentions } from '../text/patterns.ts';
 import { keywords } from '../text/words.ts';
@@ -8,12 +10,10 @@ import { circularAccount, isCircular } from './circular.ts';
 import { isJudgmentSummary, judgmentAccount } from './judgment.ts';
 import { type Law, lawOf, matterOf } from './matter.ts';
 import { houseOf, pressReleaseAccount } from './press-release.ts';
-import { type Sentence, sentencesOf } from './sentences.ts';
-
-export type { Sentence };
+import { type PlainSentence, sentencesOf } from './sentences.ts';
 
 /** A release as the plain sentences that the layers are written from. */
-export interface Story extends Omit<Account, 'paragraphs' | 'skip' | 'jargon'> {
+export interface PlainStory extends Omit<Account, 'paragraphs' | 'jargon'> {
   release: Release;
   /** The day of the release in words, and its month with the year. */
   date: string;
@@ -29,6 +29,12 @@ export interface Story extends Omit<Account, 'paragraphs' | 'skip' | 'jargon'> {
   matter?: string;
   /** The Bill or Act whose provisions it sets out. */
   law?: Law;
+  sentences: PlainSentence[];
+}
+
+export type { Sentence };
+
+export interface Story extends PlainStory {
   sentences: Sentence[];
 }
 
@@ -37,9 +43,9 @@ function accountOf(release: Release): Account {
   return isCircular(release) ? circularAccount(release) : pressReleaseAccount(release);
 }
 
-export function storyOf(release: Release): Story {
+export function storyOf(release: Release, network?: Network): Story {
   const account = accountOf(release);
-  const { paragraphs, skip, jargon = [], ...framing } = account;
+  const { paragraphs, jargon = [], ...framing } = account;
   const abbreviations = new Map([
     ...jargon,
     ...abbreviationsIn(paragraphs.map(({ text }) => text).join('\n')),
@@ -54,7 +60,7 @@ export function storyOf(release: Release): Story {
   const month = date.replace(/^\d+ /, '');
   const matter = matterOf(account.title, paragraphs.map(({ text }) => text).join(' '));
   const law = lawOf(account.title, sentences, abbreviations);
-  return {
+  const story = {
     ...framing,
     house: houseOf(release),
     matter,
@@ -67,6 +73,7 @@ export function storyOf(release: Release): Story {
     openingWords,
     sentences,
   };
+  return { ...story, sentences: withAppraisals(story, network) };
 }
 
 const PLACES_PER_RELEASE = 1000;

@@ -1,3 +1,4 @@
+import { secondDeedOf, splitAtAside } from './asides.ts';
 import { canEndAt, CONDITION, stands } from './shorten.ts';
 import { capitalise } from './words.ts';
 
@@ -10,7 +11,7 @@ const SETS_SCOPE =
   /\b(?:that|which|whe(?:n|re)|between|both|out of|against)\b|^(?:In|For|Of|Out|During|As o[nf]|According)\b|\b(?:in|during|of|on|for) (?:\S+ ){0,2}20\d\d|\bunder (?!the Act)/;
 
 /** The two clauses of a sentence as sentences, each only if it is still true by itself. */
-export function clausesOf(sentence: string): string[] {
+function splitAtJoint(sentence: string): string[] {
   const [opening = ''] = SHARED_OPENING.exec(sentence) ?? [];
   for (const { 0: joint, index } of sentence.matchAll(JOINT)) {
     const first = sentence.slice(opening.length, index);
@@ -26,3 +27,7 @@ export function clausesOf(sentence: string): string[] {
   }
   return [];
 }
+
+/** The parts of a sentence that are each true as a sentence of their own. */
+export const clausesOf = (sentence: string): string[] =>
+  [splitAtJoint, splitAtAside, secondDeedOf].flatMap((partsOf) => partsOf(sentence));

@@ -10,14 +10,14 @@ const AFTERTHOUGHT =
   anyOf(`thereby, thus, while, whereas, with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|emphasis), aimed at,
   including, covering, comprising, ensuring, enabling, providing, making, bringing, taking, benefit+ing, strengthening,
   promoting, supporting, creating, contributing, registering, indicating, representing, reducing, improving, enhancing,
-  offering, helping, becoming, placing, maintaining, (?:prepared|published) by, an? (?:apex|statutory|autonomous|flagship), spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
+  offering, helping, driven by, forming, permitting, crossing, held (?:in|at), becoming, placing, maintaining, (?:prepared|published) by, an? (?:apex|statutory|autonomous|flagship), spanning, facilitating, fostering, positioning, advancing, expanding, generating, stating, noting, terming, emphasi[sz]ing, formali[sz]ing, with (?:special|particular) \\w+, allowing, saving, rising, accounting for, leading to, resulting in, such as, particularly, especially,
   namely, (?:out )?of which, which, followed by, towards, along with, (?:as )?against, where(?:in|by), after considering, and (?:is|has|will|was)`);
 const PURPOSE =
   anyOf(`ensure, promote, strengthen, facilitate, enhance, improve, boost, encourage, address, enable, foster,
-  accelerate, advance, build, deepen, expand, increase, achieve, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
+  accelerate, advance, assess, review, discuss, end, prevent, protect, empower, harness, build, deepen, expand, increase, achieve, further \\w+, support, help, provide, create, reduce, supplement, bring, make, \\w{4,}i[sz]e`);
 const SETTING =
   anyOf(`after (?:due|detailed), to act as, in the (?:august )?presence of, on the (?:sidelines|occasion) of, in order to, so as to, aimed at, including, and (?:has|is|will) (?=\\w+ed|be)\\w+, while \\w+ing,
-  at an? (?:\\w+ )?(?:event|function|ceremony), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
+  (?:at|during) an? (?:\\w+ )?(?:event|function|ceremony), in recognition of, under the chair\\w+ship of, to both (?:the )?Houses(?= of Parliament\\.), thereby, which (?:is|are|was|has|will|includes?), for (?:the )?(?:holistic|comprehensive|overall), 
   with (?:a|an|the) (?:\\w+ )?(?:view|aim|objective|focus|vision) (?:to|of|on), to ${PURPOSE}, by (?:enabling|creating|promoting|ensuring), paving the way, for (?:seeking|addressing|promoting|strengthening|ensuring|enhancing)`);
 /** Once a sentence has said what was approved and when, its purpose and its list of States can go. */
 const AFTER_THE_EVENT =
@@ -102,8 +102,8 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
 export const canEndAt = (text: string, index: number): boolean =>
   !Object.values(HARMS).some((harms) => harms(text.slice(0, index), text.slice(index)));
 
-export const stands = (text: string): boolean =>
-  countWords(text) >= SHORTEST_WORDS &&
+export const stands = (text: string, fewestWords = SHORTEST_WORDS): boolean =>
+  countWords(text) >= fewestWords &&
   hasClosedBrackets(text) &&
   isWholeSentence(
     text

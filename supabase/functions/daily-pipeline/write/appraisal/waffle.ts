@@ -1,5 +1,6 @@
-import { countMatches, wordsLike } from '../text/patterns.ts';
+import { wordsLike } from '../text/patterns.ts';
 import { keywords } from '../text/words.ts';
+import { DATED_LAW, figuresIn, substanceIn } from './signs.ts';
 
 export const PUFFERY =
   wordsLike(`commitment, committed to, vision, milestones?, transform\\w*, Viksit Bharat(?![ –-]*G), Amrit Kaal, reaffirm\\w*, reiterat\\w*,
@@ -10,12 +11,6 @@ export const PUFFERY =
   strides, strives?, is a step towards, key pillar, new energy, hails, continues to (?:strengthen|work), (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
 
 /** The business of meetings, tenders and data collection. */
-const PROCEDURE = wordsLike(
-  `Secretary, Minister of State, Union Minister, senior offic\\w+, address(?:ed|ing), participants, delegation, deliberat\\w+, discuss\\w+,
-  interact\\w+, presence, occasion, representations, video conferenc\\w+, feedback, consultations?, stakeholders, review(?:ed| meetings?), took note, met on, celebrat\\w+, workshops?, press release,
-  compiled, details, his, her, modalities, (?:transparent|phased|timely) manner, several (?:\\w+ )?advantages, positive results, briefed, clarifications, presented the (?:Union )?Budget, submitted its proposal, (?:initiatives|steps|measures) have been (?:taken|introduced), outreach, adequate, [Nn]ecessary amendments, (?:many|various) provisions, regularly, provision has been made, regular intervals, detailed, consistently, issued (?:an advisory|communications), continuous process, held an? (?:\\w+ )?meeting, press (?:conference|interaction), engaged with, (?:No|no specific) proposals?, periodically, reference period, notification was issued, reviews the, letters?, requested, advisories, circulated, uploaded`,
-  'gi',
-);
 export const TRIVIA = wordsLike(
   `pre-bid, request for proposals?, RFP, technical bids?, last date, was floated, response rate, will be released on, data (?:are|is) collected, (?:was|were) surveyed,
   heard the views, reference period for, delegation was led, (?:was|were) (?:handed over|called by), agreed minutes, accompanied by, consolation, formal signing, prices are as on, was (?:monitored|witnessed) by, para nos, brought together, through video conferencing(?=\\.), was flagged off by, closing date, No proposals? (?:for|from), (?:considered|adopted) (?:the draft|and adopted), mobile number, sittings? held, not (?:centrally )?maintained, (?:meetings?|workshops?|webinars?) (?:was|were|ha(?:s|ve) been) (?:held|conducted|organi[sz]ed) (?:on|with), \\w+ (?:was|were) (?:also )?(?:shared|discussed)`,
@@ -46,9 +41,9 @@ export const tellingWordsIn = (text: string): Set<string> =>
 export const stockShareOf = (text: string): number =>
   1 - tellingWordsIn(text).size / Math.max(1, keywords(text).size);
 
-/** How much of a text is praise, generality or procedure. Over 1 is a lot. */
-export const waffleIn = (text: string): number =>
-  1.2 * countMatches(text, PUFFERY) +
-  0.7 * countMatches(text, PROCEDURE) +
-  3 * Number(TRIVIA.test(text)) +
-  5 * Math.max(0, stockShareOf(text) - USUAL_STOCK_SHARE);
+const FEWEST_TELLING_WORDS = 4;
+
+/** Take away its subject's name and the stock words, and nothing is left to learn. */
+export const saysNothing = (text: string, subjectWords: Set<string>): boolean =>
+  figuresIn(text.replace(DATED_LAW, '')) === 0 &&
+  tellingWordsIn(text).difference(subjectWords).size + 2 * substanceIn(text) < FEWEST_TELLING_WORDS;
