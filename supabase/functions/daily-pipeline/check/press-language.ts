@@ -1,5 +1,6 @@
 const PRESS_LANGUAGE = {
-  'an honorific': /\b(?:shri|smt|sushri|hon['’]*ble|honourable|(?:his|her) excellency)\b/i,
+  'an honorific':
+    /\b(?:(?<!PM[ -])shri|smt|sushri|hon['’]*ble|honourable|(?:his|her) excellency)\b/i,
   'a salutation': /\b(?:dear sir|madam|yours (?:faithfully|sincerely))\b/i,
   praise: /\b(?:visionary|(?:able|dynamic) (?:leadership|guidance))\b/i,
   'a social media post': /\bpost(?:ed)? on (?:X|social media)\b|[#@]\w{3}|pic\.twitter/i,

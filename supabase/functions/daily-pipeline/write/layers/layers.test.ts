@@ -73,7 +73,7 @@ Deno.test('a Bill is named once in Read, and told by what it does', async () => 
   const facts = topic.rememberFacts.join(' ');
   assert.match(facts, /life jacket.*District Magistrates/);
   assert.doesNotMatch(facts + topic.readText, /certain changes|strives|tidal river\./);
-  assert.ok(topic.rememberFacts.every((fact) => fact.includes('Amendment Bill, 2026')));
+  for (const fact of topic.rememberFacts) assert.match(fact, /Amendment Bill, 2026/);
 });
 
 Deno.test('Read opens on what happened, not on praise or an older decision', async () => {

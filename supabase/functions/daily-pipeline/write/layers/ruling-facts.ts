@@ -1,7 +1,7 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
 import { byWorth, POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
 import type { Story } from '../story/story.ts';
-import { abbreviate, type Abbreviations, introduce } from '../text/abbreviations.ts';
+import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
 
 const WORDS = { most: 35, ofASpare: 40, ofAMainRule: 55 };
@@ -22,11 +22,6 @@ export function saysAgain({ forms: [text = ''] }: RulingPoint, told: string): bo
   );
 }
 
-export const spelledOut = (text: string, abbreviations: Abbreviations, before?: string): string =>
-  introduce(text, abbreviations, before)
-    .replace(/^An (?=[^AEIOUaeiou][a-z])/, 'A ')
-    .replace(/^A (?=[AEIO][a-z]|Urban)/, 'An ');
-
 /** The ways to put a point as a fact, the clearest first and the shortest last. */
 function wordingsOf(
   { forms }: RulingPoint,
@@ -36,7 +31,7 @@ function wordingsOf(
   const named = matter.intersection(keywords(introduce(forms.at(-1) ?? '', abbreviations))).size;
   const labels = shortLabel && named >= WORDS_THAT_NAME_A_MATTER ? [label, shortLabel] : [label];
   return labels.flatMap((name) =>
-    [spelledOut, abbreviate].flatMap((spell) =>
+    [introduce, abbreviate].flatMap((spell) =>
       forms.map((form) => `${capitalise(name)}: ${capitalise(spell(form, abbreviations))}`),
     ),
   );

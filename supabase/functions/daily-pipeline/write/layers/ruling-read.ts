@@ -1,8 +1,9 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
 import { POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
 import type { Story } from '../story/story.ts';
+import { introduce } from '../text/abbreviations.ts';
 import type { Read } from './read.ts';
-import { saysAgain, spelledOut } from './ruling-facts.ts';
+import { saysAgain } from './ruling-facts.ts';
 
 const ENOUGH_WORDS = 70;
 const SHORT_POINT_WORDS = 24;
@@ -24,7 +25,7 @@ export function writeRulingRead({ lead = '', points = [], abbreviations, sentenc
         const [subject] = SHARED_SUBJECT.exec(form) ?? [];
         return subject && all[at - 1]?.startsWith(subject) ? form.replace(subject, 'It ') : form;
       })
-      .reduce((text, form) => `${text} ${spelledOut(form, abbreviations, text)}`, lead);
+      .reduce((text, form) => `${text} ${introduce(form, abbreviations, text)}`, lead);
 
   let told = new Map<RulingPoint, string>();
   for (const point of points.toSorted((a, b) => worthForItsLength(b) - worthForItsLength(a))) {

@@ -100,7 +100,9 @@ export function introduce(text: string, abbreviations: Abbreviations, before = '
       );
     }
   }
-  return result;
+  return result
+    .replace(/^An (?=[^AEIOUaeiouh][a-z])/, 'A ')
+    .replace(/^A (?=[AEIO][a-z]|Urban)/, 'An ');
 }
 
 /** The short forms in a text that neither the release nor common knowledge explains. */

@@ -50,7 +50,9 @@ const DATES: Rewrite[] = [
     '$1',
   ],
   ...MONTHS.map((name): Rewrite => [
-    pattern('g')`(?<=\d${ORDINAL} |\b(?:on|of|in|till) )${name.slice(0, 3)},? (?:20)?(?=\d\d\b)`,
+    pattern(
+      'g',
+    )`(?<=\d${ORDINAL} |\b(?:on|of|in|till) )${name.slice(0, 3)},? (?:20(?=\d\d\b)|(?<=\d\S* \w+,? )(?=\d\d\b(?!,? \d)))`,
     `${name} 20`,
   ]),
   [pattern('g')`\b(${MONTH}) 0?(\d{1,2})${ORDINAL}(?:, ?| )(\d{4})`, '$2 $1 $3'],
