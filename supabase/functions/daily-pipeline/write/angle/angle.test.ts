@@ -61,17 +61,13 @@ Deno.test("another scheme's figure says whose it is", () => {
 });
 
 Deno.test('a figure that cannot be named exactly is left out', () => {
-  for (const fact of [
-    'Under the Pond Mission, Bihar has an allocation of ₹90 crore.',
-    'The Pond Mission has an allocation of ₹90 crore for pumps.',
-    'The Pond Mission gives a loan and a grant of ₹90 crore and ₹2 crore respectively.',
-    'Work began with a total cost of ₹90 crore.',
-  ])
-    assert.doesNotMatch(
-      angleOf(['The Pond Mission revives old ponds in dry districts.', fact]),
-      /\(₹90/,
-      fact,
-    );
+  const isNamed = (fact) =>
+    angleOf(['The Pond Mission revives old ponds in dry districts.', fact]).includes('(₹90');
+  assert.ok(isNamed('The Pond Mission has an allocation of ₹90 crore.'));
+  assert.ok(!isNamed('Under the Pond Mission, Bihar has an allocation of ₹90 crore.'));
+  assert.ok(!isNamed('The Pond Mission has an allocation of ₹90 crore for pumps.'));
+  assert.ok(!isNamed('The Pond Mission has a grant of ₹90 crore and ₹2 crore respectively.'));
+  assert.ok(!isNamed('Work began with a total cost of ₹90 crore.'));
 });
 
 Deno.test('a figure that the news replaces is named as a trap', () => {
