@@ -21,6 +21,7 @@ const QUESTION = {
   explanation: 'So.',
 };
 const [FIRST, SECOND] = editionsBetween('2026-03-10', '2026-03-11');
+const NEXT_DAY = { publishedAt: '2026-03-10T12:00:00+05:30' };
 
 /** A release that carries its own scores, so that these tests depend on no model and no writer. */
 const scored = (title, scores, fields) =>
@@ -58,13 +59,15 @@ const newsroomOf = (store) => ({
   store,
   ranker: async () => ({
     rarity: () => 1,
-    judge: ({ issuer }) =>
+    judge: ({ title, issuer, text }) =>
       issuer === '"noise"'
         ? { noise: 'a greeting' }
         : {
             scores: perExam((id) => JSON.parse(issuer)[id] ?? 0),
             subjects: perExam(() => 'Economy'),
             words: 300,
+            isReply: text.endsWith('reply'),
+            isPreview: title.includes(' to '),
           },
   }),
   desk: async () => ({
@@ -105,7 +108,7 @@ for (const [kind, open] of Object.entries({
     const store = open();
     const releases = [
       ...many('good', 2, 1.8),
-      ...many('minor', 9, 0.45),
+      ...many('minor', 9, 0.6),
       scored('idle', {}),
       scored('wish', 'noise'),
     ];
@@ -146,11 +149,7 @@ for (const [kind, open] of Object.entries({
 
   Deno.test(`${kind}: a dropped story is tried again when a fuller release tells it`, async () => {
     const text = 'Tariffs on steel, yarn, shrimp, gems, toys and tea will fall. '.repeat(5);
-    const fuller = scored(
-      'fuller',
-      { RBI_B: 2 },
-      { text, publishedAt: '2026-03-10T12:00:00+05:30' },
-    );
+    const fuller = scored('fuller', { RBI_B: 2 }, { text, ...NEXT_DAY });
     const entries = await make(
       open(),
       [FIRST, SECOND],
@@ -174,11 +173,7 @@ for (const [kind, open] of Object.entries({
 
   Deno.test(`${kind}: one event is one topic, which no exam gets twice`, async () => {
     const tellings = [scored('treaty', { RBI_B: 1 }), scored('treaty', { RBI_B: 2 })];
-    const repeat = scored(
-      'treaty',
-      { RBI_B: 3, CLAT_PG: 2 },
-      { publishedAt: '2026-03-10T12:00:00+05:30' },
-    );
+    const repeat = scored('treaty', { RBI_B: 3, CLAT_PG: 2 }, NEXT_DAY);
     const entries = await make(open(), [FIRST, SECOND], [...tellings, repeat]);
     const sources = [tellings[1].url, tellings[0].url];
     assert.deepEqual(
@@ -190,6 +185,25 @@ for (const [kind, open] of Object.entries({
     );
     assert.equal((await rowsOf('topics')).length, kind === 'database' ? 1 : 0);
   });
+
+  Deno.test(
+    `${kind}: yesterday's reply does not swallow news that is only somewhat like it`,
+    async () => {
+      const releases = [
+        scored(
+          'asked',
+          { RBI_B: 2 },
+          { text: 'camel herd census breed milk wool fodder pasture desert reply' },
+        ),
+        scored(
+          'counted',
+          { RBI_B: 2 },
+          { text: 'camel herd census breed milk drone photo tally village app', ...NEXT_DAY },
+        ),
+      ];
+      assert.deepEqual(titles(await make(open(), [FIRST, SECOND], releases), SECOND), ['counted']);
+    },
+  );
 
   Deno.test(`${kind}: an edition uses the 7 days before its 04:00 IST`, async () => {
     const store = open();
@@ -229,6 +243,52 @@ Deno.test('the main source is the report of an event, not the praise of it', asy
     scored('Accord signed', { UPSC_CSE: 2 }, { text }),
   ];
   assert.deepEqual(titles(await make(memoryStore(), [FIRST], tellings), FIRST), ['Accord signed']);
+});
+
+Deno.test(
+  'a crowded-out story beats marginal news the next day, but not important news',
+  async () => {
+    const isCarriedPast = async (score) => {
+      const next = many('next', 12, score).map((release) => ({ ...release, ...NEXT_DAY }));
+      const entries = await make(
+        memoryStore(),
+        [FIRST, SECOND],
+        [...many('big', 13, 2.9), ...next],
+      );
+      return titles(entries, SECOND).includes('big12');
+    };
+    assert.deepEqual([await isCarriedPast(1.2), await isCarriedPast(1.5)], [true, false]);
+  },
+);
+
+Deno.test('a preview waits a day, and gives way to the report of its event', async () => {
+  const text = 'Drivers own the ferry service, share its profits and pay no commission.';
+  const releases = [
+    scored('Minister to launch ferries', { RBI_B: 2 }, { text }),
+    scored('Delhi to host bankers', { RBI_B: 1.8 }),
+    scored('Minister launches ferries', { RBI_B: 1.9 }, { text, ...NEXT_DAY }),
+  ];
+  const entries = await make(memoryStore(), [FIRST, SECOND], releases);
+  assert.deepEqual(
+    entries.map(({ date, title, importance }) => [date, title, importance]),
+    [
+      [SECOND.day, 'Minister launches ferries', 2],
+      [SECOND.day, 'Delhi to host bankers', 2],
+    ],
+  );
+});
+
+Deno.test('a full day takes another subject before a second story on one scheme', async () => {
+  const releases = [
+    scored('Mudra loans for tailors double', { RBI_B: 2.2 }),
+    scored('Mudra defaults by lorry owners fall', { RBI_B: 2.1 }),
+    ...many('other', 11, 2),
+  ];
+  const published = titles(await make(memoryStore(), [FIRST], releases), FIRST);
+  assert.deepEqual(
+    published.filter((title) => title.startsWith('Mudra')),
+    ['Mudra loans for tailors double'],
+  );
 });
 
 Deno.test('an edition that the database refuses leaves no part of itself', async () => {

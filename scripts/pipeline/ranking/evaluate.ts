@@ -2,8 +2,11 @@ import { parseArgs } from 'node:util';
 import { daysBetween, shiftDay } from '../../../supabase/functions/_shared/study/days.ts';
 import { EXAM_IDS } from '../../../supabase/functions/_shared/study/exams.ts';
 import { deskFromSettings } from '../../../supabase/functions/daily-pipeline/edition/desk.ts';
+import { TOPICS_PER_EXAM } from '../../../supabase/functions/daily-pipeline/edition/lineup.ts';
+import { spanOf } from '../../../supabase/functions/daily-pipeline/edition/timetable.ts';
 import { perExam } from '../../../supabase/functions/daily-pipeline/rank/model.ts';
 import { createRanker } from '../../../supabase/functions/daily-pipeline/rank/ranker.ts';
+import type { JudgedRelease } from '../../../supabase/functions/daily-pipeline/rank/shortlist.ts';
 import type { Release, TopicWriter } from '../../../supabase/functions/daily-pipeline/types.ts';
 import { main } from '../../lib/main.ts';
 import { editionsBetween, type Entry, makeEditions } from '../editions.ts';
@@ -35,16 +38,17 @@ const DESK_THAT_DROPS_NOTHING = {
 };
 
 const dayOf = ({ release }: GradedRelease) => release.publishedAt.slice(0, 10);
-const percent = (hits: boolean[]) =>
-  `${((100 * hits.filter(Boolean).length) / hits.length).toFixed(1)}%`;
+const percent = (share: number) => `${(100 * share).toFixed(1)}%`;
+const shareOf = (hits: boolean[]) => percent(hits.filter(Boolean).length / hits.length);
 
-/** The graded releases by the first day of their week. */
+/** The whole weeks of graded releases, each with its first day. */
 function weeksOf(oldestFirst: GradedRelease[]) {
   let start = '';
-  return Map.groupBy(oldestFirst, (graded) => {
+  const weeks = Map.groupBy(oldestFirst, (graded) => {
     if (!start || daysBetween(start, dayOf(graded)) >= WEEK_DAYS) start = dayOf(graded);
     return start;
   });
+  return [...weeks].filter(([, week]) => new Set(week.map(dayOf)).size === WEEK_DAYS);
 }
 
 /** Loose grouping must not pass for coverage, so a source counts only if it shares half its words. */
@@ -60,33 +64,48 @@ function tellsTheSame(one = '', other = ''): boolean {
   return a.intersection(b).size >= Math.min(a.size, b.size) / 2;
 }
 
-function figuresOf(entries: Entry[], week: GradedRelease[], releases: Release[]) {
+function figuresOf(
+  entries: Entry[],
+  week: GradedRelease[],
+  releases: Release[],
+  judged: JudgedRelease[],
+) {
   const textAt = new Map(releases.map(({ url, text }) => [url, text]));
+  const storyAt = new Map(judged.map(({ url, story }) => [url, story]));
+  const topics = perExam((id) => entries.filter(({ examId }) => examId === id));
   const cases = week.flatMap(({ release: { url, text }, grades }) =>
     EXAM_IDS.map((examId) => {
-      const topic = entries.find(
-        (entry) => entry.examId === examId && entry.sourceUrls.includes(url),
+      const topic = topics[examId].find(({ sourceUrls }) =>
+        sourceUrls.some((source) => storyAt.get(source) === storyAt.get(url)),
       );
-      const main = topic?.sourceUrls[0];
+      const [main = ''] = topic?.sourceUrls ?? [];
       return {
-        grade: grades[examId],
+        examId,
+        grade: Math.round(grades[examId]),
         pickedAt: main === url ? (topic?.importance ?? 0) : 0,
-        isCovered: main !== undefined && tellsTheSame(text, textAt.get(main)),
+        hasTopic: topic !== undefined,
+        isCovered: Boolean(topic?.sourceUrls.includes(url)) && tellsTheSame(text, textAt.get(main)),
       };
     }),
   );
-  const precision = (least: number) =>
-    percent(cases.filter(({ pickedAt }) => pickedAt >= least).map(({ grade }) => grade >= least));
-  const coverage = (least: number) =>
-    percent(cases.filter(({ grade }) => grade >= least).map(({ isCovered }) => isCovered));
+  const precision = (least: number, among = cases) =>
+    shareOf(among.filter(({ pickedAt }) => pickedAt >= least).map(({ grade }) => grade >= least));
+  const coverage = (least: number, by: 'isCovered' | 'hasTopic') =>
+    shareOf(cases.filter(({ grade }) => grade >= least).map((each) => each[by]));
+  const casesOf = perExam((id) => cases.filter(({ examId }) => examId === id));
+  const filled = EXAM_IDS.map((id) => {
+    const relevant = casesOf[id].filter(({ grade }) => grade >= 1).length;
+    return topics[id].length / Math.min(TOPICS_PER_EXAM.min * WEEK_DAYS, relevant);
+  });
   return {
     'Picks that are not noise': precision(1),
     'Picks of importance 2 or 3 that are worth a place': precision(2),
-    'Worthwhile releases covered': coverage(2),
-    'Must-not-miss releases covered': coverage(3),
-    'Topics a day': perExam((id) =>
-      (entries.filter(({ examId }) => examId === id).length / WEEK_DAYS).toFixed(1),
-    ),
+    'Worthwhile releases covered': coverage(2, 'isCovered'),
+    'Must-not-miss releases covered': coverage(3, 'isCovered'),
+    'Must-not-miss releases whose story has a topic': coverage(3, 'hasTopic'),
+    'Thinnest exam filled': percent(Math.min(1, ...filled)),
+    'Topics a day': perExam((id) => (topics[id].length / WEEK_DAYS).toFixed(1)),
+    'Not noise, by exam': perExam((id) => precision(1, casesOf[id])),
   };
 }
 
@@ -95,22 +114,33 @@ main(async () => {
   const { values, positionals } = parseArgs({
     args: Deno.args,
     allowPositionals: true,
-    options: { 'ranking-only': { type: 'boolean' }, 'weeks-only': { type: 'boolean' } },
+    options: {
+      'ranking-only': { type: 'boolean' },
+      'weeks-only': { type: 'boolean' },
+      'further-weeks': { type: 'boolean' },
+    },
   });
   const { releases, graded, further } = readGradedData(positionals[0]);
   const desk = values['ranking-only'] ? DESK_THAT_DROPS_NOTHING : deskFromSettings({});
   await Deno.mkdir('.local', { recursive: true });
-  for (const [start, week] of weeksOf(graded)) {
-    const others = graded.filter((each) => !week.includes(each));
+  const taught = values['weeks-only'] ? graded : [...graded, ...further];
+  for (const [start, week] of weeksOf(values['further-weeks'] ? further : graded)) {
     const ranker = createRanker(
-      fitModel(values['weeks-only'] ? others : [...others, ...further], releases),
+      fitModel(
+        taught.filter((each) => !week.includes(each)),
+        releases,
+      ),
     );
     const newsroom = { store: memoryStore(), ranker: async () => ranker, desk: async () => desk };
-    const editions = editionsBetween(shiftDay(start, 1), shiftDay(start, WEEK_DAYS));
+    const end = shiftDay(start, WEEK_DAYS);
+    const editions = editionsBetween(shiftDay(start, 1), end);
     const entries = await makeEditions(editions, releases, newsroom);
+    const judged = await newsroom.store.judged(
+      spanOf({ day: end, newsDay: end, isSample: false }, 2 * WEEK_DAYS),
+    );
 
     const file = `.local/editions-${start}.json`;
     await Deno.writeTextFile(file, JSON.stringify(entries, null, 2));
-    console.log(`The week from ${start} (${file})`, figuresOf(entries, week, releases));
+    console.log(`The week from ${start} (${file})`, figuresOf(entries, week, releases, judged));
   }
 });

@@ -1,7 +1,8 @@
-import { EXAM_IDS } from '../../../supabase/functions/_shared/study/exams.ts';
+import { EXAM_IDS, type ExamId } from '../../../supabase/functions/_shared/study/exams.ts';
 import { describe } from '../../../supabase/functions/daily-pipeline/rank/features.ts';
 import {
-  expectedGrade,
+  chanceOf,
+  GRADES,
   type Model,
   perExam,
   rarityFrom,
@@ -15,25 +16,49 @@ import {
 } from '../../../supabase/functions/daily-pipeline/words.ts';
 import type { GradedRelease } from './graded.ts';
 
-const PENALTY = { shared: 1, own: 0.5 };
+const PENALTY = { level: { shared: 1, own: 0.5 }, tilt: { shared: 1, own: 2 } };
 const PASSES = 120;
 const MOMENTUM = 0.9;
 const MIN_RELEASES_PER_WORD = 5;
-const MIN_EXAMPLES_PER_WORD = 6;
+const MIN_EXAMPLES_PER_WORD = 8;
 
 /** One number under gradient descent, with a step that shrinks as its gradients add up (AdaGrad). */
 class Parameter {
-  value = 0;
-  gradient = 0;
+  #value = 0;
   #velocity = 0;
   #squares = 1e-9;
 
-  step(penalty: number): void {
-    const gradient = this.gradient + penalty * this.value;
+  /** Gives the new value. */
+  step(lossGradient: number, penalty: number): number {
+    const gradient = lossGradient + penalty * this.#value;
     this.#squares += gradient ** 2;
     this.#velocity = MOMENTUM * this.#velocity + (1 - MOMENTUM) * gradient;
-    this.value -= this.#velocity / Math.sqrt(this.#squares);
-    this.gradient = 0;
+    this.#value -= this.#velocity / Math.sqrt(this.#squares);
+    return this.#value;
+  }
+}
+
+/** A part that all exams share plus each exam's own, so that a thin exam learns from the rest. */
+class Weight {
+  /** In the order of `EXAM_IDS`. */
+  values = new Float64Array(EXAM_IDS.length);
+  #gradients = new Float64Array(EXAM_IDS.length);
+  #shared = new Parameter();
+  #own = EXAM_IDS.map(() => new Parameter());
+
+  addGradient(exam: number, gradient: number): void {
+    this.#gradients[exam] = (this.#gradients[exam] ?? 0) + gradient;
+  }
+
+  step(penalty: { shared: number; own: number }): void {
+    const shared = this.#shared.step(
+      this.#gradients.reduce((sum, each) => sum + each),
+      penalty.shared,
+    );
+    this.values.set(
+      this.#own.map((own, exam) => shared + own.step(this.#gradients[exam] ?? 0, penalty.own)),
+    );
+    this.#gradients.fill(0);
   }
 }
 
@@ -48,10 +73,7 @@ function vocabularyOf(corpus: Release[]) {
   };
 }
 
-/**
- * Fits the ranker to the grades. The corpus needs none: it only shows which words are rare.
- * A weight is a part that all exams share plus the exam's own, so a thin exam learns from the rest.
- */
+/** Fits the ranker to the grades. The corpus needs none: it only shows which words are rare. */
 export function fitModel(graded: GradedRelease[], corpus: Release[]): Model {
   const vocabulary = vocabularyOf(corpus);
   const rarity = rarityFrom(vocabulary);
@@ -69,42 +91,48 @@ export function fitModel(graded: GradedRelease[], corpus: Release[]): Model {
     ([name, count]) => !/words:/i.test(name) || count >= MIN_EXAMPLES_PER_WORD,
   );
   const weights = new Map(
-    kept
-      .sort()
-      .map(([name]) => [name, { shared: new Parameter(), own: perExam(() => new Parameter()) }]),
+    kept.sort().map(([name]) => [name, { level: new Weight(), tilt: new Weight() }]),
   );
 
   const examples = described.flatMap(({ grades, common, fit }) =>
-    EXAM_IDS.map((examId) => ({
-      grade: grades[examId],
+    EXAM_IDS.map((examId, exam) => ({
+      exam,
+      given: grades[examId],
       terms: [...common, ...fit(examId)].flatMap(([name, value]) => {
         const weight = weights.get(name);
-        return weight ? [{ value, shared: weight.shared, own: weight.own[examId] }] : [];
+        return weight ? [{ value, level: weight.level, tilt: weight.tilt }] : [];
       }),
     })),
   );
   for (let pass = 0; pass < PASSES; pass++) {
-    for (const { grade, terms } of examples) {
-      const sum = terms.reduce(
-        (total, { value, shared, own }) => total + value * (shared.value + own.value),
-        0,
-      );
-      const error = expectedGrade(sum) - grade;
-      for (const { value, shared, own } of terms) {
-        shared.gradient += error * value;
-        own.gradient += error * value;
+    for (const { exam, given, terms } of examples) {
+      let [level, tilt] = [0, 0];
+      for (const term of terms) {
+        level += term.value * (term.level.values[exam] ?? 0);
+        tilt += term.value * (term.tilt.values[exam] ?? 0);
+      }
+      const error = { level: 0, tilt: 0 };
+      GRADES.forEach((grade, below) => {
+        // Two gradings that differ give a half, which reaches the higher grade half of the time.
+        const miss = chanceOf(grade, level, tilt) - Math.min(1, Math.max(0, given - below));
+        error.level += miss;
+        error.tilt += miss * grade.tilt;
+      });
+      for (const term of terms) {
+        term.level.addGradient(exam, error.level * term.value);
+        term.tilt.addGradient(exam, error.tilt * term.value);
       }
     }
-    for (const { shared, own } of weights.values()) {
-      shared.step(PENALTY.shared);
-      for (const examId of EXAM_IDS) own[examId].step(PENALTY.own);
+    for (const { level, tilt } of weights.values()) {
+      level.step(PENALTY.level);
+      tilt.step(PENALTY.tilt);
     }
   }
   return {
     ...vocabulary,
-    weights: [...weights].map(([name, { shared, own }]) => [
+    weights: [...weights].map(([name, { level, tilt }]) => [
       name,
-      EXAM_IDS.map((examId) => Number((shared.value + own[examId].value).toFixed(2))),
+      [...level.values, ...tilt.values].map((value) => Math.round(100 * value)),
     ]),
   };
 }

@@ -11,7 +11,7 @@ export interface GradedRelease {
 
 const FURTHER_GRADES = 'scripts/pipeline/ranking/further-grades.jsonl';
 
-const grades = perExam(() => z.int().check(z.gte(0), z.lte(3)));
+const grades = perExam(() => z.number().check(z.gte(0), z.lte(3)));
 const gradesOfOne = z.object({ url: z.string(), ...grades });
 const gradesOfMany = z.object({ pibIds: z.array(z.int()), ...grades });
 
@@ -19,7 +19,7 @@ export const pibIdOf = (url: string): number => Number(/PRID=(\d+)/.exec(url)?.[
 
 /**
  * Reads a data folder: its `releases/`, and the `grades.jsonl` that grades whole weeks of them.
- * `further` are the project's own model-labelled grades of other days, which only ever train.
+ * `further` are the project's own model-labelled grades of other days, mostly means of two gradings.
  */
 export function readGradedData(folder: string | undefined) {
   if (!folder) throw new Error('Give the folder that holds releases/ and grades.jsonl.');

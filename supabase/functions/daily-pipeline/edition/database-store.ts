@@ -67,7 +67,7 @@ export function databaseStore(database: ServiceClient): EditionStore {
     async grouped(span, only) {
       const query = database
         .from('grouped_releases')
-        .select('url, title, published_at, source, story, fingerprint');
+        .select('url, title, published_at, source, story, fingerprint, isReply:relevance->isReply');
       const wanted = only ? query.not('topic_id', 'is', null) : query;
       return (await everyRow(within(span, wanted))).map(inIst) as Grouped[];
     },

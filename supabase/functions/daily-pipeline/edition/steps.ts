@@ -37,8 +37,9 @@ async function group(batch: Release[], edition: Edition, { ranker, store }: News
     const { text, issuer, ...heading } = release;
     const relevance = judge(release);
     // Noise matches nothing, or a speech that mentions two events would join them into one.
-    const fingerprint = 'noise' in relevance ? '' : fingerprintOf(release, rarity);
-    return { ...heading, fingerprint, relevance };
+    if ('noise' in relevance) return { ...heading, relevance, fingerprint: '', isReply: false };
+    const fingerprint = fingerprintOf(release, rarity);
+    return { ...heading, relevance, fingerprint, isReply: relevance.isReply };
   });
   const recent = spanOf(edition, CANDIDATE_DAYS);
   const older = { ...spanOf(edition, MEMORY_DAYS), before: recent.from };

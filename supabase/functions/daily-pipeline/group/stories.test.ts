@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isReply } from '../rank/cues.ts';
 import { shippedRanker } from '../rank/ranker.ts';
 import { aRelease, SAMPLES } from '../testing/releases.ts';
 import { fingerprintOf } from './fingerprint.ts';
@@ -12,6 +13,7 @@ function storiesOf(...releases) {
   const batch = releases.map((release) => ({
     ...release,
     fingerprint: fingerprintOf(release, rarity),
+    isReply: isReply(release),
   }));
   const together = assignStories(batch, [], rarity);
   const singly = batch.reduce(
@@ -105,4 +107,74 @@ Deno.test('applause for a decision joins its story, though it shares few of its 
   const later = (title) => aRelease({ title, text, publishedAt: NEXT_DAY });
   assert.deepEqual(storiesOf(approval(), later('PM hails seaweed decision')), [0, 0]);
   assert.deepEqual(storiesOf(approval(), later('PM hails chess champions')), [0, 1]);
+});
+
+Deno.test('two replies on one subject stay apart, unless one repeats the other', () => {
+  const on = (title, text, signOff) => aRelease({ title, text: `${text} ${signOff}` });
+  const pair = (signOff) => [
+    on(
+      'Camel census by drone',
+      'Drones will photograph each camel herd, and an app will tally the census across dunes, salt flats, ravines, orchards and scrub.',
+      signOff,
+    ),
+    on(
+      'Breeds in the camel census',
+      'The camel census will list nine breeds, with their milk yields, wool, pastures, saddles, fairs, ailments and herders.',
+      signOff,
+    ),
+  ];
+  const replies = pair('This was a written reply.');
+  assert.deepEqual(storiesOf(...pair('')), [0, 0]);
+  assert.deepEqual(storiesOf(...replies, on('Counting camels', replies[0].text, '')), [0, 1, 0]);
+});
+
+Deno.test(
+  "a Bill's passage is news after its introduction, and a second report of it is not",
+  () => {
+    const about = 'The Inland Ferries Bill licenses boatmen, caps fares and insures passengers.';
+    const stage = (title, news, day) =>
+      aRelease({ title, text: `${about} ${news}`, publishedAt: `2026-03-${day}T12:00:00+05:30` });
+    assert.deepEqual(
+      storiesOf(
+        stage('Minister introduces the Inland Ferries Bill, 2026', 'It was tabled at noon.', '09'),
+        stage(
+          'Parliament passes the Inland Ferries Bill, 2026',
+          'Both Houses agreed by voice vote, with two changes.',
+          '10',
+        ),
+        stage('Inland Ferries Bill, 2026 passed', 'Both Houses agreed by voice vote.', '11'),
+      ),
+      [0, 1, 1],
+    );
+  },
+);
+
+Deno.test("an event joins yesterday's preview, but not one that may be a topic by now", () => {
+  const preview = aRelease({
+    title: 'Minister to launch the Seaweed Farming Mission',
+    text: SEAWEED,
+  });
+  const launch = (publishedAt) =>
+    aRelease({
+      title: 'Minister launches the Seaweed Farming Mission',
+      text: `${SEAWEED} The first 400 growers got licences, seedlings and nets at the harbour.`,
+      publishedAt,
+    });
+  assert.deepEqual(storiesOf(preview, launch(NEXT_DAY)), [0, 0]);
+  assert.deepEqual(storiesOf(preview, launch('2026-03-13T12:00:00+05:30')), [0, 1]);
+});
+
+Deno.test('two measures of one Budget are two stories', () => {
+  const measure = (what) =>
+    aRelease({
+      title: `Union Budget proposes ${what}`,
+      text: `The Union Budget proposes ${what}, the Finance Minister told Parliament.`,
+    });
+  assert.deepEqual(
+    storiesOf(
+      measure('grants for racquet and bat makers'),
+      measure('tax relief for cattle feed and oilcake'),
+    ),
+    [0, 1],
+  );
 });

@@ -1,3 +1,4 @@
+import type { Release } from '../types.ts';
 import { wordsLike } from '../write/text/patterns.ts';
 
 /** Kinds of news, told from a title or an opening. The model learns what each is worth to an exam. */
@@ -36,26 +37,39 @@ export const CUES = {
     wordsLike(`congratulat\\w+, greet\\w+, wishes, condol\\w+, tributes?, homage, anniversary, jayanti,
     hails, lauds, thanks`),
   speech:
-    wordsLike(`address(?:es|ed)?, speech, remarks, says, urges, calls (?:for|upon), highlights,
+    wordsLike(`address(?:es|ed)?, speech, remarks, says, urges, calls (?:for|upon), highlights(?! of),
     emphasi[sz]es, interacts?, exhorts`),
+  // A saying with its speaker's name after it.
+  quotation:
+    /[:–-] (?:shri|smt|dr|union minister|raksha mantri|(?:lok sabha )?speaker|vice.president)\b[^:]{0,50}$/i,
   visit:
     wordsLike(`visits?, visited, calls? on, meets, reviews?, chairs, graces, attends, participates,
     inaugurates, flags off, foundation stone`),
   gathering:
     wordsLike(`workshop, seminar, webinar, conference, conclave, meeting, exhibition, expo, convocation,
     training, organi[sz]e[sd], hosts, holds, conducts, celebrat\\w+, observes, campaign, drive, festival,
-    mahotsav, hackathon, roadshow, awareness, outreach`),
+    mahotsav, shivir, hackathon, showcases, roadshow, awareness, outreach`),
   preview:
     wordsLike(`to (?:visit|inaugurate|host|hold|organi[sz]e|address|attend|chair|lead|be held|launch|celebrate),
-    curtain.raiser, tomorrow, ahead of`),
+    to (?:lay|commission|induct|present|release|sign|commence|participate), curtain.raiser, tomorrow`),
   memorandum: wordsLike(`mous?, memorandum of understanding`),
-  oneState:
-    wordsLike(`(?:in|of|for) (?:(?:andhra|arunachal|himachal|madhya|uttar) pradesh|assam|bihar|chhattisgarh|goa),
-    (?:in|of|for) (?:gujarat|haryana|jharkhand|karnataka|keralam?|maharashtra|manipur|meghalaya|mizoram),
-    (?:in|of|for) (?:nagaland|odisha|punjab|rajasthan|sikkim|tamil nadu|telangana|tripura|uttarakhand),
-    (?:in|of|for) (?:west bengal|jammu|ladakh), districts?, constituency`),
 };
 
 /** Applause for an event that another release reports. */
 export const isReaction = (title: string): boolean =>
-  /^(?:PM|Prime Minister)\b.{0,25}\b(?:welcomes|hails|lauds)\b/i.test(title);
+  /^(?:PM|Prime Minister)\b.{0,25}\b(?:welcomes|hails|lauds|congratulates|expresses)\b/i.test(
+    title,
+  );
+
+const REPLY = wordsLike(`^parliament questions?, written reply, in (?:a )?reply to, annexure,
+  (?:informed|was given|was stated)\b[^\n]{0,200}(?:lok|rajya) sabha, (?:lok|rajya) sabha today`);
+
+/** An answer to a question in Parliament, which describes how things stand and reports no event. */
+export const isReply = ({ title, text }: Pick<Release, 'title' | 'text'>): boolean =>
+  REPLY.test(`${title}\n${text}`) && !CUES.legislation.test(title);
+
+const DECIDED = [CUES.cabinet, CUES.decision, CUES.memorandum, wordsLike(`signs?, notifies`)];
+
+/** Notice of an event to come. A regulator's "leave to hold" or a "decision to launch" is not one. */
+export const isPreview = ({ title, source }: Pick<Release, 'title' | 'source'>): boolean =>
+  source === 'pib' && CUES.preview.test(title) && !DECIDED.some((cue) => cue.test(title));

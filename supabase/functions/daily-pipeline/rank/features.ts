@@ -3,6 +3,7 @@ import type { Release } from '../types.ts';
 import { carriesMeaning, scaledTo, tally, wordsOf } from '../words.ts';
 import { CUES } from './cues.ts';
 import { landmarkOf } from './landmarks.ts';
+import { LEAD_CHARACTERS, OPENING_CHARACTERS, shapeOf } from './shape.ts';
 import { coreStrength, leadingTheme, type ThemeStrengths } from './themes.ts';
 
 export type Features = [name: string, value: number][];
@@ -18,21 +19,25 @@ export type Rarity = (word: string) => number;
 
 // Under one penalty, a family with a larger scale is trusted on less evidence.
 const SCALE = {
-  words: 1.5,
+  words: 1.3,
   titleWords: 0.5,
-  issuer: 0.4,
-  theme: 0.6,
+  issuer: 0.6,
+  theme: 0.5,
   titleCue: 0.4,
   leadCue: 0.1,
-  landmark: 2,
-  shape: 0.8,
+  landmark: 1.3,
+  shape: 0.6,
   fit: 1.5,
 };
 
-const OPENING_CHARACTERS = 3000;
-const LEAD_CHARACTERS = 400;
-
-const INCIDENTAL = [CUES.courtesy, CUES.speech, CUES.visit, CUES.gathering, CUES.preview];
+const INCIDENTAL = [
+  CUES.courtesy,
+  CUES.speech,
+  CUES.quotation,
+  CUES.visit,
+  CUES.gathering,
+  CUES.preview,
+];
 
 const family = (
   name: keyof typeof SCALE,
@@ -60,38 +65,22 @@ const cuesIn = (text: string) =>
 export function describe(release: Release, themes: ThemeStrengths, rarity: Rarity): Description {
   const { text, issuer } = release;
   const title = withoutNames(release.title);
-  const opening = text.slice(0, OPENING_CHARACTERS);
-  const howOften = (pattern: RegExp, often: number) =>
-    Math.min(1, (opening.match(pattern)?.length ?? 0) / often);
+  const lead = text.slice(0, LEAD_CHARACTERS);
+  // The earlier a word comes, the more often it counts.
+  const wording = [title, title, title, lead, lead, text.slice(0, OPENING_CHARACTERS)].join('\n');
   const landmark = landmarkOf(release);
-  const isIncidental = !landmark && INCIDENTAL.some((cue) => cue.test(title));
-  const isReply = /written reply|(?:lok|rajya) sabha today/i.test(text);
-
-  const shape = {
-    constant: 4,
-    incidental: isIncidental,
-    reply: isReply,
-    // PIB's explainers of a policy in the news name no ministry.
-    explainer: /^(?:pib|press information bureau|$)/i.test(issuer),
-    length: Math.min(1, text.length / 4000),
-    long: Math.min(1, text.length / 12_000),
-    figures: howOften(/\d[\d,.]*/g, 40),
-    amounts: howOften(/\d\s*(?:crore|lakh|billion|million|%|per\s?cent)/gi, 10),
-    provisions: howOften(/\b(?:act|rules|code|bill),? (?:19|20)\d\d|\b(?:section|article) \d/gi, 5),
-    schemes: howOften(/\b(?:yojana|mission|scheme|abhiyaa?n)\b/gi, 8),
-    quoted: howOften(/\b(?:said|he|she)\b/gi, 8),
-    guests: howOften(/\b(?:shri|smt|dr|secretary|director)\b/gi, 10),
-  };
+  const isIncidental = !landmark && INCIDENTAL.some((cue) => cue.test(release.title));
+  const shape = shapeOf(release);
   return {
     common: [
-      ...family('words', wordWeights(`${title} ${withoutNames(opening)}`, rarity)),
+      ...family('words', wordWeights(withoutNames(wording), rarity)),
       ...family('titleWords', wordWeights(title, rarity)),
       ...family('issuer', [[wordsOf(issuer).filter(carriesMeaning).join(' '), true]]),
       ...family('theme', themes),
-      ...family('titleCue', cuesIn(title)),
-      ...family('leadCue', cuesIn(text.slice(0, LEAD_CHARACTERS))),
+      ...family('titleCue', cuesIn(release.title)),
+      ...family('leadCue', cuesIn(lead)),
       ...family('landmark', landmark ? [[landmark, true]] : []),
-      ...family('shape', Object.entries(shape)),
+      ...family('shape', Object.entries({ ...shape, incidental: isIncidental })),
     ],
     fit(examId) {
       const core = coreStrength(examId, themes);
@@ -101,12 +90,18 @@ export function describe(release: Release, themes: ThemeStrengths, rarity: Rarit
         ? 'landmark'
         : isIncidental
           ? 'incidental'
-          : isReply
+          : shape.reply
             ? 'reply'
             : 'news';
       return family(
         'fit',
-        Object.entries({ core, any, [`core ${manner}`]: core, [`any ${manner}`]: any }),
+        Object.entries({
+          constant: 2,
+          core,
+          any,
+          [`core ${manner}`]: core,
+          [`any ${manner}`]: any,
+        }),
       );
     },
   };

@@ -2,6 +2,7 @@ import type { Release } from '../types.ts';
 import { wordsLike } from '../write/text/patterns.ts';
 import { CUES } from './cues.ts';
 import type { Scores } from './model.ts';
+import type { ThemeName } from './syllabus.ts';
 
 interface Kind {
   title: RegExp;
@@ -10,7 +11,7 @@ interface Kind {
   unless?: RegExp[];
 }
 
-const TALK = [CUES.preview, CUES.speech, CUES.gathering];
+const TALK = [CUES.preview, CUES.speech, CUES.quotation, CUES.gathering];
 
 /** The kinds of event that papers always draw on, the most telling first. */
 const LANDMARKS = {
@@ -20,7 +21,7 @@ const LANDMARKS = {
       (?:cabinet|railways?) approve[sd] .*(?:multi-?tracking|doubling|bypass|ropeway|enclave|division)`),
   },
   cabinetDecision: {
-    title: wordsLike(`(?:cabinet|ccea|gst council) .{0,40}(?:approve[sd]|clears|recommends),
+    title: wordsLike(`(?:cabinet|ccea|gst council) .{0,40}(?:approve[sd]|clears|extends|recommends),
       recommendations of .*gst council`),
   },
   legislation: {
@@ -33,8 +34,15 @@ const LANDMARKS = {
     title: wordsLike(`(?:consumer|wholesale|producer) price, retail inflation, labour force survey,
       index of (?:eight )?(?:industrial|services|core), (?:estimates?|growth) of .*(?:gdp|gross domestic),
       (?:real|nominal) gdp, exports .merchandise, gst (?:revenue|collections?),
-      (?:highlights|summary) of .*(?:union budget|economic survey), (?:advance|final) estimates`),
+      (?:highlights|summary) of .*(?:union budget|economic survey), (?:advance|final) estimates,
+      consumption expenditure survey, multidimensional poverty, repo rate, monetary policy`),
     unless: TALK,
+  },
+  budgetMeasure: {
+    title: wordsLike(`budget\\b.* (?:proposes|announces|allocates), proposed in .*budget,
+      economic survey 20\\d\\d, finance commission\\b.* (?:report|recommendations?)`),
+    lead: wordsLike(`while presenting the union budget`),
+    unless: [...TALK, CUES.courtesy],
   },
   tradeAgreement: {
     title:
@@ -57,15 +65,16 @@ const LANDMARKS = {
   designation: {
     title:
       wordsLike(`ramsar, (?:heritage|unesco.*) list, inscribed, new (?:tiger|biosphere) reserve,
-      (?:notified|declared|designated) .*(?:reserve|national park|sanctuary), classical languages?`),
+      (?:notified|declared|designated) .*(?:reserve|national park|sanctuary), classical language status`),
     unless: TALK,
   },
   defenceOrSpaceFeat: {
     title:
       wordsLike(`test-?fire[ds], flight.(?:tests?|tested|trials?), (?:drdo|isro) .*successful(?:ly)?,
       successful(?:ly)? launch\\w* .*(?:satellite|pslv|gslv|lvm3|rocket), navy commissions, ins .*commissioned,
-      (?:dac|defence acquisition council) (?:approves|clears), (?:joint|bilateral|military|naval) .*exercise`),
-    unless: [CUES.preview],
+      (?:dac|defence acquisition council) (?:approves|clears), (?:joint|bilateral|military|naval) .*exercise,
+      successful launch of, (?:pslv|gslv|lvm3|sslv)\\b.* launch\\w*`),
+    unless: [CUES.preview, wordsLike(`conclave, seminar, conference`)],
   },
   nationalHonour: {
     title:
@@ -74,9 +83,13 @@ const LANDMARKS = {
       (?:appointed|sworn in|takes oath|charge) as .*(?:chief justice of india|election commissioner|auditor general)`),
     unless: [CUES.preview],
   },
+  moneyAndMarkets: {
+    title: wordsLike(`upi, cbdc, digital (?:rupee|currency), rbi, reserve bank, sebi`),
+    unless: [CUES.speech, CUES.gathering, CUES.visit],
+  },
   newRule: {
     title:
-      wordsLike(`notifies, amends, revises, mandates, exempts, withdraws, bans, prohibits, draft .*(?:rules|norms),
+      wordsLike(`notifies, amends, revises, mandates, exempts, withdraws, bans, prohibits, (?:draft|proposed) .*(?:rules|norms),
       (?:issues|approves|releases) .*(?:rules|regulations|guidelines|policy), comes? into (?:force|effect)`),
     unless: TALK,
   },
@@ -109,10 +122,18 @@ export const LEAST_SCORES: { [Name in Landmark]?: Partial<Scores> } = {
   designation: { UPSC_CSE: 2.1 },
 };
 
+/** What a kind of event is about, however few of the theme's terms its text has. */
+export const IMPLIED_THEMES: { [Name in Landmark]?: ThemeName } = {
+  budgetMeasure: 'publicFinance',
+  tradeAgreement: 'trade',
+  summitOutcome: 'diplomacy',
+};
+
 export function landmarkOf({ title, text }: Pick<Release, 'title' | 'text'>): Landmark | undefined {
   const lead = text.slice(0, LEAD_CHARACTERS).replace(/\s+/g, ' ');
+  const heading = title.replace(/\s+/g, ' ');
   const fits = (kind: Kind) =>
-    (kind.title.test(title) || kind.lead?.test(lead)) &&
-    !kind.unless?.some((cue) => cue.test(title));
+    (kind.title.test(heading) || kind.lead?.test(lead)) &&
+    !kind.unless?.some((cue) => cue.test(heading));
   return (Object.keys(LANDMARKS) as Landmark[]).find((name) => fits(LANDMARKS[name]));
 }

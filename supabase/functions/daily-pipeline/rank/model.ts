@@ -6,8 +6,8 @@ export interface Model {
   releasesCounted: number;
   /** How many of the counted releases use each word. The rarest words are left out. */
   wordCounts: [word: string, releases: number][];
-  /** In the order of `EXAM_IDS`. */
-  weights: [feature: string, perExam: number[]][];
+  /** In hundredths: a level for each of `EXAM_IDS`, then a tilt for each. */
+  weights: [feature: string, hundredths: number[]][];
 }
 
 /** On the scale of the grades: 0 noise, 1 marginal, 2 worth a place, 3 must not miss. */
@@ -23,21 +23,31 @@ export function rarityFrom({ releasesCounted, wordCounts }: Omit<Model, 'weights
   return (word) => Math.log(1 + releasesCounted / (counts.get(word) ?? UNLISTED_WORD_COUNT));
 }
 
-/** The weighted sums at which grades 1, 2 and 3 become as likely as not. */
-const GRADE_THRESHOLDS = [0, 2.8, 6];
+/**
+ * Grades 1, 2 and 3. A release's level raises its odds of reaching each. Its tilt moves them apart,
+ * as a routine reply is seldom noise and seldom top news, and a launch is often one or the other.
+ */
+export const GRADES = [
+  { threshold: 0, tilt: -0.5 },
+  { threshold: 2.8, tilt: 0.5 },
+  { threshold: 6, tilt: 1 },
+];
 
-export const expectedGrade = (sum: number): number =>
-  GRADE_THRESHOLDS.reduce((grade, threshold) => grade + 1 / (1 + Math.exp(threshold - sum)), 0);
+export const chanceOf = (grade: (typeof GRADES)[number], level: number, tilt: number): number =>
+  1 / (1 + Math.exp(grade.threshold - level - grade.tilt * tilt));
 
+/** Predicts each exam's expected grade. */
 export function predictorFrom(model: Model): (description: Description) => Scores {
   const weights = new Map(model.weights);
   return ({ common, fit }) =>
-    perExam((examId, index) =>
-      expectedGrade(
-        [...common, ...fit(examId)].reduce(
-          (sum, [name, value]) => sum + value * (weights.get(name)?.[index] ?? 0),
+    perExam((examId, index) => {
+      const features = [...common, ...fit(examId)];
+      const sumOf = (column: number) =>
+        features.reduce(
+          (sum, [name, value]) => sum + value * (weights.get(name)?.[column] ?? 0),
           0,
-        ),
-      ),
-    );
+        ) / 100;
+      const [level, tilt] = [sumOf(index), sumOf(EXAM_IDS.length + index)];
+      return GRADES.reduce((expected, grade) => expected + chanceOf(grade, level, tilt), 0);
+    });
 }

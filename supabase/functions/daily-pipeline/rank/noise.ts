@@ -10,7 +10,9 @@ const ENFORCEMENT =
   directions? under section 35 ?a, supersession of, (?:initiates|takes) .*action against,
   (?<!digital )arrests, (?:officers|police) arrest, arrested,
   nabs, apprehends, busts?, seizes, raids?, charge.?sheets?,
-  unearths, dismantles, thwarts, (?:dri|dggi|cbi|ncb) uncovers, sentences .*(?:years?|imprisonment),
+  unearths, dismantles, thwarts, premature retirement of, (?:court|cbi) convicts,
+  (?:dri|dggi|cbi|cbn|ncb|nia|ed) (?:uncovers|intensifies|intercepts|attaches|searches|books|registers),
+  sentences .*(?:years?|imprisonment),
   sanctions list, (?:designation of|designates|declare[sd]) .*individuals`);
 
 const TAX_ID = /\b[A-Z]{3}[PCHF][A-Z]\d{4}[A-Z]\b/;
@@ -23,7 +25,7 @@ const MARKET_ROUTINE = wordsLike(`auctions?, money market operations, weekly sta
 const CEREMONY =
   wordsLike(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
   subhashitam, shares (?:an? article|glimpses), (?:text|rendering) of .*(?:address|speech|remarks|statement),
-  cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the,
+  cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the, to visit,
   (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?,
   direct recruitment, examination.{1,2}20\\d\\d$`);
 

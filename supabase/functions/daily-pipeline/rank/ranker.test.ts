@@ -20,7 +20,9 @@ Deno.test('RBI, SEBI and court items earn a place in their exams', () => {
 Deno.test("a bank rule reaches NABARD only when it is rural, not for its lender's name", () => {
   const nabard = (title) => judge('rbi', title).scores.NABARD_AB;
   assert.ok(nabard('Kisan Credit Card scheme for crop loans to farmers') >= BAR.place);
-  assert.ok(nabard('Regional Rural Banks: open positions in currency swaps') < BAR.filler);
+  assert.ok(
+    nabard('Regional Rural Banks: open positions in currency swaps') < BAR.filler.NABARD_AB,
+  );
 });
 
 Deno.test("every subject is on its exam's list, and fits its source", () => {
@@ -51,9 +53,9 @@ Deno.test(
       text: 'The Union Cabinet raised the MSP of wheat, pulses and oilseeds by up to 7%. Farmers will gain ₹9,000 crore.',
     });
     assert.ok(scores.NABARD_AB >= BAR.importance2);
-    assert.ok(scores.CLAT_PG < BAR.filler);
+    assert.ok(scores.CLAT_PG < BAR.filler.CLAT_PG);
     const visit = judge('pib', 'Minister visits a handicraft exhibition and meets its organisers');
-    assert.ok(Math.max(...Object.values(visit.scores)) < BAR.filler);
+    for (const examId of EXAM_IDS) assert.ok(visit.scores[examId] < BAR.filler[examId], examId);
   },
 );
 
@@ -73,6 +75,9 @@ Deno.test('enforcement, market routine and ceremony are noise whatever they scor
     ['rbi', 'RBI cancels the licence of a town bank', /enforcement/],
     ['pib', 'Tax officers arrest two traders over false invoices', /enforcement/],
     ['pib', 'Commission takes <i>suo motu</i> notice of a report', /enforcement/],
+    ['pib', 'ED attaches the flats of a jeweller', /enforcement/],
+    ['pib', 'DRI intercepts a lorry of areca nuts', /enforcement/],
+    ['pib', 'Vice-President to visit two coastal towns', /ceremony/],
     ['rbi', 'Result of the 91-day Treasury Bill auction', /routine/],
     ['pib', 'President greets the nation on a harvest festival', /ceremony/],
   ];
@@ -98,4 +103,27 @@ Deno.test('a session of Parliament is polity, whatever it is named after', () =>
     const { subjects } = judge('pib', `${name} Session of Parliament adjourns`, { text });
     assert.equal(subjects.UPSC_CSE, 'Polity and Governance', name);
   }
+});
+
+Deno.test("a reply with one State's figures only fills a thin day", () => {
+  const text =
+    'The Kisan Credit Card scheme gives farmers crop loans at 4%. Cooperative banks and NABARD have lent ₹8,400 crore to 12 lakh farmers under the scheme. This was stated in a written reply.';
+  const nabard = (title) =>
+    judge('pib', title, { text, issuer: 'Ministry of Agriculture & Farmers Welfare' }).scores
+      .NABARD_AB;
+  assert.ok(nabard('Kisan Credit Card loans') >= BAR.importance2);
+  assert.ok(nabard('Kisan Credit Card loans in Tripura') < BAR.place);
+  assert.ok(nabard('Kisan Credit Card loans in Dhalai district') < BAR.place);
+});
+
+Deno.test('only the notice of a coming event is a preview, not a decision or a rule', () => {
+  assert.equal(judge('pib', 'Minister to launch a ferry service').isPreview, true);
+  assert.equal(judge('pib', 'Cabinet approves a plan to launch ferries').isPreview, false);
+  assert.equal(judge('pib', 'Sugar quota raised ahead of the festivals').isPreview, false);
+  assert.equal(judge('sebi', 'Leave for brokers to hold client bonds').isPreview, false);
+});
+
+Deno.test('a trade deal is filed under trade, even when its title is a telephone call', () => {
+  const text = 'The two leaders spoke warmly and agreed on reduced tariffs.';
+  assert.equal(judge('pib', 'Two leaders talk', { text }).subjects.RBI_B, 'External Sector');
 });

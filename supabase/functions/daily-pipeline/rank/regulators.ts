@@ -8,10 +8,11 @@ import { themesOf, type ThemeStrengths } from './themes.ts';
 // The model has only seen grades of PIB releases, so these sources are scored by rule.
 const MUST_KNOW = 2.7;
 const MAJOR = 2;
-const USEFUL = 1.5;
+const USEFUL = 1.7;
 const MARGINAL = 0.9;
 const TECHNICAL = 0.6;
 const BACKGROUND = 0.35;
+const FAVOURITE = 0.3;
 
 const POLICY_DECISION =
   wordsLike(`monetary policy (?:statement|committee), governor.s statement, repo rate, mpc,
@@ -25,7 +26,8 @@ const HOUSEKEEPING =
   reporting (?:under|instructions), returns?, formats?, miscellaneous, master circular, survey, speech, address`);
 const PUBLIC_INTEREST =
   wordsLike(`upi, digital (?:rupee|payments?), financial inclusion, priority sector,
-  kisan credit, deposit insurance, ombudsman scheme, balance of payments, gold loans?`);
+  kisan credit, deposit insurance, ombudsman scheme, balance of payments, gold loans?,
+  basic savings, msmes?, collateral.free`);
 
 type Strength = (...names: ThemeName[]) => number;
 
@@ -53,21 +55,22 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
       return { RBI_B: weight, SEBI_A: MAJOR, NABARD_AB: MAJOR, UPSC_CSE: MAJOR };
     // SEBI's paper has a section on finance, in which any banking rule is fair game.
     const inFinance = weight >= MAJOR ? TECHNICAL : when(weight >= USEFUL, BACKGROUND);
+    const isOfPublicInterest = PUBLIC_INTEREST.test(release.title);
     return {
-      RBI_B: weight,
+      RBI_B: weight + when(isOfPublicInterest, FAVOURITE),
       SEBI_A: about('securities', 'companies') >= 0.55 ? Math.min(weight, USEFUL) : inFinance,
       NABARD_AB:
         about('ruralFinance', 'farming', 'ruralDevelopment') >= 0.55
           ? weight
-          : when(weight >= MAJOR, BACKGROUND),
-      UPSC_CSE: when(PUBLIC_INTEREST.test(release.title), Math.min(weight, USEFUL)),
+          : when(weight >= MAJOR, TECHNICAL),
+      UPSC_CSE: when(isOfPublicInterest, Math.min(weight, USEFUL)),
     };
   },
   sebi(release) {
     const weight = weightOf(release);
     return {
-      SEBI_A: weight + 0.3,
-      RBI_B: when(weight >= USEFUL, weight - 1),
+      SEBI_A: weight + FAVOURITE,
+      RBI_B: when(weight >= USEFUL, weight - USEFUL + TECHNICAL),
       UPSC_CSE: when(weight === MUST_KNOW, USEFUL),
     };
   },
@@ -80,7 +83,7 @@ const RULES: Record<string, (release: Release, about: Strength) => Partial<Score
     return {
       CLAT_PG: isLargeBench ? MUST_KNOW : MAJOR,
       UPSC_CSE: when(about('constitution', 'environment') >= 0.4, isLargeBench ? MAJOR : USEFUL),
-      SEBI_A: when(about('securities', 'companies') >= 0.5, USEFUL),
+      SEBI_A: when(about('securities', 'companies') >= 0.4, USEFUL),
       RBI_B: when(about('banking') >= 0.6, USEFUL),
     };
   },

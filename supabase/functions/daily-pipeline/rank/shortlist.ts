@@ -3,6 +3,7 @@ import { EXAM_IDS, type ExamId, type Importance } from '../../_shared/study/exam
 import type { Placement, Release } from '../types.ts';
 import { tally } from '../words.ts';
 import { CUES, isReaction } from './cues.ts';
+import { FLAGSHIPS } from './flagships.ts';
 import { perExam } from './model.ts';
 import type { Merit, Relevance } from './ranker.ts';
 
@@ -35,12 +36,16 @@ export interface Shortlist {
 
 // Scores are expected grades, which doubt pulls down, so each bar is below the grade it stands for.
 export const BAR = {
-  filler: 0.3,
-  place: 0.6,
-  importance2: 1.45,
+  // The less that general news holds for an exam, the more doubtful a topic it accepts.
+  filler: { RBI_B: 0.55, SEBI_A: 0.35, NABARD_AB: 0.55, UPSC_CSE: 0.7, CLAT_PG: 0.35 },
+  place: 0.8,
+  importance2: 1.4,
   importance3: 2.1,
-  lossPerDay: 0.2,
 };
+/** A preview waits, so that the topic is written from the report of the event if one comes. */
+export const PREVIEW_WAIT_DAYS = 1;
+const KEPT_PER_DAY = 0.92;
+const KEPT_PER_REPEAT = 0.8;
 const CANDIDATES_PER_EXAM = 40;
 const SOURCES_PER_TOPIC = 6;
 const WORDS_FOR_A_FULL_TOPIC = 250;
@@ -48,14 +53,20 @@ const WORDS_FOR_A_FULL_TOPIC = 250;
 type Telling = JudgedRelease & { relevance: Merit };
 
 /** The best main source reports the event itself, at length, and matters to most exams. */
-function fitnessAsMain({ title, relevance: { scores, words } }: Telling): number {
+function fitnessAsMain({ title, relevance: { scores, words, isPreview } }: Telling): number {
   const total = EXAM_IDS.reduce((sum, examId) => sum + Math.max(0, scores[examId]), 0);
   const isWidestReissue = /\(commercial banks/i.test(title);
-  const isSecondHand = CUES.courtesy.test(title) || CUES.preview.test(title) || isReaction(title);
+  const isSecondHand = CUES.courtesy.test(title) || isPreview || isReaction(title);
   return (
     total * Math.min(1, words / WORDS_FOR_A_FULL_TOPIC) * (isSecondHand ? 0.3 : 1) +
     Number(isWidestReissue)
   );
+}
+
+/** A story that was crowded out beats the next days' marginal ones, but never an important one. */
+function carriedOver(merit: number, daysLate: number): number {
+  const faded = Math.min(merit, Math.sqrt(merit)) * KEPT_PER_DAY ** daysLate;
+  return Math.min(faded, BAR.importance2 - 0.01);
 }
 
 function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Candidate[] {
@@ -63,12 +74,9 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
   // A dropped story gets another chance when a further release tells it.
   if (!main || tellings.every(({ closedTo }) => closedTo.includes(examId))) return [];
   const merit = Math.max(...tellings.map(({ relevance }) => relevance.scores[examId]));
-  if (merit < BAR.filler) return [];
+  if (merit < BAR.filler[examId]) return [];
   const isFresh = daysLate === 0;
-  // An earlier day's story never displaces a fresh one of importance.
-  const score = isFresh
-    ? merit
-    : Math.min(merit, BAR.importance2) * (1 - BAR.lossPerDay) ** daysLate;
+  const score = isFresh ? merit : carriedOver(merit, daysLate);
   const importance: Importance =
     !isFresh || merit < BAR.importance2 ? 1 : merit < BAR.importance3 ? 2 : 3;
   return [
@@ -88,23 +96,42 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
   ];
 }
 
+const bestFirst = (candidates: Candidate[]) => candidates.toSorted((a, b) => b.score - a.score);
+
+/** Best first, but a scheme's second and third story of the day give way to other subjects. */
+function varied(candidates: Candidate[]): Candidate[] {
+  const seen = new Map<string, number>();
+  return bestFirst(
+    bestFirst(candidates).map((candidate) => {
+      const scheme = FLAGSHIPS.exec(candidate.title)?.[0].toLowerCase();
+      if (!scheme) return candidate;
+      const before = seen.get(scheme) ?? 0;
+      seen.set(scheme, before + 1);
+      return { ...candidate, score: candidate.score * KEPT_PER_REPEAT ** before };
+    }),
+  );
+}
+
 /** Ranks the unused stories for each exam. With no `newsDay`, as for samples, age plays no part. */
 export function shortlistOf(releases: JudgedRelease[], newsDay?: Day): Shortlist {
   const daysLate = ({ newsAt }: JudgedRelease) =>
     newsDay ? Math.max(0, daysBetween(istDay(Date.parse(newsAt)), newsDay) - 1) : 0;
   const tellings = releases.filter((release): release is Telling => 'scores' in release.relevance);
+  const daysWaited = (telling: Telling) =>
+    daysLate(telling) - (newsDay && telling.relevance.isPreview ? PREVIEW_WAIT_DAYS : 0);
   const stories = [...Map.groupBy(tellings, ({ story }) => story).values()].map((story) => ({
     tellings: story.sort((a, b) => fitnessAsMain(b) - fitnessAsMain(a)),
-    daysLate: Math.min(...story.map(daysLate)),
+    daysLate: Math.min(...story.map(daysWaited).filter((days) => days >= 0)),
   }));
+  const due = stories.filter((story) => Number.isFinite(story.daysLate));
   const fresh = releases.filter((release) => daysLate(release) === 0);
 
   return {
     candidates: perExam((examId) =>
-      stories
-        .flatMap((story) => candidateFor(examId, story.tellings, story.daysLate))
-        .sort((a, b) => b.score - a.score)
-        .slice(0, CANDIDATES_PER_EXAM),
+      varied(due.flatMap((story) => candidateFor(examId, story.tellings, story.daysLate))).slice(
+        0,
+        CANDIDATES_PER_EXAM,
+      ),
     ),
     saw: {
       releases: releases.length,

@@ -75,13 +75,13 @@ export const THEMES = {
       RBI_B: 'Growth and Fiscal Policy',
       SEBI_A: 'Commerce and Accountancy',
     },
-    terms: `tax, taxation, taxpayer, gst, cbdt, cbic, customs, excise, cess, accounting standard, auditor,
-      auditing, nfra, chartered accountant, cost accountant`,
+    terms: `tax, taxation, taxpayer, gst, cbdt, cbic, customs, excise, cess, royalty, accounting standard, auditor,
+      safe harbour, transfer pricing, auditing, nfra, chartered accountant, cost accountant`,
   },
   publicFinance: {
     coreOf: ['RBI_B'],
     subjects: { ...ECONOMY, RBI_B: 'Growth and Fiscal Policy', SEBI_A: 'Finance' },
-    terms: `union budget, fiscal, finance commission, finance bill, capital expenditure, public debt,
+    terms: `union budget, fiscal, finance commission, finance bill, capital expenditure, capex, public debt,
       disinvestment, asset monetisation, devolution, revenue receipt, market borrowing, niif`,
   },
   growth: {
@@ -97,7 +97,7 @@ export const THEMES = {
     terms: `msme, medium enterprises, startup, manufacturing, production linked, pli, ease of doing
       business, dpiit, logistics, industrial corridor, industrial park, critical mineral, rare earth,
       gati shakti, shipbuilding, port, coal, steel, textile, mining, petroleum, electricity, highway,
-      railway, airport`,
+      railway, airport, electronics manufacturing, oil and gas`,
   },
   trade: {
     coreOf: ['RBI_B'],
@@ -105,7 +105,7 @@ export const THEMES = {
     terms: `export, import, trade agreement, trade deal, bilateral trade, foreign trade, trade deficit,
       fta, cepa, ceta, tariff, wto, fdi, foreign direct investment, investment treaty, foreign
       exchange, forex, fema, authorised dealer, overseas investment, vostro,
-      fcnr, external commercial borrowing, current account deficit, balance of
+      fcnr, voluntary retention route, non-resident, external commercial borrowing, current account deficit, balance of
       payments, remittance, imf, world bank, asian development bank, dgft`,
   },
   farming: {
@@ -197,9 +197,11 @@ export const THEMES = {
     coreOf: ['UPSC_CSE', 'CLAT_PG'],
     subjects: { ...POLITY, CLAT_PG: 'Constitutional Law' },
     terms: `the constitution, constitutional, constitution bench, article, fundamental right, basic
-      structure, unconstitutional, writ, federalism, sixth schedule, seventh schedule, tenth schedule,
+      structure, unconstitutional, writ, habeas corpus, foreigners act, nationality, official language,
+      federalism, sixth schedule, seventh schedule, tenth schedule,
       citizenship, reservation, election, electoral, delimitation, representation of the people, census,
-      free speech, privacy, legislature, assent, ordinance, statehood, autonomy, territorial authority,
+      free speech, privacy, legislature, legislator, parliamentary privilege, directive principle,
+      assent, ordinance, statehood, autonomy, territorial authority,
       monsoon session, winter session, budget session`,
   },
   administration: {
@@ -220,13 +222,15 @@ export const THEMES = {
     coreOf: ['CLAT_PG'],
     subjects: { ...POLITY, ...COMMERCIAL_LAW },
     terms: `arbitration, arbitral, arbitrator, contract act, commercial court, consumer protection, patent,
-      copyright, trade mark, intellectual property, negotiable instruments`,
+      copyright, trade mark, intellectual property, negotiable instruments, motor vehicles act,
+      delayed payment`,
   },
   familyLaw: {
     coreOf: ['CLAT_PG'],
     subjects: { ...POLITY, CLAT_PG: 'Family and Property Law' },
     terms: `marriage, divorce, divorced, alimony, dowry, domestic violence, succession, inheritance,
-      guardianship, surrogacy, personal law, civil code, waqf, family court, transfer of property, private
+      guardianship, surrogacy, personal law, civil code, waqf, family court, gift deed, maintenance and welfare,
+      transfer of property, private
       property, enemy property, land acquisition, tenancy, rera`,
   },
   judiciary: {

@@ -1,6 +1,7 @@
 import type { ExamId } from '../../_shared/study/exams.ts';
 import type { Release } from '../types.ts';
 import { tally, wordsOf } from '../words.ts';
+import { IMPLIED_THEMES, landmarkOf } from './landmarks.ts';
 import { type Theme, type ThemeName, THEMES } from './syllabus.ts';
 
 /** How much a release is about each theme: 0 for not at all, 1 or more for mainly. */
@@ -48,6 +49,9 @@ export function themesOf({
   for (const [theme, evidence] of evidenceIn(title)) {
     strengths.set(theme, (strengths.get(theme) ?? 0) + (0.7 * evidence) / (evidence + 1));
   }
+  const landmark = landmarkOf({ title, text });
+  const implied = landmark && IMPLIED_THEMES[landmark];
+  if (implied) strengths.set(implied, (strengths.get(implied) ?? 0) + PASSING_MENTION);
   return strengths;
 }
 
