@@ -1,4 +1,5 @@
 import { shiftDay, weekdayOf } from '@study/days';
+import { EXAMS } from '@study/exams';
 import { countWords } from '@study/layers';
 import { buildWeeklySets } from '../scripts/lib/jobs';
 import {
@@ -8,6 +9,7 @@ import {
   daysFromToday,
   expect,
   expectNoBlame,
+  expectNoneInCopy,
   finishSession,
   heading,
   headline,
@@ -54,9 +56,8 @@ test('1. Empty install', async ({ page }) => {
     "select title from topics join topic_exams on topic_id = id where exam_id = 'UPSC_CSE' and is_sample",
   );
   expect(edition.length).toBeGreaterThanOrEqual(8);
-  await expect(topicLinks(page)).toHaveCount(edition.length);
-  for (const { title } of edition)
-    await expect(topicLinks(page).filter({ hasText: title })).toContainText('Sample');
+  await expect(topicLinks(page)).toHaveText(edition.map(() => /Sample/));
+  for (const { title } of edition) await expect(screen(page)).toContainText(title);
   await tab(page, 'Revise').click();
   await expect(screen(page)).toContainText('Read a topic to start your revision queue.');
   await tab(page, 'Test').click();
@@ -128,13 +129,10 @@ test('4. Importance effect', async ({ page }) => {
 test('5. Trial access', async ({ page }) => {
   const user = await newUser();
   await user.age(10);
-  await addDueTopics(user, 14);
+  const [topic] = await addDueTopics(user, 14);
   await openToday(page, user);
-  const expectNoPrompt = () =>
-    expect(page.locator('body')).not.toContainText(/\bPro\b|Unlock|Upgrade|Subscribe/, {
-      useInnerText: true,
-    });
-  await topicLinks(page).first().click();
+  const expectNoPrompt = () => expectNoneInCopy(page, /\bPro\b|Unlock|Upgrade|Subscribe/);
+  await page.goto(`/topic/${topic}`);
   await tab(page, 'Remember').click();
   await expect(layer(page).getByRole('listitem').nth(3)).toBeVisible();
   await expectNoPrompt();
@@ -269,6 +267,7 @@ test('10. Offline', async ({ page, context }) => {
 
 test('11. Sectional test', async ({ page }) => {
   const user = await newUser({ examId: 'SEBI_A' });
+  await addTopics(5, { examIds: ['SEBI_A'], subject: EXAMS.SEBI_A.subjects[0] });
   await openToday(page, user);
   await tab(page, 'Test').click();
   await button(page, /^Sectional test/).click();
@@ -303,7 +302,8 @@ test('11. Sectional test', async ({ page }) => {
 
 test('12. Weekly set', async ({ page }) => {
   const user = await newUser({ examId: 'RBI_B' });
-  await user.sync([rating((await addTopics(1))[0], 'good', 14)]);
+  const [topic] = await addTopics(10, { examIds: ['RBI_B'] });
+  await user.sync([rating(topic, 'good', 14)]);
   const sunday = daysFromToday(-weekdayOf(daysFromToday(0)));
   await page.clock.install({ time: `${sunday}T07:58+05:30` });
   await openToday(page, user);

@@ -1,5 +1,6 @@
 import {
   addDueTopics,
+  addTopics,
   button,
   expect,
   expectAccessible,
@@ -63,7 +64,8 @@ for (const [width, height, textSize] of [
     const radio = (name) => page.getByRole('radio', { name }).first();
 
     const user = await newUser({ examId: null });
-    await addDueTopics(user, 1, 0, { examIds: ['NABARD_AB'], subject: 'Agriculture' });
+    const section = { examIds: ['NABARD_AB'], subject: 'Agriculture' };
+    await Promise.all([addDueTopics(user, 1, 0, section), addTopics(4, section)]);
     await page.goto('/');
     await visit(null, button(page, 'Send code'));
     await signIn(page, user);

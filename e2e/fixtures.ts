@@ -50,10 +50,12 @@ export async function finishSession(page) {
 }
 
 /** Headlines are the news's words and not ours, so the links that hold them are left out. */
-export async function expectNoBlame(page) {
-  const lines = (await screen(page).ariaSnapshot()).split('\n');
-  expect(lines.filter((line) => BLAME.test(line) && !/- '?link /.test(line))).toEqual([]);
+export async function expectNoneInCopy(page, words) {
+  const lines = (await page.locator('body').ariaSnapshot()).split('\n');
+  expect(lines.filter((line) => words.test(line) && !/- '?link /.test(line))).toEqual([]);
 }
+
+export const expectNoBlame = (page) => expectNoneInCopy(page, BLAME);
 
 /** No axe violation, in light and in dark. */
 export async function expectAccessible(page) {

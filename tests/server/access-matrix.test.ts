@@ -271,3 +271,25 @@ describe.each(USERS)('through the SQL functions, %s', (caller) => {
     expect(attempts).toMatchObject([{ testSetId: testSets[caller] }]);
   });
 });
+
+describe.each(Object.entries(SQL_FUNCTIONS))('%s', (name, [, argsFor]) => {
+  const call = async (body) => callers.editor.rpc(name, body ?? (await argsFor('editor')));
+  const setCalls = (calls) =>
+    sql(
+      'update private.rate_limits set calls = $2, since = now() where user_id = $1',
+      callers.editor.id,
+      calls,
+    );
+
+  test('refuses a malformed call and a flood, and keeps serving', async () => {
+    expect((await call('{"ids":')).status).toBe(400);
+    await call();
+    await setCalls(600);
+    expect(await call()).toMatchObject({
+      status: 429,
+      body: { message: 'Too many requests. Try again in a minute.' },
+    });
+    await setCalls(0);
+    expect([200, 204]).toContain((await call()).status);
+  });
+});

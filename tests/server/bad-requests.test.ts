@@ -77,7 +77,17 @@ test('each stated size limit is named when it is passed', async () => {
     'at most 100',
   );
   expect(await messageOf(user.rpc('topic_headings', { ids: ids(501) }))).toContain('at most 500');
+  expect(
+    await messageOf(user.rpc('test_overview', { exam: 'RBI_B', sections: ids(31) })),
+  ).toContain('at most 30');
   expect(await messageOf(user.rpc('search_topics', { query: 'x'.repeat(201) }))).toContain(
     '200 characters',
   );
+  await user.makeEditor();
+  const correction = { title: 'x'.repeat(30_001) };
+  expect(
+    await messageOf(
+      user.rpc('correct_topic', { topic: topicId, seen_revision: 0, seen_flags: 0, correction }),
+    ),
+  ).toContain('30,000 characters');
 });
