@@ -23,6 +23,8 @@ test.each([
     'A _-judge bench gave _ days to the _ panel.',
   ],
   ['The G20 met on COVID-19, one of [12] items.', 'The G20 met on COVID-19, one of _ items.'],
+  ['In [April-July 2026-27] it rose [13%].', 'In [April-July 2026-27] it rose _%.'],
+  ['On [4–6 August 2026] and [June 3-5], [6] met.', 'On [4–6 August 2026] and [June 3-5], _ met.'],
   ['Shared [60:40], adding [500 GW].', 'Shared _, adding _ GW.'],
 ])('%s', (emphasised, hidden) => {
   const text = emphasised.replace(/[[\]]/g, '');

@@ -10,11 +10,13 @@ const CURRENCY_SIGNS = '₹$€£';
 
 const MONTH = raw`\b(?:Jan(?:uary)?|Feb(?:ruary)?|Mar(?:ch)?|Apr(?:il)?|May|June?|July?|Aug(?:ust)?|Sep(?:t|tember)?|Oct(?:ober)?|Nov(?:ember)?|Dec(?:ember)?)\b`;
 const DAY = raw`\d{1,2}(?:st|nd|rd|th)?\b`;
-const YEAR = raw`,?\s\d{4}\b`;
+const orRange = (pattern: string) => `${pattern}(?:[${DASHES}]${pattern})?`;
+/** As in 2026 or 2026-27. */
+const YEAR = raw`(?:1[89]|20)\d\d(?:[${DASHES}](?:\d\d){1,2})?\b`;
 const DATE = any(
-  raw`\b${DAY}\s${MONTH}(?:${YEAR})?`,
-  raw`${MONTH}\s${DAY}(?:${YEAR})?`,
-  MONTH + YEAR,
+  raw`\b${orRange(DAY)}\s${MONTH}(?:,?\s${YEAR})?`,
+  raw`${MONTH}\s${orRange(DAY)}(?:,?\s${YEAR})?`,
+  raw`${orRange(MONTH)},?\s${YEAR}`,
 );
 
 const DIGITS = raw`\d+(?:[,.]\d+)*`;
@@ -67,7 +69,7 @@ const hidden = ({ lead, unit }: Figure): Span[] => [
 
 export const emphasiseFigures = (text: string): Span[] => spansOf(text, shown);
 
-const PERIOD = new RegExp(raw`^(?:${DATE}|FY.*|(?:19|20)\d\d(?:[${DASHES}]\d{2,4})?)$`);
+const PERIOD = new RegExp(raw`^(?:${DATE}|FY.*|${YEAR})$`);
 const isPeriod = ({ lead, value, unit }: Figure) => PERIOD.test(lead + value + unit);
 
 function figuresIn(text: string): Figure[] {
