@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { LocalSupabase } from './local-supabase';
 
-/** Fails if an exported bundle holds a secret, calls the auth service's admin API or is not ASCII. */
+/** Fails if an exported bundle holds a secret, calls the auth service's admin API or has a wide letter. */
 export function checkBundles(folder: string, { secretKey, schedulerSecret }: LocalSupabase): void {
   const bundles = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.js'),
@@ -19,7 +19,7 @@ export function checkBundles(folder: string, { secretKey, schedulerSecret }: Loc
     }
     if (/\bauth\.admin\b/.test(code)) throw new Error(`${bundle} calls auth.admin.`);
     // A browser holds a script with one wide letter at two bytes a letter, and is slower to load it.
-    const wide = /[^\p{ASCII}].{0,40}/u.exec(code);
-    if (wide) throw new Error(`${bundle} is not ASCII at: ${wide[0]}`);
+    const wide = /[\u0100-\uFFFF].{0,40}/.exec(code);
+    if (wide) throw new Error(`${bundle} has a letter beyond Latin-1 at: ${wide[0]}`);
   }
 }
