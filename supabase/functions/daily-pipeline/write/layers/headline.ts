@@ -1,6 +1,5 @@
 import { subjectsIn } from '../glossary/presence.ts';
 import { namesIn } from '../story/names.ts';
-import { SETS_A_RATE } from '../appraisal/signs.ts';
 import type { Story } from '../story/story.ts';
 import { BOAST } from '../story/title-boasts.ts';
 import { TITLE_CHARACTERS } from '../story/title-forms.ts';
@@ -24,13 +23,15 @@ const HEADLINE_STYLE: Rewrite[] = [
 ];
 const ACTIVE_VERB = pattern()`^(?!The \w+ed )(?:(?:[A-Z(]\S*|of|and|for|the|&) )+(?<!(?:['’]s|\bthe|\bof) )(?:on ${FULL_DATE},? )?(?:ha(?:s|ve|d) )?(?<verb>${PAST_VERB})(?! (?:by|under|in|on|at|that)\b)`;
 
+const DATED_EVENT = / (?:on|in) [\w ]{0,14}\d{4}\b/;
+
 /** "The Cabinet has approved a plan." as "Cabinet approves plan". */
 function inHeadlineStyle(sentence: string): string {
   const match = ACTIVE_VERB.exec(sentence);
   const present = presentOf(match?.groups?.verb ?? '');
   const text =
     // The present tense would make an old event look new.
-    match && present && !/ (?:on|in) [\w ]{0,14}\d{4}\b/.test(sentence.slice(match[0].length))
+    match && present && !DATED_EVENT.test(sentence.slice(match[0].length))
       ? match[0].replace(/(?:ha(?:s|ve|d) )?\w+$/, present) +
         sentence.slice(match[0].length).replace(/^ (?:the|an?)(?= )/, '')
       : sentence;
@@ -82,9 +83,10 @@ const isPlain = (title: string, longest: number): boolean =>
 /** What else could head a topic whose own title is a slogan or too long, the best first. */
 function standInsFor(opening: string, story: Story): string[] {
   const { title, subtitle = '', abbreviations, release } = story;
+  const isHistory = DATED_EVENT.test(opening) && !opening.includes(release.publishedAt.slice(0, 4));
   const subjects = BOAST.test(title) ? subjectsIn(release.title) : [];
   return [
-    headlineFrom(opening, story) ?? '',
+    (!isHistory && headlineFrom(opening, story)) || '',
     ...namesIn(title, abbreviations).map(({ text }) => text.replace(/^the /, '')),
     /^(?!\w+ing |\d)(?:\S+ ){3}/.test(subtitle) ? subtitle : '',
     ...subjects.filter((name) => / |.[A-Z]/.test(name)),

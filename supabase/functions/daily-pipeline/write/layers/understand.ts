@@ -2,13 +2,61 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
+import { wordsLike } from '../text/patterns.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import { explanationsIn } from './explanations.ts';
 import { gistOf, repeats } from './gist.ts';
 import type { Read } from './read.ts';
 import { withKindsForNames, withShortForms } from './second-mention.ts';
 
 const WORDS = { least: 40, most: 95 };
-const MOST_FROM_RELEASE = 2;
+const LEAST_WORTH = 0.25;
+const MOST_SHARED_WITH_BACKGROUND = 0.35;
+const LEAST_SHARE_ON_THE_SUBJECT = 0.5;
+
+const EXPLAINS = wordsLike(
+  `(?:aims?|aimed|seeks?) (?:to|at), (?:is|are|was) (?:intended|designed|expected|meant) to, (?<=(?:aim|objective|purpose)s? .*)(?:is|are|was) to,
+  because, so that, refers to, will (?:help|enable|reduce|improve|benefit|allow), (?<=^The (?:Court|majority) )(?:reasoned|observed|noted)`,
+);
+const LAYS_DOWN_A_RULE = /\b(?:must|shall)\b/;
+/** These stand for the topic's own subject, whatever it is. */
+const SELF_REFERENCES = keywords(
+  'aim objective purpose main primary key Court majority Bill amendment initiative project',
+);
+
+/** Whether a sentence explains the topic's own subject, and not some other scheme of its release. */
+function explainsTheSubject(text: string, { subjectWords }: Story): boolean {
+  const found = EXPLAINS.exec(text);
+  if (!found || LAYS_DOWN_A_RULE.test(text)) return false;
+  const [doer = ''] = text.slice(0, found.index).split(/ (?:is|are|was|has) /);
+  const named = keywords(doer).difference(SELF_REFERENCES);
+  if (named.size === 0) return !/Government|Ministry|Department|India/.test(doer);
+  return shareIn(named, subjectWords) >= LEAST_SHARE_ON_THE_SUBJECT;
+}
+
+/** The release's own sentences: the reason for the news, or enough to stand in for a missing background. */
+function contextFor(story: Story, read: Read, facts: string[], standing: string): string[] {
+  const said = [...read.used.map(({ text }) => text), ...facts].map((text) =>
+    gistOf(text, story.law?.full),
+  );
+  const chosen: ReturnType<typeof explanationsIn> = [];
+  for (const sentence of explanationsIn(story, read)) {
+    const { text, gist, isClear, worth } = sentence;
+    const words = countWords([standing, ...chosen.map((earlier) => earlier.text)].join(' '));
+    const explains =
+      chosen.length === 0 &&
+      worth >= LEAST_WORTH &&
+      explainsTheSubject(text, story) &&
+      words + countWords(text) <= WORDS.most &&
+      shareIn(keywords(text), keywords(standing)) <= MOST_SHARED_WITH_BACKGROUND;
+    const isNew = !said.some((earlier) => repeats(gist, earlier));
+    if (isClear && isNew && (explains || words < WORDS.least)) {
+      chosen.push(sentence);
+      said.push(gist);
+    }
+  }
+  return chosen.sort((a, b) => a.place - b.place).map(({ text }) => text);
+}
 
 /** What the subject is and why it matters, from the glossary; then why this was done, from the release. */
 export function writeUnderstand(
@@ -20,41 +68,11 @@ export function writeUnderstand(
   const standing = background.map(({ what, why }) =>
     read.text.includes(what) ? why : `${what} ${why}`,
   );
-  const said = [...read.used.map(({ text }) => text), ...facts, ...standing].map((text) =>
-    gistOf(text, story.law?.full),
-  );
-  const definesAgain = (text: string) =>
-    background[0]?.names.some((name) =>
-      [' is a', ') is a'].some((verb) => text.includes(name + verb)),
-    );
-  const explanations = explanationsIn(story, read).filter(({ text }) => !definesAgain(text));
-  const chosen: typeof explanations = [];
-  const lengthWith = (...texts: string[]) =>
-    countWords([...texts, ...chosen.map(({ text }) => text)].join(' '));
-  const take = (isWanted: (sentence: (typeof chosen)[number]) => boolean) => {
-    for (const sentence of explanations) {
-      const readsWell =
-        sentence.isClear || chosen.some(({ place }) => place === sentence.place - 1);
-      if (!readsWell || !isWanted(sentence) || said.some((gist) => repeats(sentence.gist, gist)))
-        continue;
-      chosen.push(sentence);
-      said.push(sentence.gist);
-    }
-  };
-
-  take(
-    ({ isGood, text }) =>
-      isGood && lengthWith(...standing, text) <= WORDS.most && chosen.length < MOST_FROM_RELEASE,
-  );
-  take(() => lengthWith(...standing) < WORDS.least);
-
-  const context = chosen
-    .sort((a, b) => a.place - b.place)
-    .reduce((before, { text }) => {
-      const above = [...standing, before].join(' ');
-      const brief = withShortForms(text, story.abbreviations, `${read.text} ${above}`);
-      const named = namesIn(above, story.abbreviations);
-      return `${before} ${withKindsForNames(brief, named, story.abbreviations)}`;
-    }, '');
+  const context = contextFor(story, read, facts, standing.join(' ')).reduce((before, text) => {
+    const above = [...standing, before].join(' ');
+    const brief = withShortForms(text, story.abbreviations, `${read.text} ${above}`);
+    const named = namesIn(above, story.abbreviations);
+    return `${before} ${withKindsForNames(brief, named, story.abbreviations)}`;
+  }, '');
   return [...standing, context.trim()].filter(Boolean).join('\n\n');
 }

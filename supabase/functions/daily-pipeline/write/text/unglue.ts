@@ -76,7 +76,9 @@ function isLikelyPair(left: string, right: string, { counts, isFaulty }: Usage):
   if (isFunctionWord(left) && isFunctionWord(right))
     return /^[a-z]{2}|^.. the$/.test(`${left} ${right}`);
   if (PREFIX.test(left) || SUFFIX.test(right)) return false;
-  const isWord = (part: string) => part.length > 2 && (isEnglishWord(part) || counts.has(part));
+  const isWord = (part: string) =>
+    (part.length > 2 && (isEnglishWord(part) || counts.has(part))) ||
+    (part.length >= SHORTEST_GLUED_PAIR && isKnownWord(part));
   const isSure = (small: string) => isFaulty || !ALSO_AN_AFFIX.test(small);
   // A short word with a capital is often just the start of a name, as in "Francis".
   const mayStartAName = /^[A-Z]/.test(left) && left.length < SHORTEST_SURE_NAME;

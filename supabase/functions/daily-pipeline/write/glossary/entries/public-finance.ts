@@ -153,6 +153,19 @@ export const PUBLIC_FINANCE: GlossaryEntry[] = [
       'Viability gap funding is a grant that makes a useful but unprofitable project worth bidding for, and is not a loan.',
   },
   {
+    names: [
+      'Finance Bill',
+      'Appropriation Bill',
+      'Demands for Grants',
+      'Highlights of Union Budget',
+      'Summary of Union Budget',
+    ],
+    what: 'The Budget’s proposals take effect only when Parliament votes the demands for grants and passes the Appropriation Bill for spending and the Finance Bill for taxes.',
+    why: 'The split between running costs and investment, and the borrowing needed to pay for both, show the government’s priorities for the year.',
+    pointer:
+      'Expenditure charged on the Consolidated Fund, such as interest, can be discussed in Parliament but is not voted on.',
+  },
+  {
     names: ['tax', 'taxation', 'taxpayer', 'cess', 'excise'],
     sector: true,
     generic: true,
