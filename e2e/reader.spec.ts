@@ -167,6 +167,10 @@ for (const [plan, age, shown] of [
     await expect(button(page, /^Good/)).toBeHidden();
     await button(page, 'Show answer').click();
     await expect(screen(page)).toContainText('₹1,00,000 crore');
+    await expect(page.getByText('1,00,000', { exact: true })).toHaveCSS(
+      'background-color',
+      'rgb(213, 203, 243)',
+    );
     await button(page, 'Open the four layers').click();
     await expect(layer(page)).toHaveAccessibleName('Read');
     await expect(button(page, /^Good/)).toBeVisible();

@@ -3,22 +3,23 @@ import { Text, type Props as TextProps } from '@/components/ui/Text';
 import { usePalette } from '@/lib/theme/theme';
 import type { Span } from '@/lib/topics/figures';
 
-export function RichText({ spans, ...text }: TextProps & { spans: Span[] }) {
+export function RichText({ spans, ...rest }: TextProps & { spans: Span[] }) {
   const { cover } = usePalette();
+  const emphasis = !rest.level && styles.figure;
+  const looks = {
+    figure: emphasis,
+    answer: [emphasis, { backgroundColor: cover }],
+    blank: { color: cover, backgroundColor: cover },
+  };
   return (
-    <Text variant="reading" {...text}>
-      {spans.map((span, index) =>
-        span.kind === 'blank' ? (
-          // The eye sees a bar of one length, and a screen reader says the word.
-          <NativeText key={index} style={{ color: cover, backgroundColor: cover }}>
-            {'\u00A0blank\u00A0'}
-          </NativeText>
-        ) : span.kind === 'figure' && !text.level ? (
-          <NativeText key={index} style={styles.figure}>
-            {span.text}
-          </NativeText>
+    <Text variant="reading" {...rest}>
+      {spans.map(({ kind, text }, index) =>
+        kind === 'plain' ? (
+          text
         ) : (
-          span.text
+          <NativeText key={index} style={looks[kind]}>
+            {text}
+          </NativeText>
         ),
       )}
     </Text>

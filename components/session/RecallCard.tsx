@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Body, Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccountState } from '@/lib/account/use-account';
-import { emphasiseFigures, hideKeyFigures } from '@/lib/topics/figures';
+import { hideAnswers, markAnswers, type Span } from '@/lib/topics/figures';
 import type { Topic } from '@/lib/topics/topic';
 import { useKeys } from '@/lib/use-keys';
 import { formatDay } from '@/lib/wording';
@@ -25,15 +25,14 @@ export function RecallCard({ topic, isRevealed, onReveal, onOpenLayers }: Props)
   const facts = useAccountState(selectHasFullAccess) ? topic.text.pro?.rememberFacts : undefined;
   const { title, eventDate } = topic.heading;
   const texts = facts ?? [topic.text.readText];
-  const hidden = isRevealed
-    ? undefined
-    : hideKeyFigures(title, texts, formatDay(eventDate, 'd MMMM yyyy'));
-  const spans = hidden?.facts ?? texts.map(emphasiseFigures);
+  const marked = markAnswers(title, texts, formatDay(eventDate, 'd MMMM yyyy'));
+  const show = (line: Span[]) => (isRevealed ? line : hideAnswers(line));
+  const spans = marked.facts.map(show);
   useKeys({ ArrowRight: onReveal });
   return (
     <>
       <Body>
-        <TopicHeader topic={topic} headline={hidden?.headline} />
+        <TopicHeader topic={topic} headline={show(marked.headline)} />
         <Card style={{ gap: 14 }}>
           <Text variant="capitals" tone="muted" level={2}>
             {isRevealed ? 'The answer' : 'Recall what is hidden'}

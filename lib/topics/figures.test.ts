@@ -1,11 +1,11 @@
-import { emphasiseFigures, hideKeyFigures } from './figures';
+import { emphasiseFigures, hideAnswers, markAnswers } from './figures';
 
 const print = (spans) =>
   spans.map(({ kind, text }) => ({ plain: text, figure: `[${text}]`, blank: '_' })[kind]).join('');
 
 function recall(title, ...texts) {
-  const { headline, facts } = hideKeyFigures(title, texts, '15 July 2027');
-  return [headline, ...facts].map(print);
+  const { headline, facts } = markAnswers(title, texts, '15 July 2027');
+  return [headline, ...facts].map(hideAnswers).map(print);
 }
 
 test.each([
@@ -42,6 +42,12 @@ test('a fact with no figure, or only the date that is on show, still has somethi
     'The grounds of arrest must be _',
     'Due on _.',
   ]);
+});
+
+test('with its answers shown, each fact is whole', () => {
+  const facts = ['It lends ₹900 crore by 2030.', 'Grounds must be written (July 2027).', 'Void.'];
+  const shown = markAnswers('Headline', facts, '15 July 2027').facts;
+  expect(shown.map((spans) => spans.map(({ text }) => text).join(''))).toEqual(facts);
 });
 
 test('neither the headline nor another fact gives an answer away', () => {

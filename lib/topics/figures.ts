@@ -1,5 +1,5 @@
-/** A run of text. A blank stands for something hidden, and holds none of it. */
-export type Span = { kind: 'plain' | 'figure'; text: string } | { kind: 'blank' };
+/** A run of text. An answer is what a review asks for, and a blank stands in its place. */
+export type Span = { kind: 'plain' | 'figure' | 'answer' | 'blank'; text: string };
 
 const any = (...patterns: string[]) => `(?:${patterns.join('|')})`;
 const { raw } = String;
@@ -53,7 +53,7 @@ function spansOf(text: string, render: (figure: Figure) => Span[]): Span[] {
     end = match.index + match[0].length;
   }
   spans.push({ kind: 'plain', text: text.slice(end) });
-  return spans.filter((span) => span.kind === 'blank' || span.text);
+  return spans.filter((span) => span.text);
 }
 
 const shown = ({ lead, value, unit }: Figure): Span[] => [
@@ -61,9 +61,9 @@ const shown = ({ lead, value, unit }: Figure): Span[] => [
 ];
 
 // The currency and the unit stay, to say what kind of answer is wanted.
-const hidden = ({ lead, unit }: Figure): Span[] => [
+const asAnswer = ({ lead, value, unit }: Figure): Span[] => [
   { kind: 'plain', text: lead },
-  { kind: 'blank' },
+  { kind: 'answer', text: value },
   { kind: 'plain', text: unit },
 ];
 
@@ -85,27 +85,32 @@ function keyFiguresIn(fact: string, eventDate: string): Figure[] {
     : figures.filter(({ value }) => !` ${eventDate}`.includes(` ${value}`));
 }
 
-function hideLastWords(fact: string, render: (figure: Figure) => Span[]): Span[] {
+function askLastWords(fact: string, render: (figure: Figure) => Span[]): Span[] {
   // A closing bracket often holds only the date, which is no use as an answer.
   const words = fact.replace(/ \([^()]*\)\.?$/, '').split(' ');
   const kept = words.slice(0, -Math.min(4, Math.ceil(words.length / 4)));
-  return [...spansOf(`${kept.join(' ')} `, render), { kind: 'blank' }];
+  const cue = kept.map((word) => `${word} `).join('');
+  return [...spansOf(cue, render), { kind: 'answer', text: fact.slice(cue.length) }];
 }
 
 /**
- * Hides each fact's key figures wherever they appear. A fact with none loses its last words, so
- * that there is something to recall. `eventDate`, as in "5 March 2026", is on show and never asked.
+ * Marks each fact's key figures wherever they appear, or its last words if it has none, so that
+ * there is something to recall. `eventDate`, as in "5 March 2026", is on show and never asked.
  */
-export function hideKeyFigures(headline: string, facts: string[], eventDate: string) {
+export function markAnswers(headline: string, facts: string[], eventDate: string) {
   const keys = facts.map((fact) => keyFiguresIn(fact, eventDate));
   const asked = new Set(keys.flat().map(({ value }) => value));
   // Every amount goes, since a headline may give one in other words: 1 lakh for 1,00,000.
   const render = (figure: Figure) =>
-    (!isPeriod(figure) || asked.has(figure.value) ? hidden : shown)(figure);
+    (!isPeriod(figure) || asked.has(figure.value) ? asAnswer : shown)(figure);
   return {
     headline: spansOf(headline, render),
-    facts: facts.map((fact, index) =>
-      (keys[index]?.length ? spansOf : hideLastWords)(fact, render),
-    ),
+    facts: facts.map((fact, index) => (keys[index]?.length ? spansOf : askLastWords)(fact, render)),
   };
 }
+
+// The eye sees a bar of one length, and a screen reader says the word.
+const BLANK: Span = { kind: 'blank', text: '\u00A0blank\u00A0' };
+
+export const hideAnswers = (spans: Span[]) =>
+  spans.map((span) => (span.kind === 'answer' ? BLANK : span));
