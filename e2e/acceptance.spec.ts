@@ -56,6 +56,7 @@ test('1. Empty install', async ({ page }) => {
     "select title from topics join topic_exams on topic_id = id where exam_id = 'UPSC_CSE' and is_sample",
   );
   expect(edition.length).toBeGreaterThanOrEqual(8);
+  await expect(heading(page, '5 new topics')).toBeVisible();
   await expect(topicLinks(page)).toHaveText(edition.map(() => /Sample/));
   for (const { title } of edition) await expect(screen(page)).toContainText(title);
   await tab(page, 'Revise').click();
@@ -155,6 +156,8 @@ test('6. Post-trial lock', async ({ page }) => {
     'Yearly',
   ]);
   await expect(screen(page)).toContainText('This is a test store');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText('₹199 a month').last()).toBeInViewport();
 });
 
 test('7. Purchase (on the test store)', async ({ page }) => {

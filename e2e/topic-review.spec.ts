@@ -23,12 +23,14 @@ test('a report reaches an editor as text, and the correction reaches the reader'
   const editor = await newUser();
   await editor.makeEditor();
   const [topic] = await addDueTopics(editor, 1, 0, { title: `Reported ${MARKUP}` });
+  await page.setViewportSize({ width: 360, height: 640 });
   await openToday(page, editor);
   await page.goto(`/topic/${topic}`);
   await expect(headline(page)).toContainText(MARKUP);
   await button(page, 'Report issue').click();
   await page.getByLabel('What looks wrong?').fill(`${MARKUP} is wrong`);
   await button(page, 'Send report').click();
+  await expect(page.getByText('Your report will go to an editor')).toBeInViewport({ ratio: 1 });
   await expect.poll(() => sql('select from flags where topic_id = $1', topic)).toHaveLength(1);
 
   await page.goto('/settings');

@@ -24,7 +24,7 @@ const STEPS = [
   },
   {
     question: 'When is your exam?',
-    help: 'In the last 90 days, revision is planned to end before it. Leave this empty if you don’t know yet.',
+    help: 'With a date, your revision is planned to finish before the exam. Leave it empty if you don’t know yet.',
   },
   {
     question: 'When can you study?',

@@ -12,6 +12,7 @@ import { Option } from '@/components/ui/Option';
 import { Body, Footer, Header, Screen, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useAccountState } from '@/lib/account/use-account';
+import type { Plan } from '@/lib/billing/billing';
 import { isTestStore } from '@/lib/billing/test-store';
 import { NO_STORE, useStoreAction } from '@/lib/billing/use-store-action';
 import { goBack } from '@/lib/navigation';
@@ -30,6 +31,8 @@ const PLANS = {
   yearly: { name: 'Yearly', period: 'a year' },
 };
 
+const describeTerms = ({ id, price }: Plan) => `${price} ${PLANS[id].period}, until you cancel`;
+
 export function PaywallScreen() {
   const { billing } = useAccount();
   const isPro = useAccountState(selectStatus) === 'pro';
@@ -38,6 +41,7 @@ export function PaywallScreen() {
     queryFn: async () => billing?.getPlans() ?? [],
   });
   const [planId, setPlanId] = useState<PlanId>('monthly');
+  const chosen = plans.data?.find(({ id }) => id === planId);
   const { ask, restore, isBusy, failure, outcome } = useStoreAction();
   const buy = () =>
     ask(
@@ -67,13 +71,13 @@ export function PaywallScreen() {
           <Loaded query={plans} shape="rows">
             {(offered) => (
               <Column gap={8} role="radiogroup" aria-label="Plan">
-                {offered.map(({ id, price }) => (
+                {offered.map((plan) => (
                   <Option
-                    key={id}
-                    label={PLANS[id].name}
-                    detail={`${price} ${PLANS[id].period}, until you cancel`}
-                    isChosen={id === planId}
-                    onPress={() => setPlanId(id)}
+                    key={plan.id}
+                    label={PLANS[plan.id].name}
+                    detail={describeTerms(plan)}
+                    isChosen={plan === chosen}
+                    onPress={() => setPlanId(plan.id)}
                   />
                 ))}
               </Column>
@@ -96,12 +100,17 @@ export function PaywallScreen() {
         <Footer>
           {outcome && <Notice message={outcome} />}
           <ErrorText message={failure} />
+          {chosen && !isPro && (
+            <Text variant="small" tone="secondary" isCentred>
+              {describeTerms(chosen)}
+            </Text>
+          )}
           {isPro ? (
             <Button label="Done" onPress={goBack} />
           ) : (
             <Button
               label={`Buy the ${planId} plan`}
-              disabled={!plans.data}
+              disabled={!chosen}
               isBusy={isBusy}
               onPress={buy}
             />

@@ -37,6 +37,7 @@ export const TopicFoot = memo(function TopicFoot({
   return (
     <Column gap={0}>
       <Sources sources={sources} />
+      {report === 'saved' && <Notice message="Thank you. Your report will go to an editor." />}
       <Row wraps gap={0} style={{ columnGap: 24 }}>
         <Button kind="quiet" icon="flag-o" label="Report issue" onPress={() => setReport('open')} />
         {isBeingRevised && (
@@ -49,7 +50,6 @@ export const TopicFoot = memo(function TopicFoot({
         )}
       </Row>
       <ErrorText message={failure} />
-      {report === 'saved' && <Notice message="Thank you. Your report will go to an editor." />}
       {report === 'open' && (
         <Dialog
           title="Report an issue"

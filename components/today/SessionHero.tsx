@@ -9,12 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { useAccount, useAccountState, useShownState } from '@/lib/account/use-account';
 import { openSession } from '@/lib/navigation';
 import type { StudyDay } from '@/lib/reviews/study-day';
+import { counted } from '@/lib/wording';
 import { selectOpening, selectOpeningLine } from '@/store/account-state';
 import { selectResumePoint } from '@/store/study-session';
 
 function describeCards(cards: SessionCard[]): string {
   const fresh = cards.filter(({ kind }) => kind === 'new').length;
   const reviews = cards.length - fresh;
+  if (fresh > 0 && reviews === 0) return counted(fresh, 'new topic');
   return [fresh && `${fresh} new`, reviews && `${reviews} to revise`].filter(Boolean).join(', ');
 }
 

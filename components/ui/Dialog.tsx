@@ -30,7 +30,7 @@ interface Props {
 export function Dialog({ title, message, actions, onClose, children }: Props) {
   const task = useTask();
   const { top, bottom } = useSafeAreaInsets();
-  const { surface, outline } = usePalette();
+  const { surface, outline, hairline } = usePalette();
   // A browser's Back button can leave the screen that opened it.
   if (!useIsFocused()) return null;
 
@@ -68,7 +68,7 @@ export function Dialog({ title, message, actions, onClose, children }: Props) {
             {children}
             {otherButtons}
           </ScrollView>
-          <View style={styles.foot}>
+          <View style={[styles.foot, { borderColor: hairline }]}>
             <ErrorText message={task.failure} />
             <ButtonPair
               first={<Button kind="secondary" label="Cancel" onPress={onClose} />}
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN.dialog,
     borderRadius: RADIUS.dialog,
   },
-  content: { padding: 22, paddingBottom: 4, gap: 12 },
-  foot: { padding: 22, paddingTop: 12, gap: 8 },
+  content: { padding: 22, paddingBottom: 16, gap: 12 },
+  foot: { paddingHorizontal: 22, paddingVertical: 14, gap: 8, borderTopWidth: HAIRLINE },
 });
