@@ -22,6 +22,7 @@ function wordsOf(text: string): string[] {
     .replace(/['’]s\b/g, '')
     .replace(/\b(co)-(?=op)/gi, '$1')
     .replace(/(?<=[a-z]{3}i)z(?=ation|e)/g, 's')
+    .replace(/\(?Amendment\)?\s+(?:Bill|Act)\b/g, 'Act')
     .replaceAll('ñ', 'n');
   return respelled.match(WORD) ?? [];
 }

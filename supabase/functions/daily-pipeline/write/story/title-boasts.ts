@@ -5,7 +5,7 @@ import { withoutPraise } from '../text/plain-voice.ts';
 export const BOAST =
   wordsLike(`commitment, vision(?! \\d), milestones?, transform(?:s|ed|ing)?, revolution, Viksit Bharat(?!’|[ –-]*(?:G|Ro[zj]gar|Shiksha)),
   Amrit (?:Kaal|Peedhi), Aa?tmanirbhar Bharat, historic, unprecedented, journey, global (?:\\w+ ){0,2}leadership, new (?:era|chapter|heights), catalyst, game.changer,
-  (?:significant|major|big) (?:step|boost|push|relief|success), superpower, powerhouse, global (?:\\w+ )?(?:hub|leader), strong foundation,
+  (?:significant|major|big) (?:step|boost|push|relief|success), superpower, powerhouse, global (?:\\w+ )?(?:hub|leader|power), strong foundation,
   centre stage, time for India, not just, where every, essential player, remains committed, holds promise, horizon, hails, gratitude, reflects, empowering, future begins`);
 
 const GOVERNMENT =
@@ -20,12 +20,12 @@ const GOES_ON =
 const HELPS = anyOf(
   'provides, enables, strengthens, promotes, empowers, transforms, drives, boosts, plays',
 );
-const NAME = pattern()`^(?!${GOVERNMENT} [a-z]|Department )(?:Under [^,]*, )?([^;:]+?)(?:, an? [^,]*)?`;
+const NAME = pattern()`^(?!${GOVERNMENT} [a-z]|Department )(?:Under [^,]*, )?([^;:]+?)(?<!, ${GOVERNMENT})(?:, an? [^,]*)?`;
 const NAME_THAT_GOES_ON = pattern()`${NAME},? ${GOES_ON}\b[^\d;]*$`;
 const NAME_THAT_HELPS = pattern()`^(?=.{91})(?!\S+ ${HELPS})${NAME},? ${HELPS} [^\d;]*$`;
 
 /** After a subject and a colon, these words open a slogan. */
-const SLOGAN = /(?<=^(?!.*Budget)[^‘“:]+ [^‘“:]+): (?:\w+ing|from|towards|better) \D*$/i;
+const SLOGAN = /(?<=^(?!.*Budget)[^‘“:]*[a-z ][^‘“:]*): (?:\w+ing|[Ff]rom|[Tt]owards|better) \D*$/;
 
 const BOASTS: Rewrite[] = [
   [
@@ -46,6 +46,7 @@ const BOASTS: Rewrite[] = [
   [/(?<=^|: )(?:The|A) new era (?:of|for|in) /i, ''],
   [/ milestone(?=:)/i, ''],
   // A government's word for its own efforts leaves only the theme.
+  [pattern()`(?<=^${GOVERNMENT} strengthens .{20,}?) (?:through|with) .*`, ''],
   [/ and (?:has|is) (?:taken|undertaken|taking) (?:various|several|all) .*/, ''],
   [
     pattern()`^(?:${GOVERNMENT} (?:has |is )?(?:under)?tak(?:en|es|ing) ${STEPS}|Various (steps|measures) taken(?: by .*?)?)(?= (?:to|for) )`,

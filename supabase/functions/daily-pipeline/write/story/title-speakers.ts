@@ -6,12 +6,12 @@ const HONORIFIC = /\b(?:Shri|Sh|Smt|Sushri|Dr|Prof)\b\.?/;
 const SAYS = anyOf(
   'says, tells, highlights, outlines, underlines, underscores, stresses, emphasi[sz]es, hails, lauds, commends',
 );
-const ACTS = pattern()`(?:to ${BASE_VERB}|${FINITE_VERB}|(?:review|dedicates|asks|urges|interacts|presides|awards|graces|attends|confers|${SAYS})\b)`;
+const ACTS = pattern()`(?:to ${BASE_VERB}|${FINITE_VERB}|(?:review|dedicates|asks|urges|interacts|presides|performs|awards|graces|attends|confers|${SAYS})\b)`;
 
 /** A minister at the head of a headline, by office or by name. The Prime Minister's acts are news in themselves. */
 const MINISTER = pattern(
   'i',
-)`^(?!.{0,12}(?:Prime Minister|President|PM\b))(?:(?:(?:Union|MoS|Raksha|Minister|(?:\S+ ){1,3}Minister)\b.{0,150}?)?${HONORIFIC}(?: [\w.]+){1,4}?|(?:Union(?: \w+){0,3}?|(?!Chief)\w+) Minister(?: \w+){0,3}?|Raksha Mantri|FM \w+ \w+),? (?:formally |virtually )?(?=${ACTS} )`;
+)`^(?!.{0,12}(?:Prime Minister|President|PM\b))(?:(?:(?:Union|MoS|Raksha|Minister|(?:\S+ ){1,3}Minister)\b.{0,150}?)?${HONORIFIC}(?: [\w.]+){1,4}?|(?:Union(?: \w+){0,3}?|(?!Chief)\w+) Minister(?: \w+){0,3}?|Raksha Mantri|(?:FM|Minister of State)(?: \w+){2,3}?),? (?:formally |virtually )?(?=${ACTS} )`;
 
 const PARTICIPLES: Record<string, string> = {
   launch: 'launched',
@@ -27,7 +27,7 @@ const DECIDES =
   /^(?:approves|sanctions|releases|announces|orders|directs|notifies|asks|urges|reviews?|introduces|proposes) /i;
 const ATTENDS = pattern(
   'i',
-)`^(?:(?:to )?(?:chair|address|attend|grace|hold)(?:e?s|ed)?|presides over|delivers .*?address at|${SAYS}(?: that)?) `;
+)`^(?:(?:to )?(?:chair|address|attend|grace|hold)(?:e?s|ed)?|presides over|performs|delivers .*?address at|${SAYS}(?: that)?) `;
 
 /** What a minister did, without the minister: a decision is the Centre's, and an event is its own news. */
 function withoutMinister(clause: string): string {
@@ -46,6 +46,8 @@ function withoutMinister(clause: string): string {
 const BARE_NAME = /^[A-Z][a-z]+ [A-Z][a-z]+|(?<=: ?|[Ss]ays )(?:[A-Z][a-z]+ ){1,2}[A-Z][a-z]+$/g;
 
 const BYSTANDERS: Rewrite[] = [
+  // A remark with no figure says less than the name of the meeting where it was made.
+  [pattern()`^[^\d:]*: [^:]{0,60}${HONORIFIC}(?: [A-Z][\w.]*)+ at (?=.{25})`, ''],
   [
     pattern(
       'i',

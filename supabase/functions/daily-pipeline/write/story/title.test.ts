@@ -51,6 +51,10 @@ Deno.test('a boast or a slogan leaves the news or the subject', () =>
     'Government has taken several steps to make ferries safer in the country':
       'Steps to make ferries safer',
     'Nauka Yojana serves as a powerful catalyst for change': 'Nauka Yojana',
+    'Government strengthens safety of river ferries through audits and training':
+      'Safety of river ferries',
+    'No boatman will be left behind: Shri A B at 4th meeting of ferry operators':
+      '4th meeting of ferry operators',
     'River Ferries: Sailing Towards Prosperity': 'River ferries',
   }),
 );

@@ -12,11 +12,12 @@ import { withoutSpeakers } from './title-speakers.ts';
 
 const FRAMES: Rewrite[] = [
   [
-    /^(?:parliament question|press (?:release|note|communique)(?: o[fn])?(?: release of)?|english (?:rendering|translation) of)\s*[:–-]*\s*/i,
+    /^(?:parliament question|(?:first )?press (?:release|note|communique)(?: o[fn])?(?: release of)?|english (?:rendering|translation) of)\s*[:–-]*\s*/i,
     '',
   ],
   [/ ?\((?:updated|revised|target\b|acquirer\b|on a )[^()]*\)| \b[A-Z]+\/\S+\/\S*\d\S*/gi, ''],
   [/(?<=[a-z]):(?=[A-Za-z])|(?<=[a-z\d])- (?=[A-Z])/, ': '],
+  [/(?<=\w) -(?=\w)/, '-'],
   [/(?<=\bIndia) [–-] (?=[A-Z])/i, '-'],
   [/(?<!of|for),? (?:from )?\b(?:today|tomorrow|yesterday|this month)\b(?!['’])/gi, ''],
   [/; [“"].*|: \d+ \w+ \d{4}$|[.:\s]+$/, ''],
@@ -34,7 +35,7 @@ const OFFICIALESE: Rewrite[] = [
     /(?<=President) of India\b|(?: held)? (?:in|at) New Delhi\b| (?:in|across) (?:the )?country(?!['’])/gi,
     '',
   ],
-  [/ (?:(?:Private|Pvt\.?) )?(?:Limited|Ltd\.?|LTD|Inc\.?)(?= |,|$)(?<=^CCI .*)/g, ''],
+  [/ (?:(?:Private|P[vt][te]\.?) )?(?:Limited|Ltd\.?|LTD|Inc\.?)(?= |,|$)(?<=^CCI .*)/g, ''],
   [/(?<=^CCI approves )(?:the )?(?:proposed )?(?:combination involving (?:the )?)?/, ''],
   [/\b(?:certain|(?<=% ))(?: ?equity)? ?shareholding (?:of|in)\b/, 'stake in'],
   [

@@ -57,7 +57,8 @@ export function inSentenceCase(headline: string, prose: string, knownNames: stri
         return word;
       const shortForm = inCapitals && shortFormOf(word, seen, before.endsWith('('));
       if (shortForm) return shortForm;
-      if (word === 'IT' && seen.includes(word)) return word;
+      const isInACode = /\b[B-DF-HJ-NP-TV-Z]{2}-$/.test(before);
+      if (inCapitals && (isInACode || (word === 'IT' && seen.includes(word)))) return word;
       if (ALWAYS_CAPITALISED.test(onward)) return capitalise(lower);
       if (isFunctionWord(lower)) return lower;
       if (names.has(at))

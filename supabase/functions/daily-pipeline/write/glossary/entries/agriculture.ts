@@ -128,7 +128,8 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'ICAR is an autonomous society under the Department of Agricultural Research and Education, not a statutory body.',
   },
   {
-    names: ['Krishi Vigyan Kendra', 'KVK'],
+    names: ['Krishi Vigyan Kendra'],
+    ambiguousNames: ['KVK'],
     what: 'Krishi Vigyan Kendras (KVKs) are district-level farm science centres, funded by the Indian Council of Agricultural Research, that test technologies and train farmers.',
     why: 'The centres carry research from the laboratory to the field and adapt it to local soils and climate.',
     pointer:
@@ -213,7 +214,20 @@ export const AGRICULTURE: GlossaryEntry[] = [
       'Extension is mainly the States’ task, which the Centre supports with funds, Krishi Vigyan Kendras and digital tools.',
   },
   {
-    names: ['agricultural credit', 'farm credit', 'crop loan', 'agriculture credit'],
+    names: ['Agriculture Census', 'Agricultural Census'],
+    what: 'The Agriculture Census is the agriculture ministry’s count, made every five years with the States, of the number, size, tenancy and use of farm holdings.',
+    why: 'The results show that holdings keep shrinking as land is divided, which shapes policy on credit, machinery and farm incomes.',
+    pointer:
+      'The Agriculture Census counts operational holdings, which are defined by who farms the land and not by who owns it.',
+  },
+  {
+    names: [
+      'agricultural credit',
+      'farm credit',
+      'crop loan',
+      'agriculture credit',
+      'rural credit',
+    ],
     sector: true,
     what: 'Formal farm credit comes from commercial banks, Regional Rural Banks and co-operatives, backed by priority sector targets, interest subvention and NABARD’s refinance.',
     why: 'Farmers spend months before they earn, so those whom banks miss, such as tenants, must turn to costly moneylenders.',

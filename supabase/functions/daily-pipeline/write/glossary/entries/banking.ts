@@ -259,7 +259,8 @@ export const BANKING: GlossaryEntry[] = [
       'A sandbox may relax some rules, but not those on customer data, security and money laundering.',
   },
   {
-    names: ['Public Sector Bank', 'PSB'],
+    names: ['Public Sector Bank'],
+    ambiguousNames: ['PSB'],
     generic: true,
     what: 'Public sector banks are commercial banks in which the Central Government holds a majority of the shares, such as the State Bank of India and the nationalised banks.',
     why: 'State-owned banks hold over half of India’s deposits and carry most welfare schemes, so their health affects both credit and the Budget.',

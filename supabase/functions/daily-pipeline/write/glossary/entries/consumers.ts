@@ -35,7 +35,8 @@ export const CONSUMERS: GlossaryEntry[] = [
       'The FSSAI is a statutory body under the health ministry, not the food processing or consumer affairs ministry.',
   },
   {
-    names: ['Bureau of Indian Standards', 'Quality Control Order', 'QCO', 'hallmarking'],
+    names: ['Bureau of Indian Standards', 'Quality Control Order', 'hallmarking'],
+    ambiguousNames: ['QCO'],
     what: 'The Bureau of Indian Standards is the national standards body, and a Quality Control Order makes its standard compulsory for a product, whether made here or imported.',
     why: 'Compulsory standards keep out unsafe goods, but testing and certification raise costs for small firms and for those that import inputs.',
     pointer:

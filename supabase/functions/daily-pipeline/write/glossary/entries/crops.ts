@@ -92,7 +92,7 @@ export const CROPS: GlossaryEntry[] = [
       'The food security mission is about growing grain, whereas the food security Act is about distributing it.',
   },
   {
-    names: ['seeds', 'Seeds Act', 'Seeds Bill', 'pesticide', 'insecticide'],
+    names: ['seeds', 'seed sector', 'Seeds Act', 'Seeds Bill', 'pesticide', 'insecticide'],
     sector: true,
     what: 'The quality of seeds and pesticides is regulated by central laws, under which State inspectors license dealers, test samples and prosecute sellers of spurious goods.',
     why: 'A farmer cannot judge such inputs until the crop has grown, so a bad batch can cost a whole season’s income.',

@@ -95,6 +95,14 @@ export const CULTURE: GlossaryEntry[] = [
     pointer: 'India has no national language, and English is not in the Eighth Schedule.',
   },
   {
+    names: ['anti-doping'],
+    ambiguousNames: ['NADA'],
+    what: 'Doping is the use of banned substances or methods to improve sporting performance, which the National Anti-Doping Agency tests for under a central Act.',
+    why: 'Cheating harms athletes’ health and fair competition, and a country must follow the world anti-doping code to host major events.',
+    pointer:
+      'An athlete is strictly liable for a banned substance in the body, whether or not it was taken knowingly.',
+  },
+  {
     names: ['tourism', 'tourist', 'Swadesh Darshan', 'PRASHAD'],
     sector: true,
     what: 'Tourist sites are developed mainly by the States, with central funds from schemes such as Swadesh Darshan for destinations and PRASHAD for pilgrim centres.',
@@ -103,7 +111,7 @@ export const CULTURE: GlossaryEntry[] = [
       'Swadesh Darshan and PRASHAD are Central Sector Schemes of the tourism ministry, not the culture ministry.',
   },
   {
-    names: ['sport', 'athlete', 'Olympic', 'Commonwealth Games', 'doping', 'cricket'],
+    names: ['sport', 'athlete', 'Olympic', 'Commonwealth Games', 'cricket'],
     sector: true,
     what: 'Sport is a State subject, and national federations, which are not government bodies, run each game under a central law on their governance.',
     why: 'The Centre adds money for grounds, coaching and the search for young talent, since few children otherwise have a path to the national team.',

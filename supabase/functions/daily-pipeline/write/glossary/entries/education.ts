@@ -39,7 +39,8 @@ export const EDUCATION: GlossaryEntry[] = [
       'PM POSHAN belongs to the education ministry, whereas Poshan Abhiyaan belongs to the women and child development ministry.',
   },
   {
-    names: ['Teacher Eligibility Test', 'TET'],
+    names: ['Teacher Eligibility Test'],
+    ambiguousNames: ['TET'],
     what: 'The Teacher Eligibility Test is a minimum qualification for teaching the elementary classes, laid down under the Right to Education Act.',
     why: 'A common test protects the quality of teaching, and the Supreme Court’s ruling that it also binds serving teachers affects many who were hired before it existed.',
     pointer:

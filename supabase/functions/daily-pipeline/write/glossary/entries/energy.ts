@@ -60,7 +60,8 @@ export const ENERGY: GlossaryEntry[] = [
       'The Centre fixes royalty on major minerals but the States collect it, and States make the rules for minor minerals.',
   },
   {
-    names: ['Small Modular Reactor', 'SMR'],
+    names: ['Small Modular Reactor'],
+    ambiguousNames: ['SMR'],
     what: 'A small modular reactor is a nuclear reactor with a fraction of the usual capacity, whose parts can be built in a factory and assembled on site.',
     why: 'Smaller units need less land and money at the start, and could supply steady low-carbon power to industry or replace old coal plants.',
     pointer:

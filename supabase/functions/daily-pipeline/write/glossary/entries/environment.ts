@@ -71,12 +71,12 @@ export const ENVIRONMENT: GlossaryEntry[] = [
   {
     names: [
       'Extended Producer Responsibility',
-      'EPR',
       'circular economy',
       'e-waste',
       'plastic waste',
       'Waste Management Rules',
     ],
+    ambiguousNames: ['EPR'],
     generic: true,
     what: 'A circular economy keeps materials in use through repair and recycling, and extended producer responsibility makes sellers answer for their products once these become waste.',
     why: 'Recycling cuts pollution and the import of raw materials, but much of it in India is done informally and unsafely.',

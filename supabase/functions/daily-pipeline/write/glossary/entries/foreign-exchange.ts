@@ -84,7 +84,8 @@ export const FOREIGN_EXCHANGE: GlossaryEntry[] = [
       'A non-deliverable contract is settled by paying only the difference in rates, with no exchange of the two currencies.',
   },
   {
-    names: ['Voluntary Retention Route', 'VRR', 'Fully Accessible Route'],
+    names: ['Voluntary Retention Route', 'Fully Accessible Route'],
+    ambiguousNames: ['VRR'],
     what: 'Foreign investors buy Indian bonds through a general route with limits, a Voluntary Retention Route for those who commit to stay, and a Fully Accessible Route for specified government securities.',
     why: 'The routes try to draw in steady foreign money while limiting sudden outflows that would shake yields and the rupee.',
     pointer:

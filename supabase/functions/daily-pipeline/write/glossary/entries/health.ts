@@ -53,7 +53,8 @@ export const HEALTH: GlossaryEntry[] = [
       'The Janaushadhi scheme belongs to the Department of Pharmaceuticals, not the health ministry.',
   },
   {
-    names: ['Ayushman Arogya Mandir', 'AAM', 'Health and Wellness Centre'],
+    names: ['Ayushman Arogya Mandir', 'Health and Wellness Centre'],
+    ambiguousNames: ['AAM'],
     what: 'Ayushman Arogya Mandirs are upgraded sub-centres and primary health centres that offer free basic care, medicines, tests and screening for chronic diseases.',
     why: 'Care close to home catches illness early and spares families the cost of travel and of crowded hospitals.',
     pointer:
@@ -107,7 +108,8 @@ export const HEALTH: GlossaryEntry[] = [
       'Sickle cell disease is genetic, so it neither spreads by infection nor is cured by iron.',
   },
   {
-    names: ['antimicrobial resistance', 'AMR', 'One Health'],
+    names: ['antimicrobial resistance', 'One Health'],
+    ambiguousNames: ['AMR'],
     what: 'The One Health approach treats the health of people, animals and the environment as linked, since new infections and drug-resistant germs pass between them.',
     why: 'Overuse of antibiotics in hospitals and on farms makes common infections harder to cure, and no single ministry can stop it.',
     pointer: 'In antimicrobial resistance it is the germ, not the patient, that becomes resistant.',

@@ -74,6 +74,12 @@ export const LIVESTOCK: GlossaryEntry[] = [
       'MPEDA, based in Kochi, comes under the commerce ministry, not the Department of Fisheries.',
   },
   {
+    names: ['Livestock Census'],
+    what: 'The Livestock Census is the count of India’s domestic animals and poultry, by species and breed, which the animal husbandry department makes with the States about every five years.',
+    why: 'Plans for vaccination, fodder and the conservation of native breeds all rest on its figures.',
+    pointer: 'Cattle are the most numerous of India’s livestock, followed by goats and buffaloes.',
+  },
+  {
     names: [
       'veterinary',
       'animal disease',

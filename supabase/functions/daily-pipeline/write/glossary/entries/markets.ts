@@ -136,7 +136,8 @@ export const MARKETS: GlossaryEntry[] = [
       'Inside an IFSC, one statutory authority, the IFSCA, uses the powers of the RBI, SEBI, IRDAI and PFRDA.',
   },
   {
-    names: ['Specialised Investment Fund', 'SIF'],
+    names: ['Specialised Investment Fund'],
+    ambiguousNames: ['SIF'],
     what: 'A Specialised Investment Fund is a product that a mutual fund may offer to larger investors, with freer strategies such as limited short positions through derivatives.',
     why: 'The product fills the gap between ordinary mutual funds and portfolio management, and its minimum investment keeps small savers out of the added risk.',
     pointer:

@@ -80,7 +80,8 @@ export const MONETARY: GlossaryEntry[] = [
       'In a credit default swap the protection buyer pays the premium, and the seller pays only after a credit event.',
   },
   {
-    names: ['Open Market Operation', 'OMO'],
+    names: ['Open Market Operation'],
+    ambiguousNames: ['OMO'],
     what: 'Open market operations are the RBI’s outright purchases and sales of government securities, by which it adds lasting liquidity to the banking system or drains it.',
     why: 'A purchase puts rupees into banks and tends to lower bond yields, while a sale does the opposite.',
     pointer:
@@ -94,7 +95,8 @@ export const MONETARY: GlossaryEntry[] = [
       'The RBI is held to have failed only when average inflation stays outside the band for three quarters in a row.',
   },
   {
-    names: ['Ways and Means Advances', 'WMA'],
+    names: ['Ways and Means Advances'],
+    ambiguousNames: ['WMA'],
     what: 'Ways and Means Advances are short-term loans that the RBI gives the Centre and the States to bridge temporary gaps between their receipts and payments.',
     why: 'The advances keep salaries and other payments on time, and their limits stop governments from treating the central bank as a lasting source of funds.',
     pointer:

@@ -52,8 +52,9 @@ export const POLITY: GlossaryEntry[] = [
     pointer: 'The NHRC is statutory, not constitutional, and can only recommend action.',
   },
   {
-    names: ['Population Census', 'Census of India', 'Census Act', 'census'],
-    context: /Registrar\s+General|houselisting|population\s+enumeration/i,
+    names: ['Population Census', 'Census of India', 'Census Act'],
+    ambiguousNames: ['Census'],
+    context: /Registrar\s+General|house\s?listing|population|\bcastes?\b|self.enumeration/i,
     generic: true,
     what: 'The Census is the complete count of India’s population, a Union subject, conducted by the Registrar General and Census Commissioner under the home ministry.',
     why: 'Census data underpins the drawing of constituencies, the reservation of seats, the sharing of funds and the targeting of welfare schemes.',

@@ -114,23 +114,16 @@ export const PRUDENCE: GlossaryEntry[] = [
       'Cyber security is about keeping attackers out, whereas cyber resilience is about working through an attack and recovering.',
   },
   {
-    names: [
-      'Expected Credit Loss',
-      'ECL',
-      'Asset Classification, Provisioning and Income Recognition',
-    ],
+    names: ['Expected Credit Loss', 'Asset Classification, Provisioning and Income Recognition'],
+    ambiguousNames: ['ECL'],
     what: 'Under the expected credit loss approach, a lender sets aside provisions for the losses that it foresees on a loan, instead of waiting for a default.',
     why: 'Earlier provisions build a cushion in good times, so that a downturn does not hit profit and capital all at once.',
     pointer:
       'Expected credit loss changes when provisions are made, while the overdue test for a non-performing asset remains.',
   },
   {
-    names: [
-      'Liquidity Coverage Ratio',
-      'LCR',
-      'Net Stable Funding Ratio',
-      'Asset Liability Management',
-    ],
+    names: ['Liquidity Coverage Ratio', 'Net Stable Funding Ratio', 'Asset Liability Management'],
+    ambiguousNames: ['LCR'],
     what: 'Liquidity rules require a lender to hold enough easily sold assets to survive a run of withdrawals, and to fund long-term loans from stable sources.',
     why: 'Lenders borrow short and lend long, so even a solvent one can fail if it cannot find cash in time.',
     pointer:
@@ -199,7 +192,8 @@ export const PRUDENCE: GlossaryEntry[] = [
       'Wilful default turns on conduct, whereas a large defaulter is defined only by the amount owed.',
   },
   {
-    names: ['Debts Recovery Tribunal', 'DRT'],
+    names: ['Debts Recovery Tribunal'],
+    ambiguousNames: ['DRT'],
     what: 'Debts Recovery Tribunals are statutory forums that decide the claims of banks and financial institutions against defaulting borrowers, and hear challenges to the seizure of secured assets.',
     why: 'The tribunals were created to be quicker than civil courts, so their backlog affects how much lenders recover.',
     pointer:

@@ -113,7 +113,8 @@ export const PUBLIC_FINANCE: GlossaryEntry[] = [
       'A tax treaty allots taxing rights and gives relief, and does not itself impose a tax.',
   },
   {
-    names: ['Securities Transaction Tax', 'STT', 'capital gains tax'],
+    names: ['Securities Transaction Tax', 'capital gains tax'],
+    ambiguousNames: ['STT'],
     what: 'Securities transaction tax is charged on the value of trades made on a stock exchange, while capital gains tax falls on the profit from selling an asset.',
     why: 'Both taxes change what investors keep, so governments use them to discourage speculation as well as to raise revenue.',
     pointer:

@@ -114,7 +114,8 @@ export const RURAL: GlossaryEntry[] = [
       'The gram sabha consists of registered voters and is not elected, and State law decides its powers.',
   },
   {
-    names: ['Rural Local Body', 'RLB', 'XV FC', 'untied grant'],
+    names: ['Rural Local Body', 'XV FC', 'untied grant'],
+    ambiguousNames: ['RLB'],
     what: 'Finance Commission grants to rural local bodies are paid through the States, partly untied for local needs and partly tied to services such as water and sanitation.',
     why: 'Panchayats raise little revenue of their own, so these grants are their main funds, and conditions on elections and audits encourage better governance.',
     pointer:
@@ -128,7 +129,8 @@ export const RURAL: GlossaryEntry[] = [
       'Aspirational districts are ranked by their improvement, not by their level of development.',
   },
   {
-    names: ['Atmanirbhar Panchayat', 'Own Source Revenue', 'Own Sources of Revenue', 'OSR'],
+    names: ['Atmanirbhar Panchayat', 'Own Source Revenue', 'Own Sources of Revenue'],
+    ambiguousNames: ['OSR'],
     what: 'A panchayat’s own source revenue is what it raises itself from taxes, fees and its assets, under powers that the State legislature gives it.',
     why: 'Most panchayats depend almost wholly on grants, so raising their own money lets them set their own priorities and makes them more answerable to residents.',
     pointer:

@@ -85,7 +85,8 @@ export const SCIENCE: GlossaryEntry[] = [
       'The Prime Minister is the president of CSIR, which is a society and not a statutory body.',
   },
   {
-    names: ['space weather', 'coronal mass ejection', 'CME', 'solar flare', 'solar storm'],
+    names: ['space weather', 'coronal mass ejection', 'solar flare', 'solar storm'],
+    ambiguousNames: ['CME'],
     what: 'Space weather is the effect of the Sun’s flares and of the clouds of magnetised gas, called coronal mass ejections, that it throws into space.',
     why: 'A strong storm can damage satellites and disrupt navigation, radio and power grids, so earlier forecasts give operators time to protect them.',
     pointer:
@@ -108,7 +109,7 @@ export const SCIENCE: GlossaryEntry[] = [
       'A resource is a mineral that is known to exist, whereas a reserve is the part that can be mined at a profit.',
   },
   {
-    names: ['Zoological Survey of India', 'Botanical Survey of India', 'new species'],
+    names: ['Zoological Survey of India', 'Botanical Survey of India'],
     generic: true,
     what: 'The Botanical and Zoological Surveys of India, under the environment ministry, explore the country’s plants and animals, describe new species and keep reference collections.',
     why: 'A species cannot be protected until it has been identified, and many in India are found nowhere else.',

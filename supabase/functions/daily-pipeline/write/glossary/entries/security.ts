@@ -61,7 +61,8 @@ export const SECURITY: GlossaryEntry[] = [
       'Punishment under the narcotics law turns on quantity, and its strict bail conditions apply to commercial quantities.',
   },
   {
-    names: ['Left Wing Extremism', 'LWE', 'Naxal', 'Naxalism', 'Maoist'],
+    names: ['Left Wing Extremism', 'Naxal', 'Naxalism', 'Maoist'],
+    ambiguousNames: ['LWE'],
     what: 'Left-wing extremism is the armed Maoist movement that took root in the forested tribal districts of central and eastern India.',
     why: 'The movement fed on neglect and disputes over land and forests, so the government has paired security operations with roads, services and rehabilitation for those who surrender.',
     pointer:

@@ -71,7 +71,8 @@ export const TRANSPORT: GlossaryEntry[] = [
     pointer: 'Kavach guards against collisions and overspeeding, and does not detect broken rails.',
   },
   {
-    names: ['Dedicated Freight Corridor', 'DFC', 'Gati Shakti Cargo Terminal'],
+    names: ['Dedicated Freight Corridor', 'Gati Shakti Cargo Terminal'],
+    ambiguousNames: ['DFC'],
     what: 'Dedicated freight corridors are railway lines built only for goods trains, which link the northern hinterland with western ports and eastern coalfields.',
     why: 'Separate tracks let heavier goods trains run faster and free the old lines for passengers, which helps rail to win freight back from roads.',
     pointer:

@@ -9,7 +9,8 @@ export const WATER: GlossaryEntry[] = [
       'The Jal Jeevan Mission is for rural homes and shares its cost with the States, while urban water supply comes under AMRUT.',
   },
   {
-    names: ['Swachh Bharat Mission', 'SBM'],
+    names: ['Swachh Bharat Mission'],
+    ambiguousNames: ['SBM'],
     what: 'The Swachh Bharat Mission is the national sanitation programme, with rural and urban arms, for ending open defecation and managing solid and liquid waste.',
     why: 'Better sanitation reduces disease and improves women’s safety, but depends on lasting changes in behaviour as much as on building toilets.',
     pointer:

@@ -42,7 +42,8 @@ export const WELFARE: GlossaryEntry[] = [
       'SMILE is a Central Sector Scheme with two parts, one for transgender persons and one for people who beg.',
   },
   {
-    names: ['Denotified', 'De-notified', 'DNT', 'SEED'],
+    names: ['Denotified', 'De-notified', 'SEED'],
+    ambiguousNames: ['DNT'],
     what: 'Denotified tribes are communities that colonial law branded as criminal, and the SEED scheme offers them and nomadic groups coaching, health cover, livelihoods and housing.',
     why: 'Stigma and a life on the move leave many without documents, so ordinary welfare schemes often miss them.',
     pointer:

@@ -76,7 +76,8 @@ export const WOMEN_AND_CHILDREN: GlossaryEntry[] = [
       'Under the central law a child marriage is generally voidable at the child’s option, and not void from the start.',
   },
   {
-    names: ['National Commission for Women', 'NCW'],
+    names: ['National Commission for Women'],
+    ambiguousNames: ['NCW'],
     what: 'The National Commission for Women is the statutory body that reviews the legal safeguards for women, takes up their complaints and advises the government.',
     why: 'Many women hesitate to go to the police or the courts, so the Commission offers an easier first step and follows up with the authorities.',
     pointer:

@@ -77,7 +77,8 @@ export const WORK: GlossaryEntry[] = [
     pointer: 'The ESIC covers health and injury, whereas the EPFO covers retirement savings.',
   },
   {
-    names: ['National Career Service', 'NCS'],
+    names: ['National Career Service'],
+    ambiguousNames: ['NCS'],
     what: 'The National Career Service is the labour ministry’s free online platform that links job seekers with employers, counselling, training and job fairs.',
     why: 'Many people find work only through personal contacts, so an open exchange helps those who lack them and shows where skills are in demand.',
     pointer: 'The National Career Service lists vacancies, which are not the same as jobs filled.',

@@ -46,7 +46,8 @@ export const WORLD: GlossaryEntry[] = [
       'The IMF lends for balance of payments needs and publishes the World Economic Outlook, whereas the World Bank funds development.',
   },
   {
-    names: ['World Bank', 'Asian Development Bank', 'Asian Infrastructure Investment Bank', 'ADB'],
+    names: ['World Bank', 'Asian Development Bank', 'Asian Infrastructure Investment Bank'],
+    ambiguousNames: ['ADB'],
     generic: true,
     what: 'Multilateral development banks, such as the World Bank and the Asian Development Bank, are owned by governments and lend for development projects.',
     why: 'Multilateral loans are long-term and come with technical advice, which suits infrastructure and reforms that commercial lenders seldom fund.',
