@@ -1,5 +1,5 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
-import { isJudgmentSummary } from '../story/judgment.ts';
+import { isJudgmentSummary } from '../judgments/judgment.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { wordsLike } from '../text/patterns.ts';

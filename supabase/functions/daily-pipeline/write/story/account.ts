@@ -1,5 +1,5 @@
 import type { Paragraph } from '../text/paragraphs.ts';
-import type { RulingPoint } from './ruling.ts';
+import type { RulingPoint } from '../rulings/points.ts';
 
 export type Role = 'provisions' | 'reasons';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { releaseWith } from '../test-releases.ts';
-import { storyOf } from './story.ts';
+import { storyOf } from '../story/story.ts';
 
 // Made up for the tests. No such cases exist.
 const judgment = (reasons, decision = 'The Supreme Court held that a hearing is needed.') =>

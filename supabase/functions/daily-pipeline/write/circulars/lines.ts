@@ -3,7 +3,7 @@ import type { Release } from '../../types.ts';
 import { inHouseStyle, MONTH } from '../text/house-style.ts';
 import { mentions, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { isFunctionWord } from '../text/words.ts';
-import { withTablesAsSentences } from './circular-tables.ts';
+import { withTablesAsSentences } from './tables.ts';
 
 /** A paragraph, item or heading, without its number. */
 export interface Line {

@@ -2,8 +2,8 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { type Rewrite, wordsLike } from '../text/patterns.ts';
 import { splitSentences } from '../text/split.ts';
 import { capitalise, decapitalise } from '../text/words.ts';
-import { type Clause, PROVISO } from './circular-outline.ts';
-import { FIGURE } from './circular-worth.ts';
+import { type Clause, PROVISO } from './outline.ts';
+import { FIGURE } from './worth.ts';
 
 /** One sentence of a circular, made whole with the words that open its list. */
 export interface Provision {

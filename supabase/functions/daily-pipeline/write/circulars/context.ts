@@ -1,7 +1,7 @@
 import { mentions } from '../text/patterns.ts';
 import { decapitalise, keywords } from '../text/words.ts';
-import type { Provision } from './circular-provisions.ts';
-import { pointsBack } from './ruling.ts';
+import type { Provision } from './provisions.ts';
+import { pointsBack } from '../rulings/points.ts';
 
 const SETS_CASE =
   /^(?:(?:(?! shall | may | will ).)*, )?(?:in (?:the )?(?:case|event|respect)|in \w+,? where|if|where|when|for(?! the purpose))\b|^An? [\w-]+,? (?:which|who|that|\w+ing) /i;

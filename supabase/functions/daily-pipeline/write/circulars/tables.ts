@@ -1,6 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { listOf } from '../text/words.ts';
-import { lowered } from './circular-names.ts';
+import { lowered } from './names.ts';
 
 const TABLE = /(?:^.*\|.*(?:\n+|$))+/gm;
 const SERIAL = /^S[lr]?\.? ?No\b/i;

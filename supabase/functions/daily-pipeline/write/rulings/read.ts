@@ -1,9 +1,9 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
-import { POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
+import { POINT_WORTH, type RulingPoint } from './points.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
-import type { Read } from './read.ts';
-import { saysAgain } from './ruling-facts.ts';
+import type { Read } from '../layers/read.ts';
+import { saysAgain } from './facts.ts';
 
 const ENOUGH_WORDS = 70;
 const SHORT_POINT_WORDS = 24;

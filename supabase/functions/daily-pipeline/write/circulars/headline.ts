@@ -2,10 +2,10 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { abbreviationsIn } from '../text/abbreviations.ts';
 import { anyOf, countMatches, pattern } from '../text/patterns.ts';
 import { keywords } from '../text/words.ts';
-import { lowered, within } from './circular-names.ts';
-import type { Provision } from './circular-provisions.ts';
-import { namesAMatter } from './circular-scope.ts';
-import { FIGURE } from './circular-worth.ts';
+import { lowered, within } from './names.ts';
+import type { Provision } from './provisions.ts';
+import { namesAMatter } from './scope.ts';
+import { FIGURE } from './worth.ts';
 
 const WORDS = { deed: 13, theme: 11 };
 const FEWEST_USES_OF_A_THEME = 4;

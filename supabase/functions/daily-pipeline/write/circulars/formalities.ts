@@ -1,5 +1,5 @@
 import { wordsLike } from '../text/patterns.ts';
-import { isProse } from './ruling.ts';
+import { isProse } from '../rulings/points.ts';
 
 /** Legal form, office routine, and words that mean nothing without another text. */
 const FORMALITY =

@@ -1,6 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { anyOf, pattern, wordsLike } from '../text/patterns.ts';
-import type { Line } from './circular-lines.ts';
+import type { Line } from './lines.ts';
 
 /** A paragraph in its place: what stands over it, and what hangs from it. */
 export interface Clause {

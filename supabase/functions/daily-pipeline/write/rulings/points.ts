@@ -1,8 +1,8 @@
 import { wordsLike } from '../text/patterns.ts';
 import { isUsable } from '../text/unusable.ts';
 import { capitalise } from '../text/words.ts';
-import type { Account } from './account.ts';
-import { leansOnPrevious } from './references.ts';
+import type { Account } from '../story/account.ts';
+import { leansOnPrevious } from '../story/references.ts';
 
 /** One thing that a circular or a judgment says, ready to be told as it stands. */
 export interface RulingPoint {

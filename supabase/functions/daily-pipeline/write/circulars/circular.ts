@@ -2,24 +2,17 @@ import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
 import { mentions } from '../text/patterns.ts';
 import { capitalise } from '../text/words.ts';
-import type { Account } from './account.ts';
-import {
-  addresseesOf,
-  advisersOf,
-  aimOf,
-  legalBasisOf,
-  reachOf,
-  startOf,
-} from './circular-force.ts';
-import { deedIn, termIn, themeOf } from './circular-headline.ts';
-import { linesOf } from './circular-lines.ts';
-import { shortFormsIn } from './circular-names.ts';
-import { openingOf } from './circular-opening.ts';
-import { outlineOf } from './circular-outline.ts';
-import { provisionsOf } from './circular-provisions.ts';
-import { rulesIn } from './circular-rules.ts';
-import { plainWords, withNamedItems } from './circular-wording.ts';
-import { aside, POINT_WORTH, toldBy } from './ruling.ts';
+import type { Account } from '../story/account.ts';
+import { addresseesOf, advisersOf, aimOf, legalBasisOf, reachOf, startOf } from './force.ts';
+import { deedIn, termIn, themeOf } from './headline.ts';
+import { linesOf } from './lines.ts';
+import { shortFormsIn } from './names.ts';
+import { openingOf } from './opening.ts';
+import { outlineOf } from './outline.ts';
+import { provisionsOf } from './provisions.ts';
+import { rulesIn } from './rules.ts';
+import { plainWords, withNamedItems } from './wording.ts';
+import { aside, POINT_WORTH, toldBy } from '../rulings/points.ts';
 
 export const isCircular = ({ text }: Release): boolean =>
   /^(?:(?:MASTER )?CIRCULAR$|(?:RBI|SEBI|HO|NB)\/\S+\/|(?:Madam|Dear Sir)\b)/m.test(

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { checkTopic } from '../../check/check-topic.ts';
 import { builtInWriter } from '../built-in-writer.ts';
 import { briefFor, releaseWith } from '../test-releases.ts';
-import { storyOf } from './story.ts';
+import { storyOf } from '../story/story.ts';
 
 // Made up for the tests. No such rules exist.
 const circular = (body, title = 'Review of Rules for Locker Loans') =>

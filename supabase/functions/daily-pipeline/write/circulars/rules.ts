@@ -1,16 +1,16 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { Abbreviations } from '../text/abbreviations.ts';
 import { capitalise, decapitalise } from '../text/words.ts';
-import { depends, withItsCase, withItsSubject } from './circular-context.ts';
-import { COMMENCES } from './circular-force.ts';
-import { isFit } from './circular-formalities.ts';
-import { PROVISO } from './circular-outline.ts';
-import type { Provision } from './circular-provisions.ts';
-import { asBackground, laysDownARule, LONGEST_RECITAL, turnIn } from './circular-recital.ts';
-import { scopeOf } from './circular-scope.ts';
-import { apart, SPARE_WORDS } from './circular-wording.ts';
-import { FIGURE, worthOfRule } from './circular-worth.ts';
-import { formsOf, POINT_WORTH, type RulingPoint } from './ruling.ts';
+import { depends, withItsCase, withItsSubject } from './context.ts';
+import { COMMENCES } from './force.ts';
+import { isFit } from './formalities.ts';
+import { PROVISO } from './outline.ts';
+import type { Provision } from './provisions.ts';
+import { asBackground, laysDownARule, LONGEST_RECITAL, turnIn } from './recital.ts';
+import { scopeOf } from './scope.ts';
+import { apart, SPARE_WORDS } from './wording.ts';
+import { FIGURE, worthOfRule } from './worth.ts';
+import { formsOf, POINT_WORTH, type RulingPoint } from '../rulings/points.ts';
 
 interface Setting {
   /** What the label of each fact will say, so that a rule need not. */

@@ -2,7 +2,7 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { FULL_DATE } from '../text/house-style.ts';
 import { pattern } from '../text/patterns.ts';
 import { listOf } from '../text/words.ts';
-import { lowered, withoutShortForms } from './circular-names.ts';
+import { lowered, withoutShortForms } from './names.ts';
 
 const ITSELF =
   /\b(?:[Cc]ircular|[Dd]irections?|[Aa]mendments?|provisions|instructions|[Gg]uidelines|above|\d{4} and|(?:markets?|herewith) and)/;

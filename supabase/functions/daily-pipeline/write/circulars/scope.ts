@@ -1,8 +1,8 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { type Abbreviations, introduce } from '../text/abbreviations.ts';
 import { keywords } from '../text/words.ts';
-import { lowered, withoutShortForms } from './circular-names.ts';
-import { FIGURE } from './circular-worth.ts';
+import { lowered, withoutShortForms } from './names.ts';
+import { FIGURE } from './worth.ts';
 
 /** Words that divide a rulebook without limiting whom or what a rule is for. */
 const DIVIDERS =

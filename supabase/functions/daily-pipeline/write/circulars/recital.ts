@@ -1,10 +1,10 @@
 import { FULL_DATE } from '../text/house-style.ts';
 import { wordsLike } from '../text/patterns.ts';
 import { capitalise, keywords } from '../text/words.ts';
-import { isFit } from './circular-formalities.ts';
-import type { Provision } from './circular-provisions.ts';
-import { FIGURE } from './circular-worth.ts';
-import { aside, POINT_WORTH, pointsBack, type RulingPoint } from './ruling.ts';
+import { isFit } from './formalities.ts';
+import type { Provision } from './provisions.ts';
+import { FIGURE } from './worth.ts';
+import { aside, POINT_WORTH, pointsBack, type RulingPoint } from '../rulings/points.ts';
 
 export const LONGEST_RECITAL = 15;
 

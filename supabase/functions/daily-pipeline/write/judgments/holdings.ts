@@ -2,8 +2,8 @@ import { countWords } from '../../../_shared/study/layers.ts';
 import { isEnglishWord } from '../text/dictionary.ts';
 import { anyOf, pattern, wordsLike } from '../text/patterns.ts';
 import { capitalise, decapitalise, keywords } from '../text/words.ts';
-import type { Statement } from './judgment-voices.ts';
-import { formsOf, isProse, POINT_WORTH, pointsBack, type RulingPoint } from './ruling.ts';
+import type { Statement } from './voices.ts';
+import { formsOf, isProse, POINT_WORTH, pointsBack, type RulingPoint } from '../rulings/points.ts';
 
 const HELD = anyOf('held, ruled, declared, clarified, reiterated, concluded, affirmed, reaffirmed');
 const SAID = anyOf(

@@ -3,7 +3,7 @@ import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
 import { FULL_DATE, inHouseStyle } from '../text/house-style.ts';
 import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
-import { lowered, withArticle, within } from './circular-names.ts';
+import { lowered, withArticle, within } from './names.ts';
 
 const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>(?:(?! by )[^–)])+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])|(?=\))))?(?<matter>.*?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,20}(?:Amendment|Repeal))?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;

@@ -5,12 +5,12 @@ import { abbreviationsIn } from '../text/abbreviations.ts';
 import { inHouseStyle } from '../text/house-style.ts';
 import { unglue } from '../text/unglue.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
-import type { Account } from './account.ts';
-import { holdingsIn } from './judgment-holdings.ts';
-import { inNameCase, knownAs, withNamedActs, withSpacedCases } from './judgment-names.ts';
-import { titleOf } from './judgment-title.ts';
-import { inPlainCourtWords, statementsIn, withLineBreaks } from './judgment-voices.ts';
-import { aside, byWorth, POINT_WORTH, toldBy } from './ruling.ts';
+import type { Account } from '../story/account.ts';
+import { holdingsIn } from './holdings.ts';
+import { inNameCase, knownAs, withNamedActs, withSpacedCases } from './names.ts';
+import { titleOf } from './title.ts';
+import { inPlainCourtWords, statementsIn, withLineBreaks } from './voices.ts';
+import { aside, byWorth, POINT_WORTH, toldBy } from '../rulings/points.ts';
 
 const SECTION_HEADING =
   /Factual Background\s?:|Decision of the (?:Supreme )?Court\s?:|Reasons? for the Decision\s?:|Prepared by/;

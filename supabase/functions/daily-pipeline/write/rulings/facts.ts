@@ -1,5 +1,5 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
-import { byWorth, POINT_WORTH, type RulingPoint } from '../story/ruling.ts';
+import { byWorth, POINT_WORTH, type RulingPoint } from './points.ts';
 import type { Story } from '../story/story.ts';
 import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';

@@ -1,8 +1,8 @@
 import { TITLE_MAX_CHARACTERS } from '../../check/check-topic.ts';
 import { presentOf } from '../text/grammar.ts';
 import { capitalise, decapitalise, isTitleCased, keywords } from '../text/words.ts';
-import { lowered } from './circular-names.ts';
-import { byWorth, type RulingPoint } from './ruling.ts';
+import { lowered } from '../circulars/names.ts';
+import { byWorth, type RulingPoint } from '../rulings/points.ts';
 
 const BEST_TITLE_CHARACTERS = 125;
 const HOLDINGS_TRIED = 4;
