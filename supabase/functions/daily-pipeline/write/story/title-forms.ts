@@ -53,7 +53,7 @@ const ENDINGS: [RegExp, number][] = [
 const UNFINISHED = pattern(
   'i',
 )`\bfrom \S*\d(?!.* to )|\bbetween (?!.* and )|\bconnecting (?!.* (?:with|and|to) )|\b${anyOf(`steps, measures, framework, MoU, able, efforts?, association, collaboration, consultation, partnership,
-  line, focus, emphasis, impact, access, reports?, based, up, set, ready, forward, (?:aim|seek|call|lay)s?, (?<=to )${BASE_VERB}, (?<=be )\\w+, (?!launched|inaugurated|unveiled|signed|released|notified|approved)[a-z]{3,}ed, held, puts \\w+, [a-z]{3,}ing`)}$`;
+  line, focus, emphasis, impact, access, reports?, based, up, set, ready, forward, free, exempt, safe, (?:aim|seek|call|lay)s?, (?<=to )${BASE_VERB}, (?<=be )\\w+, (?!launched|inaugurated|unveiled|signed|released|notified|approved)[a-z]{3,}ed, held, puts \\w+, [a-z]{3,}ing`)}$`;
 
 export const ACTING_MINISTRY = pattern()`^(?:Ministry|Department) (?:of|for) (?:[A-Z]\w+,? |and )+(?:\(\w+\) )?(?=has |is |(?=\w+s )${FINITE_VERB})`;
 

@@ -4,7 +4,7 @@ import { withoutDignitaries } from '../text/plain-voice.ts';
 
 const HONORIFIC = /\b(?:Shri|Sh|Smt|Sushri|Dr|Prof)\b\.?/;
 const SAYS = anyOf(
-  'says, tells, highlights, outlines, underlines, underscores, stresses, emphasi[sz]es, hails, lauds, commends',
+  'says, tells, informs \\w+ Sabha (?:of|about), highlights, outlines, underlines, underscores, stresses, emphasi[sz]es, hails, lauds, commends',
 );
 const ACTS = pattern()`(?:to ${BASE_VERB}|${FINITE_VERB}|(?:review|dedicates|asks|urges|interacts|presides|performs|awards|graces|attends|confers|${SAYS})\b)`;
 

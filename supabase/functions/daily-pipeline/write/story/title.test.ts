@@ -79,6 +79,19 @@ Deno.test('a cut never parts a verb from its figure, or a quotation from its end
   assert.match(plainTitle(paper, ''), /Coasts’/);
 });
 
+Deno.test('a cut never changes the sense of the word before it', () => {
+  const headline =
+    'Government aims to keep every river free from plastic and sewage while ensuring a clean and pleasant ride for all';
+  assert.doesNotMatch(plainTitle(headline, ''), /free$/);
+});
+
+Deno.test('a web address does not make a short form look like a word', () =>
+  assertTitles(
+    { 'ROADS UNDER PRMY': 'Roads under PRMY' },
+    'PRMY lists each PRMY road at prmy.example.',
+  ),
+);
+
 Deno.test('a title that is little more than a short form gives the full name', async () => {
   const { title } = await builtInWriter.write(briefFor(releaseWith({ title: 'UPDATE ON VSBS' })));
   assert.equal(title, 'Village Seed Bank Scheme (VSBS)');

@@ -14,7 +14,7 @@ const END_OF_A_NAME =
 /** An adjective that describes the ordinary noun after it, as in "Joint statement". */
 const STRAY_ADJECTIVE =
   /(?<= )(?:Joint|Mega|Socio|[A-Z][a-z]+(?:ional|ical|ial|ural))(?=[ -]([a-z]+))/g;
-const ENGLISH_ENDING = /(?:[sz]e[sd]|ing|tions?|ity|ives?|ments?)$/;
+const ENGLISH_ENDING = /(?:[sz]e[sd]|tted|ing|tions?|ity|ives?|ments?)$/;
 
 export const isShouted = (headline: string): boolean =>
   !/[a-z]{4}/.test(headline) || /(?:\b[A-Z]{4,} ){2}[A-Z]{4,}\b/.test(headline);
@@ -26,7 +26,8 @@ function shortFormOf(word: string, seen: string[], isBracketed: boolean): string
   const shortForms = seen.filter(isShortForm);
   if (/^[A-Z]{2,}s$/.test(word) || (isBracketed && seen.length === 0 && !isKnownWord(word)))
     return word;
-  if (shortForms.length <= seen.length / 2 || seen.includes(word.toLowerCase())) return undefined;
+  const isAlsoAWord = isKnownWord(word) && seen.includes(word.toLowerCase());
+  if (shortForms.length <= seen.length / 2 || isAlsoAWord) return undefined;
   return shortForms.includes(word) ? word : shortForms[0];
 }
 

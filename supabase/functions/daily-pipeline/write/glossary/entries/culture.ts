@@ -103,6 +103,13 @@ export const CULTURE: GlossaryEntry[] = [
       'An athlete is strictly liable for a banned substance in the body, whether or not it was taken knowingly.',
   },
   {
+    names: ['National Film Award', 'Dadasaheb Phalke'],
+    what: 'The National Film Awards are the Centre’s yearly honours for Indian cinema in all languages, chosen by juries and usually presented by the President.',
+    why: 'The awards bring notice to regional and non-commercial films that the box office would otherwise pass over.',
+    pointer:
+      'The Dadasaheb Phalke Award is for a lifetime’s contribution, and the awards belong to the information and broadcasting ministry.',
+  },
+  {
     names: ['tourism', 'tourist', 'Swadesh Darshan', 'PRASHAD'],
     sector: true,
     what: 'Tourist sites are developed mainly by the States, with central funds from schemes such as Swadesh Darshan for destinations and PRASHAD for pilgrim centres.',

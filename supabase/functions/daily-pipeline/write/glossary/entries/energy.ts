@@ -177,6 +177,19 @@ export const ENERGY: GlossaryEntry[] = [
     pointer: 'The first reserves are at Visakhapatnam, Mangaluru and Padur.',
   },
   {
+    names: ['Corporate Average Fuel Economy', 'Corporate Average Fuel Efficiency', 'CAFE'],
+    what: 'Corporate average fuel economy norms cap the average fuel use and carbon dioxide emissions of all the cars that a maker sells in a year.',
+    why: 'A fleet-wide limit pushes makers towards lighter, hybrid and electric models, which cuts oil imports as well as emissions.',
+    pointer:
+      'Fuel economy norms apply to a maker’s fleet average, whereas Bharat Stage norms limit each vehicle’s pollutants.',
+  },
+  {
+    names: ['fuel cell', 'hydrogen-powered', 'hydrogen train'],
+    what: 'A hydrogen fuel cell makes electricity by combining hydrogen with oxygen from the air, and gives off only water and heat.',
+    why: 'Fuel cells suit heavy vehicles and routes that are hard to electrify, but help the climate only if the hydrogen is made cleanly.',
+    pointer: 'A fuel cell generates power as long as it is fed, whereas a battery only stores it.',
+  },
+  {
     names: [
       'nuclear',
       'reactor',

@@ -152,7 +152,7 @@ export const HEALTH: GlossaryEntry[] = [
       'The ICMR conducts research and issues guidelines, whereas drugs and vaccines are approved by the CDSCO.',
   },
   {
-    names: ['Codex Alimentarius'],
+    names: ['Codex Alimentarius', 'Codex'],
     what: 'The Codex Alimentarius Commission is the joint body of the Food and Agriculture Organization and the World Health Organization that sets international food standards.',
     why: 'Trade rules treat these standards as the benchmark, so a say in writing them helps India’s exports of spices and other foods.',
     pointer:

@@ -136,6 +136,13 @@ export const SECURITY: GlossaryEntry[] = [
       'Operation Sindoor was a military strike, whereas Operation Sindhu evacuated Indians from Iran and Israel.',
   },
   {
+    names: ['extradition', 'fugitive', 'INTERPOL', 'Interpol'],
+    what: 'Extradition is one country’s surrender of an accused or convicted person to another, usually under a treaty, after police channels such as Interpol have traced them.',
+    why: 'Offenders who flee abroad can stall a trial for years, since the courts of the host country must first agree to return them.',
+    pointer:
+      'An Interpol Red Notice asks police to locate and provisionally arrest a person, and is not itself an arrest warrant.',
+  },
+  {
     names: [
       'missile',
       'rocket system',
