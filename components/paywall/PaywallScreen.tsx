@@ -84,6 +84,7 @@ export function PaywallScreen() {
             )}
           </Loaded>
         )}
+        {billing && !isPro && <Button kind="quiet" label="Restore purchases" onPress={restore} />}
         {billing && isTestStore(billing) && (
           <TestStoreControls
             store={billing}
@@ -115,7 +116,6 @@ export function PaywallScreen() {
               onPress={buy}
             />
           )}
-          {!isPro && <Button kind="quiet" label="Restore purchases" onPress={restore} />}
         </Footer>
       )}
     </Screen>
