@@ -59,7 +59,8 @@ function retells(other: Release, main: Release): boolean {
 function writeTopic(brief: WritingBrief): TopicDraft {
   const [main, ...others] = brief.event.releases;
   const story = storyOf(main);
-  if (brief.attempt === 'first') return draftFrom(story, brief);
+  // A rule reissued for another kind of lender may differ in any detail.
+  if (brief.attempt === 'first' || story.points) return draftFrom(story, brief);
 
   const tellings = others.slice(0, MOST_RETELLINGS).map((other) => {
     const telling = storyOf(other);

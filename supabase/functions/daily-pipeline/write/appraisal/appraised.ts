@@ -15,17 +15,19 @@ export interface Sentence extends PlainSentence {
 
 const OF_A_DECISION = { passable: 1, memorable: 1, central: 1, standsUnderTitle: 1 };
 const OF_TRIVIA = { passable: 0, memorable: 0, explains: 0 };
+const SWEEPING = /^(?!.*exceptions).*\b(?:all|any|every|no|not)\b/i;
 
 /** The network has seen only PIB releases, so a ruling's layout and a policy's own words outrank it. */
 function knownOf(
   form: string,
-  { isKey, role }: PlainSentence,
+  { isKey, isQualified, role }: PlainSentence,
   story: PlainStory,
 ): Partial<Appraisal> {
   if (story.points) return isKey ? OF_A_DECISION : { standsUnderTitle: 1 };
   if (story.release.source === 'rbi' && DECIDES_POLICY.test(form))
     return { ...OF_A_DECISION, standsAlone: 1, ...(SETS_A_RATE.test(form) && { opensWell: 1 }) };
   if (TRIVIA.test(form) || saysNothing(form, story.subjectWords)) return OF_TRIVIA;
+  if (isQualified && SWEEPING.test(form)) return { ...OF_TRIVIA, standsUnderTitle: 0 };
   return story.law && role === 'provisions' ? { passable: 1, standsUnderTitle: 1 } : {};
 }
 

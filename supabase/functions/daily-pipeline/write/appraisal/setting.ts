@@ -32,6 +32,8 @@ export function releaseSettingOf(story: PlainStory) {
     wordSets,
     onSubject,
     titleWords: keywords(title),
+    /** The lines that a release sets above its text say what its writer thought mattered. */
+    headlineWords: keywords([release.title, ...release.text.split('\n', 6).filter((line) => !/[.:]\s*$/.test(line))].join(' ')),
     wordUses: tally(wordSets.flatMap((words) => [...words])),
     numberUses: tally(release.text.match(NUMBER) ?? []),
     isOfTitle: (name: Name) =>
@@ -84,6 +86,7 @@ export function placeOf(sentence: PlainSentence, release: ReturnType<typeof rele
       ...share(`${where}:beforeOnSubject`, shareIn(release.titleWords, keywords(before))),
       ...flags({
         leans: sentence.leansOnPrevious,
+        qualified: sentence.isQualified,
         listItem: sentence.isListItem,
         spoken: sentence.isSpoken,
         renamed: sentence.text !== sentence.inContext,
@@ -129,6 +132,8 @@ export function bearingOf(text: string, place: Place): string[] {
     ),
     ...share('commonestWord', Math.max(...usesOf(words)) / Math.max(...wordUses.values())),
     ...share('ofTitle', shareIn(titleWords, words)),
+    ...share('inHeadlines', shareIn(words, place.headlineWords)),
+    ...graded('headlineWords', words.intersection(place.headlineWords).difference(titleWords).size, 1, 3, 6),
     ...share('inOpening', shareIn(words, story.openingWords)),
     ...share('saidEarlier', shareIn(words, earlierWords)),
     ...flags({

@@ -10,10 +10,11 @@ export function clarityOf(
   { abbreviations, lead, title, sentences }: Story,
 ): (seen: string) => boolean {
   const { text, scheme, leansOnPrevious } = sentence;
+  const { standsAlone, standsUnderTitle } = sentence.appraisalOf(text);
   const unnamed = unnamedIn(text);
   const isUnderScheme =
     scheme !== undefined &&
-    sentence.appraisalOf(text).standsAlone < SURE.alone &&
+    standsAlone < SURE.alone &&
     namesIn(text, abbreviations).length === 0;
   // A figure from a paragraph on one scheme must not be read as another's.
   const needsScheme =
@@ -31,7 +32,8 @@ export function clarityOf(
       (noun) =>
         /^(?:bill|act|sector|project|portal|platform)$/.test(noun) && !mentions(opening, noun),
     );
-  if (leansOnPrevious || continuesItsParagraph || meansAnother || (needsScheme && !scheme))
+  const mayBeAnothers = needsScheme && !scheme && (unnamed.length === 0 || standsUnderTitle < SURE.ofABorrowedSubject);
+  if (leansOnPrevious || continuesItsParagraph || meansAnother || mayBeAnothers)
     return () => false;
 
   const needed = [

@@ -11,7 +11,7 @@ import type { Read } from './read.ts';
 const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 const LEAST_CLARITY = 0.8;
-const GOOD = 0.33;
+const GOOD = 0.55;
 
 const phrasesOf = (text: string): string[] =>
   text
@@ -33,7 +33,7 @@ export function explanationsIn(story: Story, read: Read) {
       MOST_SHARED_WITH_READ * (countWords(form) - 4);
 
   return story.sentences
-    .filter((sentence) => !read.used.includes(sentence) && !sentence.isSpoken)
+    .filter((sentence) => !read.used.includes(sentence) && !sentence.isSpoken && !/\b(?:must|shall)\b/.test(sentence.text))
     .flatMap((sentence) => {
       const text = shorterForms(introduce(sentence.text, story.abbreviations, read.text)).find(
         suits,

@@ -9,7 +9,7 @@ import { type Gist, gistOf, repeats } from './gist.ts';
 import { leadsOf } from './lead.ts';
 import { withKindsForNames, withShortDoer, withShortForms } from './second-mention.ts';
 
-const WORDS = { leastOfNews: 45, least: 70, best: 80, longestSentence: 48 };
+const WORDS = { leastOfNews: 45, least: 70, best: 80, longestSentence: 56 };
 const LEADS_TRIED = 4;
 const CANDIDATES = 16;
 const LEAST_PASSABLE = 0.15;
@@ -32,7 +32,7 @@ interface Summary extends Read {
 /** Below zero for what an editor would probably cut. */
 function worthOf(form: string, sentence: Sentence): number {
   const { passable, memorable, central, badlyWorded } = sentence.appraisalOf(form);
-  return 0.3 + 1.5 * central + memorable - 4 * (1 - passable) - 2 * badlyWorded;
+  return 0.3 + 3 * central + memorable - 4 * (1 - passable) - 2 * badlyWorded;
 }
 
 /** The sentences most worth telling, in the release's order. */
@@ -130,7 +130,7 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
 const appeal = ({ words, worth }: Summary): number =>
   worth -
   0.03 * Math.max(0, words - WORDS.best) -
-  (words < WORDS.least ? 0.3 : 0) -
+  (words < WORDS.least ? 0.8 : 0) -
   5 * Math.max(0, READ_WORDS.min - words);
 
 /** About 80 words: a dated opening, then the sentences that say the most. */

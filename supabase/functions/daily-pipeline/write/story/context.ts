@@ -17,6 +17,7 @@ export interface Context {
 }
 
 const MEMORY = 12;
+const OPENING_CHARACTERS = 60;
 
 export const afterReading = (text: string, context: Context): Context => ({
   ...context,
@@ -55,6 +56,16 @@ function hasStranger(kind: string, { text, names }: Context['read'][number], con
   );
 }
 
+/** A sentence that opens on a name is about it, whatever else it mentions, unless it puts a new scheme under it. */
+function leadsWith(name: Name, { text, names }: Context['read'][number]): boolean {
+  const own = names.find((each) => isSameName(each, name));
+  const before = own && text.split(bare(own))[0];
+  return before !== undefined && before.length < OPENING_CHARACTERS && !/\b[Uu]nder|Sub-/.test(before) && !/sub-?scheme|component/i.test(text);
+}
+
+const editionIn = (names: Name[], ofTitle: Name): Name =>
+  names.find((name) => isSameName(name, ofTitle) && /\d$/.test(name.text) !== /\d$/.test(ofTitle.text)) ?? ofTitle;
+
 /** The name that "the scheme" or the like would stand for here. Null when it may be one of several. */
 function nameInView(kind: string, context: Context): Name | null | undefined {
   const { subjects, read, before } = context;
@@ -63,10 +74,10 @@ function nameInView(kind: string, context: Context): Name | null | undefined {
     name && (others.every((other) => isSameName(other, name)) ? name : null);
   const ofTitle = only(ofKind(subjects));
   for (const [back, sentence] of read.entries()) {
+    if (ofTitle && leadsWith(ofTitle, sentence)) return editionIn(sentence.names, ofTitle);
     const name = hasStranger(kind, sentence, context) ? null : only(ofKind(sentence.names));
     if (name === undefined) continue;
-    if (name && ofTitle && isSameName(name, ofTitle))
-      return /\d$/.test(name.text) === /\d$/.test(ofTitle.text) ? ofTitle : name;
+    if (name && ofTitle && isSameName(name, ofTitle)) return editionIn([name], ofTitle);
     return back < before.length || (!ofTitle && /Bill|Act/.test(kind)) ? name : null;
   }
   return ofTitle;
@@ -85,9 +96,9 @@ export function schemeOf(context: Context): Name | null | undefined {
 const REFERENCE = pattern(
   'i',
 )`\b(?:the|this) (?:said )?(${KIND_WORD})\b(?!,? (?:of|on|for|period|guidelines|implemented|repo|rate|cost|titled|name\w+|called)\b| [(\d“‘]|[-'’])`;
-const NAMED_SUBJECT = pattern()`^(The (?:amendment|agreement|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
+const NAMED_SUBJECT = pattern()`^(The (?:amendment|[Aa]greement|[Ss]cheme|portal|platform|report) |(?:The )?(?:[A-Z(‘][\w()’–-]*,? |(?:of|for|and|on|\d{4},?|\d\.0) ){1,14}?)(?!are|were|have)${FINITE_VERB}`;
 const DOER =
-  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?[A-Z][a-z]+ $|s $/;
+  /Government|Ministry|Department|Minister|Cabinet|Centre|Parliament|^(?:It|This|There|He|She|In|On|Under|As|By|For|With|Since|During|Through)\b|\D, $|^(?:The )?(?!Scheme|Agreement)[A-Z][a-z]+ $|(?:[A-Z]|way)s $/;
 /** What was made or launched is as likely to be "it" as its maker. */
 const BRINGS_IN_A_THING = /\b(?:[a-z]+ed|set up|to \w+(?: off)?) (?:an?|the|its|India['’]s) /;
 
@@ -113,7 +124,8 @@ function referentOf(word: string, context: Context): Name | undefined {
 }
 
 /** Puts a name in place of "it" or "the scheme", where only one thing can be meant. */
-export function withNames(sentence: string, context: Context): string {
+export function withNames(told: string, context: Context): string {
+  const sentence = withoutIt(told, context.before.at(-1));
   const named = sentence.replace(REFERENCE, (phrase, word: string, index: number) => {
     const hasOwnName =
       /^ [A-Z]/.test(sentence.slice(index + phrase.length)) ||
@@ -121,5 +133,5 @@ export function withNames(sentence: string, context: Context): string {
       namesIn(sentence, context.abbreviations).some(({ kind }) => kind === kindOf(word));
     return (!hasOwnName && referentOf(word, context)?.text) || phrase;
   });
-  return capitalise(withoutIt(named, context.before.at(-1)));
+  return capitalise(named);
 }

@@ -46,6 +46,7 @@ const BORROWINGS: Record<string, (sentence: string, context: Context) => boolean
     ) &&
     read.slice(0, before.length).every(({ names }) => names.length === 0) &&
     !PROPER_NAME.test(sentence) &&
+    !/^The [Ss]cheme/.test(sentence) &&
     !/\b(?:shall|must)\b/.test(sentence) &&
     keywords(heading).isDisjointFrom(keywords(sentence)),
   goods: (sentence, { before }) =>

@@ -32,6 +32,8 @@ export interface PlainSentence {
   heading: string;
   /** The sentences before it in its paragraph, or the paragraph before if it opens one. */
   before: string;
+  /** The next sentence turns against it, so it may not be the whole truth. */
+  isQualified: boolean;
   /** In a list or under a heading, either of which may limit what it applies to. */
   isListItem: boolean;
   isBackground?: boolean;
@@ -48,6 +50,7 @@ const RECENTLY = /(?<=\bha(?:s|ve)) recently\b/;
 /** A law told as in force, without the next words that say it fell, would be false. */
 const UNDOES =
   /^ (?:However|But|Subsequently|Later)\b.{0,250}\b(?:struck down|unconstitutional|quashed|set aside|stayed|withdrawn|repealed|discontinued|lapsed)/;
+const QUALIFIES = /^ (?:However|But|Nevertheless)\b/;
 const THEM_WITHOUT_A_PLURAL = /^(?:(?!\w+s\b|people|women|children)\S+ ){1,10}them\b/;
 const ONE_OF_SEVERAL_REFORMS = /^Under the (?:new )?reform,|^The existing (?:\w+ ){0,2}system /;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
@@ -114,11 +117,12 @@ export function sentencesOf(
       const heading = runInHeadingOf(whole, release);
       if (heading) startSection(heading);
       place++;
+      const after = paragraph.slice(paragraph.indexOf(whole) + whole.length);
       if (
         whole.length > LONGEST_SENTENCE_CHARACTERS ||
         CAPTION.test(heading) ||
         isInsideQuotation(whole, paragraph) ||
-        UNDOES.test(paragraph.slice(paragraph.indexOf(whole) + whole.length))
+        UNDOES.test(after)
       )
         continue;
 
@@ -135,7 +139,7 @@ export function sentencesOf(
       const leans =
         (sentences.length > 0 || at > 0) &&
         (leansOnPrevious(/\bthese\b/.test(text) ? inContext : text) ||
-          /^(?:However|Similar)|^(?:\S+ ){2,4}(?:thus|so) \w+ed\b/.test(original) ||
+          /^(?:\S+ ){2,4}(?:thus|so) \w+ed\b/.test(original) ||
           THEM_WITHOUT_A_PLURAL.test(text) ||
           ONE_OF_SEVERAL_REFORMS.test(text) ||
           borrowsScope(
@@ -158,6 +162,7 @@ export function sentencesOf(
         opensParagraph,
         heading: lastHeading,
         before,
+        isQualified: QUALIFIES.test(after),
         isListItem,
         isSpoken,
       };

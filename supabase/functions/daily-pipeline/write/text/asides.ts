@@ -1,10 +1,13 @@
+import { countWords } from '../../../_shared/study/layers.ts';
 import { FINITE_VERB } from './grammar.ts';
 import { anyOf, pattern } from './patterns.ts';
 import { CONDITION, stands } from './shorten.ts';
 import { capitalise } from './words.ts';
 
+const FEWEST_WORDS_LEFT = 10;
+
 const NAME =
-  /(?!(?:In|On|Under|As|By|For|With|Since|During|At|To|From|Through|Of|Out|After|Following|According|Across|While) )(?:[Tt]he )?(?:(?:e-?)?[A-Z‘“][\w’”./–-]*)(?: (?:(?:of|for|and|on|in|to|the|&|[–-]) ){0,2}[A-Z(\d‘“][\w()’”./&–-]*|, \d{4}| scheme| portal)*/;
+  /(?!(?:In|On|Under|As|By|For|With|Since|During|At|To|From|Through|Of|Out|After|Following|According|Across|Alongside|While) )(?:[Tt]he )?(?:(?:e-?)?[A-Z‘“][\w’”./–-]*)(?: (?:(?:of|for|and|on|in|to|the|&|[–-]) ){0,2}[A-Z(\d‘“][\w()’”./&–-]*|, \d{4}| scheme| portal)*/;
 const THING = pattern()`${NAME}|[Tt]he (?:scheme|project|mission|programme)`;
 const BEGUN = anyOf(
   '[Ll]aunched, [Aa]pproved, [Nn]otified, [Ee]stablished, [Ss]et up, [Ee]nacted, [Ii]ntroduced, [Ss]igned, [Aa]dopted, [Cc]onstituted, [Aa]nnounced, [Ff]ounded, [Ii]naugurated, [Ii]nitiated, [Ss]tarted, [Dd]eveloped',
@@ -36,7 +39,8 @@ export function splitAtAside(sentence: string): string[] {
     const { subject = '', aside = '', rest } = shape.exec(sentence)?.groups ?? {};
     if (!rest || NOT_ITS_SUBJECT.test(subject) || CONDITION.test(aside)) continue;
     const told = `${verb} ${aside.replace(/^(?!India)./, (first) => first.toLowerCase())}.`;
-    return [told, rest]
+    // What is left without its aside must still have something to tell.
+    return [told, ...(/\d/.test(rest) || countWords(rest) > FEWEST_WORDS_LEFT ? [rest] : [])]
       .map((part) => capitalise(`${subject} ${part}`))
       .filter((part) => stands(part, 7));
   }
@@ -45,7 +49,7 @@ export function splitAtAside(sentence: string): string[] {
 
 const SECOND_VERB = pattern()`^(?<subject>${THING}) (?=${MAIN_VERB})(?<first>[^;]+?),? and (?<second>(?:has|is|was|will|provides|covers|aims to) .*)`;
 const BRINGS_A_SUBJECT =
-  /\b(?:that|which|who|where\w*|when|while|and (?:the|an?|\d\S*))\b|, \w+ing /;
+  /\b(?:that|which|who|where\w*|when|while|as it|and (?:the|an?|\d\S*))\b|, \w+ing /;
 
 /** "X opened in May and has paid ₹90" as "X has paid ₹90". */
 export function secondDeedOf(sentence: string): string[] {
@@ -53,6 +57,6 @@ export function secondDeedOf(sentence: string): string[] {
   const isFree =
     !CONDITION.test(first) &&
     !BRINGS_A_SUBJECT.test(first) &&
-    !/\b(?:it|them|their)\b/.test(second);
+    !/\b(?:its?|them|their)\b/.test(second);
   return subject && isFree ? [`${subject} ${second}`].filter((part) => stands(part)) : [];
 }
