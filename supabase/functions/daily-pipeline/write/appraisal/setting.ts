@@ -33,7 +33,11 @@ export function releaseSettingOf(story: PlainStory) {
     onSubject,
     titleWords: keywords(title),
     /** The lines that a release sets above its text say what its writer thought mattered. */
-    headlineWords: keywords([release.title, ...release.text.split('\n', 6).filter((line) => !/[.:]\s*$/.test(line))].join(' ')),
+    headlineWords: keywords(
+      [release.title, ...release.text.split('\n', 6).filter((line) => !/[.:]\s*$/.test(line))].join(
+        ' ',
+      ),
+    ),
     wordUses: tally(wordSets.flatMap((words) => [...words])),
     numberUses: tally(release.text.match(NUMBER) ?? []),
     isOfTitle: (name: Name) =>
@@ -133,7 +137,13 @@ export function bearingOf(text: string, place: Place): string[] {
     ...share('commonestWord', Math.max(...usesOf(words)) / Math.max(...wordUses.values())),
     ...share('ofTitle', shareIn(titleWords, words)),
     ...share('inHeadlines', shareIn(words, place.headlineWords)),
-    ...graded('headlineWords', words.intersection(place.headlineWords).difference(titleWords).size, 1, 3, 6),
+    ...graded(
+      'headlineWords',
+      words.intersection(place.headlineWords).difference(titleWords).size,
+      1,
+      3,
+      6,
+    ),
     ...share('inOpening', shareIn(words, story.openingWords)),
     ...share('saidEarlier', shareIn(words, earlierWords)),
     ...flags({

@@ -13,9 +13,7 @@ export function clarityOf(
   const { standsAlone, standsUnderTitle } = sentence.appraisalOf(text);
   const unnamed = unnamedIn(text);
   const isUnderScheme =
-    scheme !== undefined &&
-    standsAlone < SURE.alone &&
-    namesIn(text, abbreviations).length === 0;
+    scheme !== undefined && standsAlone < SURE.alone && namesIn(text, abbreviations).length === 0;
   // A figure from a paragraph on one scheme must not be read as another's.
   const needsScheme =
     isUnderScheme && (/\d/.test(text) || unnamed.some((noun) => kindOf(noun) === 'Scheme'));
@@ -32,9 +30,9 @@ export function clarityOf(
       (noun) =>
         /^(?:bill|act|sector|project|portal|platform)$/.test(noun) && !mentions(opening, noun),
     );
-  const mayBeAnothers = needsScheme && !scheme && (unnamed.length === 0 || standsUnderTitle < SURE.ofABorrowedSubject);
-  if (leansOnPrevious || continuesItsParagraph || meansAnother || mayBeAnothers)
-    return () => false;
+  const mayBeAnothers =
+    needsScheme && !scheme && (unnamed.length === 0 || standsUnderTitle < SURE.ofABorrowedSubject);
+  if (leansOnPrevious || continuesItsParagraph || meansAnother || mayBeAnothers) return () => false;
 
   const needed = [
     ...unnamed.map((noun) =>

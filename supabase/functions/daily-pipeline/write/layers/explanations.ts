@@ -33,7 +33,12 @@ export function explanationsIn(story: Story, read: Read) {
       MOST_SHARED_WITH_READ * (countWords(form) - 4);
 
   return story.sentences
-    .filter((sentence) => !read.used.includes(sentence) && !sentence.isSpoken && !/\b(?:must|shall)\b/.test(sentence.text))
+    .filter(
+      (sentence) =>
+        !read.used.includes(sentence) &&
+        !sentence.isSpoken &&
+        !/\b(?:must|shall)\b/.test(sentence.text),
+    )
     .flatMap((sentence) => {
       const text = shorterForms(introduce(sentence.text, story.abbreviations, read.text)).find(
         suits,

@@ -8,20 +8,36 @@ const lastOf = (text, title = 'Pond Revival Mission') =>
 
 Deno.test('a name is never put in where some other thing may be meant', () => {
   for (const [before, sentence] of [
-    ['The Centre has launched ‘Wells for All’ as a sub-scheme under the Pond Revival Mission.', 'The scheme pays ₹90 a day.'],
-    ['The Pond Revival Mission began in 2020. WELLS (Water for Every Little Locality) began in 2021.', 'The scheme pays ₹90 a day.'],
-    ['The Pond Revival Mission began in 2020.', 'The Centre launched the scheme titled “Wells for All” in 2021.'],
-    ['The Water Board has prepared the Master Plan for Ponds.', 'It is a guide to 90 dry districts.'],
+    [
+      'The Centre has launched ‘Wells for All’ as a sub-scheme under the Pond Revival Mission.',
+      'The scheme pays ₹90 a day.',
+    ],
+    [
+      'The Pond Revival Mission began in 2020. WELLS (Water for Every Little Locality) began in 2021.',
+      'The scheme pays ₹90 a day.',
+    ],
+    [
+      'The Pond Revival Mission began in 2020.',
+      'The Centre launched the scheme titled “Wells for All” in 2021.',
+    ],
+    [
+      'The Water Board has prepared the Master Plan for Ponds.',
+      'It is a guide to 90 dry districts.',
+    ],
   ])
     assert.equal(lastOf(`${before} ${sentence}`), sentence);
 });
 
 Deno.test("a passing mention of another scheme does not hide the title's", () => {
-  const text = 'The Pond Revival Mission shares its staff with the Hill Roads Scheme. The scheme pays ₹90 a day.';
+  const text =
+    'The Pond Revival Mission shares its staff with the Hill Roads Scheme. The scheme pays ₹90 a day.';
   assert.equal(lastOf(text), 'The Pond Revival Mission pays ₹90 a day.');
 });
 
 Deno.test('a name is put in whole', () => {
   for (const name of ['PLI Scheme for High-Speed Ferries', 'All India Network Programme'])
-    assert.equal(lastOf(`The ${name} began in 2020. The scheme pays ₹90 a day.`, 'News'), `The ${name} pays ₹90 a day.`);
+    assert.equal(
+      lastOf(`The ${name} began in 2020. The scheme pays ₹90 a day.`, 'News'),
+      `The ${name} pays ₹90 a day.`,
+    );
 });

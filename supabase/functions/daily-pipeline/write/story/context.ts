@@ -17,6 +17,8 @@ export interface Context {
 }
 
 const MEMORY = 12;
+/** It may be a scheme's, though it is not known for one. */
+const ANY_NAME = /[A-Z]\w* ?[A-Z]/;
 const OPENING_CHARACTERS = 60;
 
 export const afterReading = (text: string, context: Context): Context => ({
@@ -60,11 +62,18 @@ function hasStranger(kind: string, { text, names }: Context['read'][number], con
 function leadsWith(name: Name, { text, names }: Context['read'][number]): boolean {
   const own = names.find((each) => isSameName(each, name));
   const before = own && text.split(bare(own))[0];
-  return before !== undefined && before.length < OPENING_CHARACTERS && !/\b[Uu]nder|Sub-/.test(before) && !/sub-?scheme|component/i.test(text);
+  return (
+    before !== undefined &&
+    before.length < OPENING_CHARACTERS &&
+    !/\b[Uu]nder|Sub-/.test(before) &&
+    !/sub-?scheme|component/i.test(text)
+  );
 }
 
 const editionIn = (names: Name[], ofTitle: Name): Name =>
-  names.find((name) => isSameName(name, ofTitle) && /\d$/.test(name.text) !== /\d$/.test(ofTitle.text)) ?? ofTitle;
+  names.find(
+    (name) => isSameName(name, ofTitle) && /\d$/.test(name.text) !== /\d$/.test(ofTitle.text),
+  ) ?? ofTitle;
 
 /** The name that "the scheme" or the like would stand for here. Null when it may be one of several. */
 function nameInView(kind: string, context: Context): Name | null | undefined {
@@ -90,7 +99,11 @@ function nameInView(kind: string, context: Context): Name | null | undefined {
 export function schemeOf(context: Context): Name | null | undefined {
   const name = nameInView('Scheme', context);
   const owners = [...context.subjects, ...namesIn(context.heading, context.abbreviations)];
-  return name && (owners.some((owner) => isSameName(owner, name)) ? name : null);
+  const paragraph = context.read.slice(0, context.before.length);
+  const hasDrifted =
+    paragraph.every(({ names }) => names.length === 0) &&
+    paragraph.slice(1).some(({ text }) => ANY_NAME.test(text));
+  return name && (!hasDrifted && owners.some((owner) => isSameName(owner, name)) ? name : null);
 }
 
 const REFERENCE = pattern(

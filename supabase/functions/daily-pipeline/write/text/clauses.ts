@@ -18,11 +18,17 @@ function splitAtJoint(sentence: string): string[] {
     const second = sentence.slice(index + joint.length);
     if (!stands(`${capitalise(first)}.`) || /\b(?:that|which|between|both)\b/.test(first)) continue;
     // In "40 men and 90 women were…" the joint is between two counts.
-    if (joint === ' and ' && /^[\d₹]/.test(second) && /\d (?:(?!\w+ed )\S+ ){0,5}\S+(?<!ed)$/.test(first)) continue;
+    if (
+      joint === ' and ' &&
+      /^[\d₹]/.test(second) &&
+      /\d (?:(?!\w+ed )\S+ ){0,5}\S+(?<!ed)$/.test(first)
+    )
+      continue;
     const follows = joint.includes('consequently');
     const isFree =
       (follows || !(CONDITION.test(first) || SETS_SCOPE.test(first))) &&
-      !/\b(?:them|equal)\b/.test(second) && stands(capitalise(second));
+      !/\b(?:them|equal)\b/.test(second) &&
+      stands(capitalise(second));
     return [
       ...(canEndAt(sentence, index) || follows ? [`${opening}${first}.`] : []),
       ...(isFree ? [capitalise(opening + second)] : []),

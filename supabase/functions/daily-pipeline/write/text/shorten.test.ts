@@ -48,22 +48,26 @@ Deno.test('no cut ends on "which"', () => {
   );
 });
 
-Deno.test('no cut ends inside a list, or loses a name, an update, a limit or the whole point', () => {
-  for (const sentence of [
-    'Since 2021 the Pond Fund has focused on digging new ponds, lining old ones and training their keepers.',
-    'The 2026 plan has three parts: dry ports; river ports including their roads; and coastal ferries.',
-    'Since 2021 the Centre has been running an umbrella scheme, namely the Pond Revival Mission.',
-    'The Centre is running the ferry project with an outlay of ₹400 crore which has now been increased to ₹900 crore.',
-    'Since 2021 the fund has made cheap loans to the weavers of hill districts, with an income of up to ₹3 lakh.',
-    'The Central Government has amended the Ferries Rules, 1990 to bring river taxis under licence.',
-    'The Budget 2026-27 proposes to exclude the whole value of straw while calculating the duty on boards.',
-  ]) {
-    assert.deepEqual(shorterForms(sentence), [sentence]);
-  }
-});
+Deno.test(
+  'no cut ends inside a list, or loses a name, an update, a limit or the whole point',
+  () => {
+    for (const sentence of [
+      'Since 2021 the Pond Fund has focused on digging new ponds, lining old ones and training their keepers.',
+      'The 2026 plan has three parts: dry ports; river ports including their roads; and coastal ferries.',
+      'Since 2021 the Centre has been running an umbrella scheme, namely the Pond Revival Mission.',
+      'The Centre is running the ferry project with an outlay of ₹400 crore which has now been increased to ₹900 crore.',
+      'Since 2021 the fund has made cheap loans to the weavers of hill districts, with an income of up to ₹3 lakh.',
+      'The Central Government has amended the Ferries Rules, 1990 to bring river taxis under licence.',
+      'The Budget 2026-27 proposes to exclude the whole value of straw while calculating the duty on boards.',
+    ]) {
+      assert.deepEqual(shorterForms(sentence), [sentence]);
+    }
+  },
+);
 
 Deno.test('two counts of one verb are not two clauses', () => {
-  const cards = 'Health cards have been issued to 400 sewer workers and 900 waste pickers who were listed.';
+  const cards =
+    'Health cards have been issued to 400 sewer workers and 900 waste pickers who were listed.';
   assert.deepEqual(clausesOf(cards), []);
 });
 
@@ -73,9 +77,10 @@ Deno.test('an aside or a second deed becomes a sentence with the same subject', 
       'The Pond Revival Mission was launched in May 2020.|The Pond Revival Mission has restored 900 ponds in dry districts.',
     'With an outlay of ₹4,280 crore, the Pond Revival Mission is doing well.':
       'The Pond Revival Mission has an outlay of ₹4,280 crore.',
-    'HARIT opened in May 2020 and has built 900 parks in the small towns.':
+    'HARIT was launched in May 2020 and has built 900 parks in the small towns.':
       'HARIT has built 900 parks in the small towns.',
     'Launched in May 2020, the Government has spent ₹900 crore on the mission.': '',
   };
-  for (const [sentence, told] of Object.entries(parts)) assert.equal(clausesOf(sentence).join('|'), told);
+  for (const [sentence, told] of Object.entries(parts))
+    assert.equal(clausesOf(sentence).join('|'), told);
 });

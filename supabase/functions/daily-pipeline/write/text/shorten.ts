@@ -62,7 +62,8 @@ const LISTS_EXAMPLES =
 /** Items after the verb with no "and" yet. */
 const OPEN_LIST = pattern()` ${FINITE_VERB}.*(?<!\b(?:Act|Bill|Rules|Code)), (?!.* and |an? |with |which |including |up from )[^,]*$`;
 /** A figure or a date, but not a law's year or a scheme's edition. */
-const PARTICULAR = /(?<!(?:Act|Bill|Rules|Regulations|Code|Policy|Scheme),? \d*)\d(?!\.0\b)(?<!\d\.0)/;
+const PARTICULAR =
+  /(?<!(?:Act|Bill|Rules|Regulations|Code|Policy|Scheme),? \d*)\d(?!\.0\b)(?<!\d\.0)/;
 const WORDS_THAT_MAKE_A_POINT = 24;
 
 /** Each way in which a cut would leave a broken sentence, or one that says something else. */
@@ -89,24 +90,29 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   losesVerb: (_, cut) =>
     MAIN_CLAUSE_RESUMES.test(cut) ||
     (LISTS_EXAMPLES.test(cut) &&
-      /(?<!which|who|that) (?:is|are|was|were|has|have|can|may|shall|will|lies|into)\b|, (?:to|as) /.test(cut)),
+      /(?<!which|who|that) (?:is|are|was|were|has|have|can|may|shall|will|lies|into)\b|, (?:to|as) /.test(
+        cut,
+      )),
   losesWhichOne: (kept, cut) => cut.startsWith(' which') && !/\d[^,]{0,30}$/.test(kept),
   breaksAList: (kept, cut) =>
     cut.startsWith(' and ') &&
     /\w+ed [^,]*, the (?![^,]* (?:and|is|was|has|will) )[^,]*$/.test(kept),
   splitsAName: (kept) => /‘[^’]*$/.test(kept),
   losesWhatWasCounted: (kept, cut) =>
-    /^,? (?:through|by)\b/.test(cut) &&
-    /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
+    /^,? (?:through|by)\b/.test(cut) && /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
   endsInsideAFullList: (kept, cut) => cut.startsWith(',') && /\bnamely\b(?!.* and )/.test(kept),
   losesTheRates: (kept, cut) => /rates$/.test(kept) && /^, namely.*%/.test(cut),
   endsInsideAList: (kept, cut) =>
     /[;:] /.test(kept) ||
-    (/^, (?:thus )?\w+ing /.test(cut) && /(?:\b(?:by|of|on|at|for|in|to|include)|,) \w+ing /.test(kept)) ||
+    (/^, (?:thus )?\w+ing /.test(cut) &&
+      /(?:\b(?:by|of|on|at|for|in|to|include)|,) \w+ing /.test(kept)) ||
     (/ and /.test(cut) && OPEN_LIST.test(kept)),
-  losesItsUpdate: (_, cut) => /^,? which .{0,20}(?:increased|revised|raised|extended|reduced|elevated)/.test(cut),
+  losesItsUpdate: (_, cut) =>
+    /^,? which .{0,20}(?:increased|revised|raised|extended|reduced|elevated)/.test(cut),
   losesALimit: (_, cut) => /^, with .*\bup to\b/.test(cut),
-  losesTheName: (kept, cut) => cut.startsWith(', namely') && !/\b(?:\d+|three|four|five|six|seven|eight|nine|ten|eleven) (?:\S+ ){0,3}\S+s$/.test(kept),
+  losesTheName: (kept, cut) =>
+    cut.startsWith(', namely') &&
+    !/\b(?:\d+|three|four|five|six|seven|eight|nine|ten|eleven) (?:\S+ ){0,3}\S+s$/.test(kept),
   losesThePoint: (kept, cut) =>
     !PARTICULAR.test(kept) && (PARTICULAR.test(cut) || countWords(kept) < WORDS_THAT_MAKE_A_POINT),
   hangs: (kept) => LEFT_HANGING.test(kept),
@@ -132,7 +138,8 @@ const mannersIn = (text: string) =>
 /** A sentence and its shorter forms, longest first. No condition, exception or period is cut. */
 export function shorterForms(sentence: string): string[] {
   const [opening = ''] = OPENING_PHRASE.exec(sentence) ?? [];
-  const limitsTheRest = CONDITION.test(opening) || /\b(?:as o[nf]|till|estimates?|20\d\d)\b/.test(opening);
+  const limitsTheRest =
+    CONDITION.test(opening) || /\b(?:as o[nf]|till|estimates?|20\d\d)\b/.test(opening);
   const direct = limitsTheRest ? sentence : capitalise(sentence.slice(opening.length));
   const starts = new Set([
     sentence,
