@@ -2,7 +2,7 @@ import { checkTopic } from '../check/check-topic.ts';
 import type { Release, TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { writeAngle } from './angle/angle.ts';
 import { backgroundFor } from './glossary/background.ts';
-import { withDecisionFact } from './layers/decision-fact.ts';
+import { withDecisionFact, withNewsFact } from './layers/news-facts.ts';
 import { writeTitle } from './layers/headline.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
 import { writeRemember } from './layers/remember.ts';
@@ -23,7 +23,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const title = writeTitle(story, news);
   const facts = story.points
     ? writeRulingFacts(story)
-    : withDecisionFact(writeRemember(story, news, leeway), story);
+    : withNewsFact(withDecisionFact(writeRemember(story, news, leeway), story), title, story);
   const told = [news.text, ...facts].join(' ');
   const [opening = ''] = splitSentences(news.text);
   const background = backgroundFor({ title, opening, told }, story.release);
@@ -38,7 +38,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     eventDate: story.release.publishedAt.slice(0, 10),
     readText: read.text,
     understandText,
-    rememberFacts: withSpares(facts, spares),
+    rememberFacts: withSpares(facts, spares, leeway),
     questions,
     angles: brief.placements.flatMap((placement) => {
       const { examId } = placement;

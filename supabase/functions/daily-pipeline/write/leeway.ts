@@ -9,18 +9,18 @@ const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 /** An event that has stand-ins is dropped rather than written with little to learn by heart. */
 const LEEWAYS = {
   first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0 },
-  minor: { withoutFigure: 2, tooLong: 0, leastWorth: -0.4, spares: 1 },
+  minor: { withoutFigure: 1, tooLong: 0, leastWorth: -0.4, spares: 1 },
+  scarce: { withoutFigure: 2, tooLong: 0, leastWorth: -0.8, spares: 1 },
   wanted: { withoutFigure: 3, tooLong: 1, leastWorth: -1.2, spares: 2 },
   major: { withoutFigure: 4, tooLong: 1, leastWorth: -2.5, spares: 2 },
 } satisfies Record<string, Leeway>;
 
 export function leewayFor({ attempt, placements }: WritingBrief): Leeway {
   if (attempt === 'first') return LEEWAYS.first;
-  if (placements.some(({ importance }) => importance === 3)) return LEEWAYS.major;
-  const isWanted = placements.some(
-    ({ examId, importance }) => importance > 1 || EXAMS_WITH_LITTLE_NEWS.includes(examId),
-  );
-  return isWanted ? LEEWAYS.wanted : LEEWAYS.minor;
+  const importance = Math.max(...placements.map((placement) => placement.importance));
+  if (importance > 1) return importance === 3 ? LEEWAYS.major : LEEWAYS.wanted;
+  const isScarce = placements.some(({ examId }) => EXAMS_WITH_LITTLE_NEWS.includes(examId));
+  return isScarce ? LEEWAYS.scarce : LEEWAYS.minor;
 }
 
 /** Standing facts on a topic's subject, for a release that is short of its own. */
@@ -31,8 +31,9 @@ export function sparesFor(leeway: Leeway, background?: GlossaryEntry): string[] 
 }
 
 /** Fills a short list with spares, but never with more than it has of its own. */
-export function withSpares(facts: string[], spares: string[]): string[] {
-  const count = Math.min(REMEMBER_FACTS.min - facts.length, facts.length);
+export function withSpares(facts: string[], spares: string[], leeway: Leeway): string[] {
+  const allowance = leeway.withoutFigure - facts.filter((fact) => !/\d/.test(fact)).length;
+  const count = Math.min(REMEMBER_FACTS.min - facts.length, facts.length, allowance);
   const short = spares.filter((spare) => countWords(spare) <= FACT_WORDS.max);
   return [...facts, ...short.slice(0, Math.max(0, count))];
 }

@@ -11,7 +11,6 @@ import type { Read } from './read.ts';
 const SENTENCE_WORDS = { min: 10, max: 42 };
 const MOST_SHARED_WITH_READ = 0.14;
 const LEAST_CLARITY = 0.8;
-const GOOD = 0.55;
 
 const phrasesOf = (text: string): string[] =>
   text
@@ -52,7 +51,7 @@ export function explanationsIn(story: Story, read: Read) {
         standsUnderTitle >= LEAST_CLARITY &&
         clarityOf(sentence, story)(`${story.title} ${read.text}`);
       return [
-        { text, place: sentence.place, gist: gistOf(text), isClear, isGood: worth >= GOOD, worth },
+        { text, place: sentence.place, gist: gistOf(text), isClear, worth },
       ];
     })
     .sort((a, b) => Number(b.isClear) - Number(a.isClear) || b.worth - a.worth);

@@ -8,7 +8,7 @@ import type { Read } from './read.ts';
 import { spelled } from './spelling.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { ofAnExtraFact: 0.4, ofANumeral: 0.25, ofASpare: -0.4 };
+const WORTH = { ofAnExtraFact: 0.2, ofANumeral: 0.25, ofASpare: -0.4 };
 
 /** The first fact says which ministry, and the rest need not. */
 const MINISTRY_AS_DOER =
@@ -32,7 +32,7 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
     worth,
     hasFigure,
     isLead: sentence === read.used[0],
-    isFit: words >= FACT_WORDS.min && words <= FACT_WORDS[hasFigure ? 'asLastResort' : 'max'],
+    isFit: words >= FACT_WORDS.min && words <= FACT_WORDS[/\d/.test(form) && memorable >= 0.7 ? 'asLastResort' : 'max'],
     isTooLong: words > FACT_WORDS.max,
     rank: worth + WORTH.ofANumeral * (Number(/\d/.test(form)) + Number(hasFigure)),
     gist: gistOf(form, story.law?.full ?? story.matter),
@@ -84,7 +84,8 @@ export interface Leeway {
 }
 
 /** A weak fact leaves the last place to a spare. */
-function roomFor({ worth, hasFigure }: Fact): number {
+function roomFor({ worth, hasFigure, isTooLong }: Fact): number {
+  if (isTooLong) return REMEMBER_FACTS.min;
   if (hasFigure && worth >= WORTH.ofAnExtraFact) return REMEMBER_FACTS.max;
   return REMEMBER_FACTS.min - Number(worth < WORTH.ofASpare);
 }
@@ -93,7 +94,7 @@ function roomFor({ worth, hasFigure }: Fact): number {
 export function writeRemember(story: Story, read: Read, leeway: Leeway): string[] {
   const candidates = story.sentences
     .flatMap((sentence) => candidatesFrom(sentence, story, read))
-    .sort((a, b) => b.rank - a.rank);
+    .sort((a, b) => Number(a.isTooLong) - Number(b.isTooLong) || b.rank - a.rank);
 
   const facts: Fact[] = [];
   for (const fact of candidates) {

@@ -18,7 +18,6 @@ const EXPLAINS = wordsLike(
   `(?:aims?|aimed|seeks?) (?:to|at), (?:is|are|was) (?:intended|designed|expected|meant) to, (?<=(?:aim|objective|purpose)s? .*)(?:is|are|was) to,
   because, so that, refers to, will (?:help|enable|reduce|improve|benefit|allow), (?<=^The (?:Court|majority) )(?:reasoned|observed|noted)`,
 );
-const LAYS_DOWN_A_RULE = /\b(?:must|shall)\b/;
 /** These stand for the topic's own subject, whatever it is. */
 const SELF_REFERENCES = keywords(
   'aim objective purpose main primary key Court majority Bill amendment initiative project',
@@ -27,7 +26,7 @@ const SELF_REFERENCES = keywords(
 /** Whether a sentence explains the topic's own subject, and not some other scheme of its release. */
 function explainsTheSubject(text: string, { subjectWords }: Story): boolean {
   const found = EXPLAINS.exec(text);
-  if (!found || LAYS_DOWN_A_RULE.test(text)) return false;
+  if (!found) return false;
   const [doer = ''] = text.slice(0, found.index).split(/ (?:is|are|was|has) /);
   const named = keywords(doer).difference(SELF_REFERENCES);
   if (named.size === 0) return !/Government|Ministry|Department|India/.test(doer);

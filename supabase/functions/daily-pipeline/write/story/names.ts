@@ -49,6 +49,8 @@ const KIND_FIRST =
 const NOT_A_NAME =
   /^(?:(?:Central(?:ly)?|Sector|Sponsored|Government|State|National|Amendment|Flagship|Umbrella|Model?|Mission|Draft|New) )*\w+(?:,? \d+)?$/;
 
+const IN_A_LONGER_NAME = /[A-Z][a-z]+(?:,| from| at| against| with) $/;
+
 const BODY =
   /^(?:Ministry|Department|Survey of)|(?:Committee|Council|Authority|Board|Institute|Unit|Monetary Fund|Mutual Fund|Investment Fund|of India|Organi[sz]ation|Managers?)$/;
 
@@ -76,7 +78,8 @@ function shortNamesIn(text: string, abbreviations: Abbreviations): Name[] {
 export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
   const short = shortNamesIn(text, abbreviations);
   const full = [...abbreviate(text, abbreviations).matchAll(FULL_NAME)].flatMap(
-    ([match, word = '']) => {
+    ({ 0: match, 1: word = '', index, input }) => {
+      if (word === 'Act' && IN_A_LONGER_NAME.test(input.slice(0, index).slice(-40))) return [];
       const words = match.split(' ');
       const name = words
         .slice(

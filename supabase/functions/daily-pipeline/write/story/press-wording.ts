@@ -70,6 +70,15 @@ const MEMBERS_STATE: Rewrite = [
   '',
 ];
 
+const FEWER_WORDS: Rewrite[] = [
+  [/\ban? (?:total |overall )?(?:financial|budgetary|budget) outlay\b/g, 'an outlay'],
+  [/,? with (?:an?|the) (?:aim|objective|view) to(?= [a-z]+\b(?<!ing))/g, ' to'],
+  [/\bStates(?: and |\/| & )Union Territories(?: \(UTs\))?/g, 'States and UTs'],
+  [/\b([Dd]uring|[Ff]or) the (?:period|year) (?=(?:FY )?20\d\d)/g, '$1 '],
+  [/\b([Aa]) Memorandum of Understanding(?: \(MoU\))?/g, '$1n MoU'],
+  [/\bamounting to(?= ₹)/g, 'of'],
+];
+
 const PLAIN_WORDS: Rewrite[] = [
   // A reader does not know which ministry is speaking. Its money, though, is not the whole government's.
   [
@@ -148,6 +157,7 @@ export const wordingFor = ({ title, text }: Release): Rewrite[] => [
   ...BREAKDOWNS,
   EXCEPTION,
   ...PLAIN_WORDS,
+  ...FEWER_WORDS,
   ...budgetNamedIn(`${title} ${text}`),
   ...partiesNamedIn(title),
   ...companiesNamedIn(text),

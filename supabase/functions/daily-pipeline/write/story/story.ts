@@ -40,7 +40,8 @@ export interface Story extends PlainStory {
 
 function accountOf(release: Release): Account {
   if (isJudgmentSummary(release)) return judgmentAccount(release);
-  return isCircular(release) ? circularAccount(release) : pressReleaseAccount(release);
+  // A Budget speech opens with "Madam" too.
+  return release.source !== 'pib' && isCircular(release) ? circularAccount(release) : pressReleaseAccount(release);
 }
 
 export function storyOf(release: Release, network?: Network): Story {

@@ -13,6 +13,7 @@ const PREFIX =
   /^(?:under|over|inter|intra|micro|macro|multi|agri|agro|anti|auto|counter|cyber|down|extra|here|hydro|kilo|psycho|radio|nano|para|photo|poly|semi|super|tele|there|trans)$/i;
 /** These also begin or end real words and names, as in "inbound" and "Gramin". */
 const ALSO_AN_AFFIX = /^(?:a|an|as|at|be|in|it|on|or|all|any|per|may|not|nor|via|who|more)$/i;
+const SURE_NAME_END = /^(?:Scheme|Rules|Policy|Budget|States|Nadu|Bengal|Delhi)$/;
 
 /** The words that the names of schemes are made of, which no dictionary holds. */
 const SCHEME_WORD =
@@ -93,8 +94,10 @@ function isLikelyPair(left: string, right: string, { counts, isFaulty }: Usage):
   if (isFunctionWord(right))
     return (
       isSure(right) &&
-      isWord(left) &&
-      (!mayStartAName || (counts.has(left) && left.length + right.length >= SHORTEST_SURE_NAME))
+      (isWord(left) || SURE_NAME_END.test(left)) &&
+      (!mayStartAName ||
+        SURE_NAME_END.test(left) ||
+        (counts.has(left) && left.length + right.length >= SHORTEST_SURE_NAME))
     );
   return (
     isFaulty &&
@@ -165,6 +168,8 @@ export function unglue(text: string): string {
     counts.set(word, (counts.get(word) ?? 0) + 1);
 
   const surely = splitWords(spaced, { counts, isFaulty: false });
-  const mended = surely === spaced ? surely : splitWords(surely, { counts, isFaulty: true });
+  // A run of three words takes two rounds.
+  const boldly = (glued: string) => splitWords(glued, { counts, isFaulty: true });
+  const mended = surely === spaced ? surely : boldly(boldly(surely));
   return mended.replace(NOUN_FOR_A_VERB, 'set up');
 }

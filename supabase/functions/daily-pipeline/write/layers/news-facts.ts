@@ -1,5 +1,7 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
 import type { Story } from '../story/story.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
+import { keywords, shareIn } from '../text/words.ts';
 import { FACT_WORDS } from './remember.ts';
 
 const APPROVAL = /^Cabinet approve[sd] (.+?)(?: with (?:an?|total) .*)?$/;
@@ -26,4 +28,14 @@ export function withDecisionFact(facts: string[], { title, month, sentences }: S
     0,
     REMEMBER_FACTS.max,
   );
+}
+
+/** News whose opening is too long for a fact is told by its headline and its day. */
+export function withNewsFact(facts: string[], title: string, { house, date, sentences }: Story): string[] {
+  const news = keywords(title);
+  const isNews = !house && headlineHasVerb(title) && sentences.slice(0, 3).some(({ text }) => text.includes(date));
+  const isTold = facts.some((fact) => shareIn(news, keywords(fact)) >= 0.5);
+  return isNews && !isTold && facts.length > 0 && facts.length < REMEMBER_FACTS.min
+    ? [`${title} (${date}).`, ...facts]
+    : facts;
 }
