@@ -14,11 +14,12 @@ const question = (stem) => ({
 const topic = {
   ...(await builtInWriter.write(brief)),
   questions: ['How many districts?', 'In how many districts?'].map(question),
-  angles: brief.placements.map(({ examId }) => ({
-    examId,
-    whyAngle: 'Learn the outlay.',
-    sampleQuestion: question('Where?'),
-  })),
+  angles: Object.fromEntries(
+    brief.placements.map(({ examId }) => [
+      examId,
+      { whyAngle: 'Learn the outlay.', sampleQuestion: question('Where?') },
+    ]),
+  ),
 };
 const saying = (content) => () =>
   Response.json({ choices: [{ message: { content: JSON.stringify(content) } }] });
@@ -69,11 +70,25 @@ Deno.test('a reply becomes a draft that passes the checks', async () => {
 });
 
 Deno.test('the right answer is placed here, at every position', async () => {
-  const questions = Array.from({ length: 40 }, (_, at) => question(`Question ${at}`));
-  const { draft } = await writeWith(saying({ ...topic, questions }));
-  assert.ok(draft.questions.every(({ options, correctIndex }) => options[correctIndex] === '310'));
-  assert.equal(new Set(draft.questions.map(({ correctIndex }) => correctIndex)).size, 4);
+  const asked = [];
+  for (let round = 0; round < 8; round++) {
+    const questions = [1, 2, 3, 4, 5].map((at) => question(`Question ${round}.${at}`));
+    asked.push(...(await writeWith(saying({ ...topic, questions }))).draft.questions);
+  }
+  assert.ok(asked.every(({ options, correctIndex }) => options[correctIndex] === '310'));
+  assert.equal(new Set(asked.map(({ correctIndex }) => correctIndex)).size, 4);
 });
+
+Deno.test(
+  "the schema asks for each exam's angle, and a long Read loses its last sentences",
+  async () => {
+    const readText = `${topic.readText} ${'The seed banks will also hold fairs in every village that has one, so that farmers can trade their seed with one another. '.repeat(2)}`;
+    const { draft, request } = await writeWith(saying({ ...topic, readText }));
+    const { angles } = request.response_format.json_schema.schema.properties;
+    assert.deepEqual(angles.required, ['NABARD_AB', 'UPSC_CSE']);
+    assert.equal(draft.readText, topic.readText);
+  },
+);
 
 Deno.test('a figure that the model made up fails the checks', async () => {
   const { draft } = await writeWith(
@@ -96,12 +111,16 @@ Deno.test("a feed's text stays data in the prompt", async () => {
 
 Deno.test('each way that a server fails gives an error that names it', async () => {
   const failures = [
-    [() => new Response('busy', { status: 503 }), /answered 503/],
+    [() => new Response('busy', { status: 503 }), /answered 503: busy/],
     [() => new Response('<html>'), /reply is not JSON/],
     [() => Response.json({ choices: [] }), /reply can't be used/],
     [() => Response.json({ choices: [{ message: { content: 'Sure!' } }] }), /topic is not JSON/],
     [saying({ ...topic, rememberFacts: 'none' }), /rememberFacts/],
-    [saying({ ...topic, angles: [] }), /no angle for NABARD_AB/],
+    [saying({ ...topic, angles: {} }), /angles.NABARD_AB/],
+    [
+      () => Response.json({ choices: [{ message: { content: '{' }, finish_reason: 'length' }] }),
+      /ran out of tokens/,
+    ],
     [saying({ ...topic, title: 'x'.repeat(300_000) }), /over 200000 bytes/],
     [(request) => Response.redirect(request.url), /redirect|fetch failed/],
   ];

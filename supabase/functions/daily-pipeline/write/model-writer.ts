@@ -1,11 +1,21 @@
 import * as z from 'zod/mini';
-import type { Question } from '../../_shared/study/layers.ts';
+import {
+  countWords,
+  type Question,
+  READ_WORDS,
+  REMEMBER_FACTS,
+} from '../../_shared/study/layers.ts';
+import { FEWEST_QUESTIONS } from '../check/check-topic.ts';
 import type { TopicDraft, TopicWriter, WritingBrief } from '../types.ts';
 import { chatMessages } from './model-prompt.ts';
 import { chanceFrom } from './questions/chance.ts';
+import { splitSentences } from './text/split.ts';
 
 const DEFAULT_TIMEOUT_SECONDS = 60;
 const MAX_REPLY_BYTES = 200_000;
+const MAX_REPLY_TOKENS = 3_000;
+const MAX_REASON_CHARACTERS = 200;
+const MOST_QUESTIONS = 5;
 
 const Settings = z.object({
   WRITER_MODEL_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }),
@@ -25,18 +35,27 @@ const ModelQuestion = z.object({
   explanation: z.string(),
 });
 
-const ModelTopic = z.object({
-  title: z.string(),
-  readText: z.string(),
-  understandText: z.string(),
-  rememberFacts: z.array(z.string()),
-  angles: z.array(
-    z.object({ examId: z.string(), whyAngle: z.string(), sampleQuestion: ModelQuestion }),
-  ),
-  questions: z.array(ModelQuestion),
-});
+const ModelAngle = z.object({ whyAngle: z.string(), sampleQuestion: ModelQuestion });
 
-const Choice = z.object({ message: z.object({ content: z.string() }) });
+/** A server holds its model to this schema, so it asks for all that a schema can. */
+const topicSchemaFor = ({ placements }: WritingBrief) =>
+  z.object({
+    title: z.string(),
+    readText: z.string(),
+    understandText: z.string(),
+    rememberFacts: z
+      .array(z.string())
+      .check(z.minLength(REMEMBER_FACTS.min), z.maxLength(REMEMBER_FACTS.max)),
+    angles: z.object(Object.fromEntries(placements.map(({ examId }) => [examId, ModelAngle]))),
+    questions: z
+      .array(ModelQuestion)
+      .check(z.minLength(FEWEST_QUESTIONS), z.maxLength(MOST_QUESTIONS)),
+  });
+
+const Choice = z.object({
+  message: z.object({ content: z.string() }),
+  finish_reason: z.nullish(z.string()),
+});
 const Completion = z.object({ choices: z.tuple([Choice], Choice) });
 
 function parse<Shape>(schema: z.ZodMiniType<Shape>, value: unknown, what: string): Shape {
@@ -79,18 +98,24 @@ function toQuestion({
   return { stem, options, correctIndex: options.indexOf(answer), explanation };
 }
 
+/** Models count words badly, and are asked to put the least important last. */
+const withinReadLimit = (text: string): string =>
+  splitSentences(text)
+    .filter((_, at, all) => countWords(all.slice(0, at + 1).join(' ')) <= READ_WORDS.max)
+    .join(' ');
+
 function toDraft(
-  topic: z.infer<typeof ModelTopic>,
+  topic: z.infer<ReturnType<typeof topicSchemaFor>>,
   { event, placements }: WritingBrief,
 ): TopicDraft {
   return {
     ...topic,
+    readText: withinReadLimit(topic.readText),
     eventDate: event.releases[0].publishedAt.slice(0, 10),
     questions: topic.questions.map(toQuestion),
-    angles: placements.map(({ examId }) => {
-      const angle = topic.angles.find((written) => written.examId === examId);
-      if (!angle) throw new Error(`The model wrote no angle for ${examId}.`);
-      return { examId, whyAngle: angle.whyAngle, sampleQuestion: toQuestion(angle.sampleQuestion) };
+    angles: placements.flatMap(({ examId }) => {
+      const angle = topic.angles[examId];
+      return angle ? { ...angle, examId, sampleQuestion: toQuestion(angle.sampleQuestion) } : [];
     }),
   };
 }
@@ -112,6 +137,7 @@ export function modelWriterFromSettings(
   return {
     name: 'model',
     async write(brief) {
+      const schema = topicSchemaFor(brief);
       const response = await fetch(`${address}/chat/completions`, {
         method: 'POST',
         redirect: 'error',
@@ -125,23 +151,28 @@ export function modelWriterFromSettings(
         body: JSON.stringify({
           model: settings.WRITER_MODEL_NAME,
           messages: chatMessages(brief),
-          temperature: brief.attempt === 'retry' ? 0.7 : 0.2,
-          max_tokens: 3_000,
+          temperature: 0.2,
+          max_tokens: MAX_REPLY_TOKENS,
           response_format: {
             type: 'json_schema',
-            json_schema: { name: 'topic', schema: z.toJSONSchema(ModelTopic) },
+            json_schema: { name: 'topic', schema: z.toJSONSchema(schema) },
           },
         }),
       });
-      if (!response.ok) {
-        await response.body?.cancel();
-        throw new Error(`The model's server answered ${response.status}.`);
-      }
       const reply = await new Response(
         response.body?.pipeThrough(limitedTo(MAX_REPLY_BYTES)),
       ).text();
-      const { content } = parseJson(Completion, reply, "The model's reply").choices[0].message;
-      return toDraft(parseJson(ModelTopic, content, "The model's topic"), brief);
+      if (!response.ok)
+        throw new Error(
+          `The model's server answered ${response.status}: ${reply.slice(0, MAX_REASON_CHARACTERS)}`,
+        );
+      const [{ message, finish_reason }] = parseJson(
+        Completion,
+        reply,
+        "The model's reply",
+      ).choices;
+      if (finish_reason === 'length') throw new Error('The model ran out of tokens or of context.');
+      return toDraft(parseJson(schema, message.content, "The model's topic"), brief);
     },
   };
 }

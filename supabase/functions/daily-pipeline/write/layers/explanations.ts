@@ -50,9 +50,7 @@ export function explanationsIn(story: Story, read: Read) {
       const isClear =
         standsUnderTitle >= LEAST_CLARITY &&
         clarityOf(sentence, story)(`${story.title} ${read.text}`);
-      return [
-        { text, place: sentence.place, gist: gistOf(text), isClear, worth },
-      ];
+      return [{ text, place: sentence.place, gist: gistOf(text), isClear, worth }];
     })
     .sort((a, b) => Number(b.isClear) - Number(a.isClear) || b.worth - a.worth);
 }

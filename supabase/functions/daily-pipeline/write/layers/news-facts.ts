@@ -31,9 +31,16 @@ export function withDecisionFact(facts: string[], { title, month, sentences }: S
 }
 
 /** News whose opening is too long for a fact is told by its headline and its day. */
-export function withNewsFact(facts: string[], title: string, { house, date, sentences }: Story): string[] {
+export function withNewsFact(
+  facts: string[],
+  title: string,
+  { house, date, sentences }: Story,
+): string[] {
   const news = keywords(title);
-  const isNews = !house && headlineHasVerb(title) && sentences.slice(0, 3).some(({ text }) => text.includes(date));
+  const isNews =
+    !house &&
+    headlineHasVerb(title) &&
+    sentences.slice(0, 3).some(({ text }) => text.includes(date));
   const isTold = facts.some((fact) => shareIn(news, keywords(fact)) >= 0.5);
   return isNews && !isTold && facts.length > 0 && facts.length < REMEMBER_FACTS.min
     ? [`${title} (${date}).`, ...facts]

@@ -8,7 +8,7 @@ import type { Read } from './read.ts';
 import { spelled } from './spelling.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { ofAnExtraFact: 0.2, ofANumeral: 0.25, ofASpare: -0.4 };
+const WORTH = { ofAnExtraFact: 0.1, ofANumeral: 0.4, ofASpare: -0.4 };
 
 /** The first fact says which ministry, and the rest need not. */
 const MINISTRY_AS_DOER =
@@ -32,7 +32,9 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
     worth,
     hasFigure,
     isLead: sentence === read.used[0],
-    isFit: words >= FACT_WORDS.min && words <= FACT_WORDS[/\d/.test(form) && memorable >= 0.7 ? 'asLastResort' : 'max'],
+    isFit:
+      words >= FACT_WORDS.min &&
+      words <= FACT_WORDS[/\d/.test(form) && memorable >= 0.7 ? 'asLastResort' : 'max'],
     isTooLong: words > FACT_WORDS.max,
     rank: worth + WORTH.ofANumeral * (Number(/\d/.test(form)) + Number(hasFigure)),
     gist: gistOf(form, story.law?.full ?? story.matter),

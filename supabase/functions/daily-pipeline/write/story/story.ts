@@ -41,7 +41,9 @@ export interface Story extends PlainStory {
 function accountOf(release: Release): Account {
   if (isJudgmentSummary(release)) return judgmentAccount(release);
   // A Budget speech opens with "Madam" too.
-  return release.source !== 'pib' && isCircular(release) ? circularAccount(release) : pressReleaseAccount(release);
+  return release.source !== 'pib' && isCircular(release)
+    ? circularAccount(release)
+    : pressReleaseAccount(release);
 }
 
 export function storyOf(release: Release, network?: Network): Story {
