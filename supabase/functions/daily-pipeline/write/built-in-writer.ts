@@ -6,7 +6,7 @@ import { withDecisionFact, withNewsFact } from './layers/news-facts.ts';
 import { writeTitle } from './layers/headline.ts';
 import { withDefinition, writeRead } from './layers/read.ts';
 import { writeRemember } from './layers/remember.ts';
-import { writeRulingFacts } from './rulings/facts.ts';
+import { isOnTheMatter, writeRulingFacts } from './rulings/facts.ts';
 import { writeRulingRead } from './rulings/read.ts';
 import { writeUnderstand } from './layers/understand.ts';
 import { leewayFor, sparesFor, withSpares } from './leeway.ts';
@@ -22,12 +22,13 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const news = story.points ? writeRulingRead(story) : writeRead(story);
   const title = writeTitle(story, news);
   const facts = story.points
-    ? writeRulingFacts(story)
+    ? writeRulingFacts(story, news.text, leeway)
     : withNewsFact(withDecisionFact(writeRemember(story, news, leeway), story), title, story);
   const told = [news.text, ...facts].join(' ');
   const [opening = ''] = splitSentences(news.text);
   const background = backgroundFor({ title, opening, told }, story.release);
-  const spares = story.citation ? [] : sparesFor(leeway, background[0]);
+  const spares =
+    story.points && !isOnTheMatter(story, background[0]) ? [] : sparesFor(leeway, background[0]);
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };

@@ -46,7 +46,7 @@ export function depends(rule: string, before: Provision[], known: string): boole
   return (
     pointsBack(rule) ||
     isUnnamed ||
-    /^(?:Thus|Therefore|(?:If|Where|When) (?:its?|they|their))\b/.test(rule) ||
+    /^(?:Thus|Therefore|(?:If|Where|When) (?:its?|they|their))\b|, therefore,/.test(rule) ||
     before.some(({ text }) => {
       const term = DEFINES.exec(text)?.[1];
       return term ? !mentions(rule, term.replace(/ .*/, '')) : SETS_CASE.test(text);

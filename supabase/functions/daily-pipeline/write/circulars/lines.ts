@@ -3,7 +3,6 @@ import type { Release } from '../../types.ts';
 import { inHouseStyle, MONTH } from '../text/house-style.ts';
 import { mentions, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { isFunctionWord } from '../text/words.ts';
-import { withTablesAsSentences } from './tables.ts';
 
 /** A paragraph, item or heading, without its number. */
 export interface Line {
@@ -34,7 +33,7 @@ const PAGE_MATTER: Rewrite[] = [
   [/^(?!.*Yours).*[\u0900-\u097f].*\n+(?:Securities and Exchange Board of India\n)?/gm, ''],
   [/^ *Page \d+ of \d+ *\n/gm, ''],
   [/(?<=been)\s(?:further|also|now)(?=\sdecided)/g, ''],
-  [/\bDy\. ?/g, 'Deputy '],
+  [/\bLtd\.(?= \()/g, 'Limited'],
   [/‘([^‘’]{3,60})’(?=\s\([A-Z])/g, '$1'],
   [/(?<=\w-)\n(?=\w)/g, ''],
   [
@@ -58,6 +57,8 @@ const SENTENCE =
 const FRONT_MATTER = /^Sub(?:ject)? ?[:–-]|\b20\d\d\b/;
 const CONTENTS = /^(?:(?:Table of )?Contents|Index)$/i;
 const MONTH_FIRST = pattern('g')`\b(${MONTH}) 0?(\d\d?)(?:st|nd|rd|th)?\b`;
+/** A table loses its layout in plain text, so a figure can't be tied to its row and column. */
+const TABLE_ROW = /^.*\|.*$/gm;
 const PDF_LINE = { shortest: 55, longest: 130 };
 
 function withoutCoveringMatter(text: string): string {
@@ -114,9 +115,8 @@ export function linesOf({ title, text }: Release): Line[] {
   // A long text is cut off in mid-sentence, or even in mid-figure.
   const whole =
     text.length > 0.99 * MAX_TEXT_CHARACTERS ? text.slice(0, text.lastIndexOf('.\n') + 1) : text;
-  const printed = withTablesAsSentences(
-    withoutCoveringMatter(rewrite(whole.normalize('NFKC'), PAGE_MATTER)),
-  )
+  const printed = withoutCoveringMatter(rewrite(whole.normalize('NFKC'), PAGE_MATTER))
+    .replace(TABLE_ROW, '')
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
@@ -140,15 +140,6 @@ export function linesOf({ title, text }: Release): Line[] {
   const start = front.findLastIndex((block) => FRONT_MATTER.test(block) || mentions(block, title));
   return blocks
     .slice(front.some((block) => CONTENTS.test(block)) ? front.length : start + 1)
-    .flatMap(withWordingApart)
     .map(lineOf)
     .filter((line) => line.text);
 }
-
-const WORDING_AFTER =
-  /^(.*(?:substituted|inserted|added|replaced|amended|modified)[^:“]{0,80}:)[ -]*([“"‘].{40,})$/;
-const WORDING_BEFORE = /^(.*?)(“.{80,}?)\.?” (shall be (?:inserted|added)).*/;
-
-/** An amendment's instruction and its new wording, where they share a paragraph. */
-const withWordingApart = (block: string): string[] =>
-  block.replace(WORDING_AFTER, '$1\n$2').replace(WORDING_BEFORE, '$1$3:\n$2.”').split('\n');

@@ -17,6 +17,8 @@ export const lowered = (words: string): string =>
     !name && (isEnglishWord(word) || ORDINARY_WORD.test(word)) ? word.toLowerCase() : word,
   );
 
+export const NAMES_A_BODY = /Banks?\b|India|Compan|Dealer|Office|’/;
+
 export const withoutShortForms = (words: string): string =>
   words.replace(/ \([A-Z][\w-]*[A-Z]s?\)/g, '');
 
@@ -44,7 +46,11 @@ export function within(limit: number, subject: string): string {
   const [spelled = '', short = ''] = [subject, abbreviate(subject, abbreviationsIn(subject))].map(
     withoutShortForms,
   );
-  return [spelled, short].find((words) => countWords(words) <= limit) ?? cutTo(limit, subject);
+  return (
+    [spelled, short, spelled.replace(/ \([^()]*\)$/, '')].find(
+      (words) => countWords(words) <= limit,
+    ) ?? cutTo(limit, subject)
+  );
 }
 
 const NEEDS_ARTICLE =
@@ -58,7 +64,10 @@ export const withArticle = (subject: string): string =>
 const JARGON =
   `AD: Authorised Dealer; AIF: Alternative Investment Fund; AIFI: All India Financial Institution; AMC: Asset Management Company;
   ANBC: Adjusted Net Bank Credit; PSL: priority sector lending; PSLC: Priority Sector Lending Certificate; ARC: Asset Reconstruction Company; CRAR: capital to risk-weighted assets ratio;
-  CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; LAB: Local Area Bank; CCR: counterparty credit risk; QCCP: qualifying central counterparty; HTM: Held to Maturity; AFS: Available for Sale;
+  CRR: Cash Reserve Ratio; DCCB: District Central Co-operative Bank; FPI: Foreign Portfolio Investor; CCR: counterparty credit risk; QCCP: qualifying central counterparty; HTM: Held to Maturity; AFS: Available for Sale;
+  OTC: over-the-counter; INR: Indian rupee; NRE: Non-Resident External; SFT: securities financing transaction; KYC: Know Your Customer; SPD: Standalone Primary Dealer;
+  NOFHC: Non-Operative Financial Holding Company; KVIC: Khadi and Village Industries Commission; IFSC: International Financial Services Centre; NISM: National Institute of Securities Markets;
+  ECB: external commercial borrowing; PSU: public sector undertaking; NRI: non-resident Indian; HUF: Hindu Undivided Family; CRE: commercial real estate; SHG: self-help group;
   ACB: Audit Committee of the Board; CCF: credit conversion factor;
   NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio; SPV: special purpose vehicle;
   MII: Market Infrastructure Institution; MSE: micro and small enterprise; NDTL: net demand and time liabilities; PPM: private placement memorandum;
@@ -68,7 +77,7 @@ const JARGON =
 
 /** A circular's short forms. It defines each once, and then uses it for one and for many. */
 export function shortFormsIn(text: string): Abbreviations {
-  const defined = abbreviationsIn(text);
+  const defined = abbreviationsIn(text.replaceAll(')/', ') '));
   const variants = [...JARGON, ...defined].flatMap(([short = '', name = '']): [string, string][] =>
     short.endsWith('s')
       ? [[short.slice(0, -1), name.replace(/ies$/, 'y').replace(/s$/, '')]]

@@ -1,13 +1,21 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
+import { fittingTitle, titlesOn } from '../rulings/title.ts';
 import { FULL_DATE, inHouseStyle } from '../text/house-style.ts';
 import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
+import { capitalise } from '../text/words.ts';
 import { lowered, withArticle, within } from './names.ts';
 
 const DIRECTIONS_TITLE =
   /Reserve Bank of India ?[([](?:(?<lenders>(?:(?! by )[^–)])+?(?:Banks?|Companies|Institutions|Dealers|Issuers))(?: \(\w+\))?(?: ?[–-] ?|(?<=Companies) (?=[A-Z])|(?=\))))?(?<matter>.*?)[)\]][ –-]*(?<amends>(?:\w+ )?\(?(?:Amendment|Repeal)\)? )?(?:Supervisory )?(?:Directions|Guidelines)(?<amendedLater>.{0,20}(?:Amendment|Repeal))?|^(?!.*Reserve Bank)(?<plainMatter>[^:]+?) (?<plainAmends>\(Amendment\) )?Directions, \d{4}$/;
-const WORDS = { label: 8, citation: 11, title: 14, lead: 22 };
+const WORDS = { label: 8, citation: 11, lead: 22 };
+
+const BRIEF_LENDERS: Rewrite[] = [
+  [/commercial banks/, 'banks'],
+  [/urban co-operative banks/, 'UCBs'],
+  [/all-India financial institutions/, 'AIFIs'],
+];
 
 const TITLE_FRAMES: Rewrite[] = [
   [/^(?:Measures? for )?Ease of Doing [\w ]+?(?: \(\w+\))? ?[–:-] ?| [–-] Ease of Doing \w+$/i, ''],
@@ -39,11 +47,10 @@ const PREAMBLE =
 /** What a title's first words say was done. */
 const DEEDS: [RegExp, headline: string, past: string][] = [
   [
-    /^(?:further )?extension (?:of timelines? for|towards)(?: (?:adoption and |mandatory )?implementation of)? /,
+    /^(?:further )?(?:extension|deferment) (?:of timelines? for|towards)(?: (?:adoption and |mandatory )?implementation of)? /,
     'extends the deadline for',
     'extended the deadline for',
   ],
-  [/^deferment of(?: timelines? for implementation of)? /, 'defers', 'deferred'],
   [/^relaxations? (?:in|of|on) /, 'relaxes', 'relaxed'],
   [
     /^(?:review|revision|modifications?|amendments?) (?:of|in|to) (?:the )?(?:(?:framework|rules|norms) (?:for|on|to address) (?:the )?)?/,
@@ -57,23 +64,23 @@ const DEEDS: [RegExp, headline: string, past: string][] = [
 ];
 
 /** A circular that is known by its subject line. */
-function fromSubjectLine(title: string, body: string) {
+function fromSubjectLine(title: string) {
   const heading = lowered(rewrite(inHouseStyle(title), TITLE_FRAMES));
   const [frame = /^/, does = 'sets rules on', did = 'issued a circular on'] =
     DEEDS.find(([words]) => words.test(heading)) ?? [];
-  // A title may give only the number of the circular that it changes.
-  const quoted = /[“‘]([^”’]{20,120})[”’]/.exec(body)?.[1];
-  const subject = heading
-    .replace(frame, '')
-    .replace(/ and (?:to|doing) .*/, '')
-    .replace(/^\w+ circular$/, (bare) => (quoted ? `the rules on ${lowered(quoted)}` : bare));
+  const subject = heading.replace(frame, '').replace(/ and (?:to|doing) .*/, '');
   return {
     kind: 'circular',
     lenders: undefined,
-    headline: `${does} ${withArticle(within(WORDS.title, subject))}`,
+    headlines: titlesOn(
+      subject,
+      (matter) => ` ${does} ${withArticle(matter)}`,
+      ...(does.endsWith('rules on') ? [(matter: string) => `: ${capitalise(matter)}`] : []),
+    ),
     news: `${did} ${withArticle(countWords(subject) > WORDS.lead ? within(WORDS.lead, subject) : subject)}`,
     matter: subject.replace(/^the (?!rules)/, '').replace(PREAMBLE, ''),
-    itself: does.includes('deadline') || does === 'defers' ? undefined : 'The circular',
+    // A new deadline is soon past or put off again, and comes without the rules that it is for.
+    teachesNothing: does.includes('deadline'),
   };
 }
 
@@ -85,13 +92,14 @@ function fromRulebookName({ title, text }: Release, { theme, term, bindsOnlySome
     .find(Boolean)?.groups;
   if (!name) return undefined;
   const amends = name.amends ?? name.plainAmends ?? name.amendedLater;
-  const matter = lowered(
-    (name.matter ?? name.plainMatter ?? '')
-      .replace(/^(\w+), (\w+)(?=:)/, '$1 and $2')
-      .replace(/ ?:.+/, '')
-      .replace(/^Miscellaneous$|^(?:Prudential Norms on|.* Framework for) /, '')
-      .replace('Cash Reserve Ratio and Statutory Liquidity Ratio', 'CRR and SLR'),
-  );
+  const matter =
+    (amends && theme) ||
+    lowered(
+      (name.matter ?? name.plainMatter ?? '')
+        .replace(/ ?:.+/, '')
+        .replace(/^Miscellaneous$|^(?:Prudential Norms on|.* Framework for) /, '')
+        .replace('Cash Reserve Ratio and Statutory Liquidity Ratio', 'CRR and SLR'),
+    );
   const lenders =
     name.lenders &&
     `${bindsOnlySome ? 'certain ' : ''}${lowered(name.lenders.replace('Non-Banking Financial Companies', 'NBFCs').replace('All India', 'All-India'))}`;
@@ -102,26 +110,32 @@ function fromRulebookName({ title, text }: Release, { theme, term, bindsOnlySome
       : ['amends', 'amended its'];
   const covering = (words?: string) =>
     `${lenders ? ` for ${lenders}` : ''}${words ? ` on ${withArticle(words)}` : ''}`;
-  const update = pattern()`Updated as on (${FULL_DATE})`.exec(inHouseStyle(title))?.[1];
   return {
     kind: `directions${covering()}`,
-    headline: `${does} rules${covering(within(WORDS.title, (amends && theme) || matter))}${amends && term && !theme ? `: ${term}` : ''}`,
-    news: `${did} directions${covering((amends && theme) || matter)}${update ? `, given here as updated to ${update}` : ''}`,
+    headlines: matter
+      ? titlesOn(
+          amends && term && !theme ? `${matter} (${term})` : matter,
+          (words) => ` ${does} rules${covering(words)}`,
+          (words) => ` ${does} rules${rewrite(covering(words), BRIEF_LENDERS)}`,
+          (words) => ` rules${rewrite(covering(), BRIEF_LENDERS)}: ${words}`,
+        )
+      : [` ${does} rules${covering()}`],
+    news: `${did} directions${covering(matter)}`,
     matter,
     lenders,
-    itself: amends ? 'The change' : 'The rulebook',
+    // A rulebook of odds and ends has no one subject that its facts could be filed under.
+    teachesNothing: matter === '' && text.includes('Miscellaneous)'),
   };
 }
 
 /** What a circular's body tells that its title does not. */
 interface Findings {
-  body: string;
-  /** The decision as a headline without its subject, such as "caps locker rents". */
-  deed?: string;
   /** The one thing in a wide rulebook that an amendment is about. */
   theme?: string;
   /** What its figure is for, if it has no theme. */
   term?: string;
+  /** Such as "with immediate effect". */
+  start?: string;
   bindsOnlySome: boolean;
 }
 
@@ -129,19 +143,17 @@ interface Findings {
 export function openingOf(release: Release, regulator: string, findings: Findings) {
   const date = spellDay(release.publishedAt.slice(0, 10));
   const [month, year] = [date.replace(/^\d+ /, ''), release.publishedAt.slice(0, 4)];
+  const update = pattern()`Updated as on (${FULL_DATE})`.exec(inHouseStyle(release.title))?.[1];
   const name = release.source.toUpperCase();
-  const { kind, headline, news, matter, lenders, itself } =
-    fromRulebookName(release, findings) ?? fromSubjectLine(release.title, findings.body);
+  const { kind, headlines, news, matter, lenders, teachesNothing } =
+    fromRulebookName(release, findings) ?? fromSubjectLine(release.title);
   return {
-    title: `${name} ${findings.deed ?? headline}`,
-    lead: `On ${date}, ${regulator} ${news}.`,
+    title: fittingTitle(headlines.map((headline) => name + headline)),
+    lead: `On ${date}, ${regulator} ${[news, update ? `given here as updated to ${update}` : findings.start].filter(Boolean).join(', ')}.`,
     label: `${[within(WORDS.label, matter), lenders].filter(Boolean).join(', ')} (${name}, ${year})`,
     shortLabel: lenders ? `${lenders} (${name}, ${year})` : `${name} (${year})`,
     citation: `${regulator}’s ${month} ${kind}${matter && ` on ${withArticle(within(WORDS.citation, matter))}`}`,
-    itself,
-    lenders,
-    /** A rulebook of odds and ends has no one subject that its facts could be filed under. */
-    isMiscellany:
-      matter === '' && itself === 'The rulebook' && release.text.includes('Miscellaneous)'),
+    matter,
+    teachesNothing,
   };
 }

@@ -11,16 +11,18 @@ export interface Clause {
   items: Clause[];
   /** An unnumbered paragraph or an explanation, which carries on from the clause before. */
   carriesOn: boolean;
+  /** New wording for part of a paragraph, whose opening and heading the amendment does not show. */
+  isExcerpt?: boolean;
 }
 
 export const PROVISO =
   /^(?:However,?|Provided,?(?: further| also| however)?(?:,? that)?[,:]?)(?: |$)/;
 
 const PART = anyOf(
-  '(?:sub-? ?)?(?:para(?:graph)?|clause|section)s?, chapter, annex\\w*, words?, proviso, following, directions, circular, explanation, table, note',
+  '(?:sub-? ?)?(?:para(?:g\\w+)?|clause|section)s?, chapter, annex\\w*, words?, proviso, following, directions, circular, explanation, table, note',
 );
 const EDITED = anyOf(
-  'substituted, inserted, added, replaced, amended, modified, revised, deleted, omitted, renumbered, renamed, effected',
+  'substituted, inserted, included(?=:), added, replaced, amended, modified, revised, deleted, omitted, renumbered, renamed, effected',
 );
 /** Says how to edit a rulebook. It is no rule, though the wording after it may be. */
 const INSTRUCTION = pattern(
@@ -31,6 +33,7 @@ const EDITED_CHAPTER =
 /** Struck-out words lose their line in plain text, so a partial edit reads as old and new at once. */
 const SHOWS_OLD_WORDING =
   /\bpartially modified\b(?!.*\b(?:insertion|adding)\b)|\b(?:deleted|omitted)\W*:$/;
+const PART_OF_A_PARAGRAPH = /\bpara\w* \d+\w? ?\(\w+\)|\bsub-?para|\b(?:explanation|proviso)\b/i;
 const CHAPTER = /^(?:Chapter|Part|Section)\b[ –:-]*(?:[IVX]+(?:-?[A-Z])?|[A-Z]|\d+)\b[ .–:-]*/i;
 const HAS_VERB = wordsLike(
   'shall, will, may, must, should, is, are, has, have, means?, follow\\w+, as under, that(?=:)',
@@ -87,7 +90,7 @@ export function outlineOf(lines: Line[]): Clause[] {
   let open: Open[] = [];
   let edited: Open | undefined;
   let last: Clause | undefined;
-  let isOldWording = false;
+  let [isOldWording, editsAPart] = [false, false];
 
   for (const [at, { marker, text: printed }] of lines.entries()) {
     const text = FIRST_ITEM.test(lines[at + 1]?.marker ?? '')
@@ -98,7 +101,7 @@ export function outlineOf(lines: Line[]): Clause[] {
       const heading = EDITED_CHAPTER.exec(text)?.[1];
       if (heading || edited?.series === numbering) edited = { series: numbering, heading };
       [open, last] = [[{ series: 'chapter', heading: edited?.heading }], undefined];
-      isOldWording = SHOWS_OLD_WORDING.test(text);
+      [isOldWording, editsAPart] = [SHOWS_OLD_WORDING.test(text), PART_OF_A_PARAGRAPH.test(text)];
       // It is kept to mark where the new wording begins.
       if (text.endsWith(':')) outline.push({ text, headings: [], items: [], carriesOn: false });
       continue;
@@ -129,9 +132,12 @@ export function outlineOf(lines: Line[]): Clause[] {
       ? []
       : (RUN_IN_HEADING.exec(body) ?? []);
     const above = open.at(-1)?.clause;
+    const headings = [...open, { heading }].flatMap((each) => each.heading || []);
     last = {
       text: body.slice(runIn.length),
-      headings: [...open, { heading }].flatMap((each) => each.heading || []),
+      headings,
+      isExcerpt:
+        editsAPart && headings.every((words) => /^(?:Preliminary|Definitions)$/.test(words)),
       items: [],
       carriesOn:
         (ASIDE.test(text) && last !== undefined) || (above !== undefined && above !== list),

@@ -1,4 +1,3 @@
-import { countWords } from '../../../_shared/study/layers.ts';
 import { type Rewrite, wordsLike } from '../text/patterns.ts';
 import { splitSentences } from '../text/split.ts';
 import { capitalise, decapitalise } from '../text/words.ts';
@@ -6,18 +5,16 @@ import { type Clause, PROVISO } from './outline.ts';
 import { FIGURE } from './worth.ts';
 
 /** One sentence of a circular, made whole with the words that open its list. */
-export interface Provision {
+export interface Provision extends Pick<Clause, 'headings' | 'isExcerpt'> {
   text: string;
   provisos: string[];
-  headings: string[];
   /** The sentences before it in its paragraph, which may limit it. */
   before: Provision[];
 }
 
-const LONGEST_LIST_WORDS = 70;
 const SETS_CASE = /^(?:In (?:the )?(?:cases?|event|respect)|If|Where|When|For(?! the purpose))\b/;
 const ORDERS = wordsLike(
-  'shall, must, may, will, should, would, can, means, (?:is|are) (?:\\w+ )?(?:advised|permitted|required)',
+  'shall, must, may, will, should, would, can, means, (?:is|are) (?:\\w+ )?(?:advised|permitted|required|exempt(?:ed)?)',
   '',
 );
 
@@ -45,36 +42,6 @@ const ANNOUNCES = /\b(?:following|as under|as follows|below)\b/;
 
 const withoutJoiner = (item: string): string =>
   item.replace(/[;,.]? ?(?:\b(?:and|or|and\/or),?)?$/, '');
-
-/** A short list and its opening as one sentence, if it is sure to be whole. */
-function folded(opening: string, items: Clause[]): string | undefined {
-  const texts = items.map(({ text }) => text);
-  const isPlain = items.every(
-    ({ text, items: inner, carriesOn, headings }) =>
-      inner.length === 0 &&
-      !carriesOn &&
-      !/[a-z)]\. [A-Z]|:/.test(text) &&
-      headings.at(-1) === items[0]?.headings.at(-1),
-  );
-  const isWhole =
-    texts.length > 1 &&
-    texts.at(-1)?.endsWith('.') &&
-    texts.slice(0, -1).every((text) => text !== withoutJoiner(text));
-  const isLong = countWords([opening, ...texts].join(' ')) > LONGEST_LIST_WORDS;
-  if (!isPlain || !isWhole || isLong || !ORDERS.test(opening)) return undefined;
-
-  const parts = texts.map((text) => decapitalise(withoutJoiner(text)));
-  const joiner = /\b(?:and\/or|or)(?=,?$)/.exec(texts.at(-2) ?? '')?.[0] ?? 'and';
-  const comma = parts.some((part) => /,| and | or /.test(part)) ? ';' : parts.length > 2 ? ',' : '';
-  const start = opening
-    .replace(/,? (?:as (?:\w+ed |given )?(?:under|follows|below)|namely|the following):$/, ':')
-    .replace(/\bthe following\b/, 'these')
-    .replace(
-      /(?<=\b(?:to|for|of|by|in|on|be|are|if|that|where|unless|includes?|as|shall|may|not)):$/,
-      '',
-    );
-  return `${start} ${parts.slice(0, -1).join(`${comma} `)}${comma.replace(',', '')} ${joiner} ${parts.at(-1)}.`;
-}
 
 /** The opening of a list as a rule by itself, if it sets a limit or grants leave on conditions. */
 function withoutItsList(opening: string): string {
@@ -123,7 +90,7 @@ function itemsOf(whole: string, items: Clause[]): Provision[] {
 /** Every sentence of an outline with its provisos. `start` is the words that open their list. */
 export function provisionsOf(clauses: Clause[], start = ''): Provision[] {
   let paragraph: Provision[] = [];
-  return clauses.flatMap(({ text, headings, items, carriesOn }) => {
+  return clauses.flatMap(({ text, items, carriesOn, ...place }) => {
     if (!carriesOn) paragraph = [];
     const found: Provision[] = [];
     for (const [at, sentence] of splitSentences(text).entries()) {
@@ -141,7 +108,7 @@ export function provisionsOf(clauses: Clause[], start = ''): Provision[] {
           found.push({
             text: capitalise(sentence.replace(PROVISO, '')),
             provisos: [],
-            headings,
+            ...place,
             before: paragraph,
           });
         continue;
@@ -156,10 +123,9 @@ export function provisionsOf(clauses: Clause[], start = ''): Provision[] {
       const listed = opensList ? itemsOf(whole, items) : [];
       const isFragment = !start && carriesOn && /^[a-z]/.test(sentence);
       const stated = opensList
-        ? (!listed.some((item) => ORDERS.test(item.text)) && folded(whole, items)) ||
-          withoutItsList(whole)
+        ? withoutItsList(whole)
         : `${withoutJoiner(whole)}${isFragment || !(start || /[.;]$|; and$/.test(whole)) ? '…' : '.'}`;
-      const provision = { text: stated, provisos: [], headings, before: paragraph };
+      const provision = { text: stated, provisos: [], ...place, before: paragraph };
       paragraph = [...paragraph, provision];
       found.push(
         provision,

@@ -1,10 +1,6 @@
-import { FULL_DATE } from '../text/house-style.ts';
 import { wordsLike } from '../text/patterns.ts';
-import { capitalise, keywords } from '../text/words.ts';
-import { isFit } from './formalities.ts';
 import type { Provision } from './provisions.ts';
 import { FIGURE } from './worth.ts';
-import { aside, POINT_WORTH, pointsBack, type RulingPoint } from '../rulings/points.ts';
 
 export const LONGEST_RECITAL = 15;
 
@@ -25,12 +21,6 @@ const ALSO_ORDERS = wordsLike(
   '',
 );
 const IN_THE_PAST = wordsLike('was, were, had', '');
-const SOUNDS_LIKE_A_RULE = wordsLike(
-  'must, will, may, can, require\\w*, mandat\\w+, specifie[sd], provides, allow\\w+, permitted, current\\w*, present\\w*, existing',
-);
-const CONSULTATION = wordsLike(
-  'represent\\w+, feedback, comments, consultation, draft, requests?, suggestions, discuss\\w+, deliberat\\w+, review\\w*, amend',
-);
 const RECITES =
   /\b(?:states|stated|provides|specifies|stipulates|mandates|(?<!is |are )(?:mandated|specified|provided that the|stipulated)|was \w+ed|had been \w+ed),? that\b|^(?:At present|Presently|Currently|As per the (?:existing|current))\b/;
 
@@ -48,53 +38,4 @@ export function laysDownARule(sentence: string, isAfterTheTurn: boolean): boolea
     (ORDERS.test(sentence.replace(SIDE_CLAUSE, '')) ||
       (isAfterTheTurn && statesOne && !IN_THE_PAST.test(sentence)))
   );
-}
-
-const OLD_RULE_OPENING =
-  /^(?:At present|Presently|Currently|(?:As per|Under) the (?:existing|current) [\w ]{3,30}), /;
-const PAST_OF: Record<string, string> = {
-  is: 'was',
-  are: 'were',
-  can: 'could',
-  has: 'had',
-  have: 'had',
-  must: 'had to',
-};
-
-/** The rule that a circular replaces, put in the past. Undefined unless all its verbs can be. */
-function asFormerRule(sentence: string): string | undefined {
-  if (!OLD_RULE_OPENING.test(sentence) || / (?:will|may|must not) /.test(sentence))
-    return undefined;
-  const past = sentence.replace(
-    /(?<!to |must )\b(?:is|are|can|has|have|must)\b/g,
-    (verb) => PAST_OF[verb] ?? verb,
-  );
-  return past === sentence ? undefined : past.replace(OLD_RULE_OPENING, 'Previously, ');
-}
-
-/** What can be told of a circular's recital: the old rule in the past tense, a dated event, or the trouble that it mends. */
-export function asBackground(sentence: string, title: string): RulingPoint[] {
-  const former = asFormerRule(sentence);
-  if (former) return isFit(former) ? [aside(former, POINT_WORTH.minor)] : [];
-  const text = sentence
-    .replace(/^.*\b(SEBI|the RBI) (?:ha[sd] )?issued (?=.* on \d+ \w+ \d{4}\.$)/, '$1 issued ')
-    .replace(
-      /^The provisions of the circular were to come in ?to/,
-      'The rules were earlier to come into',
-    );
-  if (
-    SOUNDS_LIKE_A_RULE.test(text) ||
-    CONSULTATION.test(text) ||
-    FIGURE.test(text) ||
-    /\b(?:deferred|extended|amended)\b/.test(text) ||
-    !isFit(text) ||
-    pointsBack(text)
-  )
-    return [];
-  if (/\b(?:was|were|issued)\b/.test(text) && FULL_DATE.test(text))
-    return [{ forms: [capitalise(text)], worth: POINT_WORTH.minor }];
-  return keywords(text).intersection(keywords(title)).size > 1 &&
-    !/\bissue[sd]\b|\bSection \d|.{240}/.test(text)
-    ? [aside(text, POINT_WORTH.minor / 2)]
-    : [];
 }

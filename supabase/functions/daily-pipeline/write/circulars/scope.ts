@@ -21,6 +21,30 @@ const LONGEST_SCOPE_WORDS = 11;
 
 const rootsOf = (words: Set<string>) => new Set([...words].map((word) => word.slice(0, 5)));
 
+const namesATerm = (rule: string, abbreviations: Abbreviations): boolean =>
+  [...abbreviations].some(
+    ([short, name]) => rule.includes(short) && !CLASS.test(`${name}s ${name}`),
+  );
+
+/** Whether a rule says what it is about, by a term of art or by the subject's own words before its verb. */
+export function namesItsSubject(
+  rule: string,
+  subject: string,
+  abbreviations: Abbreviations,
+): boolean {
+  const matter = keywords(subject).difference(ANY_LENDER);
+  return (
+    namesATerm(rule, abbreviations) ||
+    rule
+      .replace(/ (?:must|may|will) .*/, '')
+      .split(' ')
+      .some(
+        (word, at, words) =>
+          keywords(`${word} ${words[at + 1] ?? ''}`).intersection(matter).size > 1,
+      )
+  );
+}
+
 function asOpening(heading: string): string {
   const name = lowered(heading).replace(/^(?:the |\w+ (?:applicable (?:only )?to|for) )/, '');
   if (SETS_CASE.test(heading)) return lowered(heading);
@@ -38,15 +62,14 @@ export function scopeOf(
   subject: string,
   abbreviations: Abbreviations,
 ): string | undefined {
+  if (headings.some((heading) => /^For such /i.test(heading))) return undefined;
   const said = keywords(`${subject} ${introduce(rule, abbreviations)}`);
   const openings = headings.map((heading) => asOpening(withoutShortForms(heading)));
   const wordsOf = (opening: string) =>
     keywords(opening).difference(DIVIDERS).difference(keywords(subject));
   const hasFigure = FIGURE.test(rule);
   const namesItsMatter =
-    [...abbreviations].some(
-      ([short, name]) => rule.includes(short) && !CLASS.test(`${name}s ${name}`),
-    ) ||
+    namesATerm(rule, abbreviations) ||
     (!hasFigure && !keywords(subject).difference(ANY_LENDER).isDisjointFrom(keywords(rule)));
   const scope = openings
     .filter((opening, at) => {

@@ -1,4 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
+import { withFittingArticles } from '../rulings/short-forms.ts';
 import { hasClosedBrackets } from '../text/grammar.ts';
 import { FULL_DATE, MONTH } from '../text/house-style.ts';
 import { anyOf, pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
@@ -22,7 +23,6 @@ const inThirdPerson = (decider: string): Rewrite[] => [
     pattern()`^(?!${SETS_SCOPE}\b)(?:(?!₹|\d%|\bonly\b|\bin case\b).)*?,? (?=it (?:has (?:\w+ )?been|is) decided)`,
     '',
   ],
-  [/, in (?:supersession|partial modification) of .{0,90}?\d{4},/, ''],
   [/\b[Ii]t has (?:\w+ )?been decided by (the [A-Z][\w ()]{3,60}?) (?=to|that)/, '$1 has decided '],
   [/\b[Ii]t (?:has (?:\w+ )?been|is) decided that,? (?=.* (?:shall|will|may|should) )/, ''],
   [/\b[Ii]t (?:has (?:\w+ )?been|is) decided\b(?! by)/g, `${decider} has decided`],
@@ -74,24 +74,23 @@ const WITHOUT_POINTERS: Rewrite[] = [
     )`\b([Tt]he) ((?:[a-z-]+ )?[A-Za-z-]+)(?<! as) (?:as )?(?:${POINTED_AT}|per|set out in) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
     '$1 specified $2',
   ],
-  [pattern()`(?<=^The [^,]* for [^,]*) ${POINTED_AT} ${PARAGRAPH}(?= shall )`, ''],
+  [pattern()`(?<=\bexempt\w* .*) in terms of ${PARAGRAPH}(?! of)`, ', on specified terms,'],
+  // A name that the circular coins for other texts means nothing outside it.
   [
-    /(?<=subject to the )((?:[a-z]+ ){1,3})specified in (?:the )?\w+ Schedule of [\w ()]+ Regulations, \d{4}/,
-    'specified $1',
+    /\bin terms of the (?!Master|Amendment)[A-Z][a-z]+ Directions\b(?!,? \d)/g,
+    'under specified directions',
   ],
   [
     /,? as (?:stated|mentioned) above(?=[,.])| \(as per the format[^()]*\)| (?:as per|in) the (?:\w+ )?format (?:\w+ ){1,2}Annex\w*(?:[ -]+[\dIVXA-Z]+\b)?/g,
     '',
   ],
-  [/(?<=, )in terms of Regulation [\d()]+(?: and Regulation [\d()]+)? and (?=subject to)/, ''],
-  [/\b[Ss]uch an? (?=(?:certificate|policy|report|register|notice) )/g, 'the '],
   [/\bthe (?:said|afore-mentioned) (?=period of |timeline|[Cc]ircular|\d)/g, 'the '],
 ];
 
 /** After these, "shall" tells how things will stand and lays no duty on anyone. */
 const STATES =
   anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
-  be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
+  be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|\\w*paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
 
 const SHORTER_WORDS = Object.entries({
   '[Pp]rior to': 'before',
@@ -104,8 +103,6 @@ const SHORTER_WORDS = Object.entries({
   'for the purpose of(?= \\w+ing)': 'for',
   'with (?:respect|regard) to|pertaining to': 'regarding',
   '(?<=within (?:\\S+ ){1,2}(?:hour|day|month)s? )(?:from|of) the (?:date|time) of': 'of',
-  '(?<=for )a period not exceeding': 'up to',
-  '(?<=for |of )not less than': 'at least',
   'at any point (?:of|in) time': 'at any time',
   '(?<=will (?:not |only )?)be applicable(?! (?:only )?for)': 'apply',
   '(?<!(?:which|that|who|No) .*)(?:is|are) (?:also )?permitted to(?! an? | the )': 'may',
@@ -124,6 +121,7 @@ const PLAIN_WORDS: Rewrite[] = [
     /\b(?:is|are) (?:required|mandated) to(?: mandatorily)?\b(?<!\b(?:which|that|who|[Ww]here|[Ii]f|not) .*)|\bshall (?:be required to|mandatorily|necessarily|invariably|ensure to)\b/g,
     'must',
   ],
+  [/(?<=^|\b(?:by|to|from|with|of) )RBI(?= [a-z]|[,.])/g, 'the RBI'],
   [/\b(?:is|are) mandated not to\b/g, 'must not'],
   [/\bshall not be required to\b/g, 'need not'],
   [
@@ -137,7 +135,6 @@ const PLAIN_WORDS: Rewrite[] = [
   [/(?<=(?:^No|\bno) (?:\S+ ){1,6})shall\b/g, 'may'],
   [/(?<=\bensure that [^;]*)(?<!and )shall\b/g, 'will'],
   [/\bshall\b/g, 'must'],
-  [/\b(for|within|of) a (minimum |maximum )?period of (?<!(?:minimum|maximum) period of )/g, '$1 '],
   [/\bon (?:an? )?(daily|weekly|monthly|quarterly|half-yearly) basis\b/g, '$1'],
   ...SHORTER_WORDS,
   [/\b[Ii]n (?:respect|the case) of\b(?! which)/g, 'for'],
@@ -148,7 +145,6 @@ const PLAIN_WORDS: Rewrite[] = [
   [/,? i\.e\.?,? /g, ', that is, '],
   [/\bstands (?=\w+(?:ed|awn)\b)/g, 'has been '],
   [/\bstand (?=\w+(?:ed|awn)\b)/g, 'have been '],
-  [/\b([Aa])n? RE\b/g, '$1 regulated entity'],
   [/(?:a )?minimum (\w+) of (\w+) (\w+s) and (?:a )?maximum \1 of (\w+) \3/, 'a $1 of $2 to $4 $3'],
   [/ +,|(?<=^If [^,]*), then(?= )/g, ','],
 ];
@@ -179,20 +175,43 @@ export function apart(sentence: string): string[] {
   return [sentence];
 }
 
+const BARE_DOER =
+  /(?<=^|^[^,]{3,30}, )(?!SEBI|NABARD|An? |The )(?:[A-Z][\w-]* ){0,3}[A-Z][\w-]*(?<!s)(?=(?: \([^()]*\))? (?:must|may|will) )/;
+
+/** Drafters drop the article before a subject. It gets the one that it has elsewhere in the circular. */
+function withItsArticle(rule: string, body: string): string {
+  return capitalise(
+    rule.replace(BARE_DOER, (doer) => {
+      const has = (article: string) =>
+        pattern('i')`\b${article} ${doer}(?:[,.’]| (?:shall|may|is|of|in|to|for)\b)`.test(body);
+      return has('an?') ? withFittingArticles(`a ${doer}`) : has('the') ? `the ${doer}` : doer;
+    }),
+  );
+}
+
 /** Returns a function that puts a provision in fewer and plainer words. */
-export function plainWords(decider: string, date: string): (sentence: string) => string {
+export function plainWords(
+  decider: string,
+  date: string,
+  body: string,
+): (sentence: string) => string {
   const rules: Rewrite[] = [
     ...inThirdPerson(decider),
     [/\bthe date of (?:issu\w+ of )?the (?:circular|directions)\b/g, date],
     ...WITHOUT_POINTERS,
     ...PLAIN_WORDS,
   ];
-  return (sentence) => rules.reduce((text, rule) => capitalise(rewrite(text, [rule])), sentence);
+  return (sentence) =>
+    withItsArticle(
+      rules.reduce((text, rule) => capitalise(rewrite(text, [rule])), sentence),
+      body,
+    );
 }
 
 const PURPOSE = anyOf('ensure, facilitate, enable, avoid, prevent, promote, expedite, comply');
 /** What a rule can lose and stay as true: its examples, restatements and purpose. */
 export const SPARE_WORDS = [
+  /, that is, (?!.*\b(?:must|will|may)\b).*(?=\.$)/,
   / \((?:i\.e|e\.g|, that is|namely|such as|including|for example)(?:[^()]|\([^()]*\))*\)| \([^()]*etc\.?\)/g,
   pattern()`^(?:To ${PURPOSE}|With a view to|Notwithstanding|Regardless of) [^,]*, (?![^,]*,[^,]*\b(?:must|may|will)\b)`,
   pattern()`(?:(?<!manner|way),? so (?:as to|that)|,? with a view to|, to ${PURPOSE}) [^,]*(?=\.$)`,
@@ -200,11 +219,3 @@ export const SPARE_WORDS = [
   /, (?:along with|based on|as per|whether) [^,]*,(?= [a-z])|,? or such lower limit .*(?=\.$)| \([a-z]+ [a-z][^()]*\)/g,
   /(?<!(?:days|months|years),?|\b(?:comprise|consist|include|means|except|only)\b.*),? (?:such as|including) (?!.*\b(?:must|will|may|is|are|within|by|to|before|after|from)\b).*(?=\.$)/,
 ];
-
-/** Spells out "the above three limits" from the list in the sentence before. */
-export const withNamedItems = (paragraph: string): string =>
-  paragraph.replace(
-    /(\(i\) [^.]{10,200})\. ([^.]*)\bthe above (?:two|three|four) [a-z]+s\b/,
-    (_, items: string, start: string) =>
-      `${items}. ${start}the ${items}`.replace(/\([ivx]+\) /g, ''),
-  );

@@ -1,5 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { type Abbreviations, introduce, unexplainedIn } from '../text/abbreviations.ts';
+import { type Abbreviations, introduce } from '../text/abbreviations.ts';
 import { MONTH } from '../text/house-style.ts';
 import { anyOf, countMatches, pattern, wordsLike } from '../text/patterns.ts';
 import { keywords } from '../text/words.ts';
@@ -8,8 +8,11 @@ const NUMBER = anyOf(
   '\\d+, one, two, three, four, five, six, seven, eight, nine, ten, twelve, \\w+teen, (?:twen|thir|for|fif|six|nine)ty, hundred',
 );
 const AMOUNT = pattern()`(?:₹|\$|USD )(?:\d|${NUMBER})|\d%|\bper ?cent\b|basis points|\d:1\b`;
-const PERIOD = pattern()`\b${NUMBER}[ -](?:\w+ )?(?:minute|hour|day|week|month|year|hectare)s?\b|\b(?:once|twice) (?:a|in|every)\b|\b(?:same|next) (?:\w+ )?day\b|\b(?:a fortnight|quarterly|half-yearly|annually|perpetual)\b(?! [a-z]+s\b(?<!basis))|\d ?(?:[ap]\.?m\b|[AP]M)|\bT ?\+ ?\d|\b(?:at least|more than|up to|maximum of|minimum of) ${NUMBER}\b`;
+const PERIOD = pattern()`\b${NUMBER}[ -](?:\w+ )?(?:minute|hour|day|week|month|year|hectare)s?\b|\b(?:once|twice) (?:a|in|every)\b|\b(?:same|next) (?:\w+ )?day\b|\b(?:a fortnight|quarterly|half-yearly|annually|perpetual)\b(?! report| [a-z]+s\b(?<!basis))|\d ?(?:[ap]\.?m\b|[AP]M)|\bT ?\+ ?\d|\b(?:at least|more than|up to|maximum of|minimum of) ${NUMBER}\b`;
 export const FIGURE = pattern()`${AMOUNT}|${PERIOD}`;
+
+export const DEFINES =
+  /^[“‘"][^”’"]+[”’"](?: \(\w+\))? (?:will )?(?:mean|include|refer)|^(?:\S+ ){1,9}means\b|purpose of the directions/;
 
 const FORBIDS_OR_ALLOWS =
   wordsLike(`(?:must|will|need|is|are) not, cannot, ^No, only, exempt\\w*, permitted, allow(?:ed)?, may(?! be), prohibited, mandatory, prior approval, free of,
@@ -31,19 +34,16 @@ const SIGNS: [sign: RegExp, weight: number][] = [
   // Good practice that every rulebook asks for, and no examiner does.
   [
     wordsLike(`appropriate(?:ly)?, suitabl[ey], adequate(?:ly)?, effective(?:ly)?, robust, proper, necessary, relevant, guided by, put in place, polic(?:y|ies), endeavour, strive, scrupulously, meticulously, comply with the, in compliance with, encouraged,
-    wherever, as (?:may be )?(?:specified|prescribed), existing (?:\\w+ )?(?:guidelines|instructions|regulations), etc`),
+    the specified, (?:Board|Committee)\\)? must (?:review|examine|oversee), wherever, as far as possible, selectively, also examine, as (?:may be )?(?:specified|prescribed), existing (?:\\w+ )?(?:guidelines|instructions|regulations), etc`),
     -1.5,
   ],
   [
     wordsLike(
-      `submit\\w*, furnish\\w*, forward\\w*, formats?, Form, Department, Regional Offices?, e-?mail, portal, websites?, letter, declaration, records, operat\\w+ guidelines, SOP`,
+      `submit\\w*, attend, invited, furnish\\w*, forward\\w*, formats?, Form, Department, Regional Offices?, e-?mail, portal, websites?, letter, declaration, records, operat\\w+ guidelines, SOP`,
     ),
     -1.2,
   ],
-  [
-    /^[“‘"][^”’"]+[”’"](?: \(\w+\))? (?:will )?(?:mean|include|refer)|^(?:\S+ ){1,9}means\b|purpose of the directions/,
-    -4,
-  ],
+  [DEFINES, -5],
 ];
 const COMFORTABLE_WORDS = 28;
 
@@ -60,8 +60,6 @@ export function worthOfRule(rule: string, subject: string, abbreviations: Abbrev
     ) +
     0.5 * Math.min(3, shared) -
     Number(shared === 0 && harm === 1) -
-    0.5 *
-      new Set(unexplainedIn(rule, abbreviations).filter((short) => !subject.includes(short))).size -
     0.15 * countMatches(rule, /\//) -
     0.05 * Math.max(0, countWords(rule) - COMFORTABLE_WORDS)
   );

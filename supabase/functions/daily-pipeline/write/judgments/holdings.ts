@@ -1,8 +1,9 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { isEnglishWord } from '../text/dictionary.ts';
 import { anyOf, pattern, wordsLike } from '../text/patterns.ts';
 import { capitalise, decapitalise, keywords } from '../text/words.ts';
-import type { Statement } from './voices.ts';
+import { splitSentences } from '../text/split.ts';
+import { hasGluedWords } from './names.ts';
+import { inPlainCourtWords, type Statement } from './voices.ts';
 import { formsOf, isProse, POINT_WORTH, pointsBack, type RulingPoint } from '../rulings/points.ts';
 
 const HELD = anyOf('held, ruled, declared, clarified, reiterated, concluded, affirmed, reaffirmed');
@@ -15,9 +16,11 @@ const ORDERED = anyOf(
 const COURT = /\b[Tt]he (?:Court|majority)(?:, [^,]+,)? (?:\w+ly )?/;
 const ATTRIBUTION = pattern()`^${COURT}(?:${HELD}|${SAID}) that,? `;
 const DECIDES = pattern()`${COURT}(?:${ORDERED}|held|${HELD} that)`;
-const MAKES_LAW = wordsLike(
-  'overruled, overturned the judge?ment, struck down, unconstitutional, split verdict, right (?:to|against)',
-);
+const MAKES_LAW = wordsLike('struck down, unconstitutional, split verdict, right (?:to|against)');
+
+const OVERRULES = /\bover(?:ruled|turned the judge?ment)\b/;
+const RESTATES_A_PROVISION =
+  /^(?:Article|Section) (?:\S+ ){1,7}(?:guarantees|states|provides|allows) /;
 
 const STATES_LAW = wordsLike(
   'is, are, can, cannot, must, should, shall, may, need not, does not, do not, ha(?:s|ve) (?:the|no|an?), would (?:not )?\\w+, will, requires?, means, includes?, protects, guarantees, violates?, applies',
@@ -64,6 +67,8 @@ function worthOf(
     [!isLaw && !decides && !(isDecision && holding !== text), -1],
     [PROVISION.test(text), 0.8],
     [MAKES_LAW.test(text), 1],
+    [decides && OVERRULES.test(text), 2],
+    [!isDecision && RESTATES_A_PROVISION.test(holding), -1.5],
     [holding === text && /\bCourt (?:directed|ordered)\b/.test(text), -1.5],
     [OF_THE_PARTIES.test(text), isDecision && decides ? -1 : -2],
     [!decides && !text.includes(' that ') && pattern()`^${COURT}\w+ed\b`.test(text), -3],
@@ -75,12 +80,6 @@ function worthOf(
     0.05 * Math.max(0, countWords(holding) - 28)
   );
 }
-
-/** Italics lose the spaces round them, and not all can be put back. */
-const hasGluedWords = (text: string): boolean =>
-  (text.match(/\b[A-Za-z][a-z]{13,}\b/g) ?? []).some(
-    (word) => !isEnglishWord(word) && !/(?:ity|tion|ally|ness)$/.test(word),
-  ) || /\bCourt[a-z]{4}/.test(text);
 
 const standsAlone = (text: string): boolean => {
   const holding = capitalise(text.replace(ATTRIBUTION, ''));
@@ -155,4 +154,17 @@ export function holdingsIn(
       }))
       .filter(({ forms, worth }) => forms.length > 0 && worth > POINT_WORTH.filler)
   );
+}
+
+/** A split verdict has no holding of the Court, so each judge's first is told under that judge's name. */
+export function opinionsIn(decision: string): RulingPoint[] {
+  const opinions = decision
+    .split('\n')
+    .flatMap(splitSentences)
+    .map(inPlainCourtWords)
+    .filter((text) => /^Justice \w+ held that /.test(text));
+  return [...Map.groupBy(opinions, (text) => text.split(' ')[1]).values()].map(([text = '']) => ({
+    forms: [text, text.replace(/, as there .*/, '.')],
+    worth: POINT_WORTH.chief + 2,
+  }));
 }

@@ -3,11 +3,15 @@ import { releaseWith } from '../test-releases.ts';
 import { storyOf } from '../story/story.ts';
 
 // Made up for the tests. No such cases exist.
-const judgment = (reasons, decision = 'The Supreme Court held that a hearing is needed.') =>
+const judgment = (
+  reasons,
+  decision = 'The Supreme Court held that a hearing is needed.',
+  { headnote = 'Right to a hearing', facts = '' } = {},
+) =>
   storyOf(
     releaseWith({
-      text: `Right to a hearing.
-STATE OF GOA V. RIVER FERRIES2026 INSC 900Question(s):Whether the Ferry Licensing Board (“FLB”) must hear a boatman.Factual Background:He relied onHill Buses v. State of Goa(1990 INSC 9)(“Hill Buses”) and the Inland Ferries Act, 1988 (“1988 Act”).Decision of the Supreme Court:${decision}Reasons for the Decision:${reasons}`,
+      text: `${headnote}.
+STATE OF GOA V. RIVER FERRIES2026 INSC 900Question(s):Whether the Ferry Licensing Board (“FLB”) must hear a boatman.Factual Background:He relied onHill Buses v. State of Goa(1990 INSC 9)(“Hill Buses”) and the Inland Ferries Act, 1988 (“1988 Act”).${facts}Decision of the Supreme Court:${decision}Reasons for the Decision:${reasons}`,
     }),
   );
 const textOf = ({ sentences }) => sentences.map(({ text }) => text).join(' ');
@@ -124,4 +128,67 @@ Deno.test('the lesser part of an outcome is never told without the main part', (
   );
   assert.equal(points.filter(({ forms }) => forms[0].includes('upheld')).length, 1);
   assert.doesNotMatch(title, /upholds/);
+});
+
+Deno.test("the background is marked as past, and holds no party's argument", () => {
+  const { context } = judgment('', undefined, {
+    facts:
+      'Under Section 4, the Board could cancel the licence of a boatman at will. The boatman argued that every ferry licensing board must hear a boatman.',
+  });
+  assert.equal(
+    context,
+    'Before this judgment: Under Section 4, the Board could cancel the licence of a boatman at will.',
+  );
+});
+
+Deno.test('a section is given with its Act', () => {
+  const { title } = judgment(
+    '',
+    'The Supreme Court upheld the constitutional validity of Section 4.',
+    {
+      headnote: 'Challenge to Section 4 of the Inland Ferries Act, 1988',
+    },
+  );
+  assert.equal(title, 'Supreme Court upholds Section 4 of the Inland Ferries Act');
+});
+
+Deno.test(
+  'a question that is too long for a title gives its key words, and is never halved',
+  () => {
+    const { title } = judgment('', 'The Supreme Court restored the ferry licence.', {
+      headnote:
+        'Whether a ferry licence can be taken from a boatman who was away at sea when the notice came',
+    });
+    assert.equal(title, 'Supreme Court on ferry licence in the River Ferries case');
+  },
+);
+
+Deno.test("a split verdict gives each judge's view under that judge's name", () => {
+  const views = [
+    'Justice Rao held that the licence must be restored.',
+    'Justice Sen held that the licence had lapsed by itself.',
+  ];
+  const { points } = judgment(
+    '',
+    `The Supreme Court delivered a split verdict. ${views.join(' ')}`,
+  );
+  assert.deepEqual(
+    points.slice(-2).map(({ forms }) => forms[0]),
+    views,
+  );
+});
+
+Deno.test('an overruled precedent outranks what a provision is said to provide', () => {
+  const [overruled, restated] = judgment(
+    'The Court held that Article 21 guarantees a right to a hearing.',
+    'The Supreme Court overruled the decision in Hill Buses.',
+  ).points.slice(-2);
+  assert.ok(overruled.worth > restated.worth);
+});
+
+Deno.test('a short form with jumbled letters is still explained', () => {
+  const { abbreviations } = judgment('', undefined, {
+    facts: 'He held a river ferry permit (“FRP”).',
+  });
+  assert.equal(abbreviations.get('FRP'), 'river ferry permit');
 });

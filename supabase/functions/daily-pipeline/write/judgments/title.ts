@@ -1,10 +1,10 @@
-import { TITLE_MAX_CHARACTERS } from '../../check/check-topic.ts';
 import { presentOf } from '../text/grammar.ts';
-import { capitalise, decapitalise, isTitleCased, keywords } from '../text/words.ts';
+import { capitalise, decapitalise, isFunctionWord, isTitleCased, keywords } from '../text/words.ts';
+import { fittingTitle, titlesOn } from '../rulings/title.ts';
+import { countMatches, pattern } from '../text/patterns.ts';
 import { lowered } from '../circulars/names.ts';
 import { byWorth, type RulingPoint } from '../rulings/points.ts';
 
-const BEST_TITLE_CHARACTERS = 125;
 const HOLDINGS_TRIED = 4;
 
 const OUTCOME =
@@ -16,7 +16,12 @@ const IN_THE_PRESENT: Record<string, string> = {
   'set up': 'sets up',
 };
 const NEEDS_ARTICLE =
-  /^(?=(?:\w+ ){0,2}(?:challenge|plea|petition|power|right|extent|standard|need|validity|scope|quashing) )(?!the |whe)/i;
+  /^(?=(?:\w+ ){0,2}(?:scheme|term|use|plea|petition|power|right|extent|standard|need|validity|scope|quashing)\b)(?!the |whe)/i;
+const STATES_A_HOLDING =
+  /^(?!whe)(?:(?! that | which | who | whether ).)* (?:is|are|can|cannot|must) /;
+const FRAMES = ['rules on', 'on'].map(
+  (verb) => (matter: string) => `Supreme Court ${verb} ${matter}`,
+);
 
 function asHeadline(holding: string): string | undefined {
   const [, verb, object] = OUTCOME.exec(holding) ?? [];
@@ -26,30 +31,57 @@ function asHeadline(holding: string): string | undefined {
     : `Supreme Court: ${holding.slice(0, -1).replace(/^It was /, 'It is ')}`;
 }
 
+/** What the case was about, with less and less of it. A headnote that states a holding is never cut. */
 function fromHeadnote(headnote: string): string[] {
   const plain = isTitleCased(headnote) ? lowered(headnote) : headnote;
   const matter = decapitalise(plain)
-    .replace(/^Whe/, 'whe')
+    .replace(/^(?:Whe|Habeas)/, (word) => word.toLowerCase())
+    .replace(/^(?:\w+ )?challeng(?:e to|e against|ing) /i, '')
     .replace(NEEDS_ARTICLE, 'the ')
     .replace(/^when (is|can) ((?:an?|the) \w+)/, 'when $2 $1');
-  const isAHolding =
-    /^(?!whe)(?:(?! that | which | who | whether ).)* (?:is|are|can|cannot|must) /.test(matter);
-  return [
-    ...(isAHolding ? [] : [`Supreme Court rules on ${matter}`]),
-    `Supreme Court: ${capitalise(plain)}`,
-  ];
+  if (STATES_A_HOLDING.test(matter)) return [`Supreme Court: ${capitalise(plain)}`];
+  // Half a question asks something else.
+  return matter.startsWith('whether')
+    ? FRAMES.map((frame) => frame(matter))
+    : titlesOn(matter, ...FRAMES);
+}
+
+/** The words of a long headnote that the judgment keeps coming back to. */
+function keyPhraseOf(headnote: string, body: string): string | undefined {
+  const words = headnote.match(/[\w-]+/g) ?? [];
+  return words
+    .flatMap((_, at) => [2, 3, 4, 5, 6].map((length) => words.slice(at, at + length)))
+    .filter(
+      (run) =>
+        run.length > 1 &&
+        ![run[0], run.at(-1)].some((word = '') => isFunctionWord(word) || /^[A-Z]/.test(word)),
+    )
+    .map((run) => run.join(' '))
+    .map((phrase) => ({
+      phrase,
+      weight:
+        phrase.length *
+        countMatches(
+          body,
+          pattern('i')`\b(?:the|an?|of|all|for|given) ${phrase.replace(/s$/, '')}`,
+        ),
+    }))
+    .filter(({ weight }) => weight > 0)
+    .sort((a, b) => b.weight - a.weight)[0]?.phrase;
 }
 
 /** What was held, if a short holding answers the headnote. Otherwise what the case was about. */
-export function titleOf(headnote: string, holdings: RulingPoint[], name: string): string {
+export function titleOf(
+  headnote: string,
+  holdings: RulingPoint[],
+  name: string,
+  body: string,
+): string {
   const held = byWorth(holdings)
     .slice(0, HOLDINGS_TRIED)
     .flatMap(({ forms }, rank) => {
-      const holding = (forms.at(-1) ?? '').replace(
-        / under (?:Section|Article) \S+ of the [\w ]+(?=\.$)/,
-        '',
-      );
-      const headline = asHeadline(holding) ?? '';
+      const headline =
+        asHeadline((forms.at(-1) ?? '').replace('the constitutional validity of ', '')) ?? '';
       const shared = keywords(headnote).intersection(
         keywords(headline.slice('Supreme Court'.length)),
       ).size;
@@ -57,7 +89,12 @@ export function titleOf(headnote: string, holdings: RulingPoint[], name: string)
         ? headline
         : [];
     });
-  const titles = [...held, ...(headnote ? fromHeadnote(headnote) : [])];
-  const within = (limit: number) => titles.find(({ length }) => length <= limit);
-  return within(BEST_TITLE_CHARACTERS) ?? within(TITLE_MAX_CHARACTERS) ?? name;
+  const phrase = name.endsWith('case') && keyPhraseOf(headnote, body);
+  return fittingTitle([
+    ...held,
+    ...(headnote ? fromHeadnote(headnote) : [`Supreme Court decides the ${name}`]),
+    ...(phrase
+      ? [`Supreme Court on ${phrase} in the ${name}`, `Supreme Court on ${phrase} (${name})`]
+      : []),
+  ]);
 }

@@ -1,5 +1,6 @@
+import { BASE_VERB } from '../text/grammar.ts';
 import { inHouseStyle } from '../text/house-style.ts';
-import { rewrite, type Rewrite } from '../text/patterns.ts';
+import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { withoutDignitaries } from '../text/plain-voice.ts';
 import { splitSentences } from '../text/split.ts';
 import { capitalise } from '../text/words.ts';
@@ -50,7 +51,7 @@ const PLAIN_COURT: Rewrite[] = [
   [/(?<=^The Court),? by an? (?:\d:\d majority|majority of \d:\d),?/i, ''],
   [/(?<=Court|majority|^[Ii]t) (?:accordingly|further|also|therefore|thus|then)\b/g, ''],
   [/ ?\(\d{4} INSC \d+ ?\)| of India(?<=Constitution of India)/g, ''],
-  [/(?<=\))(?=\([A-Z][a-z])/g, ' '],
+  [pattern()`(?<=directed the (?:[A-Z]\w+ )+)(?=(?:${BASE_VERB}|frame) (?:an?|the) )`, 'to '],
   [/\bcan not\b(?! only)/g, 'cannot'],
   [/(?<=\b[Tt]he )Appellant/g, 'appellant'],
   [/(?<=\b[Tt]he )Petitioner/g, 'petitioner'],

@@ -1,5 +1,6 @@
 import { countWords } from '../../../_shared/study/layers.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
+import { writeRulingContext } from '../rulings/context.ts';
 import { namesIn } from '../story/names.ts';
 import type { Story } from '../story/story.ts';
 import { wordsLike } from '../text/patterns.ts';
@@ -67,6 +68,7 @@ export function writeUnderstand(
   const standing = background.map(({ what, why }) =>
     read.text.includes(what) ? why : `${what} ${why}`,
   );
+  standing.push(writeRulingContext(story, [read.text, ...standing]));
   const context = contextFor(story, read, facts, standing.join(' ')).reduce((before, text) => {
     const above = [...standing, before].join(' ');
     const brief = withShortForms(text, story.abbreviations, `${read.text} ${above}`);

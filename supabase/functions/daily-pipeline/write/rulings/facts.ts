@@ -1,39 +1,41 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
-import { byWorth, POINT_WORTH, type RulingPoint } from './points.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
+import { FACT_WORDS, type Leeway } from '../layers/remember.ts';
 import type { Story } from '../story/story.ts';
-import { abbreviate, introduce } from '../text/abbreviations.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
+import { byWorth, POINT_WORTH, type RulingPoint, saysAgain } from './points.ts';
+import { spelledBriefly, spelledOut } from './short-forms.ts';
 
-const WORDS = { most: 35, ofASpare: 40, ofAMainRule: 55 };
+const LONGEST_CHIEF_RULE_WORDS = 55;
 const WORDS_THAT_NAME_A_MATTER = 2;
 const ROUTINE_WORTH = 1.6;
-const MOST_LONG_FACTS = 2;
-const SHARE_OF_A_REPEAT = 0.66;
-
-const figuresIn = (text: string) =>
-  new Set(text.match(/(?<!(?:Article|Section|Entry)s? )\b\d[\d,.]*\d|\d(?=%| lakh| crore)/g));
-
-/** Rules on one matter share many words, so a repeat must share most of them and add no figure. */
-export function saysAgain({ forms: [text = ''] }: RulingPoint, told: string): boolean {
-  const [words, toldWords] = [keywords(text), keywords(told)];
-  return (
-    Math.max(shareIn(words, toldWords), shareIn(toldWords, words) - 0.1) >= SHARE_OF_A_REPEAT &&
-    figuresIn(text).isSubsetOf(figuresIn(told))
-  );
-}
 
 /** The ways to put a point as a fact, the clearest first and the shortest last. */
 function wordingsOf(
   { forms }: RulingPoint,
-  { title, label = '', shortLabel, abbreviations }: Story,
+  { label = '', shortLabel, abbreviations }: Story,
+  read: string,
 ): string[] {
-  const matter = keywords(`${title} ${label}`).difference(keywords(shortLabel ?? ''));
-  const named = matter.intersection(keywords(introduce(forms.at(-1) ?? '', abbreviations))).size;
+  const matter = keywords(label).difference(keywords(shortLabel ?? ''));
+  const named = matter.intersection(keywords(spelledOut(forms.at(-1) ?? '', abbreviations))).size;
   const labels = shortLabel && named >= WORDS_THAT_NAME_A_MATTER ? [label, shortLabel] : [label];
+  const unsaid = new Map(
+    [...abbreviations].filter(([, name]) => !keywords(name).isSubsetOf(keywords(shortLabel ?? ''))),
+  );
+  const sentences = [
+    ...forms.map((form) => spelledOut(form, unsaid)),
+    ...['', read].flatMap((taught) => forms.map((form) => spelledBriefly(form, unsaid, taught))),
+  ];
   return labels.flatMap((name) =>
-    [introduce, abbreviate].flatMap((spell) =>
-      forms.map((form) => `${capitalise(name)}: ${capitalise(spell(form, abbreviations))}`),
-    ),
+    sentences.map((sentence) => `${capitalise(name)}: ${capitalise(sentence)}`),
+  );
+}
+
+/** A standing fact suits a ruling only if it is on the very matter, and not on the lender or the field. */
+export function isOnTheMatter({ title, shortLabel = '' }: Story, entry?: GlossaryEntry): boolean {
+  const matter = keywords(title).difference(keywords(`${shortLabel} Supreme Court`));
+  return [...(entry?.names ?? []), ...(entry?.ambiguousNames ?? [])].some(
+    (name) => shareIn(keywords(name), matter) === 1,
   );
 }
 
@@ -43,49 +45,35 @@ const hasSubstance = (rules: RulingPoint[]): boolean =>
   POINT_WORTH.chief;
 
 /**
- * The facts of a circular or a judgment. A main rule is kept though it runs long, since a cut would
- * lose a condition. The date, reach and legal basis make up the number, if there is substance.
+ * The facts of a circular or a judgment. If they are few, one chief rule may run long, since a cut
+ * would lose a condition, and the lead, which names the change and its dates, is a fact too.
  */
-export function writeRulingFacts(story: Story): string[] {
-  const { points = [], spareFacts = [] } = story;
+export function writeRulingFacts(story: Story, read: string, leeway: Leeway): string[] {
+  const { points = [], lead = '' } = story;
   const ranked = byWorth(points).filter(
     ({ follows, isBackground, worth }) => !follows && !isBackground && worth >= POINT_WORTH.minor,
   );
   const facts = new Map<RulingPoint, string>();
-  const take = (point: RulingPoint, room: number, mayRunLong: boolean) => {
-    if (
-      facts.size >= room ||
-      [...facts.keys()].some(({ forms: [told = ''] }) => saysAgain(point, told))
-    )
-      return;
-    const wordings = wordingsOf(point, story);
+  const take = (point: RulingPoint, mostWords: number): boolean => {
+    const [text = ''] = point.forms;
+    if ([...facts.keys()].some(({ forms: [told = ''] }) => saysAgain(text, told))) return false;
+    const wordings = wordingsOf(point, story, read).filter((fact) => countWords(fact) <= mostWords);
     const fact =
-      wordings.find((text) => countWords(text) <= WORDS.most) ??
-      wordings.slice(-1).find((text) => mayRunLong && countWords(text) <= WORDS.ofAMainRule);
+      wordings.find((wording) => countWords(wording) <= FACT_WORDS.max) ?? wordings.at(-1);
     if (fact) facts.set(point, fact);
+    return fact !== undefined;
   };
-  const longFacts = () =>
-    [...facts.values()].filter((text) => countWords(text) > WORDS.most).length;
-  const main = ranked.filter(({ worth }) => worth >= POINT_WORTH.main);
+  for (const point of ranked) {
+    const room = point.worth >= POINT_WORTH.main ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
+    if (facts.size < room) take(point, FACT_WORDS.max);
+  }
+  if (leeway.tooLong > 0 && facts.size < REMEMBER_FACTS.min - 1) {
+    const untold = ranked.filter((point) => point.worth >= POINT_WORTH.chief && !facts.has(point));
+    untold.some((point) => take(point, LONGEST_CHIEF_RULE_WORDS));
+  }
 
-  for (const point of main)
-    take(
-      point,
-      REMEMBER_FACTS.max,
-      longFacts() === 0 && facts.size < (point.worth >= POINT_WORTH.chief ? 3 : 1),
-    );
-  for (const point of ranked) take(point, REMEMBER_FACTS.min, false);
-  for (const point of ranked)
-    take(
-      point,
-      REMEMBER_FACTS.min - 1,
-      longFacts() < MOST_LONG_FACTS && point.worth > ROUTINE_WORTH + 1,
-    );
-
-  const rules = [...facts.keys()].filter(({ worth }) => worth < POINT_WORTH.essential);
-  if (!hasSubstance(rules)) return [];
-  return [
-    ...points.flatMap((point) => facts.get(point) ?? []),
-    ...spareFacts.filter((fact) => countWords(fact) <= WORDS.ofASpare),
-  ].slice(0, Math.max(facts.size, REMEMBER_FACTS.min));
+  if (!hasSubstance([...facts.keys()])) return [];
+  const rules = points.flatMap((point) => facts.get(point) ?? []);
+  const needsItsLead = rules.length < REMEMBER_FACTS.min && countWords(lead) <= FACT_WORDS.max;
+  return needsItsLead ? [lead, ...rules] : rules;
 }

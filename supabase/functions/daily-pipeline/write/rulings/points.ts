@@ -1,6 +1,6 @@
 import { wordsLike } from '../text/patterns.ts';
 import { isUsable } from '../text/unusable.ts';
-import { capitalise } from '../text/words.ts';
+import { capitalise, keywords, shareIn } from '../text/words.ts';
 import type { Account } from '../story/account.ts';
 import { leansOnPrevious } from '../story/references.ts';
 
@@ -16,7 +16,7 @@ export interface RulingPoint {
   isBackground?: boolean;
 }
 
-export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2, essential: 20 };
+export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2 };
 
 export const byWorth = (points: RulingPoint[]): RulingPoint[] =>
   points.toSorted((a, b) => b.worth - a.worth);
@@ -26,7 +26,7 @@ const POINTS_WITHIN =
   /\bthese(?=[^.]*: )|\bsuch(?= (?:\w+ ){1,3}(?:as|where)\b| time)|(?<=only )such|\bthe(?= balance in| \w+ (?:for|during) which| same (?:\w+ )?day| same (\w+)\b(?<=\b\1\b.+))/g;
 
 export const pointsBack = (sentence: string): boolean =>
-  leansOnPrevious(sentence.replace(POINTS_WITHIN, 'some').replace(/^Those(?= .* whose )/, 'Some'));
+  leansOnPrevious(sentence.replace(POINTS_WITHIN, 'some'));
 
 export const isProse = (sentence: string): boolean =>
   isUsable(sentence.replace(/: (?=[A-Z])/, ', '));
@@ -47,6 +47,20 @@ export function formsOf(sentence: string, cuts: RegExp[]): string[] {
       )),
   );
   return [...new Set([sentence, ...shorter])];
+}
+
+const SHARE_OF_A_REPEAT = 0.66;
+
+const figuresIn = (text: string) =>
+  new Set(text.match(/(?<!(?:Article|Section|Entry)s? )\b\d[\d,.]*\d|\d(?=%| lakh| crore)/g));
+
+/** Rules on one matter share many words, so a repeat must share most of them and add no figure. */
+export function saysAgain(text: string, told: string): boolean {
+  const [words, toldWords] = [keywords(text), keywords(told)];
+  return (
+    Math.max(shareIn(words, toldWords), shareIn(toldWords, words) - 0.1) >= SHARE_OF_A_REPEAT &&
+    figuresIn(text).isSubsetOf(figuresIn(told))
+  );
 }
 
 export const aside = (text: string, worth: number): RulingPoint => ({

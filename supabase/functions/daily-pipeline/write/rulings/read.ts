@@ -1,13 +1,12 @@
 import { countWords, READ_WORDS } from '../../../_shared/study/layers.ts';
-import { POINT_WORTH, type RulingPoint } from './points.ts';
+import { POINT_WORTH, type RulingPoint, saysAgain } from './points.ts';
 import type { Story } from '../story/story.ts';
-import { introduce } from '../text/abbreviations.ts';
 import type { Read } from '../layers/read.ts';
-import { saysAgain } from './facts.ts';
+import { spelledOut } from './short-forms.ts';
 
 const ENOUGH_WORDS = 70;
 const SHORT_POINT_WORDS = 24;
-const SHARED_SUBJECT = /^The (?:Court|majority|circular|change|rulebook) /;
+const SHARED_SUBJECT = /^The (?:Court|majority) /;
 
 /** Two short rules say more than one long one. */
 const worthForItsLength = ({ worth, forms }: RulingPoint): number =>
@@ -18,6 +17,7 @@ const worthForItsLength = ({ worth, forms }: RulingPoint): number =>
 
 /** The lead and the points of most worth, in the ruling's order. Lesser ones only make up the length. */
 export function writeRulingRead({ lead = '', points = [], abbreviations, sentences }: Story): Read {
+  const opening = spelledOut(lead, abbreviations);
   const textOf = (told: Map<RulingPoint, string>) =>
     points
       .flatMap((point) => told.get(point) ?? [])
@@ -25,7 +25,7 @@ export function writeRulingRead({ lead = '', points = [], abbreviations, sentenc
         const [subject] = SHARED_SUBJECT.exec(form) ?? [];
         return subject && all[at - 1]?.startsWith(subject) ? form.replace(subject, 'It ') : form;
       })
-      .reduce((text, form) => `${text} ${introduce(form, abbreviations, text)}`, lead);
+      .reduce((text, form) => `${text} ${spelledOut(form, abbreviations, text)}`, opening);
 
   let told = new Map<RulingPoint, string>();
   for (const point of points.toSorted((a, b) => worthForItsLength(b) - worthForItsLength(a))) {
@@ -33,7 +33,7 @@ export function writeRulingRead({ lead = '', points = [], abbreviations, sentenc
     if (worth < POINT_WORTH.main && countWords(textOf(told)) >= ENOUGH_WORDS) continue;
     if (
       (follows && !told.has(follows)) ||
-      [...told.values()].some((form) => saysAgain(point, form))
+      [...told.values()].some((form) => saysAgain(forms[0] ?? '', form))
     )
       continue;
     told =
@@ -43,6 +43,8 @@ export function writeRulingRead({ lead = '', points = [], abbreviations, sentenc
   }
   return {
     text: textOf(told),
-    used: sentences.filter(({ text }) => [...told.keys()].some((point) => saysAgain(point, text))),
+    used: sentences.filter(({ text }) =>
+      [...told.keys()].some(({ forms: [form = ''] }) => saysAgain(form, text)),
+    ),
   };
 }

@@ -18,8 +18,8 @@ export interface Account {
   citation?: string;
   /** What a circular or a judgment lays down, in its own order. */
   points?: RulingPoint[];
-  /** True but minor facts, for a topic that is short of them. */
-  spareFacts?: string[];
+  /** How a ruling came about or what it is for, in a few whole sentences. */
+  context?: string;
   /** Short forms that its readers are taken to know, with their names. */
   jargon?: [short: string, name: string][];
   paragraphs: (Paragraph & {

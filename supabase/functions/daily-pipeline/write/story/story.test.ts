@@ -130,7 +130,7 @@ Deno.test('a title is plain, keeps its names, and is cut only where it still mak
     assert.equal(story(text, { title }).title, plain);
 });
 
-Deno.test('a circular gives its new rule, date and law, and never the old rule', () => {
+Deno.test('a circular gives its new rule and date, and never the old rule', () => {
   const circular = story(
     `RBI/2025-26/900
 Madam / Sir,
@@ -154,13 +154,8 @@ Yours faithfully,`,
     'The RBI has decided to shorten the time for returning keys.',
     'If a locker holder dies, the bank must inform the nominee within 7 days.',
     'As a general rule, a bank must charge ₹100 for a lost key.',
-    'The change takes effect on 1 July 2026.',
-    'The RBI used its powers under Section 35A of the Banking Regulation Act, 1949.',
   ]);
-  assert.match(
-    circular.spareFacts[0],
-    /small finance banks.*Section 35A of the Banking Regulation Act, 1949/,
-  );
+  assert.match(circular.lead, /small finance banks.*with effect from 1 July 2026/);
 });
 
 const summary = (decision) => `Right to a hearing before a licence is cancelled.
@@ -185,7 +180,7 @@ Deno.test(
   'the size of a bench is never counted, and a split verdict has no reasons of the Court',
   () => {
     const judgment = story(summary('The Supreme Court delivered a split verdict in the appeal.'));
-    assert.match(judgment.lead, /^The Supreme Court decided/);
+    assert.match(judgment.lead, /^The Supreme Court gave a split verdict/);
     assert.deepEqual(texts(judgment), ['The Court delivered a split verdict in the appeal.']);
   },
 );
