@@ -28,7 +28,7 @@ Deno.test('a release becomes four layers that pass the checks', async () => {
 
 Deno.test('each exam gets its own angle, and a question in its style', async () => {
   const [nabard, upsc] = (await write()).angles;
-  assert.match(nabard.whyAngle, /ARD paper.*the outlay of VSBS/);
+  assert.match(nabard.whyAngle, /^NABARD’s Phase II .* recognise VSBS /);
   assert.match(nabard.sampleQuestion.stem, /What is the outlay\?$/);
   assert.match(upsc.sampleQuestion.stem, /\n1\. .*\n2\. /);
 });

@@ -9,7 +9,7 @@ import { writeRemember } from './layers/remember.ts';
 import { isOnTheMatter, writeRulingFacts } from './rulings/facts.ts';
 import { writeRulingRead } from './rulings/read.ts';
 import { writeUnderstand } from './layers/understand.ts';
-import { leewayFor, sparesFor, withSpares } from './leeway.ts';
+import { isWanted, leewayFor, sparesFor, withSpares } from './leeway.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf, withTellings } from './story/story.ts';
 import { splitSentences } from './text/split.ts';
@@ -32,7 +32,11 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const read = withDefinition(news, spares[0]);
   const understandText = writeUnderstand(story, read, facts, background);
   const titled = { ...story, title };
-  const { questions, points, sampleFor } = writeQuestions({ facts, read, understandText }, titled);
+  const { questions, points, sampleFor } = writeQuestions(
+    { facts, read, understandText, background },
+    titled,
+    isWanted(brief),
+  );
 
   return {
     title,
@@ -41,11 +45,10 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
     understandText,
     rememberFacts: withSpares(facts, spares, leeway),
     questions,
-    angles: brief.placements.flatMap((placement) => {
-      const { examId } = placement;
+    angles: brief.placements.flatMap(({ examId }) => {
       const sample = sampleFor(examId);
       if (!sample) return [];
-      const whyAngle = writeAngle(placement, { story: titled, facts, background, points }, sample);
+      const whyAngle = writeAngle(examId, { story: titled, facts, background, points }, sample);
       return [{ examId, whyAngle, sampleQuestion: sample.question }];
     }),
   };

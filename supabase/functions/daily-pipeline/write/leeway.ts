@@ -23,6 +23,10 @@ export function leewayFor({ attempt, placements }: WritingBrief): Leeway {
   return isScarce ? LEEWAYS.scarce : LEEWAYS.minor;
 }
 
+/** Whether an event matters, or its exam has little else to put in its place. */
+export const isWanted = (brief: WritingBrief): boolean =>
+  leewayFor({ ...brief, attempt: 'retry' }) !== LEEWAYS.minor;
+
 /** Standing facts on a topic's subject, for a release that is short of its own. */
 export function sparesFor(leeway: Leeway, background?: GlossaryEntry): string[] {
   if (!background || (leeway === LEEWAYS.minor && (background.generic || background.sector)))

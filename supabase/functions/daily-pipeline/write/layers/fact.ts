@@ -7,7 +7,7 @@ import { capitalise } from '../text/words.ts';
 import { withSubject } from './fact-subject.ts';
 
 /** True on the day, but a fact is drilled for months. */
-const GOES_STALE = wordsLike(
+export const GOES_STALE = wordsLike(
   '(?<!same \\w+ (?:of )?)(?:this|past|last|next|current) (?:financial |fiscal )?(?:year|quarter|month|week), recent(?:ly)?, soon, upcoming, next \\w+ days, years ago',
 );
 const RUNNING_TOTAL =

@@ -1,232 +1,147 @@
-import { inMidSentence } from '../story/subject.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
 import { filled, type Gap, type Kind, QUANTITIES } from './blank.ts';
-import { ABOUT, DONE, OPENING, PERIOD, THINGS, WORD } from './phrases.ts';
+import { ABOUT, MOVED, THINGS } from './phrases.ts';
 
 /** What an examiner asks about, with how much each is worth asking. */
 export const ASPECT_WORTH = {
-  outlay: 4.5,
-  target: 3.5,
-  limit: 3.5,
-  rank: 3.5,
+  outlay: 4.8,
+  target: 3.8,
+  limit: 3.8,
+  rank: 3.8,
   provision: 2.8,
-  deadline: 2.4,
+  deadline: 2.8,
   body: 3,
   partner: 3,
-  level: 1.9,
+  level: 2.4,
   holding: 2.4,
   launch: 2,
-  place: 2,
+  place: 2.2,
+  name: 1.8,
+  feature: 2,
+  role: 1.7,
+  term: 1.5,
+  member: 1,
   tally: 0.7,
+  edition: 0.6,
+  detail: -1,
+  denial: -4,
 };
 
 export type Aspect = keyof typeof ASPECT_WORTH;
 
-export interface Meaning {
-  aspect: Aspect;
-  /** What the answer is, as in "the target year". Absent when the sentence does not surely say. */
-  name?: string;
-}
-
 const LIMIT_NOUN = anyOf(
-  'limit, ceiling, cap, threshold, grant, subsidy, subvention, assistance, incentive, pension, cover, coverage, net[ -]worth, tenure, tenor, penalty, fine, fee, premium, weight, stipend',
+  'limit, ceiling, cap, threshold, grant, subsidy, subvention, assistance, incentive, pension, cover, net[ -]worth, tenure, tenor, penalty, fine, fee, premium, weight, stipend',
 );
 const OUTLAY_NOUN = anyOf('outlay, corpus, cost, allocation, budget, funds? size');
 const LEVEL_NOUN = anyOf(
-  `capacity, growth, investment, share, rate, ratio, size, turnover, income, area, length, production, exports, imports, deficit, surplus, inflation, stake, tax, duty, tariff,
-  output, reserves, trade, value, price, capital, expenditure, capex, revenue, receipts, collections?, borrowings?, inflows?, index, population, GDP, GVA, range, MSP, FDI, period`,
+  `capacity, growth, investment, share, rate, ratio, size, turnover, income, area, length, production, exports, imports, deficit, surplus, inflation, stake, tax, duty, tariff, coverage,
+  output, reserves, trade, value, price, capital, expenditure, capex, revenue, receipts, collections?, borrowings?, inflows?, index, population, GDP, GVA, range, MSP, FDI`,
 );
-const QUANTITY_NOUN = pattern()`\b(?:${OUTLAY_NOUN}|${LIMIT_NOUN}|${LEVEL_NOUN}|target)\b`;
+const QUANTITY_NOUN = pattern()`\b(?:${OUTLAY_NOUN}|${LIMIT_NOUN}|${LEVEL_NOUN})\b`;
+const RUNS = anyOf(
+  'implement\\w+, administer\\w+, launched, conduct\\w+, publish\\w+, regulat\\w+, funded, (?:designed and )?developed(?= by)',
+);
 
 const valueOf = (noun: string) =>
-  pattern()`\b(?:(?:[Aa]n?|[Tt]he|provid(?:es|ing)|with|and) |(?<=^|, ))(?<what>(?:${WORD}(?<![^s]s|ed) |(?:estimated|approved|installed|revised|administered|\w+-\w+ed) ){0,3}${noun}) (?:of|(?:unchanged )?at) (?:up to (?:a maximum of )?)?${ABOUT}_`;
-const REACHES = anyOf(
-  `(?:is|are|was|were|has been)(?: (?:estimated|projected|fixed|set|kept|assessed|capped|pegged) (?:at|as|to be))?, (?:shall|will|must) be, st(?:ood|ands?|ays) at, (?:ha(?:s|ve) )?reached,
-  (?:(?:ha(?:s|ve)|was|were|is) )?(?:been )?(?:rose|risen|grew|grown|fell|fallen|(?:increas|declin|expand|reduc|rais|enhanc|improv|decreas|revis)ed)(?: \\w+ly)? to`,
-);
-const STATES_A_VALUE = pattern(
-  'i',
-)`^${OPENING}(?:the |(?=[^,_]*${QUANTITY_NOUN}))(?<what>(?:(?!(?:as|that|which|has|have|is|are|was|were|will|shall|said) )[^\s,_₹]+ ){0,15}?[^\s,_]+) ${REACHES} ${ABOUT}_(?<period>${PERIOD})(?=[.,]| \(| as | per | \w+ing | of GDP)`;
-const RUNS = anyOf(
-  'implement\\w+, administer\\w+, launched, developed, released, conduct\\w+, notified, approved, publish\\w+, prepared, regulat\\w+, established, issued, constituted, introduced, funded, organi[sz]ed',
-);
+  pattern('i')`\b${noun} (?:of|is|(?:unchanged )?at) (?:up to (?:a maximum of )?)?${ABOUT}_`;
 
-type Sign = [Aspect, readonly Kind[], cue: RegExp, name?: string];
 const FIGURES = QUANTITIES.filter((kind) => kind !== 'period');
 
-/** The first sign that fits a sentence, read with "_" for the answer, gives its meaning. */
-const SIGNS: Sign[] = [
-  ['outlay', ['amount'], valueOf(OUTLAY_NOUN), 'the $<what>'],
-  ['outlay', ['amount'], /_ (?<what>outlay|corpus)/, 'the $<what>'],
-  [
-    'outlay',
-    ['amount'],
-    /_ (?<what>(?:[A-Z]\w+ )+(?:Fund|Package|Scheme))/,
-    'the size of the $<what>',
-  ],
+/** The first sign that fits a sentence, read with "_" for the answer, gives its aspect. */
+const SIGNS: [Aspect, readonly Kind[], cue: RegExp][] = [
+  ['tally', ['amount'], /\d (?:\w+ )?(?:projects|works|proposals)\b.*_/],
+  ['outlay', ['amount'], valueOf(OUTLAY_NOUN)],
+  ['outlay', ['amount'], /_ (?:outlay|corpus|(?:[A-Z]\w+ )+(?:Fund|Package|Scheme))/],
   [
     'outlay',
     ['amount'],
     /\b(?:outlay|allocat\w+|earmarked)\b[^,₹]*_|_ (?:\w+ ){1,2}(?:allocated|earmarked)/,
   ],
-  ['target', FIGURES, valueOf('target'), 'the $<what>'],
-  ['limit', QUANTITIES, valueOf(LIMIT_NOUN), 'the $<what>'],
-  [
-    'limit',
-    QUANTITIES,
-    valueOf(`(?:minimum|maximum) (?:${WORD.source} ){0,3}${WORD.source}`),
-    'the $<what>',
-  ],
-  ['level', QUANTITIES, STATES_A_VALUE, 'the $<what>$<period>'],
-  [
-    'target',
-    FIGURES,
-    pattern()`\b(?:aims|seeks|plans) to (?:increase|enhance|raise|reduce|expand) (?:its )?(?<what>(?:the )?(?:${WORD} ){0,3}${WORD}) to ${ABOUT}_`,
-    'the target for $<what>',
-  ],
-  [
-    'level',
-    QUANTITIES,
-    pattern()`\b(?:raised|increased|enhanced|reduced|cut|revised|lowered) the (?<what>(?:[^\s,_]+ ){0,7}[^\s,_]+) to ${ABOUT}_(?<period>${PERIOD})`,
-    'the $<what>$<period>',
-  ],
+  ['target', FIGURES, valueOf('target')],
+  ['tally', ['amount'], /_.* (?:been|was|were) (?:released|disbursed|sanctioned|provided|paid)/],
+  ['limit', QUANTITIES, valueOf(`${LIMIT_NOUN}(?: (?:for|on) [^,]{3,50})?`)],
   [
     'limit',
     ['period'],
-    pattern()`\b(?:must|shall|(?:ordered|directed) the \w+ to) (?<what>(?!be |ensure |have )[a-z]+ (?:the|an?|its|their) (?:${WORD} ){0,3}${WORD})(?= \(| (?:of|to|with|within) |,)[^_]*\bwithin (?:a period of )?_`,
-    'the time allowed to $<what>',
+    /(?<!recorded |achieved )\b(?:within|later than) (?:a period of )?_|\baged? (?:of )?_|_ of (?:age|(?:\w+ ){0,2}employment)/,
   ],
   [
     'limit',
     QUANTITIES,
-    /(?:^|that |, )the (?!.*\blimit\b)(?<what>(?:(?!that )[^\s,_]+ ){0,9}[^\s,_]+) (?:does|do|must|shall|will|should) not exceed _/,
-    'the cap on the $<what>',
-  ],
-  [
-    'limit',
-    ['period'],
-    /(?<!recorded |achieved )\b(?:within|later than) (?:a period of )?_/,
-    'the time limit',
-  ],
-  [
-    'limit',
-    ['amount'],
-    /\b(?<what>loan|deposit|grant|subsidy|cover|assistance|payment|support|incentive)s? (?:of )?up to a maximum of _/,
-    'the maximum $<what>',
-  ],
-  ['limit', ['period'], /^(?!.*%).*(?:\baged? (?:of )?_|_ of age)/, 'the qualifying age'],
-  [
-    'limit',
-    QUANTITIES,
-    /\b(?:(?:minimum|maximum|capped|limit|ceiling)(?: \w+){0,3}|not exceed|exceeding|beyond|every|(?:less|more) than|below|above) _|_ (?:or more|and above|(?:interest )?sub(?:sidy|vention))|\b(?:shall|must)\b/,
+    /\b(?:(?:minimum|maximum|capped|limit|ceiling)(?: \w+){0,3}|not exceed|beyond|every|up ?to|at least) _|_ (?:or more|and above|(?:\w+ )?sub(?:sidy|vention))|\b(?:shall|must|requir(?:es|ed)|eligible)\b/,
   ],
   [
     'limit',
     ['amount'],
     /_ (?:per|a) (?:month|year|annum|ha|hectare|quintal|family|beneficiary|day)\b/,
   ],
-  ['limit', ['ratio'], /\b(?:Centre|fund|shar|cost)/i, 'the funding ratio'],
+  ['limit', ['ratio'], /\b(?:Centre|fund|shar|cost)/i],
   ['limit', ['frequency'], /\b(?:must|shall|will)\b/],
   [
     'target',
     ['date'],
-    /\b(?:aims?|target\w*|goal|envisag\w+|achiev\w+|will|projected|expected)\b(?!.* shall ).* by (?:the year |FY )?_/,
-    'the target year',
+    /\b(?:aims?|target\w*|goal|envisag\w+|planned)\b(?!.* shall ).* by (?:the year |FY )?_/,
   ],
   [
     'target',
     FIGURES,
-    /\b(?:aims? (?:to|at)|target\w*|goal|envisag\w+|will (?:cover|benefit|create|open|add))\b[^,]*_|_[^,]* by 20\d\d/,
+    /\b(?:aims? (?:to|at)|target\w*|goal|envisag\w+|will (?:cover|benefit|create|open|add))\b[^,]*_|_[^,]* by 20[3-9]\d/,
   ],
   [
     'deadline',
     ['date'],
-    /\b(?:t(?:akes?|ook) effect|into (?:force|effect)|effective|with effect|appl(?:y|icable)) (?:on|from) _|\bon or after _/,
-    'the date of effect',
+    /\b(?:t(?:akes?|ook) effect|into (?:force|effect)|effective|with effect|appl(?:y|ies|icable)) (?:on|from) _|\bon or after _/,
   ],
   [
     'deadline',
     ['date'],
-    /\b(?:(?:shall|must) .* by|(?:defer|deadline|timeline|last date).* (?:to|till|until)) (?:FY )?_/,
-    'the deadline',
-  ],
-  [
-    'deadline',
-    ['date'],
-    /\b(?:exten[ds]|continu|valid|exempt|holiday|withdr).* (?:to|till|until) (?:FY )?_/,
-    'the end date',
+    /\b(?:(?:shall|must) .* by|(?:defer|deadline|timeline|last date|exten[ds]|continu|valid|exempt).* (?:to|till|until)) (?:FY )?_/,
   ],
   [
     'launch',
     ['date'],
-    /\b[Ll]aunched (?:(?! and )[^,\d]){0,60}?(?:in|on) (?:the year |FY )?_/,
-    'the launch date',
-  ],
-  [
-    'launch',
-    ['date'],
-    /\b(?:established|set up|formed|enacted|started|introduced|amended|approved) in (?:the year |FY )?_/,
-  ],
-  [
-    'rank',
-    ['rank'],
-    pattern()`^(?:[^,]*, )?India (?:is|has)\b[^,]* _[ -]largest (?<what>(?:${WORD} ){0,2}${WORD}(?: of (?:the )?(?:${WORD} )?${WORD})?)`,
-    'India’s rank as $<what>',
-  ],
-  [
-    'rank',
-    ['rank'],
-    pattern()`\bIndia rank(?:s|ed) _ (?:globally |in the world )?in (?!the world)(?<what>(?:the )?(?:${WORD} ){0,4}${WORD})`,
-    'India’s rank in $<what>',
+    /\b(?:[Ll]aunched (?:(?! and )[^,\d]){0,60}?[io]n|(?:established|set up|formed|enacted|notified|amended|started|introduced) in) (?:the year |FY )?_/,
   ],
   ['rank', ['rank'], /_/],
   ['holding', ['wording'], /_/],
+  ['denial', ['denial'], /_/],
   ['provision', ['provision'], /[a-z] _|_ (?:of|does|is|\w+s)\b/],
-  ['provision', ['bench'], /_ majority|majority of _/, 'how the bench divided'],
-  ['level', ['bench'], /_/, 'the size of the bench'],
-  ['provision', ['law', 'status'], /_/],
-  [
-    'body',
-    ['ministry'],
-    /_,? (?:is|has been) (?:implementing|the nodal)|_ (?:implements|administers|runs)|\b(?:initiative|scheme|programme|(?:implemented|administered)) (?:of|by) (?:the )?_/,
-    'the ministry in charge',
-  ],
-  [
-    'body',
-    ['body'],
-    /_ (?:is|as) the (?:nodal|implementing)|\bimplemented (?:by|through) (?:the )?_/,
-    'the implementing body',
-  ],
+  ['detail', ['bench'], /_ bench/i],
+  ['provision', ['bench', 'law', 'status'], /_/],
   [
     'body',
     ['ministry', 'body'],
-    pattern()`_ (?:has |on \d+ \w+ \d+ )?${RUNS}|${RUNS} (?:jointly )?by (?:the )?_|\b(?:under|report of|registered with|approval of) (?:the )?_`,
+    pattern()`_,? (?:is |has |has been |on \d+ \w+ \d+ )?${RUNS}|_ (?:is|as) the (?:nodal|implementing)|${RUNS} (?:jointly )?(?:by|through) (?:the )?_|\b(?:under|(?:initiative|scheme|programme|report|approval) of|registered with) (?:the )?_`,
   ],
   [
     'partner',
     ['country'],
-    /\bIndia(?: and | & |[–-])(?:the )?_|_ and India|\b(?:signed|agreement|MoU|exercise|partnership)\b.* with (?:the )?_/i,
-    'the partner country',
+    /^(?=.*\b(?:signed|[Ee]xercise|\d{4})\b).*(?:\bIndia(?: and | & |[–-])(?:the )?_|_ and India|\bwith (?:the )?_)/,
   ],
   [
     'place',
     ['city', 'country'],
-    /\b(?:held|concluded|host\w+|began)\b[^,]* (?:in|at) _/,
-    'the venue',
+    /^(?=.*\b(?:summit|meeting|conference|exercise|session|games)\b).*\b(?:held|concluded|host\w+|began|organi[sz]ed)\b.* (?:in|at) _/i,
   ],
   [
     'place',
-    ['city', 'State'],
-    /\b(?:located|set up|inaugurated|established|discovered|commissioned|launched|foundation stone)\b[^,]* (?:in|at) _/,
-    'the location',
+    ['city', 'State', 'country'],
+    /\b(?:located|situated|built|discovered|commissioned|tested|[Ss]ite|Sanctuary|Reserve|Park|Plant|Project|Port|district)(?: (?:in|at|off|of)(?: [A-Z]\w+,)?|,) _/,
   ],
   [
     'rank',
     ['State', 'country'],
     /_(?:['’]s)? (?:\w+ ){0,3}(?:top(?:s|ped)|leads|highest|largest|first)\b/,
   ],
-  ['level', ['percentage'], /_ of |\b(?:is|was) _/],
-  ['level', FIGURES, valueOf(`${WORD.source} ${LEVEL_NOUN}`), 'the $<what>'],
+  ['name', ['name'], /_/],
+  [
+    'feature',
+    ['count'],
+    /_ (?:\w+ )?(?:pillars|components|verticals|sub-schemes|languages)\b.{0,30}$/,
+  ],
+  ['level', ['percentage'], /_ of /],
+  ['level', ['amount', 'percentage', 'measure', 'period'], /\b(?:is|was|at(?: a record)?) _/],
+  ['level', QUANTITIES, pattern()`\b${MOVED}\b(?:[^,]|,\d)* to (?:an? \w+ |just )?${ABOUT}_`],
   [
     'level',
     ['amount', 'percentage', 'measure'],
@@ -234,52 +149,23 @@ const SIGNS: Sign[] = [
       'i',
     )`${QUANTITY_NOUN}[^,\d]*_|_ (?:\w+ ){0,3}${QUANTITY_NOUN}|\b(?:gr[eo]w\w*|contribut\w+|accounts? for) (?:by |at )?${ABOUT}_`,
   ],
+  ['role', ['body', 'ministry'], /_/],
+  ['role', ['city', 'State', 'country'], /\b(?:at|in|to|from) (?:[^,]*, )?_/],
+  ['term', ['term', 'frequency'], /(?<!^The )_(?! of [\d$₹])/],
+  ['member', ['member'], /_/],
+  ['edition', ['edition'], /_/],
+  ['edition', ['date'], /\b(?:Act|Code|Policy|Rules|Regulations|(?:Act|law|decision) of),? _/],
   [
-    'tally',
-    ['amount'],
-    /(?<!of )_ (?:has been|have been|was|were) (?<what>released|disbursed|sanctioned|transferred|paid)/,
-    'the sum $<what>',
+    'detail',
+    ['date'],
+    /\b(?:[a-z]+ed|held|launch|took effect)\b.* (?:in|on) _|\bsince _|^(?:In|On) _/,
   ],
-  [
-    'tally',
-    ['count'],
-    pattern()`_ (?<what>${THINGS}) are (?:now |currently )?(?<done>operational|functional|registered)`,
-    'the number of $<what> $<done>',
-  ],
-  [
-    'tally',
-    ['count'],
-    pattern()`_ (?<what>${THINGS}) (?:have been|were) (?<done>${DONE})(?! (?:into|with|as|to)\b)`,
-    'the number of $<what> $<done>',
-  ],
-  [
-    'tally',
-    ['count'],
-    pattern()`\bha(?:s|ve) (?<done>${DONE})(?<!reached) ${ABOUT}_ (?<what>${THINGS})`,
-    'the number of $<what> $<done>',
-  ],
-  [
-    'tally',
-    ['count'],
-    pattern()`\bcover(?:s|ing)? ${ABOUT}_ (?<what>${THINGS})`,
-    'the number of $<what> covered',
-  ],
-  ['tally', QUANTITIES, /_/],
+  ['tally', ['amount', 'percentage', 'measure', 'period'], /_/],
+  ['tally', ['count'], pattern()`_ ${THINGS}|\bnumber of .* _`],
 ];
 
-const EMPTY_WORDS =
-  /\b(?:overall|positive|(?:total )?financial(?= outlay)|total(?= outlay| cost)|record|strong|key|present|robust|healthy|impressive|significant|highest[ -]ever) | ?\([^()]*\)|(?<=^)the (?!country|world)(?=\S+['’]s |an? |each |every )/gi;
-
-/** What the answer is to its sentence. Undefined for a date or a name that is there in passing. */
-export function meaningOf(gap: Gap): Meaning | undefined {
-  const gapped = inMidSentence(filled(gap, '_'));
-  for (const [aspect, kinds, cue, naming] of SIGNS) {
-    const match = kinds.includes(gap.kind) && cue.exec(gapped);
-    if (!match) continue;
-    const name = naming
-      ?.replace(/\$<(\w+)>/g, (_, group: string) => match.groups?.[group] ?? '')
-      .replace(EMPTY_WORDS, '');
-    return { aspect, name };
-  }
-  return undefined;
+/** What the answer is to its sentence. Undefined for a figure or a name that is there in passing. */
+export function aspectOf(gap: Gap): Aspect | undefined {
+  const gapped = filled(gap, '_');
+  return SIGNS.find(([, kinds, cue]) => kinds.includes(gap.kind) && cue.test(gapped))?.[0];
 }

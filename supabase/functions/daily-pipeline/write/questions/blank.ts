@@ -4,13 +4,15 @@ import { keywords, shareIn } from '../text/words.ts';
 import type { Chance } from './chance.ts';
 import { sizesIn } from './sizes.ts';
 
+export const WRONG_OPTIONS = 3;
+
 export const QUANTITIES = ['amount', 'percentage', 'measure', 'count', 'period'] as const;
 
 export type Kind =
   | (typeof QUANTITIES)[number]
-  | ('date' | 'provision' | 'rank' | 'ratio' | 'bench' | 'frequency')
+  | ('date' | 'provision' | 'rank' | 'edition' | 'ratio' | 'bench' | 'frequency')
   | ('ministry' | 'body' | 'law' | 'status' | 'State' | 'city' | 'country')
-  | ('basic' | 'wording' | 'case');
+  | ('name' | 'member' | 'term' | 'definition' | 'word' | 'wording' | 'denial' | 'case');
 
 /** A sentence in three parts, of which a question asks for the middle one. */
 export interface Gap {
@@ -42,27 +44,44 @@ export const filled = ({ before, answer, after }: Gap, text = answer): string =>
 
 export const isQuantity = ({ kind }: Gap): boolean => QUANTITIES.some((other) => other === kind);
 
-const ROUNDING = 0.06;
+export const isWording = ({ kind }: Gap): boolean => kind === 'wording' || kind === 'denial';
+
+const ROUNDING = { money: 0.04, other: 0.04, percent: 0.015 };
+
+/** "The labour ministry" is the Ministry of Labour and Employment. */
+const namesMinistry = (text: string, { answer }: Gap): boolean =>
+  !rootsOf(text.match(/\w+ ministry|Ministry of \w+/g)?.join() ?? '').isDisjointFrom(
+    rootsOf(answer),
+  );
 
 /** Whether a text states the answer, even rounded or in another unit. */
 export function tells(text: string, gap: Gap): boolean {
-  if (gap.kind === 'wording') return shareIn(keywords(filled(gap)), keywords(text)) >= 0.6;
-  if (gap.kind === 'basic' && shareIn(keywords(gap.answer), keywords(text)) >= 0.6) return true;
+  if (isWording(gap)) return shareIn(keywords(filled(gap)), keywords(text)) >= 0.6;
+  if (gap.kind === 'definition') return shareIn(keywords(gap.answer), keywords(text)) >= 0.5;
+  if (gap.kind === 'ministry' && namesMinistry(text, gap)) return true;
+  if (gap.kind === 'frequency' && mentions(text, gap.answer.replace(/ly$/, ''))) return true;
+  if (gap.answer.startsWith('statutory') && /\bAct\b/.test(text)) return true;
   const [size] = isQuantity(gap) ? sizesIn(gap.answer) : [];
   if (!size) return mentions(text, gap.answer);
-  const leeway = size.value < 1000 && Number.isInteger(size.value) ? Number.EPSILON : ROUNDING;
+  const leeway =
+    size.value < 1000 && Number.isInteger(size.value) ? Number.EPSILON : ROUNDING[size.unit];
   return sizesIn(text).some(
     ({ value, unit }) => unit === size.unit && Math.abs(value / size.value - 1) < leeway,
   );
 }
 
-const IN_MANY_NAMES = 'development affairs authority commission board council act';
+const IN_MANY_NAMES = keywords(
+  'development affairs authority commission board council act mission yojana programme',
+);
 
-/** Whether a text shares more words with the right name than with any wrong one. */
+export const rootsOf = (words: string): Set<string> =>
+  new Set([...keywords(words).difference(IN_MANY_NAMES)].map((word) => word.slice(0, 5)));
+
+/** Whether a text shares more words or years with the right option than with any wrong one. */
 export function hintsAt(text: string, { answer, wrongOptions }: Blank): boolean {
-  const rootsOf = (words: string) => new Set([...keywords(words)].map((word) => word.slice(0, 5)));
-  const shown = rootsOf(text).difference(rootsOf(IN_MANY_NAMES));
-  const echoOf = (option: string) => rootsOf(option).intersection(shown).size;
+  const cluesIn = (words: string) => rootsOf(words).union(new Set(words.match(/\b20\d\d\b/g)));
+  const shown = cluesIn(text);
+  const echoOf = (option: string) => cluesIn(option).intersection(shown).size;
   return wrongOptions.every((option) => echoOf(option) < echoOf(answer));
 }
 

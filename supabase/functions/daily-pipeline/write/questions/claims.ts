@@ -1,6 +1,9 @@
-import { asFact } from '../layers/fact.ts';
+import { asFact, GOES_STALE } from '../layers/fact.ts';
 import type { Read } from '../layers/read.ts';
-import type { Story } from '../story/story.ts';
+import { unnamedIn } from '../story/references.ts';
+import { lacksItsPeriod } from '../story/scope.ts';
+import type { Sentence, Story } from '../story/story.ts';
+import { splitSentences } from '../text/split.ts';
 
 /** A fact without the words that Remember adds to make it stand alone. */
 export interface Claim {
@@ -8,6 +11,8 @@ export interface Claim {
   label?: string;
   /** The month in which a running total was given. */
   asOf?: string;
+  /** True whatever the news, and names its own subject. */
+  isStanding?: boolean;
 }
 
 export function claimOf(fact: string, { release }: Story): Claim {
@@ -20,11 +25,29 @@ export function claimOf(fact: string, { release }: Story): Claim {
   return { text, asOf, label: isLabelled ? label : undefined };
 }
 
+/** A question can have a caption, so it can use a sentence that would not stand as a fact. */
+function underACaption(form: string, { leansOnPrevious }: Sentence): string[] {
+  const isUnclear =
+    leansOnPrevious ||
+    unnamedIn(form).some((noun) => noun !== 'state' || !form.includes('Constitution')) ||
+    lacksItsPeriod(form);
+  return isUnclear || GOES_STALE.test(form) ? [] : [form];
+}
+
+const MATCHED_CHARACTERS = 30;
+
+/** A sentence as far as Read shows it. */
+function formIn(read: Read, { text }: Sentence): string | undefined {
+  if (read.text.includes(text.slice(-MATCHED_CHARACTERS, -1))) return text;
+  const start = read.text.indexOf(text.slice(0, MATCHED_CHARACTERS));
+  return start < 0 ? undefined : splitSentences(read.text.slice(start))[0];
+}
+
 /** A topic asks only about what it has shown: its facts, and Read's sentences that stand alone. */
 export function claimsOf(facts: string[], read: Read, story: Story): Claim[] {
-  const isShownWhole = (text: string) => read.text.includes(text.slice(-30, -1));
-  const fromRead = read.used
-    .filter(({ text, isBackground }) => !isBackground && isShownWhole(text))
-    .flatMap((sentence) => asFact(sentence.text, sentence, story) ?? []);
+  const fromRead = read.used.flatMap((sentence) => {
+    const form = sentence.isBackground ? undefined : formIn(read, sentence);
+    return form ? (asFact(form, sentence, story) ?? underACaption(form, sentence)) : [];
+  });
   return [...new Set([...facts, ...fromRead])].map((fact) => claimOf(fact, story));
 }

@@ -1,39 +1,49 @@
 import { LARGER_STATES, NORTH_EASTERN_STATES } from '../text/places.ts';
-import { type Gap, gapAt, type Kind } from './blank.ts';
+import { filled, type Gap, gapAt, type Kind } from './blank.ts';
+import { BODIES, TERMS } from './terms.ts';
 
 const families = (kind: Kind, lists: string[], prefix = '') =>
   lists.map((list) => ({ kind, names: list.split(/;\s+/).map((name) => prefix + name) }));
 
-/** Names that an examiner would offer in place of one another. */
+/** Names that an examiner would offer in place of one another. A name takes the family in which it comes earliest. */
 const FAMILIES = [
   ...families('State', [LARGER_STATES.join('; '), NORTH_EASTERN_STATES.join('; ')]),
   ...families(
     'ministry',
     [
-      'Finance; Corporate Affairs; Commerce and Industry; Statistics and Programme Implementation; Micro, Small and Medium Enterprises; Labour and Employment',
-      'Heavy Industries; Textiles; Steel; Mines; Coal; Chemicals and Fertilizers',
-      'Rural Development; Cooperation; Panchayati Raj; Jal Shakti; Food Processing Industries; Agriculture and Farmers Welfare',
-      'Education; Skill Development and Entrepreneurship; Tribal Affairs; Minority Affairs; Social Justice and Empowerment; Women and Child Development; Health and Family Welfare',
-      'Home Affairs; Law and Justice; External Affairs; Defence; Parliamentary Affairs',
-      'Culture; Tourism; Education; Information and Broadcasting; Youth Affairs and Sports; Ayush',
-      'Railways; Civil Aviation; Road Transport and Highways; Ports, Shipping and Waterways; Housing and Urban Affairs',
-      'Power; New and Renewable Energy; Earth Sciences; Science and Technology; Petroleum and Natural Gas; Electronics and Information Technology; Environment, Forest and Climate Change',
+      'Finance; Corporate Affairs; Commerce and Industry; Micro, Small and Medium Enterprises; Statistics and Programme Implementation',
+      'Textiles; Food Processing Industries; Micro, Small and Medium Enterprises; Commerce and Industry; Agriculture and Farmers Welfare; Rural Development',
+      'Mines; Steel; Coal; Heavy Industries; Commerce and Industry',
+      'Rural Development; Panchayati Raj; Cooperation; Agriculture and Farmers Welfare; Tribal Affairs',
+      'Jal Shakti; Environment, Forest and Climate Change; Earth Sciences; Rural Development; Agriculture and Farmers Welfare; Housing and Urban Affairs',
+      'Social Justice and Empowerment; Tribal Affairs; Minority Affairs; Women and Child Development; Rural Development',
+      'Women and Child Development; Health and Family Welfare; Social Justice and Empowerment; Education; Rural Development',
+      'Skill Development and Entrepreneurship; Labour and Employment; Education; Micro, Small and Medium Enterprises; Rural Development',
+      'Home Affairs; Law and Justice; External Affairs; Defence; Finance',
+      'Culture; Tourism; Information and Broadcasting; Youth Affairs and Sports; Education',
+      'Power; New and Renewable Energy; Heavy Industries; Petroleum and Natural Gas; Environment, Forest and Climate Change',
+      'Earth Sciences; Science and Technology; Environment, Forest and Climate Change; Electronics and Information Technology; Jal Shakti',
+      'Electronics and Information Technology; Communications; Science and Technology; Information and Broadcasting; Home Affairs',
     ],
     'Ministry of ',
   ),
-  ...families(
-    'ministry',
-    [
-      'Revenue; Expenditure; Economic Affairs; Financial Services; Public Enterprises; Commerce',
-      'Justice; Legal Affairs; Personnel and Training; Consumer Affairs; Official Language',
-      'Fisheries; Animal Husbandry and Dairying; Land Resources; Food and Public Distribution; Drinking Water and Sanitation',
-      'Space; Atomic Energy; Biotechnology; Science and Technology; Telecommunications',
-    ],
-    'Department of ',
-  ),
+  // As the glossary names them.
+  ...families('ministry', [
+    'finance ministry; commerce ministry; corporate affairs ministry; statistics ministry; MSME ministry',
+    'agriculture ministry; rural development ministry; food processing ministry; commerce ministry; environment ministry',
+    'home ministry; defence ministry; law ministry; external affairs ministry; finance ministry',
+    'labour ministry; health ministry; education ministry; social justice ministry; tribal affairs ministry',
+    'environment ministry; earth sciences ministry; science ministry; electronics ministry; power ministry',
+  ]),
   ...families('city', [
-    `Ahmedabad; Bengaluru; Bhopal; Bhubaneswar; Chandigarh; Chennai; Dehradun; Gandhinagar; Guwahati; Hyderabad; Indore; Jaipur; Kochi;
-    Kolkata; Lucknow; Mumbai; Pune; Varanasi; Visakhapatnam`,
+    'Visakhapatnam; Kochi; Mumbai; Chennai; Kolkata; Karwar; Paradip',
+    `Ahmedabad; Bengaluru; Bhopal; Bhubaneswar; Chandigarh; Dehradun; Gandhinagar; Guwahati; Hyderabad; Indore; Jaipur; Lucknow; Nagpur; Pune;
+    Udaipur; Varanasi`,
+    'Chandipur; Pokhran; Sriharikota; Chitradurga',
+    'Kalpakkam; Tarapur; Kudankulam; Kakrapar; Kaiga',
+    'Geneva; Vienna; Paris; Rome; Brussels; London; New York; Nairobi',
+    'Dubai; Doha; Riyadh; Muscat; Abu Dhabi',
+    'Jakarta; Bangkok; Tokyo; Manila; Kuala Lumpur; Melbourne',
   ]),
   ...families('country', [
     'Bangladesh; Bhutan; Maldives; Mauritius; Myanmar; Nepal; Seychelles; Sri Lanka',
@@ -46,12 +56,11 @@ const FAMILIES = [
     'Argentina; Chile; Colombia; Mexico; Peru',
     'Austria; Belgium; Denmark; Finland; Greece; Poland; Spain; Sweden',
   ]),
-  ...families('frequency', ['weekly; fortnightly; monthly; quarterly; half-yearly']),
+  ...families('frequency', [
+    'weekly; fortnightly; monthly; quarterly; half-yearly',
+    'annually; monthly; fortnightly; weekly; quarterly',
+  ]),
   ...families('body', [
-    'NABARD; SIDBI; NCDC; EXIM Bank; NaBFID; IRDAI; PFRDA; IFSCA; NPCI',
-    'AMFI; NISM; NSDL; ICAI; FIMMDA; CCIL',
-    'ISRO; DRDO; CSIR; ICAR; ICMR; BARC',
-    'UNIDO; UNCTAD; UNDP; UNEP; UNESCO; UNICEF; FAO; ILO',
     'World Bank; Asian Development Bank; International Monetary Fund; New Development Bank; World Economic Forum',
     `Indian Council of Agricultural Research; Indian Council of Medical Research; Council of Scientific and Industrial Research;
     Indian Institute of Science; Bhabha Atomic Research Centre; Defence Research and Development Organisation`,
@@ -63,6 +72,7 @@ const FAMILIES = [
     Food Corporation of India; National Horticulture Board; Central Warehousing Corporation`,
     `National Commission for Women; National Commission for Scheduled Tribes; National Commission for Scheduled Castes;
     National Commission for Protection of Child Rights; National Human Rights Commission`,
+    'Finance Commission; GST Council; Inter-State Council; Public Accounts Committee',
     'National Legal Services Authority; National Judicial Academy; Law Commission of India; Bar Council of India; Indian Law Institute',
     `Competition Commission of India; National Company Law Tribunal; Insolvency and Bankruptcy Board of India;
     National Financial Reporting Authority; Serious Fraud Investigation Office`,
@@ -78,39 +88,76 @@ const FAMILIES = [
   ]),
   ...families('status', [
     'Concurrent List; Union List; State List; Ninth Schedule',
+    'statutory body; constitutional body; registered society; government company',
+    'statutory authority; constitutional authority; registered society; government company',
     'State subject; Union subject; concurrent subject; residuary subject',
     'Fifth Schedule; Sixth Schedule; Seventh Schedule; Eighth Schedule; Ninth Schedule; Tenth Schedule; Eleventh Schedule',
   ]),
+  ...BODIES.map((names) => ({ kind: 'body' as const, names })),
+  ...TERMS.map((names) => ({ kind: 'term' as const, names })),
 ];
 
-const ENDS_A_NAME = /(?:\b(?!The |In |Under )[A-Z]\w*,? |\(| v (?:State of )?|(?<!India)[–-]|\w)$/;
+const ENDS_A_NAME =
+  /(?:\b(?!The |In |Under )[A-Z]\w*,? |[([/]| v (?:State of )?|(?<!India)[–-]|\w)$/;
 const STARTS_A_NAME = /^(?:[\w–/-]| v\b| of [A-Z]|(?:,| and| &)? (?!India\b|Joint|Free)[A-Z])/;
-const ONE_OF_SEVERAL = /\b(?:including|such as|like|(?<!India )and(?: the)? $)/;
+const ONE_OF_SEVERAL =
+  /\b(?:includ(?:es?|ing)|such as|like)\b(?: \S+){0,4} $|(?<!India )\band(?: the)? $/;
 
-/** Each name that is the only one of its kind in a sentence. Its short form would give it away, and goes. */
-export function nameGapsIn(sentence: string): Gap[] {
-  const found = FAMILIES.flatMap(({ kind, names }) =>
-    names
-      .filter((name) => sentence.includes(name))
-      .map((name) => gapAt(sentence, sentence.indexOf(name), name, kind)),
+export const isWholeName = ({ before, after }: Gap): boolean =>
+  !ENDS_A_NAME.test(before) && !ONE_OF_SEVERAL.test(before) && !STARTS_A_NAME.test(after);
+
+const familyOf = (name: string) =>
+  FAMILIES.filter(({ names }) => names.includes(name)).sort(
+    (a, b) => a.names.indexOf(name) - b.names.indexOf(name),
+  )[0];
+
+export const lookAlikesOf = ({ answer }: Gap): string[] =>
+  familyOf(answer)?.names.filter((name) => name !== answer) ?? [];
+
+const KNOWN_NAME = new RegExp(
+  `(?<!\\w)(?:${FAMILIES.flatMap(({ names }) => names)
+    .sort((a, b) => b.length - a.length)
+    .map((name) => name.replace(/[()]/g, '\\$&'))
+    .join('|')})(?!\\w)`,
+  'g',
+);
+const IN_A_LIST =
+  /(?:[a-z], | or |\/)_|_(?: \w+)?(?:, (?:[\w-]+ ){0,2}[\w-]+(?:,| and| or)| and | or )/;
+
+const OPEN_LIST = /\b(?:includ\w+|such as|like|etc|others?)\b/;
+const FEWEST_LISTED = 3;
+
+/** The second name of a full list, in which no name that the release leaves out can stand. */
+function memberAmong(found: Gap[]): Gap[] {
+  const listed = found.filter(
+    ({ before, after }) => /(?:,| and) $/.test(before) || /^(?:,| and) /.test(after),
   );
-  const state = found.find(({ kind }) => kind === 'State')?.answer;
+  const [, member] =
+    [...Map.groupBy(listed, ({ kind }) => kind).values()].find(
+      (gaps) => gaps.length >= FEWEST_LISTED,
+    ) ?? [];
+  const isPlace = member?.kind === 'State' || member?.kind === 'country';
+  return isPlace && !OPEN_LIST.test(filled(member)) ? [{ ...member, kind: 'member' }] : [];
+}
+
+/** Each name that is the only one of its kind in a sentence, or one of a full list. Its short form would give it away, and goes. */
+export function nameGapsIn(sentence: string): Gap[] {
+  const found = [...sentence.matchAll(KNOWN_NAME)].map(({ 0: name, index }) =>
+    gapAt(sentence, index, name, familyOf(name)?.kind ?? 'term'),
+  );
+  const isAlone = (gap: Gap) =>
+    gap.kind === 'term'
+      ? !IN_A_LIST.test(filled(gap, '_'))
+      : found.every((other) => other === gap || other.kind !== gap.kind);
   return found
-    .filter((gap) => found.find(({ kind }) => kind === gap.kind) === gap)
-    .filter((gap) => found.every(({ kind, answer }) => kind !== gap.kind || answer === gap.answer))
+    .filter(isAlone)
     .map((gap) => ({
       ...gap,
       after: gap.after.replace(
-        gap.kind === 'city' ? new RegExp(`^, (?:${state}|India\\b),?`) : /^ \([\w&]+\)/,
+        gap.kind === 'city' ? /^, [A-Z][a-z]+(?: [A-Z][a-z]+)?,?/ : /^ \([\w&]+\)/,
         '',
       ),
     }))
-    .filter(
-      ({ before, after }) =>
-        !ENDS_A_NAME.test(before) && !ONE_OF_SEVERAL.test(before) && !STARTS_A_NAME.test(after),
-    );
+    .filter(isWholeName)
+    .concat(memberAmong(found));
 }
-
-export const lookAlikesOf = ({ answer }: Gap): string[] =>
-  FAMILIES.find(({ names }) => names.includes(answer))?.names.filter((name) => name !== answer) ??
-  [];

@@ -12,4 +12,7 @@ const NOT_IN_A_NOUN = anyOf(
 export const WORD = pattern()`(?!${NOT_IN_A_NOUN} )[A-Za-z][\w’'/-]*`;
 /** What a number counts, as in "seed banks" or "Self Help Groups (SHGs)". */
 export const THINGS = pattern()`(?:${WORD} |\(\w+\) ){0,5}(?:${WORD}(?<=[^su’]s)|women|children|people)(?![\w/-])(?: \(\w+\))?`;
+export const MOVED = anyOf(
+  'rose, risen, grew, grown, fell, fallen, cut, (?:increas|declin|reduc|rais|enhanc|improv|decreas|revis)ed?, expanded, lowered',
+);
 export const DONE = pattern()`(?:(?:carried|rolled) out|disposed of|(?:credit )?[a-z]{3,}ed|set up|built|sold|paid|given|spent|made)\b`;

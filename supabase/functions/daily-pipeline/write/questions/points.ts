@@ -1,60 +1,42 @@
 import { countWords } from '../../../_shared/study/layers.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
 import { namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Story } from '../story/story.ts';
-import { STATES } from '../text/places.ts';
+import { introduce } from '../text/abbreviations.ts';
 import { keywords, shareIn } from '../text/words.ts';
-import { ASPECT_WORTH, type Meaning, meaningOf } from './aspects.ts';
-import { type Blank, filled, type Gap, isQuantity, tells } from './blank.ts';
+import { type Aspect, ASPECT_WORTH, aspectOf } from './aspects.ts';
+import { type Blank, filled, type Gap, isQuantity, isWording, tells } from './blank.ts';
+import { isOpenTotal } from './bounds.ts';
 import { caseNameOf } from './cases.ts';
 import type { Chance } from './chance.ts';
 import type { Claim } from './claims.ts';
 import { figureGapsIn } from './figures.ts';
 import { nameGapsIn } from './look-alikes.ts';
+import { namedThingsIn } from './named-things.ts';
 import { earlierFigureOf, withOneAnswer } from './one-answer.ts';
-import { reversalIn } from './reversals.ts';
+import { denialIn, reversalIn } from './reversals.ts';
 import { sizesIn } from './sizes.ts';
+import { isTooExact, isTrivia } from './trivia.ts';
 import { wrongOptionsFor } from './wrong-options.ts';
 
 /** Something that can be asked of a claim. */
-export interface Point extends Blank, Partial<Meaning> {
+export interface Point extends Blank {
   claim: Claim;
+  aspect?: Aspect;
   worth: number;
   /** The figure that it replaces. */
   earlier?: string;
 }
 
-/** A `least` point is asked only when the news offers no other. A `good` point is asked even when the topic has its two questions. */
-export const WORTH = { least: 0.2, fair: 1, good: 2.2 };
+/** Below `least`, a point only saves a worthwhile topic from being dropped. A `good` one is asked even when the topic has its two questions. */
+export const WORTH = { least: 0, fair: 1.3, good: 3.2 };
 
 const COMFORTABLE_WORDS = 27;
-const TOO_EXACT = /(?:\d[,.]?){4}[1-9]/;
 
-/** Each is read with "_" for the answer. */
-const MINOR: [RegExp, cost: number][] = [
-  // The older of two figures, a part of a total, or one in brackets.
-  [
-    /(?:\b(?:from|out of|among|against|of which|including|comprising|compared (?:to|with))(?: \w+){0,2} (?<!(?:effect|force|effective) from )|\([^)]*)_/,
-    3,
-  ],
-  [
-    /_ (?:\w+ ){0,2}(?:participants|delegates|personnel|meetings|sessions|sittings|workshops|camps|officers|officials|speakers|stalls|events|witnesses|pages|saplings|publications|programmes)\b|\bresponse rate\b|\b(?:information \w+|informed|reported) (?:by|from) (?:the )?_/i,
-    4,
-  ],
-  [/\b(?:[Aa]s o[nf]|dated) _|^Against [^,]*_/, 4],
-  // It leans on a text that the reader of a test does not have.
-  [
-    /\b(?:the (?:above|said)|above cases|aforesaid|thereof|para(?:graph)?s? \d|[Aa]nnex\w*|\d+\.\d+\.\d+|th(?:is|ese) )/,
-    3,
-  ],
-  [
-    /\bits powers under\b|\bsub-(?:section|clause)\b|_ and \d|\bCourt (?:directed|ordered)\b.* (?:within|by) _/,
-    2.5,
-  ],
-  [/\b(?:component|sub-scheme|campaign|helpline|feature)\b.* launched .*_/, 2],
-  // What happened to one party is not the law.
-  [/\b(?:[Aa]ppellant|[Pp]etitioner|[Rr]espondent)/, 1],
-];
+/** A name is asked in its short form or in capitals, which its fact may not use. */
+export const explanationOf = (point: Point): string =>
+  point.kind === 'name' ? filled(point) : point.claim.text;
 
 function isOfAnotherScheme(text: string, { abbreviations, subjectWords, citation }: Story) {
   const schemes = citation
@@ -65,51 +47,61 @@ function isOfAnotherScheme(text: string, { abbreviations, subjectWords, citation
   );
 }
 
-function pointOf(blank: Blank, claim: Claim, place: number, story: Story): Point {
-  const { title, subjectWords, citation, sentences } = story;
-  const gapped = filled(blank, '_');
-  const meaning = meaningOf(blank);
+function worthOf(point: Blank, aspect: Aspect, claim: Claim, story: Story): number {
+  const { title, subjectWords, citation } = story;
+  const gapped = filled(point, '_');
   const isAside = isOfAnotherScheme(`${claim.label ?? ''}, ${claim.text}`, story);
-  const isLocal =
-    !citation &&
-    STATES.some(
-      (state) => gapped.includes(state) && !`${title} ${sentences[0]?.text}`.includes(state),
-    );
   const nearness = shareIn(subjectWords, keywords(gapped));
-  const isHeadline = isQuantity(blank) && !blank.before.endsWith('from ') && tells(title, blank);
-  const base = meaning ? ASPECT_WORTH[meaning.aspect] : -2;
-  const worth =
-    base +
-    2 * Number(isHeadline) -
-    0.8 * Number(/^[Ss]ection/.test(blank.answer)) +
-    0.8 * Number(meaning?.name !== undefined) +
-    2 * nearness -
-    0.15 * place -
-    (meaning?.name ? 0.12 : 0.16) * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
-    (meaning?.name ? 0.15 : 0.35) * sizesIn(gapped).length -
+  // The headline's figure is the news, but a name in the headline is too easy to ask.
+  const isInTitle = !isWording(point) && tells(introduce(title, story.abbreviations), point);
+  return (
+    ASPECT_WORTH[aspect] +
+    Number(isInTitle) * (isQuantity(point) ? 2 : -2.5) +
+    Math.min(2, Math.abs(ASPECT_WORTH[aspect])) * nearness -
+    Number(isOpenTotal(point)) -
+    Number(isTooExact(point)) -
+    Number(!citation && !claim.label && nearness === 0) -
+    1.5 * Number(gapped.startsWith('The change ')) -
+    0.8 * Number(/^[Ss]ection/.test(point.answer)) -
+    0.12 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
+    0.15 * sizesIn(gapped).length -
     Number(!citation && !claim.label && unnamedIn(gapped).length > 0) -
-    0.7 * Number(meaning?.aspect === 'tally' && !isHeadline && TOO_EXACT.test(blank.answer)) -
-    0.5 * Number(isAside) -
-    2 * Number(meaning?.aspect === 'launch' && (isAside || nearness < 0.3)) -
-    MINOR.reduce((sum, [cue, cost]) => sum + cost * Number(cue.test(gapped)), 0);
-  return { ...blank, ...meaning, claim, worth: isLocal ? Math.min(0, worth - 3) : worth };
+    0.5 * Number(isAside && aspect !== 'name') -
+    1.2 * Number(aspect === 'launch' && (isAside || nearness < 0.3))
+  );
 }
 
-/** What can be asked of some claims, the best first. The day of the release is not worth asking. */
-export function pointsIn(claims: Claim[], story: Story, chance: Chance): Point[] {
-  const blanksOf = (whole: Gap) => {
-    const gap = withOneAnswer(whole, story.date.slice(-4));
+/** What is worth asking of some claims, the best first. */
+export function pointsIn(
+  claims: Claim[],
+  story: Story,
+  background: GlossaryEntry[],
+  chance: Chance,
+): Point[] {
+  const blankOf = (whole: Gap) => {
+    const gap = isTrivia(whole, story) ? undefined : withOneAnswer(whole, story.date.slice(-4));
     const wrongOptions = gap && wrongOptionsFor(gap, story.release, chance);
-    return gap && wrongOptions ? [{ ...gap, wrongOptions, earlier: earlierFigureOf(whole) }] : [];
+    return gap && wrongOptions && { ...gap, wrongOptions, earlier: earlierFigureOf(whole) };
   };
+  const blanksIn = (text: string) => [
+    ...[...figureGapsIn(text), ...nameGapsIn(text)].map(blankOf),
+    ...[
+      ...namedThingsIn(text, story, background, chance),
+      reversalIn(text, caseNameOf(story) !== undefined) ?? denialIn(text),
+    ].filter((blank) => blank && !isTrivia(blank, story)),
+  ];
   return claims
     .flatMap((claim, place) =>
-      [
-        ...[...figureGapsIn(claim.text), ...nameGapsIn(claim.text)]
-          .filter(({ kind, answer }) => kind !== 'date' || !story.date.endsWith(answer))
-          .flatMap(blanksOf),
-        reversalIn(claim.text, caseNameOf(story) !== undefined),
-      ].flatMap((blank) => (blank ? pointOf(blank, claim, place, story) : [])),
+      blanksIn(claim.text).flatMap((blank) => {
+        const aspect = blank && aspectOf(blank);
+        if (!blank || !aspect) return [];
+        return {
+          ...blank,
+          aspect,
+          claim,
+          worth: worthOf(blank, aspect, claim, story) - 0.1 * place,
+        };
+      }),
     )
     .sort((a, b) => b.worth - a.worth);
 }

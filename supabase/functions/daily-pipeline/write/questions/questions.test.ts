@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { AREAS } from '../glossary/areas.ts';
 import { claimOf } from './claims.ts';
 import { drawsOf, topicWith } from './test-topics.ts';
 
@@ -44,7 +45,7 @@ Deno.test(
       ],
       [
         '900',
-        'Over 900 ponds have been dug under the Pond Mission (as of March 2026).',
+        'Nearly 900 ponds have been dug under the Pond Mission (as of March 2026).',
         'About how many ponds have been dug under the Pond Mission (as of March 2026)?',
       ],
       [
@@ -60,7 +61,7 @@ Deno.test(
 Deno.test('a stem gets a caption only when it does not name its subject', () => {
   assert.equal(
     stemFor('₹9 lakh', 'Pond Mission: The largest grant is ₹9 lakh.', { text: '' }),
-    'Pond Mission (March 2026):\nWhat is the largest grant?',
+    'Pond Mission:\nWhat is the largest grant?',
   );
   assert.match(
     stemFor('Article 14', HOLDINGS[2], JUDGMENT),
@@ -68,20 +69,65 @@ Deno.test('a stem gets a caption only when it does not name its subject', () => 
   );
 });
 
-Deno.test(
-  'a bound is asked so that no smaller figure is also true, and a threshold stays one',
-  () => {
-    assert.match(stemFor('₹3 lakh', LOAN), /up to a maximum of _/);
-    assert.match(
-      stemFor('40%', 'The Pond Mission keeps at least 40% of its jobs for women.'),
-      /a minimum of _/,
+Deno.test('a bound keeps its words', () => {
+  for (const [answer, words] of [
+    ['₹3 lakh', 'gives loans up to _____.'],
+    ['40%', 'keeps at least _____ of its jobs for women.'],
+    ['5 hectares', 'requires a survey of tanks over _____.'],
+    ['12%', 'treats water with more than _____ salt, for which a licence is mandatory.'],
+  ]) {
+    const stem = `The Pond Mission ${words}`;
+    assert.equal(stemFor(answer, stem.replace('_____', answer)), stem);
+  }
+});
+
+Deno.test('an open total is asked as the official figure, since others would be true too', () => {
+  assert.equal(
+    stemFor('900', 'The Pond Mission has dug over 900 ponds.'),
+    'The Pond Mission has dug over _____ ponds.\nWhich figure was officially given?',
+  );
+});
+
+Deno.test('an event is never given the month of the release that reports it', () => {
+  const facts = [
+    OUTLAY,
+    'Pond Mission: The Cabinet approved a grant of ₹9 lakh (reported March 2026).',
+  ];
+  const { questions, sampleFor } = topicWith(facts, { text: '' });
+  assert.deepEqual(questions.map(answerOf), ['₹4,280 crore', '₹9 lakh']);
+  assert.doesNotMatch(JSON.stringify([questions, sampleFor('UPSC_CSE').question]), /2026/);
+});
+
+Deno.test('the figure that matters in a sentence is asked, and not one beside it', () => {
+  for (const [answer, fact] of [
+    ['₹730 crore', 'The Pond Mission will spend ₹730 crore in all 26 States.'],
+    ['18%', 'The share of lined ponds rose from less than 2.5% in 2012-13 to 18% in 2025-26.'],
+    ['4%', 'The Pond Mission will reduce its rate of interest from 7% to 4%.'],
+    ['60 days', 'Section 63A of the Ponds Act requires a survey within 60 days.'],
+  ])
+    assert.deepEqual(
+      topicWith([fact]).points.map((point) => point.answer),
+      [answer],
     );
-    assert.match(
-      stemFor('5 hectares', 'The Pond Mission requires a survey of tanks over 5 hectares.'),
-      /over _/,
-    );
-  },
-);
+});
+
+Deno.test('ceremony, and a tie that other countries have too, are not asked', () => {
+  assert.deepEqual(
+    answersOn([
+      'The Ministry of Jal Shakti organised a workshop on the Pond Mission with 640 farmers.',
+      'Japan and India are strategic partners in the Pond Mission.',
+    ]),
+    [],
+  );
+});
+
+Deno.test('a ministry is set against others that work near its field', () => {
+  assertOptions(
+    'The Ministry of Textiles is implementing the Yarn Mission.',
+    'Ministry of Textiles',
+    (option) => !/Mines|Coal|Steel|Heavy/.test(option),
+  );
+});
 
 Deno.test('a stem holds neither the parts of its answer nor the figure that it rose from', () => {
   assert.doesNotMatch(
@@ -116,14 +162,13 @@ Deno.test('a name is not asked beside its short form, or where the stem echoes i
 
 Deno.test('wrong options look like the answer and could be true', () => {
   const about = (words) => `The Pond Mission ${words}.`;
-  assertOptions(about('costs ₹1,24,560 crore'), '₹1,24,560 crore', (option) =>
+  assertOptions(about('has a budget of ₹1,24,560 crore'), '₹1,24,560 crore', (option) =>
     /^₹(\d,)?\d\d,\d\d0 crore$/.test(option),
   );
   assertOptions(about('lends at a rate of 6.25%'), '6.25%', (option) =>
     /^\d\.(00|25|50|75)%$/.test(option),
   );
   assertOptions(about('covers 97.4% of homes'), '97.4%', (option) => parseFloat(option) <= 100);
-  assertOptions(about('runs in 27 States'), '27', (option) => option <= 28);
   assertOptions(
     about('has filled 470 tanks of the 500 that it dug'),
     '470',
@@ -151,6 +196,13 @@ Deno.test('a name or a provision that the release mentions is never a wrong opti
 });
 
 Deno.test('a part of a range or of a name is never asked for', () => {
+  assert.deepEqual(answersOn(['The Pond Mission has a turnover of $45-$50 billion.']), []);
+  assert.deepEqual(
+    answersOn([
+      'Old tanks in every dry block are being cleared of silt under Mission Neela Talab.',
+    ]),
+    [],
+  );
   assert.deepEqual(
     answersOn(['Mission 2.0 pays 5-6% for 2025-26 in Sector 48, for five to seven years.']),
     [],
@@ -163,7 +215,10 @@ Deno.test('trivia is not asked while there are two main facts', () => {
     'Under the Pond Mission, Bihar got ₹12 crore.',
     'The Hill Roads Scheme was launched in May 2019.',
     'The Pond Mission met its auditors on 4 January 2026.',
+    'In 2014, the share of lined ponds under the Pond Mission was 7%.',
+    'The Fifth Session of the Pond Mission will be held next.',
   ];
+  assert.deepEqual(answersOn(trivia.slice(-3)), []);
   assert.deepEqual(answersOn([...trivia, OUTLAY, LOAN]), ['₹4,280 crore', '₹3 lakh']);
 });
 
@@ -172,12 +227,66 @@ Deno.test("no question of a topic states another's answer", () => {
   assert.deepEqual(answersOn([both, MINISTRY]), ['₹4,280 crore', 'Ministry of Jal Shakti']);
 });
 
-Deno.test('news with nothing to ask gets two questions on its subject', () => {
-  const { questions } = topicWith(['The BRICS members agreed to share seed.'], {
-    title: 'BRICS farm talks end',
-  });
-  assert.equal(questions.length, 2);
-  for (const { stem } of questions) assert.match(stem, /BRICS/);
+Deno.test('news with no figure is asked by the things that it names', () => {
+  for (const [answer, fact] of [
+    [
+      'NWDA',
+      'The National Water Development Agency (NWDA) will map the ponds of the Pond Mission.',
+    ],
+    [
+      'TALAB',
+      'The Pond Mission has opened the TALAB portal, on which a village can ask for its tank to be cleared.',
+    ],
+    ['Odisha', 'Kerala, Odisha and Punjab lead the rankings of the Pond Mission.'],
+    ['shrimp', 'The Pond Mission will stock shrimp in its coastal ponds.'],
+  ])
+    assert.deepEqual(answersOn([fact]), [answer]);
+});
+
+const PONDS = {
+  names: ['Pond Mission'],
+  what: 'The Pond Mission is the agriculture ministry’s scheme for village tanks.',
+  why: 'Tanks carry a village through the summer.',
+};
+
+Deno.test('Understand is asked only when the news runs short, and never as the sample', () => {
+  const setting = { background: [PONDS] };
+  assert.deepEqual(answersOn([OUTLAY, LOAN], setting), ['₹4,280 crore', '₹3 lakh']);
+  assert.deepEqual(answersOn([OUTLAY], setting), ['₹4,280 crore', 'agriculture ministry']);
+  assert.equal(topicWith(['Ponds matter.'], setting).sampleFor('NABARD_AB'), undefined);
+});
+
+Deno.test('a ministry is not asked twice under two names', () => {
+  const fact = 'The Ministry of Agriculture and Farmers Welfare is implementing the Pond Mission.';
+  assert.equal(answersOn([fact], { background: [PONDS] }).length, 1);
+});
+
+Deno.test('a scheme is told from others of its field, unless its name says what it does', () => {
+  const definitionsOf = (name) => {
+    const entry = AREAS.flat().find(({ names }) => names.includes(name));
+    return answersOn([], { background: [entry] }).filter((answer) =>
+      entry.what.endsWith(` ${answer}.`),
+    );
+  };
+  assert.equal(definitionsOf('PM-AASHA').length, 1);
+  assert.deepEqual(definitionsOf('Project Tiger'), []);
+});
+
+Deno.test('a plain report is denied only to save a worthwhile topic', () => {
+  const facts = ['The Pond Mission will line old tanks.', 'Every village has been sent a map.'];
+  assert.deepEqual(answersOn(facts), []);
+  assert.match(topicWith(facts, { isWorthwhile: true }).questions[0].stem, /\n1\. .*\n2\. /);
+});
+
+Deno.test("a short form is asked only if it is the topic's subject", () => {
+  const facts = ['The Pond Development Fund (PDF) opens soon.'];
+  assert.match(topicWith(facts, { title: 'PDF opens' }).questions[0].stem, /^PDF stands for Pond /);
+  assert.deepEqual(answersOn(facts, { title: 'Canals open' }), []);
+});
+
+Deno.test('two statements never settle each other', () => {
+  const verdicts = ['The Court struck down the grazing fee.', 'The levy on herds is not valid.'];
+  assert.deepEqual(answersOn(verdicts, JUDGMENT), []);
 });
 
 Deno.test('each exam gets a sample in its style', () => {
@@ -197,11 +306,19 @@ Deno.test('the headline never answers the sample, even in round figures', () => 
 });
 
 Deno.test('a rough figure is made false only by one that is far from it', () => {
-  const counts = drawsOf([OUTLAY, 'The Pond Mission has dug over 530 ponds.']).map(
+  const counts = drawsOf([OUTLAY, 'The Pond Mission aims to dig about 530 ponds.']).map(
     ({ sampleFor }) => Number(/about (\d+) ponds/.exec(sampleFor('UPSC_CSE').question.stem)[1]),
   );
   assert.ok(counts.some((count) => count !== 530));
   assert.ok(counts.every((count) => count === 530 || Math.abs(count - 530) > 120));
+});
+
+Deno.test('an open total is made false only by a larger one', () => {
+  const counts = drawsOf([OUTLAY, 'The Pond Mission aims to dig over 530 ponds.']).flatMap(
+    ({ sampleFor }) => /over (\d+) ponds/.exec(sampleFor('UPSC_CSE').question.stem)?.[1] ?? [],
+  );
+  assert.ok(counts.some((count) => count > 530));
+  assert.ok(counts.every((count) => count >= 530));
 });
 
 Deno.test('a holding is made false at its main verb, and never inside a condition', () => {
@@ -209,6 +326,7 @@ Deno.test('a holding is made false at its main verb, and never inside a conditio
     topicWith([fact], JUDGMENT).points.flatMap(({ kind, answer, wrongOptions }) =>
       kind === 'wording' ? [answer, ...wrongOptions] : [],
     );
+  assert.deepEqual(turnsOf('The Court held that a panchayat may levy a fee.'), ['may', 'must']);
   assert.deepEqual(turnsOf(HOLDINGS[0]), ['is not', 'is']);
   assert.deepEqual(turnsOf('The Court held that a grazier who cannot pay keeps the permit.'), []);
 });
@@ -244,9 +362,12 @@ Deno.test('a number that counts nothing is not asked for', () => {
   assert.deepEqual(answersOn(['The Pond Mission runs a helpline, 155 Talab Sahayata.']), []);
 });
 
-Deno.test('a figure that the others in its sentence give by subtraction is not asked for', () => {
+Deno.test('a figure that the others in its sentence give by arithmetic is not asked for', () => {
   const fact = 'The Pond Mission has 80 tanks with 55 tanks full and 25 tanks dry.';
   assert.deepEqual(answersOn([fact]), []);
+  const growth =
+    'The Pond Mission spent ₹560 crore in 2025, a growth of 12% over ₹500 crore in 2024.';
+  assert.deepEqual(answersOn([growth]), []);
 });
 
 Deno.test('a title that only looks like a provision is not asked as one', () => {

@@ -1,15 +1,17 @@
 import type { ExamId } from '../../../_shared/study/exams.ts';
 import { FEWEST_QUESTIONS } from '../../check/check-topic.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
 import type { Read } from '../layers/read.ts';
 import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
-import { basicPoints } from './basics/basics.ts';
-import { filled, type Gap, type Item, tells } from './blank.ts';
+import { filled, type Gap, isWording, type Item, tells } from './blank.ts';
 import { caseQuestion } from './cases.ts';
 import { chanceFrom } from './chance.ts';
 import { claimsOf } from './claims.ts';
 import { type Point, pointsIn, WORTH } from './points.ts';
+import { shortFormPoints } from './short-forms.ts';
 import { singleQuestion } from './single-question.ts';
+import { standingPoints } from './standing.ts';
 import { statementsQuestion } from './statements.ts';
 import { askedBy } from './tastes.ts';
 
@@ -17,9 +19,10 @@ interface Taught {
   facts: string[];
   read: Read;
   understandText: string;
+  background: GlossaryEntry[];
 }
 
-const QUESTIONS = { enough: 3, most: 4 };
+const MOST_QUESTIONS = 3;
 
 const worthAtLeast = (least: number, points: Point[]) =>
   points.filter(({ worth }) => worth >= least);
@@ -31,73 +34,95 @@ const givesAway = (item: Item, gap: Gap): boolean =>
 const clash = (a: Item, b: Item): boolean =>
   b.gaps.some((gap) => givesAway(a, gap)) || a.gaps.some((gap) => givesAway(b, gap));
 
+/** The best questions that do not clash. One that clashes with all the rest gives way to them. */
+function setAmong(good: Item[], others: Item[]): Item[] {
+  const ranked = [...new Set([...good, ...others])];
+  const sets = ranked.map((_, first) => {
+    const set: Item[] = [];
+    for (const item of ranked.slice(first)) {
+      const room = good.includes(item) ? MOST_QUESTIONS : FEWEST_QUESTIONS;
+      if (set.length < room && !set.some((other) => clash(item, other))) set.push(item);
+    }
+    return set;
+  });
+  return sets.find((set) => set.length >= FEWEST_QUESTIONS) ?? sets[0] ?? [];
+}
+
 /** A topic's test questions, what is worth asking of its news, and the question that suits each exam best. */
-export function writeQuestions({ facts, read, understandText }: Taught, story: Story) {
+export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boolean) {
+  const { facts, read, understandText, background } = taught;
   const chance = chanceFrom(story.release.url);
-  const news = pointsIn(claimsOf(facts, read, story), story, chance);
-  const basics = basicPoints([read.text, ...facts].join(' '), understandText, story, chance);
+  const floor = isWorthwhile ? -Infinity : WORTH.least;
+  const news = worthAtLeast(
+    floor,
+    pointsIn(claimsOf(facts, read, story), story, background, chance),
+  );
   const [good, fair] = [worthAtLeast(WORTH.good, news), worthAtLeast(WORTH.fair, news)];
-  const mainBasic = worthAtLeast(WORTH.good, basics).slice(0, 1);
+  const passable = worthAtLeast(WORTH.least, news);
+  const standing = worthAtLeast(
+    floor,
+    standingPoints(`${read.text} ${understandText}`, background, story, chance),
+  );
+  const shortForms = worthAtLeast(
+    floor,
+    shortFormPoints([read.text, ...facts].join(' '), story, chance),
+  ).slice(0, 1);
 
   const singles = new Map(
-    [...news, ...basics].map((point) => [point, singleQuestion(point, story, chance)]),
+    [...news, ...standing, ...shortForms].map((point) => [
+      point,
+      singleQuestion(point, story, chance),
+    ]),
   );
   const singlesOn = (points: Point[]) => points.flatMap((point) => singles.get(point) ?? []);
   const statementsOn = (points: Point[]) =>
     [statementsQuestion(points, story, chance) ?? []].flat();
-
+  /** Two pairs of statements, neither of which gives away the other or the best single question. */
+  function pairsOn(points: Point[]): Item[] {
+    const beside = (items: Item[]) =>
+      statementsOn(points.filter((point) => !items.some((item) => givesAway(item, point))));
+    const first = beside(singlesOn(points).slice(0, 1));
+    return [...first, ...beside(first)];
+  }
   const onTheCase = [caseQuestion(story, chance) ?? []].flat();
 
-  const set: Item[] = [];
-  const ask = (upTo: number, items: Item[], isBarred = clash) => {
-    for (const item of items)
-      if (set.length < upTo && !set.some((other) => isBarred(item, other))) set.push(item);
-  };
-  const unasked = (points: Point[]) =>
-    points.filter((point) => !set.some((item) => givesAway(item, point)));
-  const reserves = singlesOn([...basics, ...news].sort((a, b) => b.worth - a.worth));
-
-  ask(QUESTIONS.enough, singlesOn(good));
-  ask(QUESTIONS.most, statementsOn(unasked(good)));
-  ask(FEWEST_QUESTIONS, [...singlesOn(fair), ...statementsOn(unasked(fair))]);
-  ask(1, [
+  const set = setAmong(singlesOn(good), [
+    ...singlesOn(fair),
+    ...pairsOn(fair),
+    ...singlesOn(passable).slice(0, 1),
+    ...singlesOn(standing).slice(0, 1),
+    ...singlesOn(passable),
+    ...pairsOn(worthAtLeast(WORTH.least, [...news, ...standing])),
     ...onTheCase,
-    ...statementsOn([...fair, ...mainBasic]),
-    ...singlesOn(worthAtLeast(WORTH.least, news).filter(({ kind }) => kind !== 'count')),
+    ...singlesOn([...shortForms, ...news].sort((a, b) => b.worth - a.worth)),
+    ...pairsOn([...news, ...standing]),
   ]);
-  ask(QUESTIONS.enough, singlesOn(mainBasic));
-  ask(FEWEST_QUESTIONS, reserves);
-  ask(FEWEST_QUESTIONS, reserves, Object.is);
 
   // The reader shows the headline above the sample.
   const headline = introduce(story.title, story.abbreviations);
-  const isHidden = (gap: Gap) => gap.kind === 'wording' || !tells(headline, gap);
+  const isHidden = (gap: Gap) => !tells(headline, gap);
+  const isOnTheNews = (item: Item) =>
+    onTheCase.includes(item) || news.some((point) => item.gaps.includes(point));
   function sampleFor(examId: ExamId): Item | undefined {
-    const hidden = fair.filter(isHidden);
-    const points = askedBy(examId, hidden);
-    const inItsStyle: Partial<Record<ExamId, Point[][]>> = {
-      UPSC_CSE: [
-        [...points, ...mainBasic],
-        [...hidden, ...worthAtLeast(WORTH.fair, basics)],
-        [...hidden, ...basics.slice(0, 3)],
-      ],
-      CLAT_PG: [points.filter(({ kind }) => story.citation && kind === 'wording')],
+    const hidden = news.filter(isHidden);
+    const fit = askedBy(examId, fair.filter(isHidden));
+    // The angle gives up its pointer rather than answer the sample.
+    const unspoilt = fit.filter((point) => !tells(background[0]?.pointer ?? '', point));
+    const points = unspoilt.length > 0 ? unspoilt : fit;
+    const asStatements: Partial<Record<ExamId, Point[]>> = {
+      UPSC_CSE: points,
+      CLAT_PG: points.filter(isWording),
     };
-    return (
-      [
-        ...(inItsStyle[examId] ?? []).flatMap(statementsOn),
-        ...singlesOn(points),
-        ...onTheCase,
-        ...statementsOn([...points, ...mainBasic]),
-        ...singlesOn(mainBasic),
-        ...set,
-        ...reserves,
-      ].find(({ gaps }) => gaps.every(isHidden)) ?? set[0]
-    );
+    return [
+      ...statementsOn(asStatements[examId] ?? []),
+      ...singlesOn(points),
+      ...statementsOn(points),
+      ...singlesOn(hidden),
+      ...onTheCase,
+      ...statementsOn([...hidden, ...standing]),
+      ...singlesOn(news),
+      ...set,
+    ].find(isOnTheNews);
   }
-  return {
-    questions: set.map(({ question }) => question),
-    points: fair,
-    sampleFor,
-  };
+  return { questions: set.map(({ question }) => question), points: passable, sampleFor };
 }

@@ -1,5 +1,5 @@
 import { anyOf, pattern } from '../text/patterns.ts';
-import { type Blank, filled, gapAt } from './blank.ts';
+import { type Blank, filled, gapAt, type Kind } from './blank.ts';
 
 type Turn = [words: RegExp, opposite: string];
 
@@ -17,7 +17,8 @@ const IN_ANY_FACT = [
   ...bothWays(`Central Sector Scheme/Centrally Sponsored Scheme, central sector scheme/centrally sponsored scheme, statutory body/constitutional body,
     is mandatory/is optional, is voluntary/is compulsory, prohibited/permitted`),
   ...turns(`shall not be/shall be, shall not apply/shall apply, shall not/may, need not/must, must not/may, may not/may, cannot/can, will not/will, will no longer/will still, ineligible/eligible,
-    exempt from/subject to, exempted from/subject to, does not require/requires, free of cost/for a fee, irrespective of/depending on, decided to withdraw/decided to retain`),
+    exempt from/subject to, exempted from/subject to, does not require/requires, free of cost/for a fee, irrespective of/depending on, decided to withdraw/decided to retain, has not/has, is required/is not required, are not covered/are covered`),
+  ...turns('must/may choose to, shall/may choose to, may/must', '(?!not |be |have |still |also )'),
 ];
 
 const LEGAL_STANDING = anyOf(
@@ -34,6 +35,18 @@ const IN_A_HOLDING = [
   ...turns('can/cannot'),
 ];
 
+const DENIALS = [
+  ...turns(
+    'has been/has not been, have been/have not been, will/will not, must be/may optionally be, can/cannot, may be/must always be, should/should not',
+    '(?!not |no |also |now )',
+  ),
+  ...turns('is/is not, are/are not, was/was not', '(?:an?|the|being|\\w+ed) '),
+  ...turns('has/has not, have/have not', '\\w+ed '),
+  ...'provide cover include allow require enable support empower permit define mandate guarantee make aim seek fund'
+    .split(' ')
+    .flatMap((verb) => turns(`${verb}s/does not ${verb}`)),
+];
+
 /** How a judgment's summary reports what was decided. */
 export const HOLDING =
   /^The (?:Supreme )?(?:Court|majority)\b(?:, [^,]*,)? (?:\w+ly |also |further )?(?:held|ruled|found|clarified|observed|noted|stated|declared|concluded|emphasi[sz]ed) that /;
@@ -44,19 +57,28 @@ const SIDE_CLAUSE =
 const BETRAYS_THE_TURN =
   /^Mere|_ (?:no|not|only|neither|also|now|(?:\w+ ){0,3}and)\b|_.*(?:;|\b(?:any|as (?:it|the)|because|since|hence|thus|therefore|but|merely|unless|and (?:is|are|was|were|can|cannot|must|does|shall|should))\b)/;
 
-/** The word on which a rule or a holding turns, for a statement that has no figure to change. */
-export function reversalIn(sentence: string, isOfAJudgment: boolean): Blank | undefined {
-  const [first] = (isOfAJudgment ? IN_A_HOLDING : IN_ANY_FACT)
+const MUDDLES_A_DENIAL = /_.*\b(?:if|unless|not?)\b/;
+
+function turnIn(sentence: string, among: Turn[], kind: Kind): Blank | undefined {
+  const [first] = among
     .flatMap(([words, opposite]) => {
       const found = words.exec(sentence);
       return found
-        ? { ...gapAt(sentence, found.index, found[0], 'wording'), wrongOptions: [opposite] }
+        ? { ...gapAt(sentence, found.index, found[0], kind), wrongOptions: [opposite] }
         : [];
     })
     .sort((a, b) => a.before.length - b.before.length || b.answer.length - a.answer.length);
   if (!first) return undefined;
   const isUnsafe =
     SIDE_CLAUSE.test(first.before.replace(HOLDING, '').replace(/\([^()]*\)/g, '')) ||
-    BETRAYS_THE_TURN.test(filled(first, '_'));
+    (kind === 'wording' ? BETRAYS_THE_TURN : MUDDLES_A_DENIAL).test(filled(first, '_'));
   return isUnsafe ? undefined : first;
 }
+
+/** The word on which a rule or a holding turns, for a statement that has no figure to change. */
+export const reversalIn = (sentence: string, isOfAJudgment: boolean): Blank | undefined =>
+  turnIn(sentence, isOfAJudgment ? IN_A_HOLDING : IN_ANY_FACT, 'wording');
+
+/** The verb at which a plain report can be denied. That is sure to be false, but easy to guess. */
+export const denialIn = (sentence: string): Blank | undefined =>
+  turnIn(sentence, DENIALS, 'denial');

@@ -32,7 +32,8 @@ const LADDERS = [
   each('two three four five six seven eight nine ten eleven twelve'),
   each('two three five seven nine eleven thirteen', (size) => `${size}-judge`),
   each('2:1 3:2 4:1 4:3 5:2 6:1 5:4 6:3 7:2 8:1 7:6'),
-  each('second third fourth fifth sixth seventh eighth ninth'),
+  each('second third fourth fifth sixth seventh eighth ninth tenth eleventh'),
+  each('Second Third Fourth Fifth Sixth Seventh Eighth Ninth Tenth Eleventh'),
   each('first second third fourth'),
   each('25:75 40:60 50:50 60:40 70:30 75:25 80:20 85:15 90:10 95:5'),
   ...[
@@ -76,8 +77,10 @@ const ROUND_NUMBERS = [1, 2, 3, 4, 5].concat(
 const ROUND_PERCENTAGES = [1, 2, 3, 4, 5, 10, 15, 20, 25, 30, 40, 50, 60, 70, 75, 80, 90, 100];
 
 /** The smallest change that leaves a number as round, or as exact, as it was. */
-function grainOf(value: number, decimals: number): number {
-  if (decimals === 2 && value < 15 && Number.isInteger(value * 4)) return 0.25;
+function grainOf(value: number, decimals: number, { kind }: Gap): number {
+  if (kind === 'percentage' && decimals === 2 && value < 15 && Number.isInteger(value * 4))
+    return 0.25;
+  if (decimals > 0 && Number.isInteger(value)) return 1;
   const [whole = '', fraction] = String(value).split('.');
   const lastPlace =
     10 ** (fraction ? -fraction.length : whole.length - whole.replace(/0+$/, '').length);
@@ -89,12 +92,10 @@ function grainOf(value: number, decimals: number): number {
 function roomOf({ before, answer, after }: Gap): [least: number, most: number] {
   const [size] = sizesIn(answer);
   if (!size) return [0, Infinity];
-  const ofStates = /^ States ?(?:\/|and) ?U/i.test(after) ? 36 : /^ States/i.test(after) && 28;
-  const ceiling = ofStates || (size.unit === 'percent' && 100);
   const factors = sizesIn(`${before} ${after}`)
     .filter(({ unit }) => unit === size.unit)
     .map(({ value }) => value)
-    .concat(ceiling ? ceiling + 0.001 : [])
+    .concat(size.unit === 'percent' ? 100.001 : [])
     .map((value) => value / size.value);
   return [
     Math.max(0, ...factors.filter((factor) => factor < 1)),
@@ -121,7 +122,7 @@ export function numberScales(gap: Gap, chance: Chance): Scale[] {
         )
       : undefined;
 
-  const grain = grainOf(value, decimals);
+  const grain = grainOf(value, decimals, gap);
   const usual = gap.kind === 'percentage' ? ROUND_PERCENTAGES : ROUND_NUMBERS;
   const onUsual: Scale = (steps) => spell(usual[usual.indexOf(value) + steps]);
   const byShare = (share: number): Scale => {

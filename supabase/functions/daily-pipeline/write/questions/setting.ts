@@ -1,20 +1,21 @@
+import { countWords } from '../../../_shared/study/layers.ts';
 import { namesIn, PROPER_NAME } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Story } from '../story/story.ts';
 import { subjectOf } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
-import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions } from '../text/patterns.ts';
 import { capitalise, keywords } from '../text/words.ts';
 import { filled, tells } from './blank.ts';
 import type { Point } from './points.ts';
-import { YEAR } from './sizes.ts';
+import { sizesIn } from './sizes.ts';
 
+const LONGEST_TITLE_WORDS = 10;
 const OF_INDIA = /(?<!-)\bIndia\b/;
 
 function namesItsSubject(point: Point, story: Story): boolean {
   const { abbreviations, citation, matter, subjectWords } = story;
-  if (point.kind === 'basic') return true;
+  if (point.claim.isStanding) return true;
   if (citation) return false;
   const { label } = point.claim;
   const text = introduce(filled(point, '_'), abbreviations);
@@ -26,35 +27,26 @@ function namesItsSubject(point: Point, story: Story): boolean {
   return unnamedIn(text).length === 0 && anchors >= 2;
 }
 
-/**
- * A test mixes topics and comes weeks later. This is the line that says what a question is about
- * and when, or nothing if its own words do.
- */
+/** A test mixes topics. This is the line that says what a question is about, unless its own words do. */
 export function captionFor(points: Point[], story: Story): string | undefined {
-  const { citation, title, month } = story;
+  const { citation, title } = story;
   if (points.every((point) => namesItsSubject(point, story))) return undefined;
-  const news = points.filter(({ kind }) => kind !== 'basic');
+  const news = points.filter(({ claim }) => !claim.isStanding);
   const [label, ...others] = new Set(news.map(({ claim }) => claim.label));
+  const isInTitle = label && mentions(title, label) && countWords(title) <= LONGEST_TITLE_WORDS;
+  // A figure in the title may be the answer to the topic's other question.
   const captions = [
     citation,
-    others.length === 0 && label,
-    !headlineHasVerb(title) && !title.includes(':') && title,
+    others.length === 0 && !isInTitle && label,
+    sizesIn(title).length === 0 && title,
+    label,
     subjectOf(story),
-    title,
   ];
-  const caption =
-    captions.find((text) => text && !news.some((point) => tells(text, point))) || citation || title;
-  const isDated = YEAR.test(caption) || news.every((point) => YEAR.test(filled(point)));
-  return capitalise(caption.replace(/^the /, '')) + (isDated ? '' : ` (${month})`);
+  const caption = captions.find((text) => text && !news.some((point) => tells(text, point)));
+  if (caption) return capitalise(caption.replace(/^the /, ''));
+  return news.some((point) => unnamedIn(filled(point)).length > 0) ? title : undefined;
 }
 
-const HAPPENED =
-  /\b(?:was|were|ha(?:s|ve) \w+(?:ed|en|wn)|will|now|currently|proposes?|approved|signed)\b/;
-
-/** A sentence or a question with its month, if it has no year and would not stay true without one. */
-export function dated(text: string, point: Point, { month, citation }: Story): string {
-  const { asOf, text: whole } = point.claim;
-  const isTimeless = citation || (!asOf && point.aspect !== 'level' && !HAPPENED.test(whole));
-  if (isTimeless || YEAR.test(text) || /date|basic/.test(point.kind)) return text;
-  return text.replace(/[.?]$/, ` (${asOf ? 'as of ' : ''}${month})$&`);
-}
+/** A running total keeps the month that Remember gave it. Nothing else is dated by its release. */
+export const dated = (text: string, { claim: { asOf } }: Point): string =>
+  asOf ? text.replace(/[.?]$/, ` (as of ${asOf})$&`) : text;

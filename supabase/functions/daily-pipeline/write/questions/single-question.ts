@@ -12,11 +12,12 @@ import {
   type Kind,
   QUANTITIES,
   tells,
+  WRONG_OPTIONS,
 } from './blank.ts';
+import { isOpenTotal } from './bounds.ts';
 import type { Chance } from './chance.ts';
-import { lookAlikesOf } from './look-alikes.ts';
 import { ABOUT, DONE, OPENING, PERIOD, THINGS } from './phrases.ts';
-import type { Point } from './points.ts';
+import { explanationOf, type Point } from './points.ts';
 import { captionFor, dated } from './setting.ts';
 
 const GAP = '_____';
@@ -67,11 +68,6 @@ const SHAPES: [readonly Kind[], RegExp, question: string][] = [
     '$<when> was $<subject> launched',
   ],
   [
-    ['date'],
-    pattern()`^${SUBJECT} takes effect (?:on|from) _\.$`,
-    'when does $<subject> take effect',
-  ],
-  [
     ['ministry', 'body'],
     pattern()`${START}(?:[Tt]he )?_ (?<what>(?:is|has|${DONE}) )${REST}`,
     'which $<kind> $<what>$<rest>',
@@ -79,7 +75,7 @@ const SHAPES: [readonly Kind[], RegExp, question: string][] = [
 ];
 
 /** A sentence as a direct question where its shape allows one, and with a gap where it does not. */
-export function asked(gap: Gap): string {
+function asked(gap: Gap): string {
   for (const [kinds, shape, question] of SHAPES) {
     const found = kinds.includes(gap.kind) && shape.exec(filled(gap, '_'))?.groups;
     if (!found) continue;
@@ -98,14 +94,17 @@ export function asked(gap: Gap): string {
 
 /** A question with four options on one point, unless its stem would give the answer away. */
 export function singleQuestion(point: Point, story: Story, chance: Chance): Item | undefined {
-  if (point.kind === 'wording') return undefined;
-  if (point.kind === 'basic') return itemOf(asked(point), point, point.claim.text, chance);
+  if (point.wrongOptions.length < WRONG_OPTIONS) return undefined;
   const caption = captionFor([point], story);
-  const words = caption ? `${caption}:\n${asked(point)}` : dated(asked(point), point, story);
-  const stem = introduce(words, story.abbreviations);
-  const isGivenAway =
-    tells(stem, point) || (lookAlikesOf(point).length > 0 && hintsAt(stem, point));
-  return isGivenAway
+  const words = [
+    caption && `${caption}:`,
+    dated(asked(point), point),
+    isOpenTotal(point) && 'Which figure was officially given?',
+  ]
+    .filter(Boolean)
+    .join('\n');
+  const stem = point.claim.isStanding ? words : introduce(words, story.abbreviations);
+  return tells(stem, point) || hintsAt(stem, point)
     ? undefined
-    : itemOf(stem, point, dated(point.claim.text, point, story), chance);
+    : itemOf(stem, point, dated(explanationOf(point), point), chance);
 }

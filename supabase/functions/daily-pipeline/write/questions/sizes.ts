@@ -12,9 +12,9 @@ const MULTIPLES: Record<string, number> = {
 
 export const NUMBER = /[1-9]\d*(?:,\d+)*(?:\.\d+)?|0\.\d+/;
 export const MULTIPLE = pattern()`(?: (?:${Object.keys(MULTIPLES).join('|')})\b)*`;
-export const CURRENCY = /₹|(?:US)?\$|USD /;
-export const MEASURE = pattern()`${anyOf(`[GMk]Wh?, (?:sq\\.? |square )?(?:km|kilomet(?:re|er)s?), [LM]?MT, MTPA, BCM, (?:metric )?ton(?:ne)?s?, hectares?, kmph, ha, acres, kg, litres,
-  met(?:re|er)s, nautical miles, basis points`)}\b`;
+export const CURRENCY = /₹|(?:US)?\$|USD |Rupees /;
+export const MEASURE = pattern()`${anyOf(`[GMk]Wh?, (?:sq\\.? |square )?(?:km|kilomet(?:re|er)s?), [LM]?MT, MTPA, BCM, (?:metric )?ton(?:ne)?s?, hectares?, kmph, knots, ha, acres, kg, litres,
+  met(?:re|er)s, m, nautical miles, basis points`)}\b`;
 export const YEAR = /\b(?:19|20)\d\d\b/;
 /** A figure with its currency or unit. */
 export const VALUE = pattern()`${CURRENCY}?${NUMBER}${MULTIPLE}(?:%| ${MEASURE}| (?:day|month|year)s?\b)?`;

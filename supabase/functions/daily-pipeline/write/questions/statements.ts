@@ -3,33 +3,32 @@ import type { Story } from '../story/story.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { wordsLike } from '../text/patterns.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
-import { filled, isQuantity, type Item, tells } from './blank.ts';
+import { filled, hintsAt, isQuantity, isWording, type Item, tells } from './blank.ts';
+import { isSurelyFalse } from './bounds.ts';
 import type { Chance } from './chance.ts';
 import type { Point } from './points.ts';
 import { HOLDING } from './reversals.ts';
 import { captionFor, dated } from './setting.ts';
-import { sizesIn } from './sizes.ts';
 
 const VERDICTS = ['1 only', '2 only', 'Both 1 and 2', 'Neither 1 nor 2'];
+const AFTER_ALL_NEWS = 10;
 const STATEMENT_WORDS = { comfortable: 16, max: 45 };
-const ROUGH = wordsLike('(?:nearly|about|around|approximately|almost|estimated) $');
-const CLEARLY_OTHER = 0.24;
-/** What is done by one year is also done by any later one. */
-const OPEN_ENDED = wordsLike('(?:by|before|after|since) $');
+/** Whoever knows that a law fell also knows that it failed its test. */
+const ON_VALIDITY = wordsLike(
+  'struck down, upheld, (?:un)?constitutional(?:ly)?, (?:in)?valid, arbitrary, violat\\w+',
+);
 
-/** The options that make a statement false beyond argument. */
-function falseOptionsOf(point: Point): string[] {
-  const sizeOf = (option: string) => sizesIn(option)[0]?.value ?? NaN;
-  if (point.kind === 'date' && OPEN_ENDED.test(point.before) && !point.aspect) return [];
-  if (!isQuantity(point) || !ROUGH.test(point.before)) return point.wrongOptions;
-  return point.wrongOptions.filter(
-    (option) => Math.abs(sizeOf(option) / sizeOf(point.answer) - 1) >= CLEARLY_OTHER,
-  );
-}
+/** A name that its own sentence echoes cannot be swapped unnoticed. */
+const falseOptionsOf = (point: Point): string[] =>
+  !isWording(point) && hintsAt(filled(point, '_'), point)
+    ? []
+    : point.wrongOptions.filter((option) => isSurelyFalse(option, point));
 
 function settles(a: Point, b: Point): boolean {
-  const isReworded = shareIn(keywords(filled(a)), keywords(filled(b))) >= 0.8 && a.kind !== b.kind;
-  return a.claim === b.claim || isReworded || tells(filled(a), b);
+  const wordsOf = (point: Point) => keywords(filled(point).replace(HOLDING, ''));
+  const isReworded = shareIn(wordsOf(a), wordsOf(b)) >= 0.8 && !(isQuantity(a) && isQuantity(b));
+  const areVerdicts = [a, b].every((point) => ON_VALIDITY.test(filled(point)));
+  return a.claim.text === b.claim.text || isReworded || areVerdicts || tells(filled(a), b);
 }
 
 /** The two points that make the best short statements, neither of which settles the other. */
@@ -37,8 +36,9 @@ function pairAmong(points: Point[]): Point[] | undefined {
   // A statement tests what a thing is more often than its exact size. One that opens on a digit runs into its number.
   const appeal = (point: Point) =>
     point.worth -
+    AFTER_ALL_NEWS * Number(point.claim.isStanding === true) -
     Number(/^\d/.test(filled(point))) +
-    Number(!isQuantity(point) && !/date|basic/.test(point.kind)) -
+    Number(!isQuantity(point) && point.kind !== 'date') -
     0.1 * Math.max(0, countWords(filled(point)) - STATEMENT_WORDS.comfortable);
   const ranked = points
     .filter((point) => falseOptionsOf(point).length > 0)
@@ -75,9 +75,10 @@ export function statementsQuestion(
   for (const [at, point] of pair.entries()) {
     const text = isTrue(at) ? filled(point) : misstated(point, chance);
     const bare = areHoldings ? capitalise(text.replace(HOLDING, '')) : text;
-    const full =
-      point.kind === 'basic' ? bare : introduce(bare, story.abbreviations, statements.join());
-    statements.push(`${at + 1}. ${caption ? full : dated(full, point, story)}`);
+    const full = point.claim.isStanding
+      ? bare
+      : introduce(bare, story.abbreviations, statements.join());
+    statements.push(`${at + 1}. ${dated(full, point)}`);
   }
   const stem = [
     ...(caption ? [`${caption}:`] : []),

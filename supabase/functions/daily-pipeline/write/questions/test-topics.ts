@@ -1,16 +1,25 @@
 import type { Release } from '../../types.ts';
+import type { GlossaryEntry } from '../glossary/entry.ts';
 import { storyOf } from '../story/story.ts';
 import { releaseWith } from '../test-releases.ts';
 import { writeQuestions } from './questions.ts';
 
 interface Setting extends Partial<Release> {
   citation?: string;
+  background?: GlossaryEntry[];
+  isWorthwhile?: boolean;
 }
 
 /** The questions on some made-up facts, whatever the layers would have chosen. */
 export function topicWith(
   facts: string[],
-  { title = 'Pond Mission', citation, ...fields }: Setting = {},
+  {
+    title = 'Pond Mission',
+    citation,
+    background = [],
+    isWorthwhile = false,
+    ...fields
+  }: Setting = {},
 ) {
   const story = {
     ...storyOf(releaseWith({ title, text: facts.join('\n\n'), ...fields })),
@@ -18,7 +27,9 @@ export function topicWith(
     citation,
   };
   const read = { text: '', used: [] };
-  return { story, facts, ...writeQuestions({ facts, read, understandText: '' }, story) };
+  const understandText = background.map(({ what, why }) => `${what} ${why}`).join(' ');
+  const taught = { facts, read, understandText, background };
+  return { story, facts, background, ...writeQuestions(taught, story, isWorthwhile) };
 }
 
 /** A release's address seeds its questions, so each address is a new draw. */
