@@ -2,7 +2,8 @@ const UNIT_SPELLINGS = {
   '%': /%|per\s?cent\b/,
   crore: /(?:crores?|cr)\b/,
   'lakh crore': /lakhs?[\s-]+(?:crores?|cr)\b/,
-  lakh: /lakhs?\b/,
+  // LMT is lakh metric tonnes.
+  lakh: /(?:lakhs?|lmt)\b/,
   thousand: /thousand\b/,
   million: /(?:million|mn)\b/,
   billion: /(?:billion|bn)\b/,

@@ -91,3 +91,19 @@ Deno.test('every sample release makes a topic', async () => {
     assert.deepEqual(await problemsOf(briefFor(release, 'retry')), [], release.title);
   }
 });
+
+Deno.test("a retry never tells one kind of lender's rules under another's circular", async () => {
+  const circular = (lenders, rules) =>
+    releaseWith({
+      source: 'rbi',
+      title: `Reserve Bank of India (${lenders} – Lockers) Directions, 2026`,
+      text: `RBI/2025-26/900\n1. A bank shall return locker keys within 30 days.\n${rules}`,
+    });
+  const thin = circular('Commercial Banks', '');
+  const full = circular('Payments Banks', '2. A bank shall charge at most ₹100 for a lost key.');
+  const topic = await builtInWriter.write({
+    ...briefFor(thin, 'retry'),
+    event: { releases: [thin, full] },
+  });
+  assert.doesNotMatch(topic.title + topic.readText, /payments banks|₹100/i);
+});

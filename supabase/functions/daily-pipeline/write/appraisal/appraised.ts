@@ -2,8 +2,8 @@ import type { PlainSentence } from '../story/sentences.ts';
 import type { PlainStory } from '../story/story.ts';
 import { type Appraisal, appraise, type Network } from './network.ts';
 import { bearingOf, borrowingsOf, placeOf, releaseSettingOf } from './setting.ts';
-import { DECIDES_POLICY, SETS_A_RATE } from './signs.ts';
-import { saysNothing, TRIVIA } from './waffle.ts';
+import { DECIDES_POLICY, figuresIn, SETS_A_RATE } from './signs.ts';
+import { PUFFERY, saysNothing, TRIVIA } from './waffle.ts';
 import shippedNetwork from './weights.json' with { type: 'json' };
 import { wordingFeaturesOf } from './wording.ts';
 
@@ -15,6 +15,7 @@ export interface Sentence extends PlainSentence {
 
 const OF_A_DECISION = { passable: 1, memorable: 1, central: 1, standsUnderTitle: 1 };
 const OF_TRIVIA = { passable: 0, memorable: 0, explains: 0 };
+const OF_PRAISE = { badlyWorded: 0.4 };
 const SWEEPING = /^(?!.*exceptions).*\b(?:all|any|every|no|not)\b/i;
 
 /** The network has seen only PIB releases, so a ruling's layout and a policy's own words outrank it. */
@@ -28,7 +29,8 @@ function knownOf(
     return { ...OF_A_DECISION, standsAlone: 1, ...(SETS_A_RATE.test(form) && { opensWell: 1 }) };
   if (TRIVIA.test(form) || saysNothing(form, story.subjectWords)) return OF_TRIVIA;
   if (isQualified && SWEEPING.test(form)) return { ...OF_TRIVIA, standsUnderTitle: 0 };
-  return story.law && role === 'provisions' ? { passable: 1, standsUnderTitle: 1 } : {};
+  if (story.law && role === 'provisions') return { passable: 1, standsUnderTitle: 1 };
+  return PUFFERY.test(form) && figuresIn(form) < 1 ? OF_PRAISE : {};
 }
 
 export function withAppraisals(story: PlainStory, network: Network = shippedNetwork): Sentence[] {

@@ -7,7 +7,7 @@ export const PUFFERY =
   underscor\\w*, emphasi[sz]\\w*, highlight\\w*, stressed, urged, called upon, appreciat\\w*, welcomed, holistic, robust, seamless\\w*,
   vibrant(?! vill), unprecedented, tremendous, decisive, journey, spirit, leadership, dream, (?:the|its|\\w+[’']s) resolve, new (?:era|chapter|heights|dimensions?), cornerstone, backbone,
   game.changer, paradigm, marks an?, (?:significant|major|important) (?:step|boost|push), (?:several|various|multiple|\\w+ of) (?:\\w+ )?(?:steps|measures|initiatives|schemes|programmes|interventions),
-  (?<!Narendra )Modi, from time to time, deep-rooted, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready,
+  (?<!Narendra )Modi, from time to time, deep(?:ly |-)rooted, textbook, deliberations, friendship, well.positioned, poised, not (?:just|only|merely), forward-looking, future-ready,
   strides, strives?, is a step towards, key pillar, new energy, hails, continues to (?:strengthen|work), (?:continuing|ongoing) (?:endeavou?r|effort)s?, celebrates, cordial, (?:productive|fruitful) \\w+, powerful idea, (?:take|taking) (?:\\w+ )?steps, historic, cusp, landscape is, (?:is|has) evolv\\w+, (?:focused|certain(?: specific)?) (?:amendments|provisions|changes), story, (?:utmost|highest) priority, (?:steady|significant|considerable|rapid) (?:progress|achievements), powerhouse, global (?:hub|leader), (?:key|vital|crucial|pivotal|critical|important) role`);
 
 /** The business of meetings, tenders and data collection. */

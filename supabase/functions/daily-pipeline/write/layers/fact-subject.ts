@@ -3,9 +3,10 @@ import { namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { subjectOf } from '../story/subject.ts';
+import { introduce } from '../text/abbreviations.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions, pattern } from '../text/patterns.ts';
-import { capitalise, keywords } from '../text/words.ts';
+import { capitalise, keywords, shareIn } from '../text/words.ts';
 
 const LONGEST_LABEL_WORDS = 8;
 /** The least chances, by the network, at which a sentence is taken to stand. */
@@ -45,11 +46,20 @@ function onlyBodyCalled([noun = '', ...others]: string[], { release }: Story): s
   return rivals.length === 0 && name?.endsWith(capitalise(noun)) ? name : undefined;
 }
 
-const topicOf = (story: Story): string | undefined =>
-  [story.label, subjectOf(story), story.title].find(
-    (name, at) =>
-      name && (at === 0 || (countWords(name) <= LONGEST_LABEL_WORDS && !headlineHasVerb(name))),
-  );
+/** A headline may name several things, so its name labels only "the survey" or the like that it explains. */
+function topicOf(story: Story, unnamed: string[]): string | undefined {
+  const { label, title, abbreviations } = story;
+  const subject = subjectOf(story)?.replace(/^the /, '') ?? title;
+  const name = title.includes(subject) ? subject : (abbreviations.get(subject) ?? subject);
+  const fits =
+    !headlineHasVerb(title) ||
+    title.startsWith(name) ||
+    unnamed.some(
+      (noun) => SCHEME_NOUN.test(noun) || mentions(abbreviations.get(name) ?? name, noun),
+    );
+  const isShort = countWords(name) <= LONGEST_LABEL_WORDS && !headlineHasVerb(name);
+  return label ?? (fits && isShort ? name : undefined);
+}
 
 /** The name that a sentence needs beside it: none, a name, or undefined if it is not sure which. */
 function labelFor(form: string, sentence: Sentence, story: Story): string | undefined {
@@ -75,13 +85,30 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | unde
   if (!unnamed.every((noun) => (SCHEME_NOUN.test(noun) ? scheme !== null : isItsOwn(noun, story))))
     return undefined;
   if (scheme === null && !isOnSubject && unnamed.length === 0) return undefined;
-  return scheme?.text ?? topicOf(story) ?? (isOnSubject && !THE_SCHEME.test(form) ? '' : undefined);
+  return (
+    scheme?.text ??
+    topicOf(story, unnamed) ??
+    (isOnSubject && !THE_SCHEME.test(form) && !unnamed.some((noun) => PARTIES.test(noun))
+      ? ''
+      : undefined)
+  );
 }
 
 /** The name goes in place of "the scheme" or "the survey" where it can, and otherwise in front. */
-function labelled(fact: string, label: string, { scheme }: Sentence, { title }: Story): string {
+function labelled(
+  fact: string,
+  label: string,
+  { scheme }: Sentence,
+  { title, abbreviations }: Story,
+): string {
   const name = label.replace(/^the /, '');
-  if (!label || mentions(fact, name)) return fact;
+  if (
+    !label ||
+    (shareIn(keywords(name), keywords(introduce(fact, abbreviations))) >= 0.75 &&
+      !THE_SCHEME.test(fact)) ||
+    mentions(fact, name)
+  )
+    return fact;
   if (label === scheme?.text && THE_SCHEME.test(fact))
     return capitalise(
       fact.replace(THE_SCHEME, (_, proposed) => (proposed ? `the proposed ${name}` : label)),

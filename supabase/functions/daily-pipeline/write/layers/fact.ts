@@ -18,7 +18,10 @@ const EVENT = pattern()`\bha(?:s|ve) (?:been )?(?:\w{3,}ed|taken|undertaken|made
 /** A sentence with the subject and the date that it needs to be true by itself, months later. */
 export function asFact(form: string, sentence: Sentence, story: Story): string | undefined {
   const leaningWasCut = leansOnPrevious(sentence.text) && !leansOnPrevious(form);
-  if ((sentence.leansOnPrevious && !leaningWasCut) || GOES_STALE.test(form)) return undefined;
+  const leans = sentence.leansOnPrevious
+    ? !leaningWasCut
+    : form !== sentence.text && leansOnPrevious(form);
+  if (leans || GOES_STALE.test(form)) return undefined;
   const fact = lacksItsPeriod(form) ? undefined : withSubject(form, sentence, story);
   if (!fact || story.lead || /\b(?:19|20)\d\d\b/.test(fact)) return fact;
   const isTheNews =

@@ -137,3 +137,15 @@ Deno.test(
     ]);
   },
 );
+
+Deno.test('news whose opening is too long for a fact is told by its headline and day', async () => {
+  const { rememberFacts } = await write(
+    'Centre signs pact with Post Office on seed samples',
+    'A pact was signed today by the Department of Seeds of the Ministry of Farms and the Post Office Board of the Ministry of Letters and Parcels for the sealed and tracked carriage of samples of seed from the shops of any district where they are drawn to any laboratory that is listed for testing them.',
+    'India has 190 laboratories for testing under the Seeds Act, 1966.',
+  );
+  assert.equal(
+    rememberFacts[0],
+    'Centre signs pact with Post Office on seed samples (11 March 2026).',
+  );
+});

@@ -13,8 +13,11 @@ const NEARLY_AS_GOOD = 2.5;
 
 /** A good opening says what happened, and needs nothing before it. */
 function worthAsLead(form: string, sentence: Sentence): number {
-  const { opensWell, central, standsUnderTitle, standsAlone } = sentence.appraisalOf(form);
-  return Math.log(opensWell * central ** 2 * standsUnderTitle * Math.sqrt(standsAlone));
+  const { opensWell, central, standsUnderTitle, standsAlone, badlyWorded } =
+    sentence.appraisalOf(form);
+  return (
+    Math.log(opensWell * central ** 2 * standsUnderTitle * Math.sqrt(standsAlone)) - 4 * badlyWorded
+  );
 }
 
 const OWN_DATE = pattern()`(?<!\b(?:dated|by|till|launch on) )${FULL_DATE}`;

@@ -41,7 +41,7 @@ export function withNewsFact(
     !house &&
     headlineHasVerb(title) &&
     sentences.slice(0, 3).some(({ text }) => text.includes(date));
-  const isTold = facts.some((fact) => shareIn(news, keywords(fact)) >= 0.5);
+  const isTold = facts.some((fact) => fact.includes(date) || shareIn(news, keywords(fact)) >= 0.5);
   return isNews && !isTold && facts.length > 0 && facts.length < REMEMBER_FACTS.min
     ? [`${title} (${date}).`, ...facts]
     : facts;

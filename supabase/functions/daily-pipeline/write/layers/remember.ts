@@ -23,7 +23,12 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
   const { passable, memorable, central, standsUnderTitle, badlyWorded } =
     sentence.appraisalOf(form);
   const [words, hasFigure] = [countWords(text), /\d/.test(text)];
-  const risks = 2 * (1 - passable) + 3 * (1 - standsUnderTitle) + 2 * badlyWorded;
+  // Figures that are spoken are less exact than those that are filed.
+  const risks =
+    0.3 * Number(sentence.isSpoken) +
+    2 * (1 - passable) +
+    3 * (1 - standsUnderTitle) +
+    2 * badlyWorded;
   const worth = memorable + central - risks - lengthCost(words);
   return {
     text,

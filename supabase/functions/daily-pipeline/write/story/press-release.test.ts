@@ -179,3 +179,25 @@ Deno.test(
     );
   },
 );
+
+Deno.test('a sweeping rule is no fact when the next sentence takes part of it back', () => {
+  const rule = 'Flood cover of 90% is given to all crops under the Pond Revival Mission.';
+  const asFactBefore = (next) => {
+    const whole = story(`${rule} ${next}`, 'Pond Revival Mission');
+    return asFact(rule, whole.sentences[0], whole);
+  };
+  assert.equal(asFactBefore('Claims are paid within a month.'), rule);
+  assert.equal(asFactBefore('However, it is not given for paddy.'), undefined);
+});
+
+Deno.test('a name from the end of a headline never labels a fact about something else', () => {
+  const fact = lastAsFact(
+    'The Centre held a workshop on the Ponds Act, 2020.\n\nOfficers from 18 States have been trained in mapping.',
+    'Centre holds workshop on Ponds Act, 2020',
+  );
+  assert.doesNotMatch(fact ?? '', /Ponds Act/);
+});
+
+Deno.test('a speech that opens with "Madam" is no circular', () => {
+  assert.equal(story('Madam Speaker,\nThe Budget has ₹900 crore for ponds.').citation, undefined);
+});

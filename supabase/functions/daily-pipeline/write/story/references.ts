@@ -4,7 +4,7 @@ import { STATES } from '../text/places.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import { KIND_WORD, kindOf } from './names.ts';
 
-const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both(?! sides| countries), Other, All other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
+const OPENS_BY_POINTING = pattern()`^(?:[^,]{0,60}, |(?:By|To|With) [^,]*, )?${anyOf(`[Hh]e, [Ss]he, [Hh]is, [Hh]er, [Ii]ts?(?! (?:has been|is) (?:estimated|mandatory)), [Tt]hey, [Tt]heir`)}\b|^${anyOf(`That, Those, Both(?! sides| countries), Other, All other, Others, Another, Such, Each of, Here, Then, But, And, So(?! far), Yet,
   Corresponding, Beyond, In reality, Later, Earlier, Subsequently, Thereafter, Consequently, Together, Collectively, Instead, Conversely, Nevertheless, However, Provided, Explanation, Alternatively, Soon, (?:Of|Out of) (?:which|the total), First(?:ly)?(?=,), Second(?:ly)?(?=,), Third(?:ly)?(?=,), Finally, Lastly,
   For (?:example|instance|other|remaining), In (?:contrast|comparison|turn|response(?! to)), On the other hand, Of the total`)}\b`;
 const POINTS_BACK =

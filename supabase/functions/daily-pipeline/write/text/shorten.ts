@@ -31,7 +31,7 @@ const ADDED_CLAUSE = pattern(
   'g',
 )`, ${AFTERTHOUGHT} |;(?= (?:the|it|this|\w+ly,|however,) )(?!.*;)(?<!;.*;)| ${SETTING} | wherein | – (?=[a-z][^–]*$)|${AFTER_THE_EVENT}`;
 /** An aside between a subject and its verb. */
-const ASIDE = pattern()`,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|, (?:an?|one of|formerly|supported by|along with|which|while|(?:under|through) (?:the Ministry|the Department|its)|in (?:collaboration|consultation|coordination|partnership|association) with) [^,\d]{10,},(?= ${FINITE_VERB}(?! by| in| under))`;
+const ASIDE = pattern()`,? (?:headed|chaired) by .{5,60}?,(?= [a-z]+ed\b)|,? in (?:the )?presence of \D{5,250}?,(?= [a-z]+ed the\b)|, (?:an?|one of|formerly|supported by|along with|which|while|(?:under|through) (?:the Ministry|the Department|its)|in (?:collaboration|consultation|coordination|partnership|association) with) [^,\d]{10,},(?= ${FINITE_VERB}(?! by| in| under))`;
 
 const VENUE =
   /(?<=^On \d+ \w+ \d{4},) (?:in|at|during) (?:an?|the) .{10,160}?,(?= (?:the|India|“))/;
@@ -54,7 +54,7 @@ const MAIN_CLAUSE_RESUMES =
 const LEFT_HANGING = pattern()`\b${anyOf(`is, are, was, were, and, which, that, who, or, the, of, be, been, \\w+ly, initiatives?, objectives, reforms, measures?, steps?, efforts?, aims?, seeks?, continues?, needs?,
   (?:design|intend|expect|decid|requir|agre|direct|advis|propos|commit+|mandat|ask|urg)ed, \\w+ing, resolve, commitment, ways, strategy, approach, framework, mechanism, potential, powers?, \\w+ility, capacity,
   rights?, opportunit\\w+, duty, obligation, decision, proposal, plans?, attempts?, permission, authority, time, option, ready, able, set, used, serves?, works?,
-  meant, intent, envis\\w+, leads?, organi[sz]ed, enacted, platform, targets?, roadmap`)}$|&$`;
+  (?:the|an?) \\w+ed, meant, intent, envis\\w+, leads?, organi[sz]ed, enacted, platform, targets?, roadmap`)}$|&$`;
 
 const LISTS_EXAMPLES =
   /^,? (?:such as|including|namely|particularly|especially|along with|comprising|covering|aimed at|after)\b/;
