@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { builtInWriter } from '../write/built-in-writer.ts';
 import { briefFor, releaseWith } from '../write/test-releases.ts';
 import { checkTopic } from './check-topic.ts';
+import { figuresMissingFrom } from './figures.ts';
 
 const sound = await builtInWriter.write(briefFor(releaseWith()));
 const problems = (changes, more = '') =>
@@ -32,6 +33,10 @@ Deno.test('a figure must be in a source, with the same unit', () => {
   assert.match(claiming('The grant is ₹18 lakh crore.'), /"18 lakh crore"/);
   assert.match(claiming('Seed is due in 9 years.'), /"9 years"/);
   assert.equal(claiming('Claims close in 45 days.', 'Claims close in forty-five (45) days.'), '');
+});
+
+Deno.test('LMT is lakh tonnes', () => {
+  assert.deepEqual(figuresMissingFrom('Output was 90 LMT.')('Output was 90 lakh tonnes.'), []);
 });
 
 Deno.test('a date must be in a source as a whole, in any spelling', () => {

@@ -66,14 +66,13 @@ function writeTopic(brief: WritingBrief): TopicDraft {
   // A rule reissued for another kind of lender may differ in any detail.
   if (brief.attempt === 'first' || story.points) return draftFrom(story, brief);
 
-  const tellings = others.slice(0, MOST_RETELLINGS).map((other) => {
-    const telling = storyOf(other);
-    // A looser account may give its figures for something else.
-    const sentences = telling.sentences.filter(({ text }) => !/\d/.test(text));
-    return retells(other, main) ? telling : { ...telling, sentences };
-  });
+  // A looser account may give its figures, or its "the scheme", for something else.
+  const tellings = others
+    .filter((other) => retells(other, main))
+    .slice(0, MOST_RETELLINGS)
+    .map((other) => storyOf(other));
   const draft = draftFrom(withTellings(story, tellings), brief);
-  const fuller = tellings.find(({ release }) => retells(release, main));
+  const [fuller] = tellings;
   return fuller && checkTopic(draft, brief.event).length > 0 ? draftFrom(fuller, brief) : draft;
 }
 
