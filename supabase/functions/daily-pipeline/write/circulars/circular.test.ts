@@ -487,3 +487,15 @@ Deno.test(
     );
   },
 );
+
+Deno.test('one rule with no figure is too little for a topic', async () => {
+  const { rememberFacts } = await topicOf('It has been decided to allow locker loans for minors.');
+  assert.deepEqual(rememberFacts, []);
+});
+
+Deno.test('a short form that is defined in the plural is spelled out for one thing too', () => {
+  const { abbreviations } = storyOf(
+    circular(['Night Cash Safes (NCS) are common. A bank may rent an NCS.']),
+  );
+  assert.equal(abbreviations.get('NCS'), 'Night Cash Safe');
+});

@@ -47,13 +47,13 @@ export function circularAccount(release: Release): Account {
     inPlainWords: plainWords(decider, spellDay(release.publishedAt.slice(0, 10)), body),
   };
   const aim = aimOf(body);
-  const definition = term ? definitionOf(term, setting.inPlainWords) : [];
+  const definition = term ? definitionOf(term, setting) : [];
 
   return {
     ...opening,
     ...toldBy([
       ...definition,
-      ...(whom && isLimited ? [aside(`The rules apply ${whom}.`, POINT_WORTH.chief + 2)] : []),
+      ...(whom && isLimited ? [aside(`The rules apply ${whom}.`, POINT_WORTH.essential)] : []),
       ...rulesIn(teachesNothing ? [] : provisions, setting),
       ...(aim ? [aside(aim, POINT_WORTH.minor)] : []),
     ]),

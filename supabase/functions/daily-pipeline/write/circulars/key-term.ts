@@ -4,6 +4,7 @@ import { capitalise, keywords, shareIn } from '../text/words.ts';
 import { isFit } from './formalities.ts';
 import { lowered, NAMES_A_BODY } from './names.ts';
 import type { Provision } from './provisions.ts';
+import type { Setting } from './rules.ts';
 import { SPARE_WORDS } from './wording.ts';
 
 /** The thing that a circular defines and then keeps speaking of. */
@@ -37,14 +38,17 @@ export function keyTermOf(provisions: Provision[], title: string): KeyTerm | und
     .sort((a, b) => b.weight - a.weight)[0];
 }
 
-/** No rule on a term can be understood without it, so it ranks with the chief ones. */
+/** If the term is the whole matter, no rule makes sense without it, so it outranks them. */
 export function definitionOf(
   { name, meaning }: KeyTerm,
-  inPlainWords: (sentence: string) => string,
+  { matter, inPlainWords }: Setting,
 ): RulingPoint[] {
   const whole = inPlainWords(`${capitalise(name)} means ${meaning}`);
   const forms = [...new Set([whole, whole.replace(ALSO_INCLUDED, '')])]
     .filter(isFit)
     .flatMap((form) => formsOf(form, SPARE_WORDS));
-  return forms.length > 0 ? [{ forms, worth: POINT_WORTH.chief + 2 }] : [];
+  const isTheMatter = keywords(matter).isSubsetOf(keywords(name));
+  return forms.length > 0
+    ? [{ forms, worth: POINT_WORTH[isTheMatter ? 'essential' : 'minor'] }]
+    : [];
 }

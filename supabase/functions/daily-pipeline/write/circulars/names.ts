@@ -75,16 +75,22 @@ const JARGON =
     .split(/;\s+/)
     .map((entry) => entry.split(': '));
 
+const singular = (name: string): string => name.replace(/ies$/, 'y').replace(/(?<!s)s$/, '');
+
 /** A circular's short forms. It defines each once, and then uses it for one and for many. */
 export function shortFormsIn(text: string): Abbreviations {
   const defined = abbreviationsIn(text.replaceAll(')/', ') '));
   const variants = [...JARGON, ...defined].flatMap(([short = '', name = '']): [string, string][] =>
     short.endsWith('s')
-      ? [[short.slice(0, -1), name.replace(/ies$/, 'y').replace(/s$/, '')]]
+      ? [[short.slice(0, -1), singular(name)]]
       : [
           [short, name],
           [`${short}s`, name.replace(/y$/, 'ie').replace(/s?$/, 's')],
         ],
   );
-  return new Map([...variants, ...defined]);
+  const singly = ([short, name]: [string, string]): [string, string] => [
+    short,
+    pattern()`\b[Aa]n? ${short}[,.]`.test(text) ? singular(name) : name,
+  ];
+  return new Map([...variants, ...[...defined].map(singly)]);
 }

@@ -149,7 +149,7 @@ export function openingOf(release: Release, regulator: string, findings: Finding
     fromRulebookName(release, findings) ?? fromSubjectLine(release.title);
   return {
     title: fittingTitle(headlines.map((headline) => name + headline)),
-    lead: `On ${date}, ${regulator} ${[news, update ? `given here as updated to ${update}` : findings.start].filter(Boolean).join(', ')}.`,
+    lead: `On ${date}, ${regulator} ${[news, update ? `given here as updated to ${update}` : findings.start?.replace(`effect from ${date}`, 'immediate effect')].filter(Boolean).join(', ')}.`,
     label: `${[within(WORDS.label, matter), lenders].filter(Boolean).join(', ')} (${name}, ${year})`,
     shortLabel: lenders ? `${lenders} (${name}, ${year})` : `${name} (${year})`,
     citation: `${regulator}’s ${month} ${kind}${matter && ` on ${withArticle(within(WORDS.citation, matter))}`}`,

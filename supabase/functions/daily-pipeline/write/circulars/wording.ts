@@ -89,7 +89,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
 
 /** After these, "shall" tells how things will stand and lays no duty on anyone. */
 const STATES =
-  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
+  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, lie, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
   be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|\\w*paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
 
 const SHORTER_WORDS = Object.entries({
@@ -176,7 +176,7 @@ export function apart(sentence: string): string[] {
 }
 
 const BARE_DOER =
-  /(?<=^|^[^,]{3,30}, )(?!SEBI|NABARD|An? |The )(?:[A-Z][\w-]* ){0,3}[A-Z][\w-]*(?<!s)(?=(?: \([^()]*\))? (?:must|may|will) )/;
+  /(?<=^|^[^,]{3,30}, )(?!SEBI|NABARD|An? |The )[A-Z](?:[\w-]* ){0,3}?[\w-]*(?<!s)(?=(?: \([^()]*\))? (?:must|may|will|which|who) )/;
 
 /** Drafters drop the article before a subject. It gets the one that it has elsewhere in the circular. */
 function withItsArticle(rule: string, body: string): string {

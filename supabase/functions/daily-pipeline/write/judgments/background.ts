@@ -24,6 +24,7 @@ export function questionIn(head: string): string | undefined {
 const UNPROVED = wordsLike(
   'argu(?:ed|ing), contend\\w+, claim(?:ed|ing), submi(?:tted|ssions), implicated, revealed, investigation (?:found|concluded)',
 );
+const UNNAMED_SUBJECT = /^The (?!appellant|petitioner|respondent|accused|government)[a-z]+ \w+ed /;
 const PROCEDURE = wordsLike(
   'petitions?, appeal\\w*, approached, referred, hearing, dismissed, chargesheets?, application, remanded, summoned, (?:was|were) filed',
 );
@@ -37,7 +38,13 @@ export function backgroundIn(facts: string, issue: string): string {
   const sentences = facts.split('\n').flatMap((paragraph) => splitSentences(paragraph.trim()));
   const paragraph = paragraphOf(
     sentences.map(inPlainCourtWords).flatMap((text, at) => {
-      if (!isProse(text) || pointsBack(text) || UNPROVED.test(text) || hasGluedWords(text))
+      if (
+        !isProse(text) ||
+        pointsBack(text) ||
+        UNNAMED_SUBJECT.test(text) ||
+        UNPROVED.test(text) ||
+        hasGluedWords(text)
+      )
         return [];
       const shared = keywords(text).intersection(keywords(issue)).size;
       const worth =

@@ -165,6 +165,6 @@ export function opinionsIn(decision: string): RulingPoint[] {
     .filter((text) => /^Justice \w+ held that /.test(text));
   return [...Map.groupBy(opinions, (text) => text.split(' ')[1]).values()].map(([text = '']) => ({
     forms: [text, text.replace(/, as there .*/, '.')],
-    worth: POINT_WORTH.chief + 2,
+    worth: POINT_WORTH.essential,
   }));
 }

@@ -1,4 +1,5 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
+import { FIGURE } from '../circulars/worth.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from '../layers/remember.ts';
 import type { Story } from '../story/story.ts';
@@ -39,10 +40,11 @@ export function isOnTheMatter({ title, shortLabel = '' }: Story, entry?: Glossar
   );
 }
 
-/** One chief rule is enough to study, and so are a few lesser ones that add up. */
+/** One chief rule that sets a figure is enough to study, and so are a few lesser ones that add up. */
 const hasSubstance = (rules: RulingPoint[]): boolean =>
+  (rules.length > 1 || FIGURE.test(rules[0]?.forms[0] ?? '')) &&
   rules.reduce((sum, { worth }) => sum + Math.max(0, worth - ROUTINE_WORTH), ROUTINE_WORTH) >=
-  POINT_WORTH.chief;
+    POINT_WORTH.chief;
 
 /**
  * The facts of a circular or a judgment. If they are few, one chief rule may run long, since a cut

@@ -16,7 +16,7 @@ export interface RulingPoint {
   isBackground?: boolean;
 }
 
-export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2 };
+export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2, essential: 6.2 };
 
 export const byWorth = (points: RulingPoint[]): RulingPoint[] =>
   points.toSorted((a, b) => b.worth - a.worth);
