@@ -17,7 +17,7 @@ export function mixUpsAmong(points: Point[], { citation, date }: Story): string[
       return `For ${what}, the earlier figure (${earlier}) is the tempting wrong option.`;
     if (kind === 'bench' && /:[1-9]/.test(answer))
       return 'The bench was divided, so a wrong option may offer the dissent as the law.';
-    return citation && kind === 'date' && /(?:takes effect|into force) (?:on|from) $/.test(before)
+    return citation && kind === 'date' && /(?:with effect|into force) (?:on|from) $/.test(before)
       ? `Do not take the date of issue (${date}) for the day on which it starts to apply.`
       : [];
   });

@@ -499,3 +499,12 @@ Deno.test('a short form that is defined in the plural is spelled out for one thi
   );
   assert.equal(abbreviations.get('NCS'), 'Night Cash Safe');
 });
+
+Deno.test('a later start is drilled even when there are rules enough', async () => {
+  const { rememberFacts } = await topicOf(
+    ...[2, 3, 4, 5].map((lakh) => `${lakh}. A locker loan shall not exceed ₹${lakh} lakh.`),
+    '6. These directions shall come into force from July 1, 2026.',
+  );
+  assert.equal(rememberFacts.length, 5);
+  assert.match(rememberFacts[0], /locker loans, with effect from 1 July 2026\.$/);
+});

@@ -8,7 +8,7 @@ import type { Setting } from './rules.ts';
 import { SPARE_WORDS } from './wording.ts';
 
 /** The thing that a circular defines and then keeps speaking of. */
-export interface KeyTerm {
+interface KeyTerm {
   name: string;
   meaning: string;
 }

@@ -3,7 +3,7 @@ import { withFittingArticles } from '../rulings/short-forms.ts';
 import { hasClosedBrackets } from '../text/grammar.ts';
 import { FULL_DATE, MONTH } from '../text/house-style.ts';
 import { anyOf, pattern, rewrite, type Rewrite, wordsLike } from '../text/patterns.ts';
-import { capitalise } from '../text/words.ts';
+import { capitalise, decapitalise } from '../text/words.ts';
 
 const COMFORTABLE_WORDS = 27;
 
@@ -184,7 +184,9 @@ function withItsArticle(rule: string, body: string): string {
     rule.replace(BARE_DOER, (doer) => {
       const has = (article: string) =>
         pattern('i')`\b${article} ${doer}(?:[,.’]| (?:shall|may|is|of|in|to|for)\b)`.test(body);
-      return has('an?') ? withFittingArticles(`a ${doer}`) : has('the') ? `the ${doer}` : doer;
+      if (has('an?')) return withFittingArticles(`a ${decapitalise(doer)}`);
+      // A common noun that never takes "a", such as "bank finance", needs no article.
+      return has('the') && !/ [a-z]/.test(doer) ? `the ${doer}` : doer;
     }),
   );
 }

@@ -29,7 +29,9 @@ const baseOf = (verb: string) => verb.replace(/ies$/, 'y').replace(/(?<=sh|ss)es
 export function caseQuestion(story: Story, chance: Chance): Item | undefined {
   const { title, citation, release } = story;
   const answer = caseNameOf(story);
-  const [, verb, matter] = /^Supreme Court(?: ([a-z]+s)|:) (.+)$/.exec(title) ?? [];
+  const [, verb, matter] =
+    /^Supreme Court(?: ([a-z]+s)|:) (.+)$/.exec(title.replace('Court on ', 'Court rules on ')) ??
+    [];
   const firstParty = (name: string) => name.replace(/ v .*/, '');
   if (!answer || !matter || !keywords(firstParty(answer)).isDisjointFrom(keywords(matter)))
     return undefined;

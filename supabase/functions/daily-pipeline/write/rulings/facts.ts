@@ -3,6 +3,8 @@ import { FIGURE } from '../circulars/worth.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from '../layers/remember.ts';
 import type { Story } from '../story/story.ts';
+import { FULL_DATE } from '../text/house-style.ts';
+import { countMatches, pattern } from '../text/patterns.ts';
 import { capitalise, keywords, shareIn } from '../text/words.ts';
 import { byWorth, POINT_WORTH, type RulingPoint, saysAgain } from './points.ts';
 import { spelledBriefly, spelledOut } from './short-forms.ts';
@@ -10,6 +12,8 @@ import { spelledBriefly, spelledOut } from './short-forms.ts';
 const LONGEST_CHIEF_RULE_WORDS = 55;
 const WORDS_THAT_NAME_A_MATTER = 2;
 const ROUTINE_WORTH = 1.6;
+const LARGE_BENCH = /^A (?:five|seven|nine)-judge/;
+const IS_DEFINITE = pattern()`${FIGURE}|\b(?:now|discontinued|withdrawn|do(?:ne)? away)\b`;
 
 /** The ways to put a point as a fact, the clearest first and the shortest last. */
 function wordingsOf(
@@ -40,15 +44,15 @@ export function isOnTheMatter({ title, shortLabel = '' }: Story, entry?: Glossar
   );
 }
 
-/** One chief rule that sets a figure is enough to study, and so are a few lesser ones that add up. */
+/** One chief rule that sets a figure or replaces another is enough to study, and so are a few lesser ones that add up. */
 const hasSubstance = (rules: RulingPoint[]): boolean =>
-  (rules.length > 1 || FIGURE.test(rules[0]?.forms[0] ?? '')) &&
+  (rules.length > 1 || IS_DEFINITE.test(rules[0]?.forms[0] ?? '')) &&
   rules.reduce((sum, { worth }) => sum + Math.max(0, worth - ROUTINE_WORTH), ROUTINE_WORTH) >=
     POINT_WORTH.chief;
 
 /**
  * The facts of a circular or a judgment. If they are few, one chief rule may run long, since a cut
- * would lose a condition, and the lead, which names the change and its dates, is a fact too.
+ * would lose a condition, and the lead is a fact too. So is a lead with a later start or a large bench.
  */
 export function writeRulingFacts(story: Story, read: string, leeway: Leeway): string[] {
   const { points = [], lead = '' } = story;
@@ -76,6 +80,9 @@ export function writeRulingFacts(story: Story, read: string, leeway: Leeway): st
 
   if (!hasSubstance([...facts.keys()])) return [];
   const rules = points.flatMap((point) => facts.get(point) ?? []);
-  const needsItsLead = rules.length < REMEMBER_FACTS.min && countWords(lead) <= FACT_WORDS.max;
+  const isWorthLearning = countMatches(lead, FULL_DATE) > 1 || LARGE_BENCH.test(lead);
+  const needsItsLead =
+    rules.length < REMEMBER_FACTS[isWorthLearning ? 'max' : 'min'] &&
+    countWords(lead) <= FACT_WORDS.max;
   return needsItsLead ? [lead, ...rules] : rules;
 }
