@@ -66,14 +66,21 @@ function writeTopic(brief: WritingBrief): TopicDraft {
   // A rule reissued for another kind of lender may differ in any detail.
   if (brief.attempt === 'first' || story.points) return draftFrom(story, brief);
 
-  // A looser account may give its figures, or its "the scheme", for something else.
-  const tellings = others
-    .filter((other) => retells(other, main))
-    .slice(0, MOST_RETELLINGS)
-    .map((other) => storyOf(other));
-  const draft = draftFrom(withTellings(story, tellings), brief);
-  const [fuller] = tellings;
-  return fuller && checkTopic(draft, brief.event).length > 0 ? draftFrom(fuller, brief) : draft;
+  const tellings = others.slice(0, MOST_RETELLINGS).map((other) => storyOf(other));
+  const close = tellings.filter(({ release }) => retells(release, main));
+  // A looser account is the last resort, and may give its figures for something else.
+  const all = tellings.map((telling) =>
+    close.includes(telling)
+      ? telling
+      : { ...telling, sentences: telling.sentences.filter(({ text }) => !/\d/.test(text)) },
+  );
+  const draft = draftFrom(withTellings(story, close), brief);
+  const passes = (some: TopicDraft) => checkTopic(some, brief.event).length === 0;
+  if (passes(draft) || tellings.length === 0) return draft;
+  const otherDrafts = [...close.slice(0, 1), withTellings(story, all)]
+    .values()
+    .map((each) => draftFrom(each, brief));
+  return otherDrafts.find(passes) ?? draft;
 }
 
 /** Writes from the release's own sentences and the glossary, with no model and no network. */

@@ -11,8 +11,8 @@ const LEEWAYS = {
   first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0 },
   minor: { withoutFigure: 1, tooLong: 0, leastWorth: -0.4, spares: 1 },
   scarce: { withoutFigure: 2, tooLong: 0, leastWorth: -0.8, spares: 1 },
-  wanted: { withoutFigure: 3, tooLong: 1, leastWorth: -1.2, spares: 2 },
-  major: { withoutFigure: 4, tooLong: 1, leastWorth: -2.5, spares: 2 },
+  wanted: { withoutFigure: 3, tooLong: 2, leastWorth: -1.2, spares: 2 },
+  major: { withoutFigure: 4, tooLong: 3, leastWorth: -2.5, spares: 2 },
 } satisfies Record<string, Leeway>;
 
 export function leewayFor({ attempt, placements }: WritingBrief): Leeway {

@@ -34,6 +34,24 @@ Deno.test("a passing mention of another scheme does not hide the title's", () =>
   assert.equal(lastOf(text), 'The Pond Revival Mission pays ₹90 a day.');
 });
 
+Deno.test('a scheme is known by its short form, also beside a law', () => {
+  const pays = 'The scheme pays ₹90 a day.';
+  assert.equal(
+    lastOf(
+      `The Cabinet approved the Ponds, Wells and Tanks (PWT) Scheme in 2020.\n\n${pays}`,
+      'Water',
+    ),
+    'The PWT Scheme pays ₹90 a day.',
+  );
+  assert.equal(
+    lastOf(
+      `Under the Ponds Act, 1990, the PM-TALAB (Water for All) scheme began in 2020.\n\n${pays}`,
+      'PM TALAB',
+    ),
+    'PM-TALAB pays ₹90 a day.',
+  );
+});
+
 Deno.test('a name is put in whole', () => {
   for (const name of ['PLI Scheme for High-Speed Ferries', 'All India Network Programme'])
     assert.equal(

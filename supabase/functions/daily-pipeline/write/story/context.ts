@@ -39,6 +39,9 @@ const bare = ({ text }: Name): string => text.replace(/^the /, '');
 const KNOWN_ONE = pattern(
   'g',
 )`\b(?:[Tt]h(?:e|is) (?:said |entire )?|(?:is|as|,) an? (?:[\w%-]+,? ){0,5})(?:${KIND_WORD}|${KIND_WORD.toLowerCase()})\b(?! (?:for|titled|named?|called))`;
+/** Each name that was recognised stands as "_". */
+const KIND_BESIDE_A_NAME =
+  /(?:_\W*(?:\d\.0 |[^()]*\) )?|(?<=[A-Z]\) ))(?:scheme|programme|initiative|portal|platform)\b|\bscheme,? (?:of |namely |called )?(?:the )?\W?_/gi;
 const ANY_ONE = pattern('gi')`\b${KIND_WORD}\b`;
 const OPENS_ON_A_SHORT_FORM =
   /^(?:The |Under (?:the )?)?[A-Z]{3}[\w-]+ (?:\(|\d\.0|ran|aims|focuses|provides|was launched)/;
@@ -48,12 +51,12 @@ function hasStranger(kind: string, { text, names }: Context['read'][number], con
   const rest = names
     .flatMap((name) => [context.abbreviations.get(bare(name)) ?? bare(name), bare(name)])
     .reduce((left, name) => left.replaceAll(name, '_'), text)
-    .replace(/_\W*(?:\d\.0 )?(?:scheme|programme|initiative|portal|platform)\b/gi, '')
+    .replace(KIND_BESIDE_A_NAME, '')
     .replace(KNOWN_ONE, '');
   return (
     (kind === 'Scheme' && OPENS_ON_A_SHORT_FORM.test(rest)) ||
     (rest.match(ANY_ONE) ?? []).some(
-      (word) => kindOf(word) === kind && !/^(?:fund|act|code)$/.test(word),
+      (word) => kindOf(word) === kind && !/^(?:[Ff]und|act|code)$/.test(word),
     )
   );
 }

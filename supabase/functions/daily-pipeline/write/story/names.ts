@@ -41,6 +41,7 @@ const FULL_NAME = pattern(
 )`(?:${NAME_WORD}(?::(?= \w+ \w+ Yojana))? (?:(?:of|for|on|and|&) (?=[A-Z]))?|(?:Micro|Small), (?:and )?){1,9}(${KIND_WORD})\b(?:(?<=PLI Scheme) for [A-Z][\w-]+(?: (?:and )?[A-Z]\w+){0,5}\b|(?<=Mission|Programme|Policy|Committee|Agreement) (?:for|on) ${NAME_WORD}(?: (?:(?:in|of|and) )?${NAME_WORD}){0,5}(?!, [A-Z]|\w| and))?(?:,? \d{4}\b(?!-)| \d\.0)?(?! [A-Z]| of [A-Z])`;
 const QUOTED_SCHEME =
   /[“‘"]Scheme (?:for|to|of) [^“”‘’"]{8,90}[”’"]|(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
+const INITIALS_THEN_KIND = /(?<=\()[A-Z][A-Z -]{2,}(?=\) [Ss]cheme\b(?! for| on))/g;
 const BRANDED_SCHEME =
   /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
 /** Some names put their kind first, as "Mission Mausam" does. */
@@ -100,14 +101,19 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
     },
   );
   const known = [...short, ...full];
-  if (known.length > 0) return known;
+  if (known.some(({ kind }) => kind === 'Scheme')) return known;
   const quoted = text
     .match(QUOTED_SCHEME)
     ?.map((name) => `the ${name}${name.includes('Scheme') ? '' : ' scheme'}`);
-  return (quoted ?? text.match(KIND_FIRST) ?? text.match(BRANDED_SCHEME) ?? []).map((name) => ({
-    kind: 'Scheme',
-    text: name,
-  }));
+  const initialled = text.match(INITIALS_THEN_KIND)?.map((short) => `the ${short} Scheme`);
+  const schemes =
+    initialled ?? quoted ?? text.match(KIND_FIRST) ?? text.match(BRANDED_SCHEME) ?? [];
+  return [
+    ...known,
+    ...schemes
+      .filter((name) => !known.some((other) => other.text.includes(name)))
+      .map((name) => ({ kind: 'Scheme', text: name })),
+  ];
 }
 
 const editionOf = ({ text }: Name) => /(?:\d[\d.]*|\b[IVX]+)$/.exec(text)?.[0];

@@ -2,6 +2,7 @@ import { claimsMissingFrom } from '../../check/claims.ts';
 import { figuresMissingFrom } from '../../check/figures.ts';
 import type { Release } from '../../types.ts';
 import type { Abbreviations } from '../text/abbreviations.ts';
+import { headlineHasVerb } from '../text/grammar.ts';
 import { spellNumericDates } from '../text/house-style.ts';
 import { mentions } from '../text/patterns.ts';
 import { isHeading, runInHeadingOf } from '../text/paragraphs.ts';
@@ -12,7 +13,7 @@ import { isUsable } from '../text/unusable.ts';
 import { decapitalise, isFunctionWord, keywords, shareIn } from '../text/words.ts';
 import type { Account, Role } from './account.ts';
 import { afterReading, atNewParagraph, type Context, schemeOf, withNames } from './context.ts';
-import { type Name, namesIn, PROPER_NAME } from './names.ts';
+import { isSameName, type Name, namesIn, PROPER_NAME } from './names.ts';
 import { houseOf } from './press-release.ts';
 import { leansOnPrevious } from './references.ts';
 import { borrowsScope } from './scope.ts';
@@ -55,14 +56,17 @@ const THEM_WITHOUT_A_PLURAL = /^(?:(?!\w+s\b|people|women|children)\S+ ){1,10}th
 const ONE_OF_SEVERAL_REFORMS = /^Under the (?:new )?reform,|^The existing (?:\w+ ){0,2}system /;
 const LONGEST_SENTENCE_CHARACTERS = 1000;
 
+/** The names in the title, or else the one scheme that a release opens with. */
 function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations): Name[] {
   const isInTitle = (name = '') => shareIn(keywords(name), keywords(title)) >= 0.6;
-  return paragraphs
-    .filter(({ text }) => /[.:]$/.test(text))
-    .slice(0, 3)
-    .flatMap(({ text }) => namesIn(text, abbreviations))
+  const opening = paragraphs.filter(({ text }) => /[.:]$/.test(text)).slice(0, 3);
+  const names = opening.flatMap(({ text }) => namesIn(text, abbreviations));
+  const ofTitle = names
     .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)))
     .sort((a, b) => a.text.length - b.text.length);
+  const [first, ...others] = names.filter(({ kind }) => kind === 'Scheme');
+  const isAlone = first && others.every((other) => isSameName(other, first));
+  return ofTitle.length === 0 && isAlone && !headlineHasVerb(title) ? [first] : ofTitle;
 }
 
 /** Stricter than the topic checks, as the day of a date must be in the release as a numeral too. */
