@@ -30,6 +30,8 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
     3 * (1 - standsUnderTitle) +
     2 * badlyWorded;
   const worth = memorable + central - risks - lengthCost(words);
+  const rank = worth + WORTH.ofANumeral * (Number(/\d/.test(form)) + Number(hasFigure));
+  const isTooLong = words > FACT_WORDS.max;
   return {
     text,
     form,
@@ -40,8 +42,9 @@ function weighed(text: string, form: string, sentence: Sentence, story: Story, r
     isFit:
       words >= FACT_WORDS.min &&
       words <= FACT_WORDS[/\d/.test(form) && memorable >= 0.7 ? 'asLastResort' : 'max'],
-    isTooLong: words > FACT_WORDS.max,
-    rank: worth + WORTH.ofANumeral * (Number(/\d/.test(form)) + Number(hasFigure)),
+    isTooLong,
+    // A long fact gives way to any sound short one, but not to a weak one.
+    rank: isTooLong ? rank / 10 : rank,
     gist: gistOf(form, story.law?.full ?? story.matter),
   };
 }
@@ -101,7 +104,7 @@ function roomFor({ worth, hasFigure, isTooLong }: Fact): number {
 export function writeRemember(story: Story, read: Read, leeway: Leeway): string[] {
   const candidates = story.sentences
     .flatMap((sentence) => candidatesFrom(sentence, story, read))
-    .sort((a, b) => Number(a.isTooLong) - Number(b.isTooLong) || b.rank - a.rank);
+    .sort((a, b) => b.rank - a.rank);
 
   const facts: Fact[] = [];
   for (const fact of candidates) {
