@@ -63,7 +63,7 @@ const SIGNS: [Aspect, readonly Kind[], cue: RegExp][] = [
   [
     'limit',
     ['period'],
-    /(?<!recorded |achieved )\b(?:within|later than) (?:a period of )?_|\baged? (?:of )?_|_ of (?:age|(?:\w+ ){0,2}employment)/,
+    /(?<!recorded |achieved )\b(?:within|later than|allows|gets|has) (?:a period of )?_|\baged? (?:of )?_|_ of (?:age|(?:\w+ ){0,2}employment)/,
   ],
   [
     'limit',
@@ -139,6 +139,7 @@ const SIGNS: [Aspect, readonly Kind[], cue: RegExp][] = [
     ['count'],
     /_ (?:\w+ )?(?:pillars|components|verticals|sub-schemes|languages)\b.{0,30}$/,
   ],
+  ['feature', ['count'], /Constitution Bench of _/],
   ['level', ['percentage'], /_ of /],
   ['level', ['amount', 'percentage', 'measure', 'period'], /\b(?:is|was|at(?: a record)?) _/],
   ['level', QUANTITIES, pattern()`\b${MOVED}\b(?:[^,]|,\d)* to (?:an? \w+ |just )?${ABOUT}_`],
@@ -158,7 +159,7 @@ const SIGNS: [Aspect, readonly Kind[], cue: RegExp][] = [
   [
     'detail',
     ['date'],
-    /\b(?:[a-z]+ed|held|launch|took effect)\b.* (?:in|on) _|\bsince _|^(?:In|On) _/,
+    /\b(?:[a-z]+ed|held|launch|took effect)\b.* (?<!\d \w+ )(?:in|on|from) _|\bsince _|^(?:In|On) _/,
   ],
   ['tally', ['amount', 'percentage', 'measure', 'period'], /_/],
   ['tally', ['count'], pattern()`_ ${THINGS}|\bnumber of .* _`],

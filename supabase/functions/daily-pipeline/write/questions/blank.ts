@@ -56,7 +56,7 @@ const namesMinistry = (text: string, { answer }: Gap): boolean =>
 
 /** Whether a text states the answer, even rounded or in another unit. */
 export function tells(text: string, gap: Gap): boolean {
-  if (isWording(gap)) return shareIn(keywords(filled(gap)), keywords(text)) >= 0.6;
+  if (isWording(gap)) return shareIn(keywords(filled(gap)), keywords(text)) >= 0.75;
   if (gap.kind === 'definition') return shareIn(keywords(gap.answer), keywords(text)) >= 0.5;
   if (gap.kind === 'ministry' && namesMinistry(text, gap)) return true;
   if (gap.kind === 'frequency' && mentions(text, gap.answer.replace(/ly$/, ''))) return true;

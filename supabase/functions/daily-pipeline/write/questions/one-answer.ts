@@ -34,7 +34,7 @@ function trimmed(gap: Gap): Gap {
 
 /** An answer that the rest of the sentence adds up, lists or dates. */
 const TOLD_AFTERWARDS =
-  /^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely|viz)|^,? (?:i\.e|that is)\b|^(?: [\w-]+){0,4},? from .*\d.* to \D{0,12}\d|^ \w+(?: \w+)? ?[:—–] ?\w/;
+  /^ (?:[\w-]+ ){0,8}?[\w-]+,? (?:\((?:[^,()]+,){2}|i\.e\.|namely|viz|(?<=, )first )|^,? (?:i\.e|that is)\b|^(?: [\w-]+){0,4},? from .*\d.* to \D{0,12}\d|^ \w+(?: \w+)? ?[:—–] ?\w/;
 const SPAN = pattern()`${YEAR}\S* (?:to|till) .{0,14}${YEAR}|${YEAR}[–-]\d`;
 
 /** The sum of the other figures, the sum or difference of two of them, or a percentage that links two. */

@@ -15,7 +15,7 @@ import { figureGapsIn } from './figures.ts';
 import { nameGapsIn } from './look-alikes.ts';
 import { namedThingsIn } from './named-things.ts';
 import { earlierFigureOf, withOneAnswer } from './one-answer.ts';
-import { denialIn, reversalIn } from './reversals.ts';
+import { reversalIn } from './reversals.ts';
 import { sizesIn } from './sizes.ts';
 import { isTooExact, isTrivia } from './trivia.ts';
 import { wrongOptionsFor } from './wrong-options.ts';
@@ -30,8 +30,10 @@ export interface Point extends Blank {
 }
 
 /** Below `least`, a point only saves a worthwhile topic from being dropped. A `good` one is asked even when the topic has its two questions. */
-export const WORTH = { least: 0, fair: 1.3, good: 3.2 };
+export const WORTH = { least: 0, fair: 1.3, good: 2.8 };
 
+/** The share of the title's words that a sentence on the topic's own subject has. */
+const NEAR = 0.3;
 const COMFORTABLE_WORDS = 27;
 
 /** A name is asked in its short form or in capitals, which its fact may not use. */
@@ -60,14 +62,14 @@ function worthOf(point: Blank, aspect: Aspect, claim: Claim, story: Story): numb
     Math.min(2, Math.abs(ASPECT_WORTH[aspect])) * nearness -
     Number(isOpenTotal(point)) -
     Number(isTooExact(point)) -
+    Number(aspect === 'tally' && !isInTitle && nearness < NEAR) -
     Number(!citation && !claim.label && nearness === 0) -
     1.5 * Number(gapped.startsWith('The change ')) -
-    0.8 * Number(/^[Ss]ection/.test(point.answer)) -
     0.12 * Math.max(0, countWords(gapped) - COMFORTABLE_WORDS) -
     0.15 * sizesIn(gapped).length -
     Number(!citation && !claim.label && unnamedIn(gapped).length > 0) -
     0.5 * Number(isAside && aspect !== 'name') -
-    1.2 * Number(aspect === 'launch' && (isAside || nearness < 0.3))
+    1.2 * Number(aspect === 'launch' && (isAside || nearness < NEAR))
   );
 }
 
@@ -83,12 +85,12 @@ export function pointsIn(
     const wrongOptions = gap && wrongOptionsFor(gap, story.release, chance);
     return gap && wrongOptions && { ...gap, wrongOptions, earlier: earlierFigureOf(whole) };
   };
+  const sort = caseNameOf(story) ? 'holding' : story.citation ? 'rule' : 'fact';
   const blanksIn = (text: string) => [
     ...[...figureGapsIn(text), ...nameGapsIn(text)].map(blankOf),
-    ...[
-      ...namedThingsIn(text, story, background, chance),
-      reversalIn(text, caseNameOf(story) !== undefined) ?? denialIn(text),
-    ].filter((blank) => blank && !isTrivia(blank, story)),
+    ...[...namedThingsIn(text, story, background, chance), reversalIn(text, sort)].filter(
+      (blank) => !isTrivia(blank, story),
+    ),
   ];
   return claims
     .flatMap((claim, place) =>

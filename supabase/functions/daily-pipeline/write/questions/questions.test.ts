@@ -278,6 +278,14 @@ Deno.test('a plain report is denied only to save a worthwhile topic', () => {
   assert.match(topicWith(facts, { isWorthwhile: true }).questions[0].stem, /\n1\. .*\n2\. /);
 });
 
+Deno.test('a statement that cannot be made false is only ever stated truly', () => {
+  const facts = ['The Pond Mission will line old tanks.', 'Villagers own the silt.'];
+  for (const { questions } of drawsOf(facts, { isWorthwhile: true })) {
+    const [, number] = /(\d)\. Villagers own the silt\./.exec(questions[0].stem);
+    assert.ok(questions[0].explanation.includes(`Statement ${number} is correct.`));
+  }
+});
+
 Deno.test("a short form is asked only if it is the topic's subject", () => {
   const facts = ['The Pond Development Fund (PDF) opens soon.'];
   assert.match(topicWith(facts, { title: 'PDF opens' }).questions[0].stem, /^PDF stands for Pond /);
@@ -327,6 +335,7 @@ Deno.test('a holding is made false at its main verb, and never inside a conditio
       kind === 'wording' ? [answer, ...wrongOptions] : [],
     );
   assert.deepEqual(turnsOf('The Court held that a panchayat may levy a fee.'), ['may', 'must']);
+  assert.deepEqual(topicWith(['A village must save water to prosper.']).points, []);
   assert.deepEqual(turnsOf(HOLDINGS[0]), ['is not', 'is']);
   assert.deepEqual(turnsOf('The Court held that a grazier who cannot pay keeps the permit.'), []);
 });
@@ -355,6 +364,16 @@ Deno.test('a judgment is asked by name, and a little-known clause by its section
       'The Court quashed a fine under Section 48(2)(b) of the Pastures Act.',
       JUDGMENT,
     ),
+  );
+});
+
+Deno.test('a count is not asked if it is off the subject, or its sentence lists the things', () => {
+  assert.deepEqual(
+    answersOn([
+      'One dairy has 240 vans.',
+      'The Pond Mission runs in two phases, first the survey and then the digging.',
+    ]),
+    [],
   );
 });
 

@@ -86,17 +86,20 @@ export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boole
   }
   const onTheCase = [caseQuestion(story, chance) ?? []].flat();
 
-  const set = setAmong(singlesOn(good), [
-    ...singlesOn(fair),
-    ...pairsOn(fair),
-    ...singlesOn(passable).slice(0, 1),
-    ...singlesOn(standing).slice(0, 1),
-    ...singlesOn(passable),
-    ...pairsOn(worthAtLeast(WORTH.least, [...news, ...standing])),
-    ...onTheCase,
-    ...singlesOn([...shortForms, ...news].sort((a, b) => b.worth - a.worth)),
-    ...pairsOn([...news, ...standing]),
-  ]);
+  const set = setAmong(
+    [...singlesOn(good), ...statementsOn(good.filter(isWording))],
+    [
+      ...singlesOn(fair),
+      ...pairsOn(fair),
+      ...singlesOn(passable).slice(0, 1),
+      ...singlesOn(standing).slice(0, 1),
+      ...singlesOn(passable),
+      ...pairsOn(worthAtLeast(WORTH.least, [...news, ...standing])),
+      ...onTheCase,
+      ...singlesOn([...shortForms, ...news].sort((a, b) => b.worth - a.worth)),
+      ...pairsOn([...news, ...standing]),
+    ],
+  );
 
   // The reader shows the headline above the sample.
   const headline = introduce(story.title, story.abbreviations);

@@ -18,6 +18,11 @@ const IN_ANY_FACT = [
     is mandatory/is optional, is voluntary/is compulsory, prohibited/permitted`),
   ...turns(`shall not be/shall be, shall not apply/shall apply, shall not/may, need not/must, must not/may, may not/may, cannot/can, will not/will, will no longer/will still, ineligible/eligible,
     exempt from/subject to, exempted from/subject to, does not require/requires, free of cost/for a fee, irrespective of/depending on, decided to withdraw/decided to retain, has not/has, is required/is not required, are not covered/are covered`),
+];
+
+/** Outside a ruling, "must" and "may" need not mean a duty and a choice. */
+const IN_A_RULE = [
+  ...IN_ANY_FACT,
   ...turns('must/may choose to, shall/may choose to, may/must', '(?!not |be |have |still |also )'),
 ];
 
@@ -25,7 +30,7 @@ const LEGAL_STANDING = anyOf(
   'an?, entitled, bound, valid, liable, subject, applicable, required, empowered, necessary, sufficient, part, within, permissible, maintainable',
 );
 const IN_A_HOLDING = [
-  ...IN_ANY_FACT,
+  ...IN_A_RULE,
   ...bothWays(`does not violate/violates, does not apply/applies, did not violate/violated, would not violate/would violate,
     unconstitutional/constitutionally valid, struck down/upheld, overruled/affirmed`),
   ...turns(
@@ -37,7 +42,7 @@ const IN_A_HOLDING = [
 
 const DENIALS = [
   ...turns(
-    'has been/has not been, have been/have not been, will/will not, must be/may optionally be, can/cannot, may be/must always be, should/should not',
+    'has been/has not been, have been/have not been, will/will not, must be/may optionally be, can/cannot, may be/must always be, should/should not, must/need not',
     '(?!not |no |also |now )',
   ),
   ...turns('is/is not, are/are not, was/was not', '(?:an?|the|being|\\w+ed) '),
@@ -75,10 +80,12 @@ function turnIn(sentence: string, among: Turn[], kind: Kind): Blank | undefined 
   return isUnsafe ? undefined : first;
 }
 
-/** The word on which a rule or a holding turns, for a statement that has no figure to change. */
-export const reversalIn = (sentence: string, isOfAJudgment: boolean): Blank | undefined =>
-  turnIn(sentence, isOfAJudgment ? IN_A_HOLDING : IN_ANY_FACT, 'wording');
+const TURNS = { fact: IN_ANY_FACT, rule: IN_A_RULE, holding: IN_A_HOLDING };
 
-/** The verb at which a plain report can be denied. That is sure to be false, but easy to guess. */
-export const denialIn = (sentence: string): Blank | undefined =>
-  turnIn(sentence, DENIALS, 'denial');
+/**
+ * The word on which a statement turns, when it has no figure to change. Failing that, the verb at
+ * which it can be denied, which is easy to guess. Failing that too, it can only be stated truly.
+ */
+export const reversalIn = (sentence: string, sort: keyof typeof TURNS): Blank =>
+  turnIn(sentence, TURNS[sort], 'wording') ??
+  turnIn(sentence, DENIALS, 'denial') ?? { ...gapAt(sentence, 0, '', 'denial'), wrongOptions: [] };

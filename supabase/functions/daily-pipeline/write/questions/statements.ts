@@ -11,6 +11,7 @@ import { HOLDING } from './reversals.ts';
 import { captionFor, dated } from './setting.ts';
 
 const VERDICTS = ['1 only', '2 only', 'Both 1 and 2', 'Neither 1 nor 2'];
+const BOTH = 2;
 const AFTER_ALL_NEWS = 10;
 const STATEMENT_WORDS = { comfortable: 16, max: 45 };
 /** Whoever knows that a law fell also knows that it failed its test. */
@@ -24,30 +25,39 @@ const falseOptionsOf = (point: Point): string[] =>
     ? []
     : point.wrongOptions.filter((option) => isSurelyFalse(option, point));
 
+const canBeFalse = (point: Point): boolean => falseOptionsOf(point).length > 0;
+
 function settles(a: Point, b: Point): boolean {
   const wordsOf = (point: Point) => keywords(filled(point).replace(HOLDING, ''));
-  const isReworded = shareIn(wordsOf(a), wordsOf(b)) >= 0.8 && !(isQuantity(a) && isQuantity(b));
+  const isReworded = shareIn(wordsOf(a), wordsOf(b)) >= 0.7 && !(isQuantity(a) && isQuantity(b));
   const areVerdicts = [a, b].every((point) => ON_VALIDITY.test(filled(point)));
   return a.claim.text === b.claim.text || isReworded || areVerdicts || tells(filled(a), b);
 }
 
 /** The two points that make the best short statements, neither of which settles the other. */
-function pairAmong(points: Point[]): Point[] | undefined {
+function pairAmong(points: Point[]): [Point, Point] | undefined {
   // A statement tests what a thing is more often than its exact size. One that opens on a digit runs into its number.
   const appeal = (point: Point) =>
-    point.worth -
+    point.worth +
+    2 * Number(canBeFalse(point)) -
     AFTER_ALL_NEWS * Number(point.claim.isStanding === true) -
     Number(/^\d/.test(filled(point))) +
     Number(!isQuantity(point) && point.kind !== 'date') -
     0.1 * Math.max(0, countWords(filled(point)) - STATEMENT_WORDS.comfortable);
   const ranked = points
-    .filter((point) => falseOptionsOf(point).length > 0)
+    .filter((point) => point.kind === 'denial' || canBeFalse(point))
     .filter((point) => countWords(filled(point)) <= STATEMENT_WORDS.max)
     .sort((a, b) => appeal(b) - appeal(a));
   return ranked
-    .flatMap((first, at) => ranked.slice(at + 1).map((second) => [first, second] as const))
-    .find(([a, b]) => !settles(a, b) && !settles(b, a))
-    ?.slice();
+    .filter(canBeFalse)
+    .flatMap((first) => ranked.map((second): [Point, Point] => [first, second]))
+    .find(([a, b]) => !settles(a, b) && !settles(b, a));
+}
+
+/** A denial gives itself away, so where one statement is false, it is the other. */
+function arranged([first, second]: [Point, Point], verdict: number, chance: Chance): Point[] {
+  if (second.kind !== 'denial' || verdict >= BOTH) return chance.shuffled([first, second]);
+  return verdict === 0 ? [second, first] : [first, second];
 }
 
 function misstated(point: Point, chance: Chance): string {
@@ -62,10 +72,11 @@ export function statementsQuestion(
   story: Story,
   chance: Chance,
 ): Item | undefined {
-  const pair = pairAmong(points);
-  if (!pair) return undefined;
-  const correctIndex = chance.below(VERDICTS.length);
-  const isTrue = (at: number) => correctIndex === at || correctIndex === 2;
+  const best = pairAmong(points);
+  if (!best) return undefined;
+  const correctIndex = chance.below(canBeFalse(best[1]) ? VERDICTS.length : BOTH + 1);
+  const pair = arranged(best, correctIndex, chance);
+  const isTrue = (at: number) => correctIndex === at || correctIndex === BOTH;
   const caption = captionFor(pair, story);
   const areHoldings = pair.every(
     ({ before }) => HOLDING.test(before) && !/ that (?:its?|the Court) /.test(before),

@@ -53,8 +53,8 @@ const OTHERS =
   Scheduled Tribes, Scheduled Castes, Other Backward Classes, religious minorities; Sanskrit, Pali, Prakrit, Persian;
   BRICS, ASEAN, SCO, G20, BIMSTEC; automatic route, approval route; constant prices, current prices;
   exports, imports; export, import; rural, urban; offshore, onshore; greenfield, brownfield; bilateral, trilateral; uncrewed, crewed;
-  voluntary, mandatory; short-term, long-term; public sector, private sector; collateral-free, collateral-backed; duty-free, dutiable;
-  capital expenditure, revenue expenditure; indigenous, imported; multilingual, English-only; annual, biennial; tied, untied;
+  voluntary, mandatory; public sector, private sector; collateral-free, collateral-backed; duty-free, dutiable;
+  capital expenditure, revenue expenditure; indigenous, imported; multilingual, English-only; tied, untied;
   retrospectively, prospectively; split verdict, unanimous verdict; cooperative-based, State-owned`);
 
 /** Model-written: things of one sort, of which a sentence means one and not the others. */

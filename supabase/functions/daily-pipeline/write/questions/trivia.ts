@@ -19,7 +19,7 @@ const LEANS =
 const MINOR_FIGURES = [
   // The older of two figures, a part of a total, or one in brackets.
   /(?:\b(?:from|[Oo]ut of|among|[Aa]gainst|of which|including|comprising|compared (?:to|with))(?: \w+){0,2} (?<!(?:effect|force|effective|appl\w+) from )|\([^)]*)_/,
-  /_ (?!to |in |for |across )(?:\w+ ){0,2}(?:States|State\/UTs|UTs|Union Territories|districts|countries|Ministries|meetings|sessions|camps|officers|officials|events|pages|programmes|manufacturers)\b/i,
+  /_ (?!to |in |for |across )(?:\w+ ){0,2}(?:States|State\/UTs|UTs|Union Territories|districts|countries|Ministries|meetings|sessions|camps|officers|officials|events|pages|programmes|manufacturers|applicants|applications|proposals|MoUs|partners|circulars)\b/i,
   /\b(?:[Aa]s o[nf]|dated) _|^Against [^,]*_|% over _|\b(?:earlier|previously|originally|initially|[Bb]efore \d{4})\b[^_]{0,60}(?<! to )_/,
   /\bits powers under\b|\bsub-(?:section|clause)\b|_ and ₹?\d|\d and _|\bCourt (?:directed|ordered)\b.* (?:within|by) _/,
   /\b(?:component|sub-scheme|campaign|helpline|feature|application|web portal)\b.* launched .*_/,
@@ -47,24 +47,26 @@ function isBaseline(gap: Gap, { date }: Story): boolean {
   );
 }
 
+const isOfACourt = (story: Story): boolean =>
+  caseNameOf(story) !== undefined || story.title.includes('Supreme Court');
+
 function isMinorFigure(gap: Gap, story: Story): boolean {
   const { answer, kind } = gap;
   const gapped = filled(gap, '_');
   if (MINOR_FIGURES.some((cue) => cue.test(gapped))) return true;
   if (kind === 'date')
     return (
-      story.date.endsWith(answer) ||
+      (story.date.endsWith(answer) && aspectOf(gap) !== 'deadline') ||
       (aspectOf(gap) === 'edition' && tells(story.title, gap)) ||
       answer === GUESSABLE_YEAR
     );
-  if (kind === 'provision') return !answer.startsWith('Article') && !caseNameOf(story);
+  if (kind === 'provision') return !answer.startsWith('Article') && !isOfACourt(story);
   if (answer === '100%' && aspectOf(gap) === 'target') return true;
   if (isBaseline(gap, story)) return true;
   if (aspectOf(gap) !== 'tally') return false;
-  if (tells(story.title, gap)) return isTooExact(gap);
-  const others = sizesIn(gapped);
-  const isOutweighed = kind === 'count' && (others.length > 1 || others[0]?.unit === 'money');
-  return isOutweighed || isTooExact(gap) || namesAState(gapped, story.title);
+  const others = kind === 'count' ? sizesIn(gapped) : [];
+  if (isTooExact(gap) || others.some(({ unit }) => unit === 'money')) return true;
+  return !tells(story.title, gap) && (others.length > 1 || namesAState(gapped, story.title));
 }
 
 /** What no examiner would ask, however little else the topic offers. */
