@@ -13,6 +13,9 @@ interface Kind {
 
 const TALK = [CUES.preview, CUES.speech, CUES.quotation, CUES.gathering];
 
+const HIGH_OFFICE =
+  'chief justice of (?:india|the supreme)|chief election commissioner|comptroller|attorney general|(?:vice.)?president of india';
+
 /** The kinds of event that papers always draw on, the most telling first. */
 const LANDMARKS = {
   localWorks: {
@@ -30,6 +33,12 @@ const LANDMARKS = {
       ordinance, assent, (?:act|codes?|sanhita) .*(?:into (?:force|effect)|made effective), sine die`),
     unless: TALK,
   },
+  constitutionalEvent: {
+    title: wordsLike(`president.s rule, schedule (?:for|of) .*(?:general|presidential) elections?,
+      (?:appoint(?:s|ed)|elected|sworn in|oath|charge)\\b.* as (?:the )?(?:\\w+ )?(?:${HIGH_OFFICE}),
+      law commission\\b.* report, delimitation commission`),
+    unless: [CUES.speech, CUES.quotation, CUES.gathering],
+  },
   headlineStatistics: {
     title: wordsLike(`(?:consumer|wholesale|producer) price, retail inflation, labour force survey,
       index of (?:eight )?(?:industrial|services|core), (?:estimates?|growth) of .*(?:gdp|gross domestic),
@@ -44,28 +53,43 @@ const LANDMARKS = {
     lead: wordsLike(`while presenting the union budget`),
     unless: [...TALK, CUES.courtesy],
   },
+  fiscalFigures: {
+    title: wordsLike(`borrowing (?:plan|calendar), small savings, tax collections?, tax devolution,
+      accounts of (?:the )?(?:union )?government, fiscal deficit, (?:external|public) debt, fdi inflows?,
+      interest (?:rate )?on epf, (?:adb|world bank|aiib)\\b.* loan`),
+    unless: TALK,
+  },
+  farmFigures: {
+    title:
+      wordsLike(`(?:fixes|raises|hikes|announces) .*(?:msps?|(?:support|remunerative|procurement) prices?),
+      stock limits?, husbandry statistics, (?:livestock|agricultur\\w+|fisheries) census, area coverage under`),
+    unless: TALK,
+  },
   tradeAgreement: {
     title:
-      wordsLike(`trade (?:agreement|deal|pact), fta, cepa, ceta, economic partnership agreement,
-      investment (?:agreement|treaty), wto agreement, double taxation`),
+      wordsLike(`trade (?:agreement|deal|pact), fta, cepa, ceta, comprehensive economic (?:partnership|cooperation),
+      investment (?:agreement|treaty), wto agreement, double taxation, tax (?:treaty|convention), tepa`),
     lead: wordsLike(`(?:reduced|reciprocal|additional) tariffs?, interim (?:trade )?agreement`),
     unless: TALK,
   },
   summitOutcome: {
     title: wordsLike(
-      `joint (?:statement|declaration|vision), list of outcomes, leaders.? (?:declaration|statement)`,
+      `joint (?:statement|declaration|vision), list of outcomes, leaders.? (?:declaration|statement),
+      declaration\\b.* summit, summit\\b.* declaration`,
     ),
     unless: [wordsLike(`meeting, ministry`)],
   },
   accord: {
     title:
       wordsLike(`(?:historic|peace|tripartite) (?:agreement|accord), memorandum of settlement, ratifies,
-      becomes (?:a )?(?:party|member), india joins`),
+      becomes (?:a )?(?:party|member), india joins, india (?:re-?)?elected to,
+      (?:submits|updates) .*nationally determined`),
   },
   designation: {
     title:
-      wordsLike(`ramsar, (?:heritage|unesco.*) list, inscribed, new (?:tiger|biosphere) reserve,
-      (?:notified|declared|designated) .*(?:reserve|national park|sanctuary), classical language status`),
+      wordsLike(`ramsar, (?:heritage|unesco.*) list, inscribed, (?:new|\\d+\\w\\w) (?:tiger|biosphere) reserve,
+      (?:notified|declared|designated) .*(?:reserve|national park|sanctuary), classical language status,
+      who (?:declares|certifies|validates)`),
     unless: TALK,
   },
   defenceOrSpaceFeat: {
@@ -73,14 +97,15 @@ const LANDMARKS = {
       wordsLike(`test-?fire[ds], flight.(?:tests?|tested|trials?), (?:drdo|isro) .*successful(?:ly)?,
       successful(?:ly)? launch\\w* .*(?:satellite|pslv|gslv|lvm3|rocket), navy commissions, ins .*commissioned,
       (?:dac|defence acquisition council) (?:approves|clears), (?:joint|bilateral|military|naval) .*exercise,
-      successful launch of, (?:pslv|gslv|lvm3|sslv)\\b.* launch\\w*`),
+      successful launch of, (?:pslv|gslv|lvm3|sslv)\\b.* (?:launch\\w*|orbit), docking of .*satellites,
+      criticality, (?:contingent|edition of)\\b.* exercise, defence\\b.* (?:signs|inks) .*contracts?`),
     unless: [CUES.preview, wordsLike(`conclave, seminar, conference`)],
   },
   nationalHonour: {
     title:
       wordsLike(`world cup, world champions?, (?:mini|nav|maha)ratna, bharat ratna, khel ratna, jnanpith, nobel,
       padma awards .*announced, dadasaheb phalke, national film awards, highest (?:civilian )?(?:honour|award),
-      (?:appointed|sworn in|takes oath|charge) as .*(?:chief justice of india|election commissioner|auditor general)`),
+      conferred .*order of`),
     unless: [CUES.preview],
   },
   moneyAndMarkets: {
@@ -90,7 +115,8 @@ const LANDMARKS = {
   newRule: {
     title:
       wordsLike(`notifies, amends, revises, mandates, exempts, withdraws, bans, prohibits, (?:draft|proposed) .*(?:rules|norms),
-      (?:issues|approves|releases) .*(?:rules|regulations|guidelines|policy), comes? into (?:force|effect)`),
+      (?:issues|approves|releases) .*(?:rules|regulations|guidelines|policy), comes? into (?:force|effect),
+      (?:rules|regulations)\\b.* notified, (?:raises|lowers|eases|relaxes) .*(?:thresholds?|limits?|norms)`),
     unless: TALK,
   },
   schemeLaunch: {
@@ -101,7 +127,9 @@ const LANDMARKS = {
   },
   officialReport: {
     title: wordsLike(
-      `niti aayog.* (?:report|index), release[sd] .*(?:reports?|index) (?:on|of), india ranks`,
+      `niti aayog.* (?:report|index), release[sd] .*(?:reports?|index) (?:on|of), india ranks,
+      india (?:climbs|rises|jumps|ranked)\\b.* index, state of \\w+ report, family health survey,
+      (?:results|findings) of .*survey`,
     ),
     unless: TALK,
   },
@@ -116,10 +144,14 @@ export const LEAST_SCORES: { [Name in Landmark]?: Partial<Scores> } = {
   cabinetDecision: { UPSC_CSE: 2.1, RBI_B: 1 },
   legislation: { UPSC_CSE: 1.6, CLAT_PG: 2.1 },
   headlineStatistics: { RBI_B: 2.1, SEBI_A: 1, NABARD_AB: 1.4, UPSC_CSE: 1.6 },
-  tradeAgreement: { RBI_B: 1.4, UPSC_CSE: 1.4 },
+  constitutionalEvent: { RBI_B: 1, SEBI_A: 0.6, UPSC_CSE: 1.8, CLAT_PG: 1.8 },
+  fiscalFigures: { RBI_B: 1.4 },
+  farmFigures: { NABARD_AB: 1.8 },
+  tradeAgreement: { RBI_B: 1.5, SEBI_A: 0.6, UPSC_CSE: 1.5 },
   summitOutcome: { UPSC_CSE: 2.1 },
   accord: { UPSC_CSE: 2.1, CLAT_PG: 0.6 },
   designation: { UPSC_CSE: 2.1 },
+  defenceOrSpaceFeat: { UPSC_CSE: 1.5 },
 };
 
 /** What a kind of event is about, however few of the theme's terms its text has. */

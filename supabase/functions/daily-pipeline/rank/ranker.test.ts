@@ -67,6 +67,21 @@ Deno.test('a rare landmark is top news even when it is told as a speech', () => 
   );
 });
 
+Deno.test('events too rare to have been learned are important by their kind', () => {
+  const events = [
+    ['CLAT_PG', 'Senior judge appointed as the next Chief Justice of India'],
+    ['UPSC_CSE', "President's Rule imposed in a hill State"],
+    ['UPSC_CSE', 'A breeder reactor attains criticality'],
+    ['UPSC_CSE', 'WHO declares the country free of kala-azar'],
+    ['UPSC_CSE', 'A ravine forest becomes the 60th tiger reserve'],
+    ['RBI_B', 'Borrowing plan for the second half of the year'],
+    ['NABARD_AB', 'Centre fixes the remunerative price of cane'],
+  ];
+  for (const [examId, title] of events)
+    assert.ok(judge('pib', title).scores[examId] >= BAR.importance2, title);
+  assert.ok(judge('pib', 'An officer takes charge as Joint Secretary').scores.UPSC_CSE < BAR.place);
+});
+
 Deno.test('enforcement, market routine and ceremony are noise whatever they score', () => {
   const noise = [
     ['sebi', 'Settlement order for a broker', /enforcement/],
