@@ -26,7 +26,8 @@ const CEREMONY =
   wordsLike(`condol\\w+, greets, greetings, pays? .*(?:tributes?|homage), expresses grief, mourns,
   subhashitam, shares (?:an? article|glimpses), (?:text|rendering) of .*(?:address|speech|remarks|statement),
   cleanliness drive, swachhata (?:pakhwada|hi seva), hindi pakhwada, convocation, calls? on the, to visit,
-  (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar), (?:final|written|recruitment) results?,
+  (?:organi[sz]es|conducts|holds|hosts) .*(?:workshop|webinar|training program\\w*),
+  (?:final|written|recruitment) results?,
   direct recruitment, examination.{1,2}20\\d\\d$`);
 
 type Heading = Pick<Release, 'title' | 'source'>;

@@ -34,6 +34,8 @@ Deno.test("every subject is on its exam's list, and fits its source", () => {
     'Securities Markets',
   );
   assert.equal(judge('sci', 'Bail after a long arrest').subjects.CLAT_PG, 'Criminal Law');
+  const text = 'Permits now take ten days. An appeal lies to a court.';
+  assert.equal(judge('pib', 'Faster permits', { text }).subjects.CLAT_PG, 'Administrative Law');
 });
 
 Deno.test('a judgment ranks by its own bench, not by one that it cites', () => {
@@ -93,6 +95,7 @@ Deno.test('enforcement, market routine and ceremony are noise whatever they scor
     ['pib', 'ED attaches the flats of a jeweller', /enforcement/],
     ['pib', 'DRI intercepts a lorry of areca nuts', /enforcement/],
     ['pib', 'Vice-President to visit two coastal towns', /ceremony/],
+    ['pib', 'Institute holds a training programme on company law', /ceremony/],
     ['rbi', 'Result of the 91-day Treasury Bill auction', /routine/],
     ['pib', 'President greets the nation on a harvest festival', /ceremony/],
   ];

@@ -38,7 +38,7 @@ export interface Shortlist {
 export const BAR = {
   // The less that general news holds for an exam, the more doubtful a topic it accepts.
   filler: { RBI_B: 0.55, SEBI_A: 0.35, NABARD_AB: 0.55, UPSC_CSE: 0.7, CLAT_PG: 0.35 },
-  place: 0.8,
+  place: 0.85,
   importance2: 1.4,
   importance3: 2.1,
 };
@@ -91,7 +91,7 @@ function candidateFor(examId: ExamId, tellings: Telling[], daysLate: number): Ca
       subject: main.relevance.subjects[examId],
       importance,
       score,
-      isFiller: score < BAR.place,
+      isFiller: merit < BAR.place,
     },
   ];
 }

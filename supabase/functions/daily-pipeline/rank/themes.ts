@@ -80,6 +80,8 @@ export function coreStrength(examId: ExamId, themes: ThemeStrengths): number {
 
 export function subjectFor(examId: ExamId, themes: ThemeStrengths): string {
   const { subject, strength } = leadingTheme(examId, themes);
-  const fallback = SUBJECT_WITHOUT_THEME[examId];
-  return strength < PASSING_MENTION && fallback === 'General Awareness' ? fallback : subject;
+  // UPSC has no subject that takes all comers, so there a passing mention is the best guide.
+  return strength < PASSING_MENTION && examId !== 'UPSC_CSE'
+    ? SUBJECT_WITHOUT_THEME[examId]
+    : subject;
 }
