@@ -1,10 +1,9 @@
-import { EXAM_IDS, type ExamId } from '../../../supabase/functions/_shared/study/exams.ts';
+import { EXAM_IDS } from '../../../supabase/functions/_shared/study/exams.ts';
 import { describe } from '../../../supabase/functions/daily-pipeline/rank/features.ts';
 import {
   chanceOf,
   GRADES,
   type Model,
-  perExam,
   rarityFrom,
 } from '../../../supabase/functions/daily-pipeline/rank/model.ts';
 import { themesOf } from '../../../supabase/functions/daily-pipeline/rank/themes.ts';
