@@ -134,18 +134,19 @@ Deno.test(
     const about = 'The Inland Ferries Bill licenses boatmen, caps fares and insures passengers.';
     const stage = (title, news, day) =>
       aRelease({ title, text: `${about} ${news}`, publishedAt: `2026-03-${day}T12:00:00+05:30` });
-    assert.deepEqual(
-      storiesOf(
-        stage('Minister introduces the Inland Ferries Bill, 2026', 'It was tabled at noon.', '09'),
-        stage(
-          'Parliament passes the Inland Ferries Bill, 2026',
-          'Both Houses agreed by voice vote, with two changes.',
-          '10',
-        ),
-        stage('Inland Ferries Bill, 2026 passed', 'Both Houses agreed by voice vote.', '11'),
-      ),
-      [0, 1, 1],
+    const tabled = stage(
+      'Minister introduces the Inland Ferries Bill, 2026',
+      'It was tabled at noon.',
+      '09',
     );
+    const vote = 'Both Houses agreed by voice vote';
+    const passed = stage(
+      'Parliament passes the Inland Ferries Bill, 2026',
+      `${vote}, with two changes.`,
+      '10',
+    );
+    const again = stage('Inland Ferries Bill, 2026 passed', vote, '11');
+    assert.deepEqual(storiesOf(tabled, passed, again), [0, 1, 1]);
   },
 );
 

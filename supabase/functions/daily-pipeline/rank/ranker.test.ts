@@ -47,6 +47,15 @@ Deno.test('a judgment ranks by its own bench, not by one that it cites', () => {
   assert.ok(by(2) < BAR.importance3);
 });
 
+Deno.test('a Constitution Bench tips a mixed case towards constitutional law', () => {
+  const subjectBy = (bench) =>
+    judge('sci', 'A v. State', {
+      text: `${bench} read Article 39, a directive principle, on private property, tenancy and inheritance.`,
+    }).subjects.CLAT_PG;
+  assert.equal(subjectBy('A nine-judge bench'), 'Constitutional Law');
+  assert.notEqual(subjectBy('A bench'), 'Constitutional Law');
+});
+
 Deno.test(
   'a decision is important for the exam it touches, and a visit is not worth a place',
   () => {

@@ -131,5 +131,7 @@ export function judgeByRule(
   );
   // Every judgment says "court" and every circular says "bank", which tells nothing of its subject.
   themes.set(possible[0], release.source === 'sci' ? 0.35 : 0.55);
+  if (release.source === 'sci' && isConstitutionBench(release))
+    themes.set('constitution', (themes.get('constitution') ?? 0) + 0.15);
   return { scores, themes: new Map([...themes].filter(([name]) => possible.includes(name))) };
 }

@@ -75,7 +75,7 @@ export const THEMES = {
       RBI_B: 'Growth and Fiscal Policy',
       SEBI_A: 'Commerce and Accountancy',
     },
-    terms: `tax, taxation, taxpayer, gst, cbdt, cbic, customs, excise, cess, royalty, accounting standard, auditor,
+    terms: `tax, taxes, taxation, taxpayer, gst, cbdt, cbic, customs, excise, cess, royalty, accounting standard, auditor,
       safe harbour, transfer pricing, auditing, nfra, chartered accountant, cost accountant`,
   },
   publicFinance: {
@@ -202,7 +202,7 @@ export const THEMES = {
       citizenship, reservation, election, electoral, delimitation, representation of the people, census,
       free speech, privacy, legislature, legislator, parliamentary privilege, directive principle,
       assent, ordinance, statehood, autonomy, territorial authority,
-      monsoon session, winter session, budget session`,
+      monsoon session, winter session, budget session, preamble, untouchability, strikes down`,
   },
   administration: {
     coreOf: ['CLAT_PG'],
