@@ -5,18 +5,13 @@ import { SplashScreen, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { host } from '@/lib/account/host';
-import { projectProblem } from '@/lib/server/project';
+import { settingsProblem } from '@/lib/account/host';
 import { SERIF } from '@/lib/theme/theme';
-import { restoreSignIn, useSignedIn } from '@/store/signed-in';
+import { useSignedIn } from '@/store/signed-in';
 import { DeadEnd } from './DeadEnds';
 import { Themed } from './Themed';
 
-const settingsProblem = projectProblem(host.project);
-
 void SplashScreen.preventAutoHideAsync();
-// The device is read while the router is still setting up.
-if (!settingsProblem) void restoreSignIn();
 
 export function RootLayout() {
   const [hasFonts, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold, ...FontAwesome.font });

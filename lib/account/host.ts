@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { openTestStore } from '@/lib/billing/test-store';
+import { projectProblem } from '@/lib/server/project';
 import { disk } from '@/lib/storage/disk';
 import type { Host } from './workspace';
 
@@ -18,3 +19,5 @@ export const host: Host = {
   openBilling: (device) =>
     process.env.EXPO_PUBLIC_BILLING === 'test-store' ? openTestStore(device, host.now) : null,
 };
+
+export const settingsProblem = projectProblem(host.project);

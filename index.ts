@@ -1,0 +1,2 @@
+import '@/store/restore-at-launch';
+import 'expo-router/entry';
