@@ -5,7 +5,7 @@ import type { News } from './news.ts';
 const HABITS: Record<ExamId, Partial<Record<News, string>> & { other: string }> = {
   RBI_B: {
     rule: 'RBI Grade B asks rules to the letter, so expect a statement from _ with one condition changed.',
-    law: 'RBI Grade B asks a law by its main provisions, so know what _ does and whom it covers.',
+    law: 'RBI Grade B asks a law by its main provisions, so know those of _ and whom they cover.',
     scheme:
       'Phase II often describes a scheme in a passage without naming it, so learn to recognise _ from its details.',
     data: 'RBI Grade B asks official figures exactly, so learn those on _ with their periods.',
@@ -16,7 +16,7 @@ const HABITS: Record<ExamId, Partial<Record<News, string>> & { other: string }> 
   },
   SEBI_A: {
     rule: 'SEBI Grade A asks who must do what, so read _ for each duty and whom it binds.',
-    law: 'SEBI Grade A asks a law by its main provisions, so know what _ does and whom it covers.',
+    law: 'SEBI Grade A asks a law by its main provisions, so know those of _ and whom they cover.',
     merger:
       'SEBI Grade A asks a deal like this by its parties, so know who is buying and who is being bought.',
     data: 'General Awareness asks for headline figures, so learn those on _ with their periods.',
@@ -24,7 +24,7 @@ const HABITS: Record<ExamId, Partial<Record<News, string>> & { other: string }> 
   },
   NABARD_AB: {
     rule: 'NABARD asks who is covered by a rule and on what terms, so read _ for both.',
-    law: 'NABARD asks a law by its main provisions, so know what _ does and whom it covers.',
+    law: 'NABARD asks a law by its main provisions, so know those of _ and whom they cover.',
     scheme:
       'NABARD’s Phase II often describes a scheme without naming it, so learn to recognise _ from its details.',
     data: 'NABARD asks the latest official figures directly, and those on _ also give weight to a written answer.',
@@ -33,7 +33,7 @@ const HABITS: Record<ExamId, Partial<Record<News, string>> & { other: string }> 
   UPSC_CSE: {
     judgment: 'Prelims tests the principle of _, and a Mains answer gains from citing it by name.',
     rule: 'Prelims would take _ as a cue to ask what is regulated, and by whom.',
-    law: 'Prelims tests a law by changing one feature in a statement, so know exactly what _ covers.',
+    law: 'Prelims tests a law by changing one feature in a statement, so know the exact scope of _.',
     scheme:
       'Prelims sets statements on what _ does and whom it serves, and Mains asks how well it has worked.',
     data: 'Prelims asks for the broad picture on _, and one exact figure is good evidence in a Mains answer.',

@@ -11,7 +11,10 @@ const MOST_NAMES = 2;
 export function namesToKnow({ story, facts }: Topic, mayName: (name: string) => boolean): string[] {
   const told = facts.join(' ');
   const spelled = [...story.abbreviations]
-    .filter(([short, full]) => !isFamiliar(short) && !short.endsWith('s') && /^[A-Z]/.test(full))
+    .filter(
+      ([short, full]) =>
+        !isFamiliar(short) && !short.endsWith('s') && /^(?!Ministry|Department)[A-Z]/.test(full),
+    )
     .filter((forms) => sortOf(forms[1]) && forms.some((form) => mentions(told, form)))
     .filter(([short, full]) => mayName(short) && !/[‘’“”]/.test(full))
     .map(([, full]) => `the ${full}`);

@@ -63,6 +63,9 @@ export function tells(text: string, gap: Gap): boolean {
   if (gap.answer.startsWith('statutory') && /\bAct\b/.test(text)) return true;
   const [size] = isQuantity(gap) ? sizesIn(gap.answer) : [];
   if (!size) return mentions(text, gap.answer);
+  // Digits this exact are the same figure, whatever its unit is called.
+  const [decimal] = /\d+\.\d\d/.exec(gap.answer) ?? [];
+  if (decimal && mentions(text, decimal)) return true;
   const leeway =
     size.value < 1000 && Number.isInteger(size.value) ? Number.EPSILON : ROUNDING[size.unit];
   return sizesIn(text).some(

@@ -32,10 +32,11 @@ const BRANDS: [RegExp, string][] = [
   ],
 ];
 
-function brandsIn(sentence: string, { release }: Story): Blank[] {
+function brandsIn(sentence: string, { release, title }: Story): Blank[] {
   return BRANDS.flatMap(([shape, others]) => {
     const found = shape.exec(sentence);
     if (!found || /^e-?(?:commerce|governance|learning)$/i.test(found[0])) return [];
+    if (mentions(title.replaceAll('-', ''), found[0].replaceAll('-', ''))) return [];
     // Its own spelling would mark out the right name.
     const gap = gapAt(sentence, found.index, found[0].toUpperCase(), 'name');
     return {

@@ -101,7 +101,7 @@ export function withOneAnswer(whole: Gap, thisYear: string): Gap | undefined {
     tells(rest, exact) ||
     (isQuantity(gap) && TOLD_AFTERWARDS.test(exact.after)) ||
     (gap.kind === 'period' && SPAN.test(exact.after.slice(0, 45))) ||
-    /respectively|\bby [\d.]+%,? from [^_]* to _|(?:month|year)s? from [^,]* (?:to|till) _/.test(
+    /respectively|\b(?:by [\d.]+%|fold|times),? from [^_]* to _|(?:month|year)s? from [^,]* (?:to|till) _/.test(
       rest,
     );
   return isTold ? undefined : exact;

@@ -7,6 +7,7 @@ const answerOf = ({ options, correctIndex }) => options[correctIndex];
 const answersOn = (facts, setting) => topicWith(facts, setting).questions.map(answerOf);
 const stemFor = (answer, fact, setting) =>
   topicWith([fact], setting).questions.find((question) => answerOf(question) === answer)?.stem;
+const assertUnasked = (...facts) => assert.deepEqual(answersOn(facts), []);
 
 function assertOptions(fact, answer, isBelievable, setting) {
   const options = drawsOf([fact], setting)
@@ -112,12 +113,9 @@ Deno.test('the figure that matters in a sentence is asked, and not one beside it
 });
 
 Deno.test('ceremony, and a tie that other countries have too, are not asked', () => {
-  assert.deepEqual(
-    answersOn([
-      'The Ministry of Jal Shakti organised a workshop on the Pond Mission with 640 farmers.',
-      'Japan and India are strategic partners in the Pond Mission.',
-    ]),
-    [],
+  assertUnasked(
+    'The Ministry of Jal Shakti organised a workshop on the Pond Mission with 640 farmers.',
+    'Japan and India are strategic partners in the Pond Mission.',
   );
 });
 
@@ -196,17 +194,11 @@ Deno.test('a name or a provision that the release mentions is never a wrong opti
 });
 
 Deno.test('a part of a range or of a name is never asked for', () => {
-  assert.deepEqual(answersOn(['The Pond Mission has a turnover of $45-$50 billion.']), []);
-  assert.deepEqual(
-    answersOn([
-      'Old tanks in every dry block are being cleared of silt under Mission Neela Talab.',
-    ]),
-    [],
+  assertUnasked('The Pond Mission has a turnover of $45-$50 billion.');
+  assertUnasked(
+    'Old tanks in every dry block are being cleared of silt under Mission Neela Talab.',
   );
-  assert.deepEqual(
-    answersOn(['Mission 2.0 pays 5-6% for 2025-26 in Sector 48, for five to seven years.']),
-    [],
-  );
+  assertUnasked('Mission 2.0 pays 5-6% for 2025-26 in Sector 48, for five to seven years.');
 });
 
 Deno.test('trivia is not asked while there are two main facts', () => {
@@ -228,19 +220,13 @@ Deno.test("no question of a topic states another's answer", () => {
 });
 
 Deno.test('news with no figure is asked by the things that it names', () => {
-  for (const [answer, fact] of [
-    [
-      'NWDA',
-      'The National Water Development Agency (NWDA) will map the ponds of the Pond Mission.',
-    ],
-    [
-      'TALAB',
-      'The Pond Mission has opened the TALAB portal, on which a village can ask for its tank to be cleared.',
-    ],
-    ['Odisha', 'Kerala, Odisha and Punjab lead the rankings of the Pond Mission.'],
-    ['shrimp', 'The Pond Mission will stock shrimp in its coastal ponds.'],
-  ])
-    assert.deepEqual(answersOn([fact]), [answer]);
+  const answers = [
+    'The National Water Development Agency (NWDA) will map the ponds of the Pond Mission.',
+    'The Pond Mission has opened the TALAB portal, on which a village can ask for its tank to be cleared.',
+    'Kerala, Odisha and Punjab lead the rankings of the Pond Mission.',
+    'The Pond Mission will stock shrimp in its coastal ponds.',
+  ].flatMap((fact) => answersOn([fact]));
+  assert.deepEqual(answers, ['NWDA', 'TALAB', 'Odisha', 'shrimp']);
 });
 
 const PONDS = {
@@ -254,6 +240,17 @@ Deno.test('Understand is asked only when the news runs short, and never as the s
   assert.deepEqual(answersOn([OUTLAY, LOAN], setting), ['₹4,280 crore', '₹3 lakh']);
   assert.deepEqual(answersOn([OUTLAY], setting), ['₹4,280 crore', 'agriculture ministry']);
   assert.equal(topicWith(['Ponds matter.'], setting).sampleFor('NABARD_AB'), undefined);
+});
+
+Deno.test('a figure is not asked twice in two units', () => {
+  const output = (figure) => `The output of the Pond Mission is ${figure}.`;
+  assert.equal(answersOn([output('12.34 LMT'), output('12.34 lakh metric tonnes')]).length, 1);
+});
+
+Deno.test('a portal that the title names is not asked under another spelling', () => {
+  const fact = 'A village can ask for its old tank to be cleared of silt on the eTalab portal.';
+  assert.deepEqual(answersOn([fact], { title: 'Silt clearing' }), ['ETALAB']);
+  assert.deepEqual(answersOn([fact], { title: 'e-Talab opens' }), []);
 });
 
 Deno.test('a ministry is not asked twice under two names', () => {
@@ -368,25 +365,22 @@ Deno.test('a judgment is asked by name, and a little-known clause by its section
 });
 
 Deno.test('a count is not asked if it is off the subject, or its sentence lists the things', () => {
-  assert.deepEqual(
-    answersOn([
-      'One dairy has 240 vans.',
-      'The Pond Mission runs in two phases, first the survey and then the digging.',
-    ]),
-    [],
+  assertUnasked(
+    'One dairy has 240 vans.',
+    'The Pond Mission runs in two phases, first the survey and then the digging.',
   );
 });
 
 Deno.test('a number that counts nothing is not asked for', () => {
-  assert.deepEqual(answersOn(['The Pond Mission runs a helpline, 155 Talab Sahayata.']), []);
+  assertUnasked('The Pond Mission runs a helpline, 155 Talab Sahayata.');
 });
 
 Deno.test('a figure that the others in its sentence give by arithmetic is not asked for', () => {
   const fact = 'The Pond Mission has 80 tanks with 55 tanks full and 25 tanks dry.';
-  assert.deepEqual(answersOn([fact]), []);
+  assertUnasked(fact);
   const growth =
     'The Pond Mission spent ₹560 crore in 2025, a growth of 12% over ₹500 crore in 2024.';
-  assert.deepEqual(answersOn([growth]), []);
+  assertUnasked(growth);
 });
 
 Deno.test('a title that only looks like a provision is not asked as one', () => {

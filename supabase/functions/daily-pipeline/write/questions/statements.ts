@@ -84,7 +84,7 @@ export function statementsQuestion(
 
   const statements: string[] = [];
   for (const [at, point] of pair.entries()) {
-    const text = isTrue(at) ? filled(point) : misstated(point, chance);
+    const text = isTrue(at) ? filled(point) : capitalise(misstated(point, chance));
     const bare = areHoldings ? capitalise(text.replace(HOLDING, '')) : text;
     const full = point.claim.isStanding
       ? bare

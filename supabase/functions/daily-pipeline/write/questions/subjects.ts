@@ -17,6 +17,7 @@ const NAME = pattern()`${NAME_WORD}(?: (?:(?:of|for|on|in|and) )?(?:${NAME_WORD}
 const DEFINITION = pattern()`^(?<article>The |)(?!An? )(?<name>${NAME})(?: \((?<short>[A-Z][\w -]*[A-Z]\w*)\))? (?<description>(?!rules|schemes|programmes|banks)[a-z]+s .*)\.$`;
 
 const SORTS: [Subject['sort'], RegExp][] = [
+  ['body', /^(?:Ministry|Department) of/],
   ['law', /\b(?:Act|Code|Sanhita|Adhiniyam|Constitution)\b/],
   ['figure', /\b(?:Index|Survey(?! of India))\b/],
   ['scheme', /\b(?:[Ss]cheme|[Mm]ission|Yojana|Pariyojana|Abhiyan|[Pp]rogramme|PM)\b/],

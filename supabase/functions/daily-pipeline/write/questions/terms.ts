@@ -18,8 +18,7 @@ const COUNTABLE =
   corporate bond, municipal bond, treasury bill, commercial paper; savings account, current account, escrow account, demat account;
   Audit Committee, Risk Management Committee, Nomination and Remuneration Committee, Customer Service Committee;
   housing loan, gold loan, education loan, vehicle loan, crop loan; High Court, District Court, Sessions Court, Lok Adalat;
-  manuscript, inscription, sculpture, painting; patent, trademark, copyright, industrial design; vaccine, antibiotic, diagnostic kit, antiviral;
-  MoU, treaty`);
+  manuscript, inscription, sculpture, painting; patent, trademark, copyright, industrial design; vaccine, antibiotic, diagnostic kit, antiviral`);
 
 const OTHERS =
   lists(`wheat, maize, paddy, barley, millet; rice, sugar, tea, coffee, spices, honey; mustard, soybean, groundnut, sunflower, sesame;

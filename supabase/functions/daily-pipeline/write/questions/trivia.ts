@@ -7,7 +7,7 @@ import { caseNameOf } from './cases.ts';
 import { sizesIn } from './sizes.ts';
 
 const CEREMONY = wordsLike(
-  `organi[sz]ed (?:an?|the|by), Chintan Shivir, workshops?, seminars?, webinars?, conclave, debate, hosted an?, ceremony, celebrat\\w+, felicitat\\w+, attended, addressed the, (?:keynote|special|inaugural) address,
+  `organi[sz]ed (?:an?|the|by), Chintan Shivir, workshops?, seminars?, webinars?, conclave, debate, (?:hosted|convened) an?, ceremony, celebrat\\w+, felicitat\\w+, attended, addressed the, (?:keynote|special|inaugural) address,
   participants, delegates, in the presence of, flagged off, sittings, welcomed, reaffirmed, thanked`,
 );
 const OF_ANOTHER_MEETING = /\b(?:will be held|planned|welcomed)\b|^During /;
