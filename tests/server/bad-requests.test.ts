@@ -84,10 +84,16 @@ test('each stated size limit is named when it is passed', async () => {
     '200 characters',
   );
   await user.makeEditor();
+  const [{ revision }] = await sql('select revision::int from topics where id = $1', topicId);
   const correction = { title: 'x'.repeat(30_001) };
   expect(
     await messageOf(
-      user.rpc('correct_topic', { topic: topicId, seen_revision: 0, seen_flags: 0, correction }),
+      user.rpc('correct_topic', {
+        topic: topicId,
+        seen_revision: revision,
+        seen_flags: 0,
+        correction,
+      }),
     ),
   ).toContain('30,000 characters');
 });

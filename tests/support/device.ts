@@ -75,7 +75,7 @@ export function newDevice() {
     queue() {
       const state = device.state();
       const dates = { examDate: selectSettings(state).examDate, today: selectToday(state) };
-      return [...device.day().queued]
+      return [...device.day().queued.keys()]
         .sort()
         .map((id) => ({ id, ...scheduleTopic({ ...selectHistory(state, id), ...dates }) }));
     },
