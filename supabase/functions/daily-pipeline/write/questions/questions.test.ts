@@ -100,16 +100,13 @@ Deno.test('an event is never given the month of the release that reports it', ()
 });
 
 Deno.test('the figure that matters in a sentence is asked, and not one beside it', () => {
-  for (const [answer, fact] of [
-    ['₹730 crore', 'The Pond Mission will spend ₹730 crore in all 26 States.'],
-    ['18%', 'The share of lined ponds rose from less than 2.5% in 2012-13 to 18% in 2025-26.'],
-    ['4%', 'The Pond Mission will reduce its rate of interest from 7% to 4%.'],
-    ['60 days', 'Section 63A of the Ponds Act requires a survey within 60 days.'],
-  ])
-    assert.deepEqual(
-      topicWith([fact]).points.map((point) => point.answer),
-      [answer],
-    );
+  const answers = [
+    'The Pond Mission will spend ₹730 crore in all 26 States.',
+    'The share of lined ponds rose from less than 2.5% in 2012-13 to 18% in 2025-26.',
+    'The Pond Mission will reduce its rate of interest from 7% to 4%.',
+    'Section 63A of the Ponds Act requires a survey within 60 days.',
+  ].flatMap((fact) => topicWith([fact]).points.map(({ answer }) => answer));
+  assert.deepEqual(answers, ['₹730 crore', '18%', '4%', '60 days']);
 });
 
 Deno.test('ceremony, and a tie that other countries have too, are not asked', () => {
