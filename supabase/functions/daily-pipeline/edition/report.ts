@@ -16,7 +16,14 @@ export function reportOf(shortlist: Shortlist, attempts: Attempt[], topics: Fini
     ({ title, story, sourceUrls: [url = story] }) => ({
       title,
       url,
-      problems: [...new Set(attemptsAt(story, attempts).flatMap(({ problems }) => problems))],
+      // The retry's problems come first, since they are why it was dropped.
+      problems: [
+        ...new Set(
+          attemptsAt(story, attempts)
+            .toSorted((a, b) => b.attempt.localeCompare(a.attempt))
+            .flatMap(({ problems }) => problems),
+        ),
+      ],
     }),
   );
   const topicsPerExam = perExam(

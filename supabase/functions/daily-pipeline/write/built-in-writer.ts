@@ -35,7 +35,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const { questions, points, sampleFor } = writeQuestions(
     { facts, read, understandText, background },
     titled,
-    isWanted(brief),
+    isWanted(leeway),
   );
 
   return {

@@ -23,15 +23,17 @@ export function leewayFor({ attempt, placements }: WritingBrief): Leeway {
   return isScarce ? LEEWAYS.scarce : LEEWAYS.minor;
 }
 
-/** Whether an event matters, or its exam has little else to put in its place. */
-export const isWanted = (brief: WritingBrief): boolean =>
-  leewayFor({ ...brief, attempt: 'retry' }) !== LEEWAYS.minor;
+/** Whether this is the last try at an event that matters, or whose exam has little else. */
+export const isWanted = (leeway: Leeway): boolean =>
+  leeway !== LEEWAYS.first && leeway !== LEEWAYS.minor;
 
 /** Standing facts on a topic's subject, for a release that is short of its own. */
 export function sparesFor(leeway: Leeway, background?: GlossaryEntry): string[] {
   if (!background || (leeway === LEEWAYS.minor && (background.generic || background.sector)))
     return [];
-  return [background.what, background.pointer].slice(0, leeway.spares);
+  // A wide entry's pointer may be on anything in its field.
+  const { what, why, pointer, sector } = background;
+  return [what, sector ? why : pointer].slice(0, leeway.spares);
 }
 
 /** Fills a short list with spares, but never with more than it has of its own. */

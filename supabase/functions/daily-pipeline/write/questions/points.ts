@@ -17,7 +17,7 @@ import { namedThingsIn } from './named-things.ts';
 import { earlierFigureOf, withOneAnswer } from './one-answer.ts';
 import { reversalIn } from './reversals.ts';
 import { sizesIn } from './sizes.ts';
-import { isTooExact, isTrivia } from './trivia.ts';
+import { isTooExact, isTrivia, leansOnOtherText } from './trivia.ts';
 import { wrongOptionsFor } from './wrong-options.ts';
 
 /** Something that can be asked of a claim. */
@@ -25,6 +25,7 @@ export interface Point extends Blank {
   claim: Claim;
   aspect?: Aspect;
   worth: number;
+  isTrivial?: boolean;
   /** The figure that it replaces. */
   earlier?: string;
 }
@@ -81,18 +82,18 @@ export function pointsIn(
   chance: Chance,
 ): Point[] {
   const blankOf = (whole: Gap) => {
-    const gap = isTrivia(whole, story) ? undefined : withOneAnswer(whole, story.date.slice(-4));
+    const gap = withOneAnswer(whole, story.date.slice(-4));
     const wrongOptions = gap && wrongOptionsFor(gap, story.release, chance);
     return gap && wrongOptions && { ...gap, wrongOptions, earlier: earlierFigureOf(whole) };
   };
   const sort = caseNameOf(story) ? 'holding' : story.citation ? 'rule' : 'fact';
   const blanksIn = (text: string) => [
     ...[...figureGapsIn(text), ...nameGapsIn(text)].map(blankOf),
-    ...[...namedThingsIn(text, story, background, chance), reversalIn(text, sort)].filter(
-      (blank) => !isTrivia(blank, story),
-    ),
+    ...namedThingsIn(text, story, background, chance),
+    reversalIn(text, sort),
   ];
   return claims
+    .filter(({ text }) => !leansOnOtherText(text))
     .flatMap((claim, place) =>
       blanksIn(claim.text).flatMap((blank) => {
         const aspect = blank && aspectOf(blank);
@@ -101,6 +102,7 @@ export function pointsIn(
           ...blank,
           aspect,
           claim,
+          isTrivial: isTrivia(blank, story),
           worth: worthOf(blank, aspect, claim, story) - 0.1 * place,
         };
       }),

@@ -48,14 +48,14 @@ function setAmong(good: Item[], others: Item[]): Item[] {
   return sets.find((set) => set.length >= FEWEST_QUESTIONS) ?? sets[0] ?? [];
 }
 
-/** A topic's test questions, what is worth asking of its news, and the question that suits each exam best. */
-export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boolean) {
+function questionsOn(taught: Taught, story: Story, floor: number, mayBeTrivial = false) {
   const { facts, read, understandText, background } = taught;
   const chance = chanceFrom(story.release.url);
-  const floor = isWorthwhile ? -Infinity : WORTH.least;
   const news = worthAtLeast(
     floor,
-    pointsIn(claimsOf(facts, read, story), story, background, chance),
+    pointsIn(claimsOf(facts, read, story), story, background, chance).filter(
+      ({ isTrivial }) => mayBeTrivial || !isTrivial,
+    ),
   );
   const [good, fair] = [worthAtLeast(WORTH.good, news), worthAtLeast(WORTH.fair, news)];
   const passable = worthAtLeast(WORTH.least, news);
@@ -128,4 +128,12 @@ export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boole
     ].find(isOnTheNews);
   }
   return { questions: set.map(({ question }) => question), points: passable, sampleFor };
+}
+
+/** A topic's test questions, what is worth asking of its news, and the question that suits each exam best. */
+export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boolean) {
+  if (!isWorthwhile) return questionsOn(taught, story, WORTH.least);
+  const written = questionsOn(taught, story, -Infinity);
+  const isEnough = written.questions.length >= FEWEST_QUESTIONS && written.sampleFor('UPSC_CSE');
+  return isEnough ? written : questionsOn(taught, story, -Infinity, true);
 }

@@ -69,13 +69,15 @@ function isMinorFigure(gap: Gap, story: Story): boolean {
   return !tells(story.title, gap) && (others.length > 1 || namesAState(gapped, story.title));
 }
 
-/** What no examiner would ask, however little else the topic offers. */
+export const leansOnOtherText = (text: string): boolean => LEANS.test(text);
+
+/** What an examiner would hardly ask. It only saves a worthwhile topic from being dropped. */
 export function isTrivia(gap: Gap, story: Story): boolean {
   const gapped = filled(gap, '_');
   const isCeremony =
     !story.citation && !/place|edition/.test(aspectOf(gap) ?? '') && CEREMONY.test(gapped);
   if (gap.kind === 'edition' && OF_ANOTHER_MEETING.test(gapped)) return true;
-  if (isCeremony || LEANS.test(gapped)) return true;
+  if (isCeremony) return true;
   const isFigure = isQuantity(gap) || gap.kind === 'date' || gap.kind === 'provision';
   const isLocal =
     !story.citation && namesAState(gapped, `${story.title} ${story.sentences[0]?.text}`);
