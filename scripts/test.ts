@@ -87,6 +87,9 @@ const STEPS: Record<string, (args: string[]) => Promise<unknown>> = {
   },
 };
 
+/** These need no emulator, and leave alone one that another run is using. */
+const STATIC_STEPS = ['lint', 'types', 'unit'];
+
 async function runInTurn(names: string[], args: string[] = []): Promise<void> {
   for (const name of names) {
     const step = STEPS[name];
@@ -104,11 +107,11 @@ main(async () => {
     if (only) return await runInTurn([only], args);
     // The second three mostly wait for the database, which leaves a core to the first three.
     await Promise.all([
-      runInTurn(['lint', 'types', 'unit']),
+      runInTurn(STATIC_STEPS),
       runInTurn(['database', 'functions', 'server']),
     ]);
     await runInTurn(['browser', 'bundles']);
   } finally {
-    runSupabase(TEST_PORT, 'stop');
+    if (!STATIC_STEPS.includes(only ?? '')) runSupabase(TEST_PORT, 'stop');
   }
 });
