@@ -8,6 +8,7 @@ import {
   button,
   daysFromToday,
   expect,
+  expectAccessible,
   expectNoBlame,
   expectNoneInCopy,
   finishSession,
@@ -317,9 +318,12 @@ test('12. Weekly set', async ({ page }) => {
   await button(page, 'Settings').click();
 
   await page.clock.fastForward('02:00');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expectAccessible(page);
   await button(page, /^Your weekly set is ready/).click();
   await expect(tab(page, 'Test')).toHaveAttribute('aria-selected', 'true');
   await expect(heading(page, /^Week of/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Start test').click();
   await expect(headline(page)).toHaveText('Question 1 of 20');
 });

@@ -106,7 +106,12 @@ for (const [width, height, textSize] of [
     await user.age(31);
     await page.goto('/settings');
     await visit(null, page.getByText('Free', { exact: true }));
-    await leave('Back');
+    for (const label of [/^Exam NABARD/, /^Exam date/, 'Delete my account']) {
+      await visit(button(page, label), page.getByRole('dialog'));
+      await leave('Cancel');
+    }
+    await page.context().setOffline(true);
+    await visit(button(page, 'Back'), button(page, 'Retry'));
     await topicLinks(page).last().click();
     await visit(tab(page, 'Remember'));
     await visit(button(page, 'Unlock Pro'), radio('Monthly'));

@@ -2,6 +2,7 @@ import {
   button,
   daysFromToday,
   expect,
+  expectAccessible,
   headline,
   mailedCode,
   newEmail,
@@ -29,6 +30,7 @@ test('an address and a code work as people type them, after a wrong code and a r
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('wrong or has expired');
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  await expectAccessible(page);
 
   const code = await mailedCode(email, () => button(page, 'Resend code').click());
   await expect(screen(page)).toContainText('We sent a new code');

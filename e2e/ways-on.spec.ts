@@ -32,11 +32,14 @@ test('an unknown route and links to missing topics and tests each lead back to T
 
 test('a crash in a screen leaves a way on', async ({ page }) => {
   await openToday(page, await newUser());
-  await page.evaluate(() => {
-    String.prototype.matchAll = undefined; // eslint-disable-line no-extend-native
-  });
+  const matchAll = await page.evaluateHandle(() => ''.matchAll);
+  const setMatchAll = (value) =>
+    page.evaluate((given) => Reflect.set(String.prototype, 'matchAll', given), value);
+  await setMatchAll(undefined);
   await topicLinks(page).first().click();
   await expect(headline(page)).toHaveText('This screen stopped working');
+  await setMatchAll(matchAll);
+  await expectAccessible(page);
   await button(page, 'Go to Today').click();
   await expect(button(page, 'Start session')).toBeVisible();
 });

@@ -60,7 +60,12 @@ export function Dialog({ title, message, actions, onClose, children }: Props) {
         style={styles.centre}
       >
         <View style={[styles.dialog, { backgroundColor: surface, borderColor: outline }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            // With no field to focus, a keyboard could not otherwise scroll it.
+            tabIndex={children ? undefined : 0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text variant="title" level={2}>
               {title}
             </Text>
