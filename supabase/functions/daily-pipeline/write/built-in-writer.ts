@@ -9,7 +9,7 @@ import { writeRemember } from './layers/remember.ts';
 import { isOnTheMatter, writeRulingFacts } from './rulings/facts.ts';
 import { writeRulingRead } from './rulings/read.ts';
 import { writeUnderstand } from './layers/understand.ts';
-import { isWanted, leewayFor, sparesFor, withSpares } from './leeway.ts';
+import { leewayFor, sparesFor, withSpares } from './leeway.ts';
 import { writeQuestions } from './questions/questions.ts';
 import { type Story, storyOf, withTellings } from './story/story.ts';
 import { splitSentences } from './text/split.ts';
@@ -35,7 +35,7 @@ function draftFrom(story: Story, brief: WritingBrief): TopicDraft {
   const { questions, points, sampleFor } = writeQuestions(
     { facts, read, understandText, background },
     titled,
-    isWanted(leeway),
+    leeway.questions,
   );
 
   return {

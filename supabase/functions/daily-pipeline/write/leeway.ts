@@ -3,29 +3,26 @@ import { countWords, REMEMBER_FACTS } from '../../_shared/study/layers.ts';
 import type { WritingBrief } from '../types.ts';
 import type { GlossaryEntry } from './glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from './layers/remember.ts';
+import type { QuestionStandard } from './questions/questions.ts';
 
 const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 
 /** An event that has stand-ins is dropped rather than written with little to learn by heart. */
 const LEEWAYS = {
-  first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0 },
-  minor: { withoutFigure: 1, tooLong: 0, leastWorth: -0.4, spares: 1 },
-  scarce: { withoutFigure: 2, tooLong: 0, leastWorth: -0.8, spares: 1 },
-  wanted: { withoutFigure: 3, tooLong: 2, leastWorth: -1.2, spares: 2 },
-  major: { withoutFigure: 4, tooLong: 3, leastWorth: -2.5, spares: 2 },
-} satisfies Record<string, Leeway>;
+  first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0, questions: 'good' },
+  minor: { withoutFigure: 1, tooLong: 0, leastWorth: -0.6, spares: 1, questions: 'fair' },
+  scarce: { withoutFigure: 2, tooLong: 0, leastWorth: -1.2, spares: 2, questions: 'any' },
+  wanted: { withoutFigure: 3, tooLong: 2, leastWorth: -1.2, spares: 2, questions: 'any' },
+  major: { withoutFigure: 4, tooLong: 3, leastWorth: -2.5, spares: 2, questions: 'any' },
+} satisfies Record<string, Leeway & { questions: QuestionStandard }>;
 
-export function leewayFor({ attempt, placements }: WritingBrief): Leeway {
+export function leewayFor({ attempt, placements }: WritingBrief) {
   if (attempt === 'first') return LEEWAYS.first;
   const importance = Math.max(...placements.map((placement) => placement.importance));
   if (importance > 1) return importance === 3 ? LEEWAYS.major : LEEWAYS.wanted;
   const isScarce = placements.some(({ examId }) => EXAMS_WITH_LITTLE_NEWS.includes(examId));
   return isScarce ? LEEWAYS.scarce : LEEWAYS.minor;
 }
-
-/** Whether this is the last try at an event that matters, or whose exam has little else. */
-export const isWanted = (leeway: Leeway): boolean =>
-  leeway !== LEEWAYS.first && leeway !== LEEWAYS.minor;
 
 /** Standing facts on a topic's subject, for a release that is short of its own. */
 export function sparesFor(leeway: Leeway, background?: GlossaryEntry): string[] {

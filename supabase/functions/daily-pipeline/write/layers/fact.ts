@@ -13,7 +13,7 @@ export const GOES_STALE = wordsLike(
 const RUNNING_TOTAL =
   /\d.*\bha(?:s|ve) been \w+|\bha(?:s|ve) (?:(?:been )?(?!launched)(?:\w+ed|risen|grown|built) (?!an? )[^%]*|over |about |nearly )?\d(?![\d.]*(?:%| (?:\w+ )?(?:hours|days|months)))|^(?=.*\d).*\b(?:now|[Cc]urrently|[Pp]resent(?:ly)?|stands at|ongoing|[Tt]here are \d[\d,]*|is \w+ing (?:out )?\d+|yet to|under (?:construction|various)|(?:last|past|next) \w+ years)\b/;
 /** A deed or a promise, unlike a rule or a definition, belongs to a time. */
-const EVENT = pattern()`\bha(?:s|ve) (?:been )?(?:\w{3,}ed|taken|undertaken|made|set)\b|\b(?:will|proposes|(?:is|was) (?:proposed|expected|launched)|joined|completed|voted|decided|agreed|welcomed|announced|thanked|said that|(?:was|were) (?:signed|launched|held|organi[sz]ed|reported|conducted)|suggested|acknowledged|presented|inaugurated|comprised|is (?:nearing|implementing|promoting|operating)|(?:is|are) being|is no plan)\b`;
+const EVENT = pattern()`\bha(?:s|ve) (?:not )?(?:been )?(?:\w{3,}(?:ed|ing)|taken|undertaken|made|set)\b|\b(?:will|now|as yet|propose[sd]|approached|is set to|was constituted|(?:is|was) (?:proposed|expected|launched)|joined|completed|voted|decided|agreed|welcomed|announced|thanked|said that|(?:was|were) (?:signed|launched|held|organi[sz]ed|reported|conducted)|suggested|acknowledged|presented|inaugurated|comprised|is \w{3,}ing|(?:is|are) being|is no plan)\b`;
 
 /** A sentence with the subject and the date that it needs to be true by itself, months later. */
 export function asFact(form: string, sentence: Sentence, story: Story): string | undefined {

@@ -130,7 +130,7 @@ function summariesFrom(opening: Summary, candidates: Sentence[], story: Story): 
 const appeal = ({ words, worth }: Summary): number =>
   worth -
   0.03 * Math.max(0, words - WORDS.best) -
-  (words < WORDS.least ? 0.8 : 0) -
+  (words < WORDS.least ? 1.5 : 0) -
   5 * Math.max(0, READ_WORDS.min - words);
 
 /** About 80 words: a dated opening, then the sentences that say the most. */

@@ -8,7 +8,7 @@ import type { Read } from './read.ts';
 import { spelled } from './spelling.ts';
 
 export const FACT_WORDS = { min: 7, comfortable: 18, long: 27, max: 35, asLastResort: 44 };
-const WORTH = { ofAnExtraFact: 0.1, ofANumeral: 0.4, ofASpare: -0.4 };
+const WORTH = { ofAnExtraFact: -0.1, ofANumeral: 0.4, ofASpare: -0.4 };
 
 /** The first fact says which ministry, and the rest need not. */
 const MINISTRY_AS_DOER =

@@ -96,13 +96,13 @@ export function pointsIn(
     .filter(({ text }) => !leansOnOtherText(text))
     .flatMap((claim, place) =>
       blanksIn(claim.text).flatMap((blank) => {
-        const aspect = blank && aspectOf(blank);
-        if (!blank || !aspect) return [];
+        if (!blank) return [];
+        const aspect = aspectOf(blank) ?? 'detail';
         return {
           ...blank,
           aspect,
           claim,
-          isTrivial: isTrivia(blank, story),
+          isTrivial: !aspectOf(blank) || isTrivia(blank, story),
           worth: worthOf(blank, aspect, claim, story) - 0.1 * place,
         };
       }),

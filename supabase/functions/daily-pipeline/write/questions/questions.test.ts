@@ -269,12 +269,12 @@ Deno.test('a scheme is told from others of its field, unless its name says what 
 Deno.test('a plain report is denied only to save a worthwhile topic', () => {
   const facts = ['The Pond Mission will line old tanks.', 'Every village has been sent a map.'];
   assert.deepEqual(answersOn(facts), []);
-  assert.match(topicWith(facts, { isWorthwhile: true }).questions[0].stem, /\n1\. .*\n2\. /);
+  assert.match(topicWith(facts, { standard: 'fair' }).questions[0].stem, /\n1\. .*\n2\. /);
 });
 
 Deno.test('a statement that cannot be made false is only ever stated truly', () => {
   const facts = ['The Pond Mission will line old tanks.', 'Villagers own the silt.'];
-  for (const { questions } of drawsOf(facts, { isWorthwhile: true })) {
+  for (const { questions } of drawsOf(facts, { standard: 'fair' })) {
     const [, number] = /(\d)\. Villagers own the silt\./.exec(questions[0].stem);
     assert.ok(questions[0].explanation.includes(`Statement ${number} is correct.`));
   }
@@ -389,4 +389,13 @@ Deno.test('a measure is found in the singular too', () => {
     stemFor('41.5 lakh tonne', 'The output of the Pond Mission rose to 41.5 lakh tonne in 2025.'),
     'The output of the Pond Mission rose to _____ in 2025.',
   );
+});
+
+Deno.test('news that matters is saved by a minor detail, and other news is not', () => {
+  const facts = [
+    'The Prime Minister spoke to the President of Kenya on 2 March 2026.',
+    'The Prime Minister thanked the President for cutting the tariff on tea to 18%.',
+  ];
+  assert.ok(topicWith(facts, { standard: 'fair' }).questions.length < 2);
+  assert.equal(topicWith(facts, { standard: 'any' }).questions.length, 2);
 });

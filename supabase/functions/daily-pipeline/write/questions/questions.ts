@@ -22,6 +22,9 @@ interface Taught {
   background: GlossaryEntry[];
 }
 
+/** "Any" admits a minor detail, and two questions of which one hints at the other. */
+export type QuestionStandard = 'good' | 'fair' | 'any';
+
 const MOST_QUESTIONS = 3;
 
 const worthAtLeast = (least: number, points: Point[]) =>
@@ -35,7 +38,7 @@ const clash = (a: Item, b: Item): boolean =>
   b.gaps.some((gap) => givesAway(a, gap)) || a.gaps.some((gap) => givesAway(b, gap));
 
 /** The best questions that do not clash. One that clashes with all the rest gives way to them. */
-function setAmong(good: Item[], others: Item[]): Item[] {
+function setAmong(good: Item[], others: Item[], mayClash: boolean): Item[] {
   const ranked = [...new Set([...good, ...others])];
   const sets = ranked.map((_, first) => {
     const set: Item[] = [];
@@ -45,16 +48,19 @@ function setAmong(good: Item[], others: Item[]): Item[] {
     }
     return set;
   });
-  return sets.find((set) => set.length >= FEWEST_QUESTIONS) ?? sets[0] ?? [];
+  return (
+    sets.find((set) => set.length >= FEWEST_QUESTIONS) ??
+    ranked.slice(0, mayClash ? FEWEST_QUESTIONS : 1)
+  );
 }
 
-function questionsOn(taught: Taught, story: Story, floor: number, mayBeTrivial = false) {
+function questionsOn(taught: Taught, story: Story, floor: number, isLastResort = false) {
   const { facts, read, understandText, background } = taught;
   const chance = chanceFrom(story.release.url);
   const news = worthAtLeast(
     floor,
     pointsIn(claimsOf(facts, read, story), story, background, chance).filter(
-      ({ isTrivial }) => mayBeTrivial || !isTrivial,
+      ({ isTrivial }) => isLastResort || !isTrivial,
     ),
   );
   const [good, fair] = [worthAtLeast(WORTH.good, news), worthAtLeast(WORTH.fair, news)];
@@ -99,6 +105,7 @@ function questionsOn(taught: Taught, story: Story, floor: number, mayBeTrivial =
       ...singlesOn([...shortForms, ...news].sort((a, b) => b.worth - a.worth)),
       ...pairsOn([...news, ...standing]),
     ],
+    isLastResort,
   );
 
   // The reader shows the headline above the sample.
@@ -131,9 +138,8 @@ function questionsOn(taught: Taught, story: Story, floor: number, mayBeTrivial =
 }
 
 /** A topic's test questions, what is worth asking of its news, and the question that suits each exam best. */
-export function writeQuestions(taught: Taught, story: Story, isWorthwhile: boolean) {
-  if (!isWorthwhile) return questionsOn(taught, story, WORTH.least);
-  const written = questionsOn(taught, story, -Infinity);
+export function writeQuestions(taught: Taught, story: Story, standard: QuestionStandard) {
+  const written = questionsOn(taught, story, standard === 'good' ? WORTH.least : -Infinity);
   const isEnough = written.questions.length >= FEWEST_QUESTIONS && written.sampleFor('UPSC_CSE');
-  return isEnough ? written : questionsOn(taught, story, -Infinity, true);
+  return isEnough || standard !== 'any' ? written : questionsOn(taught, story, -Infinity, true);
 }

@@ -2,24 +2,18 @@ import type { Release } from '../../types.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
 import { storyOf } from '../story/story.ts';
 import { releaseWith } from '../test-releases.ts';
-import { writeQuestions } from './questions.ts';
+import { type QuestionStandard, writeQuestions } from './questions.ts';
 
 interface Setting extends Partial<Release> {
   citation?: string;
   background?: GlossaryEntry[];
-  isWorthwhile?: boolean;
+  standard?: QuestionStandard;
 }
 
 /** The questions on some made-up facts, whatever the layers would have chosen. */
 export function topicWith(
   facts: string[],
-  {
-    title = 'Pond Mission',
-    citation,
-    background = [],
-    isWorthwhile = false,
-    ...fields
-  }: Setting = {},
+  { title = 'Pond Mission', citation, background = [], standard = 'good', ...fields }: Setting = {},
 ) {
   const story = {
     ...storyOf(releaseWith({ title, text: facts.join('\n\n'), ...fields })),
@@ -29,7 +23,7 @@ export function topicWith(
   const read = { text: '', used: [] };
   const understandText = background.map(({ what, why }) => `${what} ${why}`).join(' ');
   const taught = { facts, read, understandText, background };
-  return { story, facts, background, ...writeQuestions(taught, story, isWorthwhile) };
+  return { story, facts, background, ...writeQuestions(taught, story, standard) };
 }
 
 /** A release's address seeds its questions, so each address is a new draw. */

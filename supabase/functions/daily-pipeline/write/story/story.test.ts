@@ -67,6 +67,11 @@ Deno.test('a running total keeps its month, and what goes stale is no fact', () 
     lastAsFact('Under HARIT, 90 sites have been surveyed.'),
     /surveyed \(as of March 2026\)\.$/,
   );
+  for (const state of [
+    'The Budget proposed 90 more parks under HARIT.',
+    'HARIT has not opened its 90 parks as yet.',
+  ])
+    assert.match(lastAsFact(state, { title: 'HARIT' }), /March 2026\)\.$/);
   assert.equal(lastAsFact('Under HARIT, the States will spend ₹90 crore next year.'), undefined);
 });
 
