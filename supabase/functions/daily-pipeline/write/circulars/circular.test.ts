@@ -488,9 +488,95 @@ Deno.test(
   },
 );
 
-Deno.test('one rule with no figure is too little for a topic', async () => {
-  const { rememberFacts } = await topicOf('It has been decided to allow locker loans for minors.');
-  assert.deepEqual(rememberFacts, []);
+Deno.test('one rule with no figure is enough only if it changes something', async () => {
+  const decided = await topicOf('It has been decided to allow locker loans for minors.');
+  assert.match(decided.rememberFacts.at(-1), /allow locker loans for minors\.$/);
+  for (const rule of [
+    'Locker loans shall be entered in a register.',
+    'It has been decided to introduce rules on locker loans.',
+  ])
+    assert.deepEqual((await topicOf(rule)).rememberFacts, []);
+});
+
+Deno.test('rules are not lost to the numbering or the quotation before them', () => {
+  const rule = 'A bank shall return a key within 7 days.';
+  for (const body of [
+    [
+      '1. The revised framework is as under:',
+      '2. Keys:',
+      '2.1 Keys are of brass.',
+      '3. Timelines:',
+      `3.1 ${rule}`,
+    ],
+    ['1. The rules are modified as follows:', `Para 4.1.2: “${rule}”`],
+    [
+      '1.1. Regulation 4 specifies as under:',
+      '(a) a bank may let lockers;',
+      'In this regard, the following is specified –',
+      `1.1.1. ${rule}`,
+    ],
+    [`Irrespective of the above, a${rule.slice(1)}`],
+  ])
+    assert.deepEqual(rulesOf(...body), ['A bank must return a key within 7 days.']);
+});
+
+Deno.test('a pointer gives way to what it points at, or to a word that keeps its limit', () => {
+  for (const [rule, ...body] of [
+    [
+      'The notice periods for sealing will apply to gold safes.',
+      'Last year, paragraph 3.2 of the Master Circular provided the notice periods for sealing.',
+      'It is clarified that the provisions prescribed under paragraph 3.2 of the Master Circular shall be applicable for gold safes.',
+    ],
+    [
+      'The RBI has decided to withdraw the age limit and size limit for farmers.',
+      'Safes carry (i) age limit and (ii) size limit. It has been decided to withdraw the above two limits for farmers.',
+    ],
+    [
+      'The specified key fees will be done away with.',
+      'Based on the feedback of holders, the key fees, as prescribed under paragraph 6.1 and paragraph 6.2 of Master Circular, shall be done away with.',
+    ],
+    [
+      'Subject to the specified assay norms, banks must weigh coins annually.',
+      'It has been decided that, in terms of Regulation 4(2) and subject to the assay norms specified in Third Schedule of SEBI (Safes) Regulations, 2020, banks shall weigh coins on yearly basis.',
+    ],
+  ])
+    assert.deepEqual(rulesOf(...body), [rule]);
+});
+
+Deno.test('the rule that a decision replaces is told in the past', () => {
+  assert.deepEqual(
+    rulesOf(
+      'At present, locker loans are capped at ₹1 lakh.',
+      'It has been decided that locker loans shall not exceed ₹2 lakh.',
+    ),
+    ['Locker loans must not exceed ₹2 lakh.', 'Previously, locker loans were capped at ₹1 lakh.'],
+  );
+});
+
+Deno.test('each fact of a framework for some firms says so', async () => {
+  const { rememberFacts } = await topicOf(
+    '1. The framework shall be applicable to the vault keepers having more than 900 safes.',
+    '2. Vault keepers shall report a theft within 3 hours.',
+  );
+  assert.match(rememberFacts.at(-1), /certain vault keepers .* within 3 hours\.$/);
+});
+
+Deno.test('the legal basis is a fact only on a retry, and only beside a rule', async () => {
+  const basis = 'This is issued under Section 35 A of the Locker Act, 1990.';
+  const rule = 'A locker loan shall not exceed ₹2 lakh.';
+  const retried = async (...body) =>
+    (await builtInWriter.write(briefFor(circular(body), 'retry'))).rememberFacts;
+  assert.equal(
+    (await retried(rule, basis)).at(-1),
+    'Locker loans (RBI, 2026): The rules were issued under Section 35A of the Locker Act, 1990.',
+  );
+  assert.deepEqual(await retried(basis), []);
+  assert.doesNotMatch((await topicOf(rule, basis)).rememberFacts.join(), /Section/);
+});
+
+Deno.test('a short form may be defined in quotes', () => {
+  const { abbreviations } = storyOf(circular(['Keys are of brass.'], 'Night Cash Safe (“NCS”)'));
+  assert.equal(abbreviations.get('NCS'), 'Night Cash Safe');
 });
 
 Deno.test('a short form that is defined in the plural is spelled out for one thing too', () => {

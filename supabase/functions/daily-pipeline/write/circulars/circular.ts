@@ -10,6 +10,7 @@ import { openingOf } from './opening.ts';
 import { outlineOf } from './outline.ts';
 import { provisionsOf } from './provisions.ts';
 import { aimOf, purposesIn } from './purpose.ts';
+import { formerRuleIn } from './recital.ts';
 import { rulesIn } from './rules.ts';
 import { plainWords } from './wording.ts';
 import { paragraphOf } from '../rulings/context.ts';
@@ -33,6 +34,7 @@ export function circularAccount(release: Release): Account {
     theme: themeOf(body, provisions, term?.name),
     start: startOf(release.title, body),
     term: termIn(provisions),
+    whom,
     bindsOnlySome: isLimited,
   });
   // A regulator also passes on what the Government has decided.
@@ -47,6 +49,7 @@ export function circularAccount(release: Release): Account {
     inPlainWords: plainWords(decider, spellDay(release.publishedAt.slice(0, 10)), body),
   };
   const aim = aimOf(body);
+  const formerRule = formerRuleIn(provisions, setting);
   const definition = term ? definitionOf(term, setting) : [];
 
   return {
@@ -55,6 +58,7 @@ export function circularAccount(release: Release): Account {
       ...definition,
       ...(whom && isLimited ? [aside(`The rules apply ${whom}.`, POINT_WORTH.essential)] : []),
       ...rulesIn(teachesNothing ? [] : provisions, setting),
+      ...(formerRule ? [{ forms: [formerRule], worth: POINT_WORTH.minor }] : []),
       ...(aim ? [aside(aim, POINT_WORTH.minor)] : []),
     ]),
     context: paragraphOf(

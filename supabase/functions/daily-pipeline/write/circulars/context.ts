@@ -1,5 +1,6 @@
 import { mentions } from '../text/patterns.ts';
 import { decapitalise, keywords } from '../text/words.ts';
+import { within } from './names.ts';
 import type { Provision } from './provisions.ts';
 import { pointsBack } from '../rulings/points.ts';
 
@@ -8,18 +9,31 @@ const SETS_CASE =
 const DEFINES = /^[‘“"](.{3,80}?)[’”"].* means?\b/;
 const DEFINITE_SUBJECT =
   /^(?:[^,]*, )?[Tt]he ((?:(?!revised)\w+(?:ed|en) |additional |other )?[\w-]+ )(?:must|will|may|should)\b/;
+const CITED_PROVISIONS = /\b[Tt]he provisions \w+ under (paragraph [\d.]+ )of the Master Circular/;
+const LONGEST_MATTER_WORDS = 10;
 const ACTOR =
   /\b(?:banks?|[Bb]oard|issuer|brokers?|exchanges?|lender|borrower|customer|framework|[Ss]cheme|[A-Z]{2,}s?) $/;
 
-/** Names what "it" or "such" stands for, where the sentence before or the heading leaves no doubt. */
-export function withItsSubject({ text, before, headings }: Provision): string {
+/** Names what "it" or "the above three" stands for, where the sentence before leaves no doubt. */
+export function withItsSubject({ text, before }: Provision): string {
   const [subject] =
     /^(?!It |This |Such |There )(?:[\w-]+ ){1,3}(?=shall |may )/.exec(before.at(-1)?.text ?? '') ??
     [];
   if (subject) return text.replace(/^It (?=shall (?!be )|may (?!be ))/, subject);
-  return text.replace(/\bsuch (\w+)(?= on | of )/, (words, noun: string) =>
-    before.length === 0 && mentions(headings.at(-1) ?? '', noun) ? `the ${noun}` : words,
+  const [, listed] = /\(i\) (.*)\.$/.exec(before.at(-1)?.text ?? '') ?? [];
+  return text.replace(
+    /(?<=the )above (?:two|three|four) \w+/,
+    (words) => listed?.replace(/\([iv]+\) /g, '') ?? words,
   );
+}
+
+/** Puts what the recital says a paragraph provides in place of "the provisions under" its number. */
+export function withItsMatter(rule: string, [recital]: Provision[]): string {
+  return rule.replace(CITED_PROVISIONS, (words, paragraph: string) => {
+    const [, matter] =
+      / provide[sd] (the .*)\.$/.exec(recital?.text.split(paragraph)[1] ?? '') ?? [];
+    return matter ? within(LONGEST_MATTER_WORDS, matter) : words;
+  });
 }
 
 /** A paragraph that opens "For small banks," is for them throughout. `limits` are the sentences that may still limit the rule. */

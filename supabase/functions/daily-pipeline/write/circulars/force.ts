@@ -37,12 +37,24 @@ export function startOf(title: string, text: string): string | undefined {
   return new Set(starts).size === 1 ? starts[0] : undefined;
 }
 
+const LEGAL_BASIS =
+  /(?:exercise of (?:the )?powers|issued under).{0,50}?\b[Ss](ections? \d(?:[\dA-Z(), ]|and|read with|[Ss]ection)*?) of (?:Chapter \w+ of )?(?:[Tt]he )?([A-Z][\w ]{1,60}? Act)(?: \(\w+\))?,? ?(\d{4})([^.]*\b(?:Act|Regulations|laws)\b)?/;
+
+export function legalBasisOf(text: string): string | undefined {
+  const [, sections, act = '', year, otherLaws] = LEGAL_BASIS.exec(text.replace(/\s+/g, ' ')) ?? [];
+  const law = `${act.replace(/^Securities and Exchange .*India/, 'SEBI')}, ${year}`;
+  return (
+    sections &&
+    `S${sections.replace(/ (?=\(|[A-Z]\b)/g, '')} of the ${law}${otherLaws ? ', among other laws' : ''}`
+  );
+}
+
 const LONGEST_REACH_WORDS = 30;
 
 /** Whom the directions bind, where that is only some of a kind of lender or is not in their title. */
 export function reachOf(text: string): { whom?: string; isLimited: boolean } {
   const [, whom = '', end] =
-    /[Dd]irections shall (?:be applicable|apply) ((?:only )?to .*?)(\.(?= [A-Z]|$)|:$|$)/m.exec(
+    /(?:[Dd]irections|The framework) shall (?:be applicable|apply) ((?:only )?to .*?)(\.(?= [A-Z]|$)|:$|$)/m.exec(
       text,
     ) ?? [];
   const isPlain = end === '.' && countWords(whom) <= LONGEST_REACH_WORDS && !FULL_DATE.test(whom);

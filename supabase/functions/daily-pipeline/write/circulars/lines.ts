@@ -35,9 +35,9 @@ const PAGE_MATTER: Rewrite[] = [
   [/(?<=been)\s(?:further|also|now)(?=\sdecided)/g, ''],
   [/\bLtd\.(?= \()/g, 'Limited'],
   [/‘([^‘’]{3,60})’(?=\s\([A-Z])/g, '$1'],
-  [/(?<=\w-)\n(?=\w)/g, ''],
+  [/(?<=\w-)(?<!following-)\n(?=\w)/g, ''],
   [
-    /(?<=\b(?:that|to|shall|may|namely|under|follows|below|following|if|for|stating|decided)),? ?[–—-]$/gm,
+    /(?<=\b(?:that|to|shall|may|namely|under|follows|below|following|if|for|stating|decided|specified)),? ?[–—-]$/gm,
     ':',
   ],
   [/(?<=^Provided(?: further)? that),?$|(?<=\bas (?:under|follows))[.;]?$/gm, ':'],
@@ -47,7 +47,7 @@ const BRACKETED = /\((?:\d{1,2}(?:\.\d)?[A-Za-z]?|[a-zA-Z]|[ivx]{1,5}[a-z]?)\)/;
 const MARKER = pattern()`^[“"‘]?(?:${[
   String.raw`[•·●▪◦➢\uf0a7\uf0b7\uf0d8]`,
   String.raw`\d{1,3}[A-Z]{0,2} ?(?:${BRACKETED.source})+\.?(?= [A-Z“"‘])`,
-  String.raw`(?:${BRACKETED.source})+\.?`,
+  String.raw`(?:${BRACKETED.source})+\.?|Para [\d.]+:(?= “)`,
   String.raw`\d{1,3}[A-Z]{0,2}(?:\.\d{1,2})*(?:\.[ivx]+)?\.(?!\d)|\d{1,3}[A-Z]?(?:\.\d{1,2})+(?= [A-Z“"‘])`,
   String.raw`(?:[a-z]|[ivx]{2,5}|\d{1,2})[.)](?= )`,
   String.raw`(?:[A-Z]{1,2}|[IVX]{3,4})(?:(?:\.?\d{1,2})*\.|(?:\.\d{1,2})+)(?= )`,

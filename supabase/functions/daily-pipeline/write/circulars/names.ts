@@ -68,7 +68,7 @@ const JARGON =
   OTC: over-the-counter; INR: Indian rupee; NRE: Non-Resident External; SFT: securities financing transaction; KYC: Know Your Customer; SPD: Standalone Primary Dealer;
   NOFHC: Non-Operative Financial Holding Company; KVIC: Khadi and Village Industries Commission; IFSC: International Financial Services Centre; NISM: National Institute of Securities Markets;
   ECB: external commercial borrowing; PSU: public sector undertaking; NRI: non-resident Indian; HUF: Hindu Undivided Family; CRE: commercial real estate; SHG: self-help group;
-  ACB: Audit Committee of the Board; CCF: credit conversion factor;
+  ACB: Audit Committee of the Board; CCF: credit conversion factor; IBT: internet-based trading; STWT: securities trading using wireless technology;
   NPA: non-performing asset; RE: regulated entity; RRB: Regional Rural Bank; SFB: Small Finance Bank; SLR: Statutory Liquidity Ratio; SPV: special purpose vehicle;
   MII: Market Infrastructure Institution; MSE: micro and small enterprise; NDTL: net demand and time liabilities; PPM: private placement memorandum;
   CRA: credit rating agency; PSB: public sector bank; RTA: Registrar and Transfer Agent; ELM: extreme loss margin; StCB: State Co-operative Bank; UCB: Urban Co-operative Bank`
@@ -79,7 +79,7 @@ const singular = (name: string): string => name.replace(/ies$/, 'y').replace(/(?
 
 /** A circular's short forms. It defines each once, and then uses it for one and for many. */
 export function shortFormsIn(text: string): Abbreviations {
-  const defined = abbreviationsIn(text.replaceAll(')/', ') '));
+  const defined = abbreviationsIn(text.replaceAll(')/', ') ').replace(/\(“(\w+)”\)/g, '($1)'));
   const variants = [...JARGON, ...defined].flatMap(([short = '', name = '']): [string, string][] =>
     short.endsWith('s')
       ? [[short.slice(0, -1), singular(name)]]

@@ -64,14 +64,15 @@ const DEEDS: [RegExp, headline: string, past: string][] = [
 ];
 
 /** A circular that is known by its subject line. */
-function fromSubjectLine(title: string) {
+function fromSubjectLine(title: string, { whom = '', bindsOnlySome }: Findings) {
   const heading = lowered(rewrite(inHouseStyle(title), TITLE_FRAMES));
   const [frame = /^/, does = 'sets rules on', did = 'issued a circular on'] =
     DEEDS.find(([words]) => words.test(heading)) ?? [];
   const subject = heading.replace(frame, '').replace(/ and (?:to|doing) .*/, '');
+  const bound = /^to (?:the |all )?((?:\w+ )??\w+s)\b/.exec(whom)?.[1];
   return {
     kind: 'circular',
-    lenders: undefined,
+    lenders: bindsOnlySome && bound ? `certain ${bound}` : undefined,
     headlines: titlesOn(
       subject,
       (matter) => ` ${does} ${withArticle(matter)}`,
@@ -136,6 +137,8 @@ interface Findings {
   term?: string;
   /** Such as "with immediate effect". */
   start?: string;
+  /** Such as "to brokers having over 500 clients". */
+  whom?: string;
   bindsOnlySome: boolean;
 }
 
@@ -146,7 +149,7 @@ export function openingOf(release: Release, regulator: string, findings: Finding
   const update = pattern()`Updated as on (${FULL_DATE})`.exec(inHouseStyle(release.title))?.[1];
   const name = release.source.toUpperCase();
   const { kind, headlines, news, matter, lenders, teachesNothing } =
-    fromRulebookName(release, findings) ?? fromSubjectLine(release.title);
+    fromRulebookName(release, findings) ?? fromSubjectLine(release.title, findings);
   return {
     title: fittingTitle(headlines.map((headline) => name + headline)),
     lead: `On ${date}, ${regulator} ${[news, update ? `given here as updated to ${update}` : findings.start?.replace(`effect from ${date}`, 'immediate effect')].filter(Boolean).join(', ')}.`,

@@ -45,6 +45,8 @@ const ASIDE = /^(?:Explanation|Note)\b[ \dIV()]*(?:[:.–-]+ ?|$)/;
 const FIRST_ITEM = /^\(?[1ai]\)|^[ai]\.$/;
 const LIST_WITHOUT_COLON =
   /(?<=\b(?:following|below)\b[^.]*)\.$|(?<=\b(?:to|for|of|that|if))$|[,;]$| ?[–—-]$/;
+/** Ends the quotation of a regulation, whose numbering would swallow the circular's own. */
+const ENDS_A_QUOTATION = /^In this regard, the following\b/;
 const LONGEST_HEADING_WORDS = 30;
 
 interface Open {
@@ -114,7 +116,10 @@ export function outlineOf(lines: Line[]): Clause[] {
       continue;
     }
 
-    const opensList = last !== undefined && last.text.endsWith(':');
+    // The next paragraph is no item of this one, whatever this one announces.
+    const isNextParagraph = marker === `${Number(lines[at - 1]?.marker || NaN) + 1}.`;
+    const opensList = last !== undefined && last.text.endsWith(':') && !isNextParagraph;
+    if (!marker && ENDS_A_QUOTATION.test(text)) open = open.filter(({ clause }) => !clause);
     const isInList =
       opensList || (!marker && open.at(-1)?.clause?.text.endsWith(':') && !lines[at + 1]?.marker);
     const isTitle = isHeading(text) && !isInList;

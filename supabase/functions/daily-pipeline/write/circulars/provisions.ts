@@ -36,7 +36,7 @@ const LIST_HEADINGS: Rewrite[] = [
 ];
 /** Its items are conditions, cases or contents of something else, and no rules by themselves. */
 const GOVERNS = wordsLike(
-  'conditions?, criteria, cases?, circumstances, situations, if, where, when, which, who, provided, subject to the following(?! (?:\\w+ )?(?:ceilings|limits)), unless, except, eligible, means?, includ\\w+, such as, may',
+  'conditions?, criteria, cases?, circumstances, situations, if, where, when, which, who, provided, subject to the following(?! (?:\\w+ )?(?:ceilings|limits)), unless, except, eligible, means?, includ\\w+, such, may',
 );
 const ANNOUNCES = /\b(?:following|as under|as follows|below)\b/;
 

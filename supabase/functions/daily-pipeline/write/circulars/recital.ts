@@ -1,4 +1,8 @@
 import { wordsLike } from '../text/patterns.ts';
+import { pointsBack } from '../rulings/points.ts';
+import { keywords } from '../text/words.ts';
+import { isFit } from './formalities.ts';
+import type { Setting } from './rules.ts';
 import type { Provision } from './provisions.ts';
 import { FIGURE } from './worth.ts';
 
@@ -6,7 +10,7 @@ export const LONGEST_RECITAL = 15;
 
 /** Where a circular turns from how things stood to what it lays down. */
 const TURN =
-  /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\b(?:it|following) is (?:being |hereby )?(?:specified|stipulated|clarified|directed)\b|\bhereby\b.*\bissues\b|\b(?:is|are) (?:being |hereby |thus )?(?:modified|revised|amended)\b|\b(?:stands?|shall be) (?:modified|revised|amended|substituted|replaced|inserted)\b.*:$/i;
+  /\b(?:has(?: now)? been|is) (?:\w+ )?decided\b|\b(?:it|following) is (?:being |hereby )?(?:specified|stipulated|clarified|directed)\b|\bhereby\b.*\bissues\b|\bbe done away\b|\b(?:is|are) (?:being |hereby |thus )?(?:modified|revised|amended)\b|\b(?:stands?|shall be) (?:modified|revised|amended|substituted|replaced|inserted)\b.*:$/i;
 /** A circular recites the old rule in the present or past tense, and gives the new one as an order. */
 const ORDERS = wordsLike(
   `shall, will, must, may, should, decided, stands?, now, henceforth, ha(?:s|ve) been (?:discontinued|withdrawn|extended|deferred),
@@ -28,6 +32,32 @@ const RECITES =
 export function turnIn(provisions: Provision[]): number {
   const turn = provisions.findIndex(({ text }) => TURN.test(text));
   return turn < Math.max(LONGEST_RECITAL, provisions.length / 3) ? turn : -1;
+}
+
+const AS_THINGS_STAND =
+  /^(?:At present|Presently|Currently|(?:As per|Under) the (?:existing|current) [\w ]{3,30}), (?!.* (?:will|may|must) )|^Para.* Master Circular [^,]*?(?=allows )/;
+const PAST_OF = new Map(
+  Object.entries({ is: 'was', are: 'were', can: 'could', has: 'had', allows: 'the rules allowed' }),
+);
+
+/** The rule on its matter that a circular replaces, put in the past. */
+export function formerRuleIn(
+  provisions: Provision[],
+  { matter, inPlainWords }: Setting,
+): string | undefined {
+  return provisions
+    .slice(0, Math.max(0, turnIn(provisions)))
+    .flatMap(({ text, provisos }) => (provisos.length > 0 ? [] : inPlainWords(text)))
+    .filter((rule) => AS_THINGS_STAND.test(rule))
+    .map((rule) =>
+      rule
+        .replace(AS_THINGS_STAND, 'Previously, ')
+        .replace(/\w+/g, (word) => PAST_OF.get(word) ?? word),
+    )
+    .find(
+      (rule) =>
+        isFit(rule) && !pointsBack(rule) && keywords(rule).intersection(keywords(matter)).size > 1,
+    );
 }
 
 export function laysDownARule(sentence: string, isAfterTheTurn: boolean): boolean {

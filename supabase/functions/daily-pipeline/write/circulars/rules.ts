@@ -1,6 +1,6 @@
 import { type Abbreviations, introduce, unexplainedIn } from '../text/abbreviations.ts';
 import { capitalise, decapitalise, keywords } from '../text/words.ts';
-import { depends, withItsCase, withItsSubject } from './context.ts';
+import { depends, withItsCase, withItsMatter, withItsSubject } from './context.ts';
 import { COMMENCES } from './force.ts';
 import { isFit } from './formalities.ts';
 import { PROVISO } from './outline.ts';
@@ -29,6 +29,9 @@ const EVERYDAY = /^(?:[IVX]+|ATM|CEO|FCNR|FEMA|OTP|PAN|SMS|SARFAESI)$/;
 const HOLLOW =
   /\bdecided to (?:\w+ |undertake a )?(?:modify|amend|revise|review|issue|relax this|rationali[sz]e certain|make the following|specify the)\b/;
 
+/** Other ways to word a decision. */
+const SETTLES = /\bit is clarified that\b|\bbe done away\b/;
+
 /** A reader has neither the rest of an amended paragraph nor the regulator's short forms. */
 const canBeTold = (
   rule: string,
@@ -46,6 +49,11 @@ function statesTheSubject(rule: string, { matter, abbreviations }: Setting): boo
   const [opening = ''] = introduce(rule, abbreviations).split(/,| (?:must|may|will|is|are) /);
   return !DEFINES.test(rule) && keywords(opening).intersection(keywords(matter)).size > 1;
 }
+
+const repeatsTheTitle = (rule: string, { title, abbreviations }: Setting): boolean =>
+  keywords(introduce(rule, abbreviations).replace(/^.* decided to \w+ | \(\w+\)/g, '')).isSubsetOf(
+    keywords(title),
+  );
 
 /** A rule with its proviso, or with only a sign that it has one if that can't be told. */
 function qualified(rule: string, provisos: string[], { inPlainWords }: Setting): string[] {
@@ -74,7 +82,8 @@ export function rulesIn(provisions: Provision[], setting: Setting): RulingPoint[
   let hasMainRule = false;
 
   for (const [at, provision] of provisions.entries()) {
-    const { text, provisos, headings, before } = provision;
+    const { provisos, headings, before } = provision;
+    const text = withItsMatter(withItsSubject(provision), provisions);
     if (at < turn || !laysDownARule(text, turn >= 0)) continue;
     if (headings.some((heading) => /illustrat|example/i.test(heading))) continue;
     if (
@@ -83,7 +92,8 @@ export function rulesIn(provisions: Provision[], setting: Setting): RulingPoint[
       (HOLLOW.test(text) && !FIGURE.test(text))
     )
       continue;
-    const { plain, limits } = withItsCase(inPlainWords(withItsSubject(provision)), before);
+    const { plain, limits } = withItsCase(inPlainWords(text), before);
+    if (repeatsTheTitle(plain, setting)) continue;
     // Without the decision itself, its exceptions and details would pass for general rules.
     if (
       at === turn &&
@@ -91,6 +101,7 @@ export function rulesIn(provisions: Provision[], setting: Setting): RulingPoint[
       !canBeTold(plain, provision, setting)
     )
       return [];
+    const isDecision = text.includes('been decided') || (at <= turn + 1 && SETTLES.test(text));
     let previous = pointFor.get(before.at(-1));
     for (const [part, rule] of (provisos.length > 0 ? [plain] : apart(plain)).entries()) {
       const scope = canBeTold(rule, provision, setting)
@@ -115,12 +126,13 @@ export function rulesIn(provisions: Provision[], setting: Setting): RulingPoint[
       const worth =
         4 * Number(isMainRule) +
         worthOfRule(forms.at(-1) ?? rule, title, abbreviations) +
-        3.5 * Number(/\bbeen decided\b/.test(text)) +
-        2 * Number(at === turn + 1 && /decided.*:$/.test(provisions[turn]?.text ?? '')) +
+        3.5 * Number(isDecision) +
+        2 *
+          Number(at === turn + 1 && /decided.*(?::$|do away)/.test(provisions[turn]?.text ?? '')) +
         0.9 +
         1.2 / (1 + pointFor.size / 3) -
         0.5 * (Number(scope !== '') + Number(before.length > 0));
-      previous = { forms, worth, follows: isDependent ? previous : undefined };
+      previous = { forms, worth, isDecision, follows: isDependent ? previous : undefined };
       pointFor.set(provision, previous);
       points.push(previous);
     }

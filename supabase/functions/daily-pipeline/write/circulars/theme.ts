@@ -11,7 +11,7 @@ const MOST_RULES_ON_ONE_TERM = 3;
 const FEWEST_USES_OF_A_THEME = 4;
 
 const STATED_THEME =
-  /(?:(?:revised|comprehensive) instructions|review of (?:\w+ )?(?:instructions|regulations)|clarification) (?:pertaining to|on|regarding) (?!the subject)(?:regulatory framework including )?((?:(?!(?<!, \w+) and \w+ of )[^.])+)|amend the (?:same to review|provisions? relating to) ([^.]+)|^Instructions on ‘([^’]+)’/m;
+  /(?:(?:revised|comprehensive) instructions|review of (?:\w+ )?(?:instructions|regulations)|clarification) (?:pertaining to|on|regarding) (?!the subject)(?:regulatory framework including )?((?:(?!, as well as|(?<!, \w+) and \w+ of )[^.])+)|amend the (?:same to review|provisions? relating to) ([^.]+)|^Instructions on ‘([^’]+)’/m;
 
 function firstHeading(provisions: Provision[]): string | undefined {
   const rules = provisions.filter(({ text }) => /\b(?:shall|may)\b.*\.$/.test(text));

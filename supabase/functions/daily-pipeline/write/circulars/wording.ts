@@ -14,7 +14,7 @@ const SETS_SCOPE = anyOf(
   'For, From, If, Where, In (?:case|respect), With (?:effect|regard|respect), As regards',
 );
 const RULEBOOK = pattern()`(?:the )?[‘']?(?:Master Direction [–-] )?Reserve Bank of India ?[([][^)\]]+[)\]] (?:\w+ ){0,2}Directions,? \d{4}[’']?(?:,? dated ${FULL_DATE})?`;
-const PARAGRAPH = pattern()`(?:the )?(?:sub-)?(?:[Pp]ara(?:graph)?|[Cc]lause|Table)s? [\d(][\w.()]*(?<!\.)(?: (?:and|to) [\d(][\w.()]*(?<!\.))?(?: (?:above|below|of (?:this|these|the) (?:said |Master )?(?:[Cc]ircular|[Dd]irections?)|of ${RULEBOOK}))?`;
+const PARAGRAPH = pattern()`(?:the )?(?:sub-)?(?:[Pp]ara(?:graph)?|[Cc]lause|Table)s? [\d(][\w.()]*(?<!\.)(?: (?:and|to) (?:paragraph )?[\d(][\w.()]*(?<!\.))?(?: (?:above|below|of (?:this |these |the )?(?:said |Master )?(?:[Cc]ircular|[Dd]irections?)|of ${RULEBOOK}))?|\w+ Schedule of SEBI \([^)]+\) Regulations, \d{4}`;
 const POINTED_AT = pattern()`${anyOf('stated, mentioned, specified, provided, prescribed, stipulated, laid down, defined, referred(?: to)?')} (?:under|in|at)`;
 
 const inThirdPerson = (decider: string): Rewrite[] => [
@@ -39,7 +39,7 @@ const inThirdPerson = (decider: string): Rewrite[] => [
 
 const WITHOUT_POINTERS: Rewrite[] = [
   [
-    /^(?:(?:Accordingly|Consequently|Further(?:more)?|Additionally|Similarly|Also|In addition|Henceforth|In other words|In this (?:regard|context)|In view of (?:the )?above), )+/,
+    /^(?:(?:Accordingly|Consequently|Further(?:more)?|Additionally|Similarly|Also|In addition|Henceforth|In other words|In this (?:regard|context)|(?:In view of|Irrespective of|Notwithstanding) (?:the )?above|To implement this), )+/,
     '',
   ],
   [
@@ -47,10 +47,12 @@ const WITHOUT_POINTERS: Rewrite[] = [
     '',
   ],
   [
-    /^(?:As announced in|In order to ensure compliance with|Keeping in view) [^,]*, | under this Chapter\b/,
+    /^(?:(?:In view of the above and b|B)ased on the (?:feedback|recommendations?)|As announced in|In order to ensure compliance with|Keeping in view) [^,]*, | under this Chapter\b/,
     '',
   ],
+  [/\b[Ii]n terms of (?:Regulation [\d()]+ and )+(?=subject)/, ''],
   [pattern()`^In terms of (?:${RULEBOOK}|A\.P\. [^,]*|[Rr]egulation [^,]*(?:, \d{4}[^,]*)?), `, ''],
+  [pattern()`(?<=^The )([\w ]+), as ${POINTED_AT} ${PARAGRAPH},`, 'specified $1'],
   [
     pattern(
       'g',
@@ -71,7 +73,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
   [
     pattern(
       'g',
-    )`\b([Tt]he) ((?:[a-z-]+ )?[A-Za-z-]+)(?<! as) (?:as )?(?:${POINTED_AT}|per|set out in) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
+    )`\b([Tt]he) ((?:[a-z-]{5,} (?=[a-z]{5}))?(?:[a-z-]+ )?[A-Za-z-]+)(?<! as) (?:as )?(?:${POINTED_AT}|per|set out in) (?:${PARAGRAPH}|${RULEBOOK})(?! of)(?=[ ,.])`,
     '$1 specified $2',
   ],
   [pattern()`(?<=\bexempt\w* .*) in terms of ${PARAGRAPH}(?! of)`, ', on specified terms,'],
@@ -81,7 +83,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
     'under specified directions',
   ],
   [
-    /,? as (?:stated|mentioned) above(?=[,.])| \(as per the format[^()]*\)| (?:as per|in) the (?:\w+ )?format (?:\w+ ){1,2}Annex\w*(?:[ -]+[\dIVXA-Z]+\b)?/g,
+    /(?<=ensure compliance) with the above(?= at| by)|(?<=the relevant [\w ]{3,30}) as specified by SEBI|,? as (?:stated|mentioned) (?:above(?=[,.])|in the [\w ]+ No\. .* dated [\w ]+(?=\.$))| \(as per the format[^()]*\)| (?:as per|in) the (?:\w+ )?format (?:\w+ ){1,2}Annex\w*(?:[ -]+[\dIVXA-Z]+\b)?/g,
     '',
   ],
   [/\bthe (?:said|afore-mentioned) (?=period of |timeline|[Cc]ircular|\d)/g, 'the '],
@@ -89,7 +91,7 @@ const WITHOUT_POINTERS: Rewrite[] = [
 
 /** After these, "shall" tells how things will stand and lays no duty on anyone. */
 const STATES =
-  anyOf(`apply(?! for| along| with| through), attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, lie, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
+  anyOf(`apply(?! for| along| with| through), arise, attract, mean, consist, constitute(?! an? (?:\\w+ )?Committee), continue, cover, remain, cease, become, qualify, lead, result, require, necessitate, lapse, lie, refer, stand, form, comprise, preclude, have (?:an |the )?(?:\\w+ )?(?:option|right|power|discretion|responsibility),
   be (?:\\w+ly )?(?:treated|deemed|considered|construed|reckoned|exempt|governed|allowed|permitted|entitled|excluded|counted|required|done away)\\w*, be (?!\\w+ed\\b|\\w+ly |at least|made|\\w*paid|kept|held|sent|sold|done|given|put|frozen|drawn|set|met|\\w*taken|shown|borne|in |within|higher|older|less|lower|more|uniform|free from)\\S+`);
 
 const SHORTER_WORDS = Object.entries({
@@ -98,7 +100,7 @@ const SHORTER_WORDS = Object.entries({
   '[Ii]n order to': 'to',
   '[Ww]ith effect from': 'from',
   'in accordance with': 'in line with',
-  'on (?:an )?annual basis': 'annually',
+  'on (?:an? )?(?:annual|yearly) basis': 'annually',
   'on the basis of': 'based on',
   'for the purpose of(?= \\w+ing)': 'for',
   'with (?:respect|regard) to|pertaining to': 'regarding',
@@ -118,7 +120,7 @@ const PLAIN_WORDS: Rewrite[] = [
     'the RBI',
   ],
   [
-    /\b(?:is|are) (?:required|mandated) to(?: mandatorily)?\b(?<!\b(?:which|that|who|[Ww]here|[Ii]f|not) .*)|\bshall (?:be required to|mandatorily|necessarily|invariably|ensure to)\b/g,
+    /\b(?:is|are) (?:also )?(?:required|mandated) to(?: mandatorily)?\b(?<!\b(?:which|that|who|[Ww]here|[Ii]f|not) .*)|\bshall (?:be required to|mandatorily|necessarily|invariably|ensure to)\b/g,
     'must',
   ],
   [/(?<=^|\b(?:by|to|from|with|of) )RBI(?= [a-z]|[,.])/g, 'the RBI'],

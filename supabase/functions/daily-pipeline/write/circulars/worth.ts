@@ -7,7 +7,7 @@ import { keywords } from '../text/words.ts';
 const NUMBER = anyOf(
   '\\d+, one, two, three, four, five, six, seven, eight, nine, ten, twelve, \\w+teen, (?:twen|thir|for|fif|six|nine)ty, hundred',
 );
-const AMOUNT = pattern()`(?:₹|\$|USD )(?:\d|${NUMBER})|\d%|\bper ?cent\b|basis points|\d:1\b`;
+const AMOUNT = pattern()`(?:₹|\$|USD )(?:\d|${NUMBER})|\d%|\bper ?cent\b|basis points|\d(?::1| times)\b`;
 const PERIOD = pattern()`\b${NUMBER}[ -](?:\w+ )?(?:minute|hour|day|week|month|year|hectare)s?\b|\b(?:once|twice) (?:a|in|every)\b|\b(?:same|next) (?:\w+ )?day\b|\b(?:a fortnight|quarterly|half-yearly|annually|perpetual)\b(?! report| [a-z]+s\b(?<!basis))|\d ?(?:[ap]\.?m\b|[AP]M)|\bT ?\+ ?\d|\b(?:at least|more than|up to|maximum of|minimum of) ${NUMBER}\b`;
 export const FIGURE = pattern()`${AMOUNT}|${PERIOD}`;
 

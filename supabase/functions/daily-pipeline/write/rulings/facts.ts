@@ -1,7 +1,10 @@
 import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
+import { legalBasisOf } from '../circulars/force.ts';
 import { FIGURE } from '../circulars/worth.ts';
+import { backgroundFor } from '../glossary/background.ts';
 import type { GlossaryEntry } from '../glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from '../layers/remember.ts';
+import { sparesFor, withSpares } from '../leeway.ts';
 import type { Story } from '../story/story.ts';
 import { FULL_DATE } from '../text/house-style.ts';
 import { countMatches, pattern } from '../text/patterns.ts';
@@ -13,7 +16,7 @@ const LONGEST_CHIEF_RULE_WORDS = 55;
 const WORDS_THAT_NAME_A_MATTER = 2;
 const ROUTINE_WORTH = 1.6;
 const LARGE_BENCH = /^A (?:five|seven|nine)-judge/;
-const IS_DEFINITE = pattern()`${FIGURE}|\b(?:now|discontinued|withdrawn|do(?:ne)? away)\b`;
+const IS_DEFINITE = pattern()`${FIGURE}|\b(?:now|discontinued|withdrawn|permitted|may(?! be| ensure))\b`;
 
 /** The ways to put a point as a fact, the clearest first and the shortest last. */
 function wordingsOf(
@@ -39,16 +42,34 @@ function wordingsOf(
 /** A standing fact suits a ruling only if it is on the very matter, and not on the lender or the field. */
 export function isOnTheMatter({ title, shortLabel = '' }: Story, entry?: GlossaryEntry): boolean {
   const matter = keywords(title).difference(keywords(`${shortLabel} Supreme Court`));
-  return [...(entry?.names ?? []), ...(entry?.ambiguousNames ?? [])].some(
-    (name) => shareIn(keywords(name), matter) === 1,
+  return (
+    !entry?.sector &&
+    [...(entry?.names ?? []), ...(entry?.ambiguousNames ?? [])].some(
+      (name) => shareIn(keywords(name), matter) === 1,
+    )
   );
 }
 
-/** One chief rule that sets a figure or replaces another is enough to study, and so are a few lesser ones that add up. */
+/** One chief rule that sets a figure or changes something is enough to study, and so are a few lesser ones that add up. */
 const hasSubstance = (rules: RulingPoint[]): boolean =>
-  (rules.length > 1 || IS_DEFINITE.test(rules[0]?.forms[0] ?? '')) &&
+  (rules.length > 1 ||
+    rules.some(({ isDecision, forms: [text = ''] }) => isDecision || IS_DEFINITE.test(text))) &&
   rules.reduce((sum, { worth }) => sum + Math.max(0, worth - ROUTINE_WORTH), ROUTINE_WORTH) >=
     POINT_WORTH.chief;
+
+/** The law behind a circular teaches least, so it is a fact only where standing facts won't fill the list. */
+function withLegalBasis(facts: string[], story: Story, read: string, leeway: Leeway): string[] {
+  const { title, lead: opening = '', label = '', release } = story;
+  const basis = legalBasisOf(release.text);
+  if (!basis || !story.shortLabel || leeway.spares === 0) return facts;
+  const [entry] = backgroundFor({ title, opening, told: [read, ...facts].join(' ') }, release);
+  const spares = isOnTheMatter(story, entry) ? sparesFor(leeway, entry) : [];
+  const fact = `${capitalise(label)}: The rules were issued under ${basis}.`;
+  return withSpares(facts, spares, leeway).length < REMEMBER_FACTS.min &&
+    countWords(fact) <= FACT_WORDS.max
+    ? [...facts, fact]
+    : facts;
+}
 
 /**
  * The facts of a circular or a judgment. If they are few, one chief rule may run long, since a cut
@@ -73,9 +94,11 @@ export function writeRulingFacts(story: Story, read: string, leeway: Leeway): st
     const room = point.worth >= POINT_WORTH.main ? REMEMBER_FACTS.max : REMEMBER_FACTS.min;
     if (facts.size < room) take(point, FACT_WORDS.max);
   }
-  if (leeway.tooLong > 0 && facts.size < REMEMBER_FACTS.min - 1) {
+  if (leeway.spares > 0 && facts.size < REMEMBER_FACTS.min - 1) {
     const untold = ranked.filter((point) => point.worth >= POINT_WORTH.chief && !facts.has(point));
-    untold.some((point) => take(point, LONGEST_CHIEF_RULE_WORDS));
+    untold.some((point) =>
+      take(point, leeway.tooLong > 0 ? LONGEST_CHIEF_RULE_WORDS : FACT_WORDS.asLastResort),
+    );
   }
 
   if (!hasSubstance([...facts.keys()])) return [];
@@ -84,5 +107,5 @@ export function writeRulingFacts(story: Story, read: string, leeway: Leeway): st
   const needsItsLead =
     rules.length < REMEMBER_FACTS[isWorthLearning ? 'max' : 'min'] &&
     countWords(lead) <= FACT_WORDS.max;
-  return needsItsLead ? [lead, ...rules] : rules;
+  return withLegalBasis(needsItsLead ? [lead, ...rules] : rules, story, read, leeway);
 }

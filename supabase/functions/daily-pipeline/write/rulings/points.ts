@@ -14,6 +14,8 @@ export interface RulingPoint {
   follows?: RulingPoint;
   /** It may explain the news, but is never drilled. */
   isBackground?: boolean;
+  /** It is what the circular was issued to say. */
+  isDecision?: boolean;
 }
 
 export const POINT_WORTH = { filler: 0, minor: 1.5, main: 3.5, chief: 4.2, essential: 6.2 };
@@ -32,7 +34,7 @@ export const isProse = (sentence: string): boolean =>
   isUsable(sentence.replace(/: (?=[A-Z])/, ', '));
 
 const KEEPS_THE_SENSE = wordsLike(
-  'subject to, provided, unless, except, excluding, only, if, other than, but, not, net of, per cent, minutes, hours?, days?, months?, years?',
+  'subject to, provided, unless, except, excluding, only, if, other than, but, both, not, net of, per cent, minutes, hours?, days?, months?, years?',
 );
 
 /** A sentence, and what is left after each cut in turn. No cut takes a figure or a condition. */
