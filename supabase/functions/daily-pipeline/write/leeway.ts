@@ -9,9 +9,9 @@ const EXAMS_WITH_LITTLE_NEWS: ExamId[] = ['SEBI_A', 'CLAT_PG'];
 
 /** An event that has stand-ins is dropped rather than written with little to learn by heart. */
 const LEEWAYS = {
-  first: { withoutFigure: 1, tooLong: 0, leastWorth: 0, spares: 0, questions: 'good' },
+  first: { withoutFigure: 0, tooLong: 0, leastWorth: 0, spares: 0, questions: 'good' },
   minor: { withoutFigure: 1, tooLong: 0, leastWorth: -0.6, spares: 1, questions: 'fair' },
-  scarce: { withoutFigure: 2, tooLong: 0, leastWorth: -1.2, spares: 2, questions: 'any' },
+  scarce: { withoutFigure: 3, tooLong: 0, leastWorth: -1.2, spares: 2, questions: 'any' },
   wanted: { withoutFigure: 3, tooLong: 2, leastWorth: -1.2, spares: 2, questions: 'any' },
   major: { withoutFigure: 4, tooLong: 3, leastWorth: -2.5, spares: 2, questions: 'any' },
 } satisfies Record<string, Leeway & { questions: QuestionStandard }>;
