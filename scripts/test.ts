@@ -106,10 +106,7 @@ main(async () => {
   try {
     if (only) return await runInTurn([only], args);
     // The second three mostly wait for the database, which leaves a core to the first three.
-    await Promise.all([
-      runInTurn(STATIC_STEPS),
-      runInTurn(['database', 'functions', 'server']),
-    ]);
+    await Promise.all([runInTurn(STATIC_STEPS), runInTurn(['database', 'functions', 'server'])]);
     await runInTurn(['browser', 'bundles']);
   } finally {
     if (!STATIC_STEPS.includes(only ?? '')) runSupabase(TEST_PORT, 'stop');
