@@ -3,7 +3,7 @@ import { type Item, tells } from '../questions/blank.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { keywords, shareIn } from '../text/words.ts';
 import { habitOf } from './habits.ts';
-import { namesToKnow } from './names-to-know.ts';
+import { lawsToKnow } from './laws-to-know.ts';
 import { newsOf, type Topic } from './news.ts';
 import { mixUpsAmong, pointersFor, swapsAmong } from './traps.ts';
 
@@ -18,7 +18,7 @@ export function writeAngle(examId: ExamId, topic: Topic, sample: Item): string {
     ...pointersFor(topic).map((pointer) => `Keep this clear: ${pointer}`),
     ...mixUpsAmong(points, story),
     ...swapsAmong(points),
-    ...namesToKnow(topic, (other) => keepsTheSample(other) && !isSameThing(other)),
+    ...lawsToKnow(topic, (other) => keepsTheSample(other) && !isSameThing(other)),
   ].find(keepsTheSample);
   const habit = habitOf(examId, news, keepsTheSample(name) ? name : undefined);
   return trap ? `${habit} ${trap}` : habit;

@@ -62,6 +62,8 @@ const UNNAMED: Partial<Record<News, string>> = {
 export function habitOf(examId: ExamId, news: News, name?: string): string {
   const habit = news === 'other' ? undefined : HABITS[examId][news];
   if (!habit)
-    return HABITS[examId].other.replace('_', () => (name ? `this news on ${name}` : 'this news'));
+    return HABITS[examId].other.replace('_', () =>
+      name?.startsWith('the ') ? `this news on ${name}` : 'this news',
+    );
   return habit.replace('_', () => name ?? UNNAMED[news] ?? 'this news');
 }

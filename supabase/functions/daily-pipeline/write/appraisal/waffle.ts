@@ -30,7 +30,6 @@ const STOCK_WORDS =
   significant significantly specific stability steady step strategic streamline strength strengthen strong stronger substantial success suitable support sustainable sustained synergy
   targeted term timely transparency transparent trust undertake undertaken unlock various vital wide wider horizon
   accordance applicable assistance close coordinate financial implement implementation manner monitoring phased prescribed provision related respective`);
-const USUAL_STOCK_SHARE = 0.25;
 
 /** The words of a text that say something particular. A name does, whatever it is made of. */
 export const tellingWordsIn = (text: string): Set<string> =>

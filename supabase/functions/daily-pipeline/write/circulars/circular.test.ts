@@ -594,3 +594,22 @@ Deno.test('a later start is drilled even when there are rules enough', async () 
   assert.equal(rememberFacts.length, 5);
   assert.match(rememberFacts[0], /locker loans, with effect from 1 July 2026\.$/);
 });
+
+Deno.test('a rule that starts later never passes for one in force', () => {
+  assert.match(
+    leadOf(
+      '1. A bank shall insure each locker.',
+      '2. These provisions shall come into effect after the expiry of twelve months.',
+    ),
+    /with a later start/,
+  );
+});
+
+Deno.test('a rule is left out when its exception is printed in another paragraph', () => {
+  const rule = '4.1. All lockers shall be insured for ₹2 lakh.';
+  assert.match(rulesOf(rule).join(), /All lockers/);
+  assert.doesNotMatch(
+    rulesOf(rule, '4.2. The provisions at 4.1 shall not apply to rural branches.').join(),
+    /All lockers/,
+  );
+});

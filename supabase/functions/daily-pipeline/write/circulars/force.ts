@@ -22,7 +22,9 @@ function startIn(words: string): string | undefined {
   return date && `with effect from ${date}`;
 }
 
-/** Undefined for a rule that starts in stages, which has no one starting date. */
+const STARTS_LATER = /as (?:under|follows)|\b(?:expiry|phases?|phased|months|days)\b/;
+
+/** A rule that starts in stages has no one date, but must not pass for one in force. */
 export function startOf(title: string, text: string): string | undefined {
   const [stated] = /(?<=\(Effective) from [^)]+/.exec(inHouseStyle(title)) ?? [];
   if (stated) return startIn(stated);
@@ -33,8 +35,12 @@ export function startOf(title: string, text: string): string | undefined {
         FOR_NEW_BUSINESS.test(words) ||
         whole.includes('force'),
     )
-    .map(([, words = '']) => startIn(words));
-  return new Set(starts).size === 1 ? starts[0] : undefined;
+    .map(([, words = '']) => words);
+  const [start, ...others] = new Set(starts.map(startIn));
+  if (start && others.length === 0) return start;
+  return starts.some((words) => STARTS_LATER.test(words) && !startIn(words))
+    ? 'with a later start for some or all of it'
+    : undefined;
 }
 
 const LEGAL_BASIS =

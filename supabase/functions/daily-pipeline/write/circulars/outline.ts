@@ -86,8 +86,12 @@ function stillOpen(open: Open[], series: string, isFirstItem: boolean, isTitle: 
   return open.slice(0, open.findLastIndex(covers) + 1);
 }
 
+const EXEMPTS_FROM = /(\d+(?:\.\d+)+) (?:above )?shall not (?:be applicable|apply)/;
+
 /** Nests a circular's lines by their numbering. Of an amendment, only the new wording is kept. */
 export function outlineOf(lines: Line[]): Clause[] {
+  // A paragraph whose exception is printed apart from it would be told as absolute.
+  const limited = lines.map(({ text }) => EXEMPTS_FROM.exec(text)?.[1]);
   const outline: Clause[] = [];
   let open: Open[] = [];
   let edited: Open | undefined;
@@ -108,7 +112,12 @@ export function outlineOf(lines: Line[]): Clause[] {
       if (text.endsWith(':')) outline.push({ text, headings: [], items: [], carriesOn: false });
       continue;
     }
-    if (isOldWording || text.replace(ASIDE, '') === '') continue;
+    if (
+      isOldWording ||
+      limited.includes(marker.replace(/\.$/, '')) ||
+      text.replace(ASIDE, '') === ''
+    )
+      continue;
     if (last && PROVISO.test(text)) {
       last.text = `${last.text.replace(/[:;,]$/, '.')} ${text}`;
       if (open.at(-1)?.clause !== last && text.endsWith(':'))

@@ -1,5 +1,5 @@
 import { countWords } from '../../../_shared/study/layers.ts';
-import { namesIn } from '../story/names.ts';
+import { namesIn, PROPER_NAME } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { subjectOf } from '../story/subject.ts';
@@ -61,6 +61,15 @@ function topicOf(story: Story, unnamed: string[]): string | undefined {
   return label ?? (fits && isShort ? name : undefined);
 }
 
+/** In a paragraph on one scheme, "loans up to ₹2 crore are guaranteed by Y" is that scheme's limit and not Y's. */
+const setsALimitUnderAnother = (form: string, sentence: Sentence, story: Story): boolean =>
+  !sentence.opensParagraph &&
+  /\bup to ₹/.test(form) &&
+  namesIn(story.title, story.abbreviations).length > 0 &&
+  PROPER_NAME.test(form) &&
+  shareIn(keywords(story.title), keywords(introduce(form, story.abbreviations))) < 0.5 &&
+  !sentence.scheme;
+
 /** The name that a sentence needs beside it: none, a name, or undefined if it is not sure which. */
 function labelFor(form: string, sentence: Sentence, story: Story): string | undefined {
   const { scheme, role } = sentence;
@@ -74,6 +83,7 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | unde
   if (standsUnderTitle < SURE.underTitle || PART_OF_SOMETHING.test(form)) return undefined;
   if (citation || (label && /\bCommittee\b/.test(form))) return label;
   if (law && role === 'provisions') return isNamed ? '' : law.short;
+  if (setsALimitUnderAnother(form, sentence, story)) return undefined;
   if (
     unnamed.length === 0 &&
     standsAlone >= (isNamed || OF_THE_NATION.test(form) ? SURE.aloneWithAName : SURE.alone)

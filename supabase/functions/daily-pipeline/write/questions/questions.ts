@@ -9,6 +9,7 @@ import { caseQuestion } from './cases.ts';
 import { chanceFrom } from './chance.ts';
 import { claimsOf } from './claims.ts';
 import { type Point, pointsIn, WORTH } from './points.ts';
+import { withoutDenial } from './reversals.ts';
 import { shortFormPoints } from './short-forms.ts';
 import { singleQuestion } from './single-question.ts';
 import { standingPoints } from './standing.ts';
@@ -22,7 +23,7 @@ interface Taught {
   background: GlossaryEntry[];
 }
 
-/** "Any" admits a minor detail, and two questions of which one hints at the other. */
+/** "Any" admits a minor detail, a bare denial, and two questions of which one hints at the other. */
 export type QuestionStandard = 'good' | 'fair' | 'any';
 
 const MOST_QUESTIONS = 3;
@@ -59,8 +60,8 @@ function questionsOn(taught: Taught, story: Story, floor: number, isLastResort =
   const chance = chanceFrom(story.release.url);
   const news = worthAtLeast(
     floor,
-    pointsIn(claimsOf(facts, read, story), story, background, chance).filter(
-      ({ isTrivial }) => isLastResort || !isTrivial,
+    pointsIn(claimsOf(facts, read, story), story, background, chance).flatMap((point) =>
+      isLastResort ? point : point.isTrivial ? [] : withoutDenial(point),
     ),
   );
   const [good, fair] = [worthAtLeast(WORTH.good, news), worthAtLeast(WORTH.fair, news)];

@@ -60,7 +60,7 @@ const SIDE_CLAUSE =
   /\b(?:which|who|where|when|while|if|unless|whether|because|since|no|not|neither|only|that|although|though)\b|\(/i;
 /** A reason or a consequence would contradict the turned words, and so show that they were turned. */
 const BETRAYS_THE_TURN =
-  /^Mere|_ (?:no|not|only|neither|also|now|(?:\w+ ){0,3}and)\b|_.*(?:;|\b(?:any|as (?:it|the)|because|since|hence|thus|therefore|but|merely|unless|and (?:is|are|was|were|can|cannot|must|does|shall|should))\b)/;
+  /^Mere|_ (?:no|not|only|neither|also|now|(?:\w+ ){0,3}and)\b|_.*(?:;|\b(?:any|as (?:it|the)|because|since|hence|thus|therefore|but|merely|only|unless|and (?:is|are|was|were|can|cannot|must|does|shall|should))\b)/;
 
 const MUDDLES_A_DENIAL = /_.*\b(?:if|unless|not?)\b/;
 
@@ -89,3 +89,7 @@ const TURNS = { fact: IN_ANY_FACT, rule: IN_A_RULE, holding: IN_A_HOLDING };
 export const reversalIn = (sentence: string, sort: keyof typeof TURNS): Blank =>
   turnIn(sentence, TURNS[sort], 'wording') ??
   turnIn(sentence, DENIALS, 'denial') ?? { ...gapAt(sentence, 0, '', 'denial'), wrongOptions: [] };
+
+/** A bare "is not" gives itself away, so the sentence is then only stated truly. */
+export const withoutDenial = <Some extends Blank>(blank: Some): Some =>
+  blank.kind === 'denial' ? { ...blank, wrongOptions: [] } : blank;

@@ -6,7 +6,7 @@ import { type Blank, rootsOf, tells, WRONG_OPTIONS } from './blank.ts';
 import type { Chance } from './chance.ts';
 import { nameGapsIn } from './look-alikes.ts';
 import { type Point, WORTH } from './points.ts';
-import { reversalIn } from './reversals.ts';
+import { reversalIn, withoutDenial } from './reversals.ts';
 import { rivalsOf, subjectDefinedBy } from './subjects.ts';
 import { wrongOptionsFor } from './wrong-options.ts';
 
@@ -48,7 +48,7 @@ export function standingPoints(
         return wrongOptions && { ...gap, wrongOptions };
       }),
     text === entry.what ? definitionOf(entry, shown, chance) : undefined,
-    text === entry.what ? reversalIn(text, 'fact') : undefined,
+    text === entry.what ? withoutDenial(reversalIn(text, 'fact')) : undefined,
   ];
   return background
     .filter(({ issuer }) => !issuer)

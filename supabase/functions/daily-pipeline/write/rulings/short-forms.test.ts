@@ -22,3 +22,8 @@ Deno.test('a brief fact keeps only the short forms that Read has taught', () => 
     'An LKO must lock an urban vault room.',
   );
 });
+
+Deno.test('the letter of a section or a class is never taken for an article', () => {
+  const text = 'Section 153-A of the Code and Form A apply to Class A officers.';
+  assert.equal(spelledOut(text, NAMES), text);
+});

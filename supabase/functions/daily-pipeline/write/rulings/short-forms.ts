@@ -1,6 +1,7 @@
 import { abbreviate, type Abbreviations, introduce, isFamiliar } from '../text/abbreviations.ts';
 
-const ARTICLE = /\b([Aa])n? (?=([A-Za-z]{2}[\w-]*))(?<!(?:Category|Part|Schedule) A )/g;
+/** A capital A in mid-sentence is part of a name, as in "Section 153-A". */
+const ARTICLE = /(?<=^|\s)(a|(?<=^|[.:] )A)n? (?=([A-Za-z]{2}[\w-]*))/g;
 const OPENS_WITH_VOWEL_SOUND =
   /^(?:(?!SEBI|REIT|FEMA)[AEFHILMNORSX][A-Z]|(?![Uu](?:ni|s[eu]|ti)|[Oo]ne|Eu)[AEIOUaeiou][a-z]|ho(?:ur|n))/;
 

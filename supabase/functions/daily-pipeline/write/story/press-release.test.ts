@@ -201,3 +201,16 @@ Deno.test('a name from the end of a headline never labels a fact about something
 Deno.test('a speech that opens with "Madam" is no circular', () => {
   assert.equal(story('Madam Speaker,\nThe Budget has ₹900 crore for ponds.').citation, undefined);
 });
+
+Deno.test('growth at current prices says so', () =>
+  assert.match(
+    told('The GVA of fishing registered a growth of 9.5% in 2024-25.\n\nGVA at current prices'),
+    /9\.5% at current prices in 2024-25/,
+  ),
+);
+
+Deno.test("a scheme's limit never passes for that of a fund that it uses", () => {
+  const text =
+    'The Pond Revival Mission lends to farmers. Loans up to ₹2 crore are guaranteed under the Small Firms Guarantee Scheme.';
+  assert.equal(lastAsFact(text, 'Pond Revival Mission'), undefined);
+});

@@ -134,6 +134,17 @@ function partiesNamedIn(title: string): Rewrite[] {
     : [];
 }
 
+/** Growth is taken to be real, so a figure that includes inflation must say so. */
+const pricesNamedIn = (text: string): Rewrite[] =>
+  /current prices/i.test(text) && !/constant|\breal\b/i.test(text)
+    ? [
+        [
+          /(?<=\b(?:GVA|GDP)\b(?![^.]*current prices)[^.]{0,80}growth of [\d.]+%)/g,
+          ' at current prices',
+        ],
+      ]
+    : [];
+
 const DEFINED_PARTY = /((?:[A-Z\d][\w.&-]* ){1,8})\((Target|Acquirer|Seller)\)/g;
 
 /** A merger notice calls each company by its part in the deal. */
@@ -160,5 +171,6 @@ export const wordingFor = ({ title, text }: Release): Rewrite[] => [
   ...FEWER_WORDS,
   ...budgetNamedIn(`${title} ${text}`),
   ...partiesNamedIn(title),
+  ...pricesNamedIn(text),
   ...companiesNamedIn(text),
 ];

@@ -113,6 +113,7 @@ Deno.test('tables, denied claims, posts, ceremony and damaged figures are left o
     'Myth\n\nThe new fuel will ruin 40 lakh engines.',
     '(a) the details of the grants released and the farmers covered there;',
     'Fig: A drawing shows the orbit of the 2 stars.',
+    'The network has grown into the largest in the world, processing.',
     'Early completion of ongoing works sanctioned in 2025.',
     'The Minister thanked the 40 officers for their work.',
     'The reserve is large, covering 900 km across the hills.',

@@ -54,6 +54,7 @@ Deno.test(
     for (const sentence of [
       'Since 2021 the Pond Fund has focused on digging new ponds, lining old ones and training their keepers.',
       'The 2026 plan has three parts: dry ports; river ports including their roads; and coastal ferries.',
+      'The 2026 list has 2 summer crops, namely rice and maize, and 3 winter crops, namely wheat, gram and oats, and one tree crop.',
       'Since 2021 the Centre has been running an umbrella scheme, namely the Pond Revival Mission.',
       'The Centre is running the ferry project with an outlay of ₹400 crore which has now been increased to ₹900 crore.',
       'Since 2021 the fund has made cheap loans to the weavers of hill districts, with an income of up to ₹3 lakh.',

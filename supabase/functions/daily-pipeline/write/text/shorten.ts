@@ -100,7 +100,10 @@ const HARMS: Record<string, (kept: string, cut: string) => boolean> = {
   splitsAName: (kept) => /‘[^’]*$/.test(kept),
   losesWhatWasCounted: (kept, cut) =>
     /^,? (?:through|by)\b/.test(cut) && /\d(?<!20\d\d)\b(?![–-])|(?:ed|out)$/.test(kept),
-  endsInsideAFullList: (kept, cut) => cut.startsWith(',') && /\bnamely\b(?!.* and )/.test(kept),
+  endsInsideAFullList: (kept, cut) =>
+    cut.startsWith(',') &&
+    /\bnamely\b/.test(kept) &&
+    (cut.startsWith(', namely') || !/namely.* and /.test(kept)),
   losesTheRates: (kept, cut) => /rates$/.test(kept) && /^, namely.*%/.test(cut),
   endsInsideAList: (kept, cut) =>
     /[;:] /.test(kept) ||

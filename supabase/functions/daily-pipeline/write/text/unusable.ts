@@ -7,7 +7,7 @@ const SENTENCE_WORDS = { min: 6, max: 95 };
 
 const NOT_FOR_STUDY = {
   unfinished:
-    /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|\.\.\.|\b(?:Rs|No|namely|i\.e|the|of|and|including)\.$|^\w\.,/,
+    /[^.”"’]$|^[^A-Z\d₹‘“"'a-z]|…|, \w+ing\.$|\.\.\.|\b(?:Rs|No|namely|i\.e|the|of|and|including)\.$|^\w\.,/,
   quotation: /[,:] ['‘]The [^'’]*$|^[“"”][^”"]{60}|(?:“|\B"\b)[^”"]{160}|\bthat “[^”]{60}/,
   firstPerson:
     /\b(?:[Ww]e|[Oo]ur|[Mm]y(?! [A-Z])|us|me|[Yy]ou|[Yy]our|Sir(?=,))\b|(?:^|\b[a-z]+ |, )I (?:am|shall|have|would|will|[a-z]+ed)\b/,

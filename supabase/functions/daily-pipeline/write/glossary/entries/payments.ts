@@ -46,7 +46,7 @@ export const PAYMENTS: GlossaryEntry[] = [
     what: 'An e-mandate is a customer’s standing instruction that lets a merchant collect recurring payments, such as subscriptions and premiums, from a card, wallet or UPI account.',
     why: 'Automatic debits are convenient but easy to abuse, so the RBI requires authentication at the start, advance alerts and a way to cancel.',
     pointer:
-      'An e-mandate always needs extra authentication when it is registered, while later debits need it only above set limits.',
+      'An e-mandate always needs extra authentication for its registration and its first debit, while later debits need it only above set limits.',
   },
   {
     names: ['Digital Payment Security Controls', 'additional factor of authentication'],
