@@ -192,3 +192,17 @@ Deno.test('a short form with jumbled letters is still explained', () => {
   });
   assert.equal(abbreviations.get('FRP'), 'river ferry permit');
 });
+
+Deno.test("a majority's holding is kept however its vote is typed", () => {
+  for (const vote of ['7:2', '7-2']) {
+    const decision = `The Supreme Court by a ${vote} majority held that not every ferry needs a licence.`;
+    const { sentences } = judgment('A ferry is a public service.', decision);
+    assert.match(sentences.find(({ isKey }) => isKey).text, /not every ferry needs/i);
+  }
+});
+
+Deno.test('a headnote that is too long for a title gives way to the name of the case', () => {
+  const headnote = `A licence must not be withdrawn ${'without notice, reasons or a hearing, '.repeat(4)}or at all`;
+  const decision = 'The Supreme Court allowed the appeal.';
+  assert.ok(judgment('A ferry is a public service.', decision, { headnote }).title.length < 80);
+});

@@ -30,7 +30,7 @@ export const isJudgmentSummary = ({ text }: Release): boolean =>
 /** Who decided the case and when, with the size of the bench and how it divided. */
 function leadOf(name: string, decision: string, publishedAt: string): string {
   const size = BENCH_SIZE.exec(decision)?.[1]?.toLowerCase();
-  const vote = /\b\d:\d(?= majority)|(?<=majority of )\d:\d/.exec(decision)?.[0];
+  const vote = /\b\d[:–-]\d(?= majority)|(?<=majority of )\d[:–-]\d/.exec(decision)?.[0];
   const bench = size ? `A ${size}-judge bench of the` : 'The';
   return `${bench} Supreme Court ${SPLIT.test(decision) ? 'gave a split verdict in' : 'decided'} ${name} on ${spellDay(publishedAt.slice(0, 10))}${vote ? `, by a majority of ${vote}` : ''}.`;
 }

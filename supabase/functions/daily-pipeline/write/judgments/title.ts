@@ -6,6 +6,7 @@ import { lowered } from '../circulars/names.ts';
 import { byWorth, type RulingPoint } from '../rulings/points.ts';
 
 const HOLDINGS_TRIED = 4;
+const LONGEST_TELLING_TITLE = 140;
 
 const OUTCOME =
   /^The Court (?:\w+ly )?(upheld|struck down|overruled|quashed|set aside|set up|declared) (.+?)(?:,? and \w+ed .*|, as .*)?\.$/;
@@ -90,11 +91,13 @@ export function titleOf(
         : [];
     });
   const phrase = name.endsWith('case') && keyPhraseOf(headnote, body);
-  return fittingTitle([
+  const plain = `Supreme Court decides the ${name}`;
+  const title = fittingTitle([
     ...held,
-    ...(headnote ? fromHeadnote(headnote) : [`Supreme Court decides the ${name}`]),
+    ...(headnote ? fromHeadnote(headnote) : [plain]),
     ...(phrase
       ? [`Supreme Court on ${phrase} in the ${name}`, `Supreme Court on ${phrase} (${name})`]
       : []),
   ]);
+  return title.length > LONGEST_TELLING_TITLE ? plain : title;
 }

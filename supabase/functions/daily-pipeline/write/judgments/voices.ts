@@ -48,7 +48,7 @@ const PLAIN_COURT: Rewrite[] = [
   ],
   [/(?<=Sections? \d[\w()-]*) (?:of )?(?=IPC|CrPC|PMLA|UAPA|[A-Z]{3,} Act)/g, ' of the '],
   [/(?<=Court )set-(?=up|aside)/, 'set '],
-  [/(?<=^The Court),? by an? (?:\d:\d majority|majority of \d:\d),?/i, ''],
+  [/(?<=^The Court),? by an? (?:\d[:–-]\d majority|majority of \d[:–-]\d),?/i, ''],
   [/(?<=Court|majority|^[Ii]t) (?:accordingly|further|also|therefore|thus|then)\b/g, ''],
   [/ ?\(\d{4} INSC \d+ ?\)| of India(?<=Constitution of India)/g, ''],
   [pattern()`(?<=directed the (?:[A-Z]\w+ )+)(?=(?:${BASE_VERB}|frame) (?:an?|the) )`, 'to '],

@@ -18,6 +18,8 @@ const OF_THE_NATION =
 const SCHEME_NOUN = /^(?:scheme|mission|yojana|programme|abhiyan)$/;
 const THE_SCHEME =
   /\bthe (proposed )?(?:scheme|mission|programme|yojana|abhiyan)\b(?! \w+ (?:basket|period))/i;
+const UNDER_ITS_OWN =
+  /\b[Uu]nder (?:the )?(?:[A-Z][\w-]* )+(?:\([^()]+\) )?(?:initiative|scheme|programme|campaign)\b/;
 const THE_AMENDMENT = /^The (?:amendment|(?:\d{4} )?Bill)(?= \w+s )/;
 const SETTING = /^(?:sector|state|region|district|city)$/;
 const PARTIES = /^(?:sides|leaders|countries)$/;
@@ -92,6 +94,7 @@ function labelFor(form: string, sentence: Sentence, story: Story): string | unde
 
   // From here on the sentence borrows its subject, so nothing else may be in view.
   if (standsUnderTitle < SURE.ofABorrowedSubject || OF_THE_NATION.test(form)) return undefined;
+  if (UNDER_ITS_OWN.test(form)) return unnamed.length === 0 ? '' : undefined;
   if (!unnamed.every((noun) => (SCHEME_NOUN.test(noun) ? scheme !== null : isItsOwn(noun, story))))
     return undefined;
   if (scheme === null && !isOnSubject && unnamed.length === 0) return undefined;

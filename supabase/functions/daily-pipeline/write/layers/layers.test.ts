@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { checkTopic } from '../../check/check-topic.ts';
 import { builtInWriter } from '../built-in-writer.ts';
+import { storyOf } from '../story/story.ts';
 import { briefFor, releaseWith } from '../test-releases.ts';
+import { withSubject } from './fact-subject.ts';
 
 // Every release here is made up.
 const write = (title, ...paragraphs) =>
@@ -148,4 +150,16 @@ Deno.test('news whose opening is too long for a fact is told by its headline and
     rememberFacts[0],
     'Centre signs pact with Post Office on seed samples (11 March 2026).',
   );
+});
+
+Deno.test("work under a named initiative is not credited to a heading's scheme", () => {
+  const story = storyOf(releaseWith());
+  const sentence = {
+    ...story.sentences[1],
+    scheme: { kind: 'Scheme', text: 'VSBS' },
+    appraisalOf: () => ({ standsAlone: 0.1, standsUnderTitle: 0.9 }),
+  };
+  const fact = 'Weavers have been registered under the LOOM (Local Online Mart) initiative.';
+  assert.equal(withSubject(fact, sentence, story), fact);
+  assert.match(withSubject('Weavers have been registered.', sentence, story), /^VSBS: /);
 });

@@ -59,3 +59,25 @@ Deno.test('a name is put in whole', () => {
       `The ${name} pays ₹90 a day.`,
     );
 });
+
+Deno.test('a scheme that is named later never stands in for an earlier one', () => {
+  const text = (first) =>
+    `The Centre launched ${first} in 2020. For poor homes, the scheme pays ₹90 a day.\n\nThe Centre also runs the Hill Roads Scheme.`;
+  const secondOf = (first) =>
+    storyOf(releaseWith({ title: 'Help for villages', text: text(first) })).sentences[1].text;
+  assert.equal(secondOf('Jaldhara'), 'For poor homes, the scheme pays ₹90 a day.');
+  assert.equal(secondOf('PM-Jaldhara'), 'For poor homes, PM-Jaldhara pays ₹90 a day.');
+});
+
+Deno.test("a State's figure needs its State in later paragraphs too", () => {
+  const text =
+    'Ponds are being mapped across the country.\n\nIn Odisha, the work began in 2020.\n\nAll 30 district maps have been put online.';
+  const leans = (title) => storyOf(releaseWith({ title, text })).sentences.at(-1).leansOnPrevious;
+  assert.equal(leans('Pond maps in Odisha'), true);
+  assert.equal(leans('Pond maps'), false);
+});
+
+Deno.test("a deputy's duty is not told as the chief's", () => {
+  const text = 'The Dy. Warden of a pond shall not hold office for more than 5 years.';
+  assert.match(lastOf(`The Pond Revival Mission began in 2020. ${text}`), /Dy\. Warden/);
+});

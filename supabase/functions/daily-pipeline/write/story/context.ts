@@ -6,6 +6,7 @@ import { isSameName, KIND_WORD, kindOf, type Name, namesIn } from './names.ts';
 
 /** What a reader has in mind on reaching a sentence. */
 export interface Context {
+  title: string;
   /** The names in the release's title. */
   subjects: Name[];
   heading: string;

@@ -43,7 +43,7 @@ const QUOTED_SCHEME =
   /[“‘"]Scheme (?:for|to|of) [^“”‘’"]{8,90}[”’"]|(?<=[Ss]cheme,? (?:of |namely,? |called )?)[“‘"][^“”‘’"]{8,80}[”’"]|[“‘"][^“”‘’"]{8,80}[”’"](?= [Ss]cheme)/g;
 const INITIALS_THEN_KIND = /(?<=\()[A-Z][A-Z -]{2,}(?=\) [Ss]cheme\b(?! for| on))/g;
 const BRANDED_SCHEME =
-  /(?:\bPM[ -]?[A-Z]{2}[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
+  /(?:\bPM(?:[ -]?[A-Z]{2}|-[A-Z])[\w-]+|(?<=\b[Uu]nder (?:the )?)[A-Z][A-Z-]{3,}(?![\w-]| [A-Z]))(?: \d\.0)?/g;
 /** Some names put their kind first, as "Mission Mausam" does. */
 const KIND_FIRST =
   /(?<![A-Z]\w+ (?<!The |Under ))\b(?:Mission|Project) (?!Team|Director|Manage|Monitor|Report|Mode|Steering|Implement|Approv)[A-Z]\w+(?: \d\.0)?(?![\w-]| [A-Z]|, [A-Z])/g;

@@ -16,6 +16,8 @@ const OWN_PERIOD =
 const SPAN_OR_WHOLE =
   /\b[Oo]ut of the [\d₹]|\b(?:[Dd]uring|[Ii]n|[Oo]ver) the (?:last|past|current)\b|^During /;
 
+const hasPlace = (text: string): boolean => text.search(STATE) >= 0 || WHOLE_COUNTRY.test(text);
+
 /** "Exports rose to 90 tonnes" is true only of some period. */
 export const lacksItsPeriod = (text: string): boolean =>
   (PAST_STATISTIC.test(text) && !OWN_PERIOD.test(text)) ||
@@ -23,9 +25,11 @@ export const lacksItsPeriod = (text: string): boolean =>
 
 /** Each way in which a figure may hold only within limits that were set before it. */
 const BORROWINGS: Record<string, (sentence: string, context: Context) => boolean> = {
-  place: (sentence, { before }) => {
-    const states = new Set(before.join(' ').match(STATE)).size;
-    return states > 0 && states <= 3 && !sentence.match(STATE) && !WHOLE_COUNTRY.test(sentence);
+  place: (sentence, { before, read, title }) => {
+    // A release on one State stays there from paragraph to paragraph.
+    const lastPlace = title.match(STATE) && read.find(({ text }) => hasPlace(text))?.text;
+    const states = new Set([...before, lastPlace].join(' ').match(STATE)).size;
+    return states > 0 && states <= 3 && !hasPlace(sentence);
   },
   period: (sentence, { before }) => {
     const isPast =

@@ -64,8 +64,10 @@ function subjectsOf({ title, paragraphs }: Account, abbreviations: Abbreviations
   const ofTitle = names
     .filter(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text)))
     .sort((a, b) => a.text.length - b.text.length);
-  const [first, ...others] = names.filter(({ kind }) => kind === 'Scheme');
-  const isAlone = first && others.every((other) => isSameName(other, first));
+  const isScheme = ({ kind }: Name) => kind === 'Scheme';
+  const [firstSentence = ''] = splitSentences(opening[0]?.text ?? '');
+  const first = namesIn(firstSentence, abbreviations).find(isScheme);
+  const isAlone = first && names.filter(isScheme).every((other) => isSameName(other, first));
   return ofTitle.length === 0 && isAlone && !headlineHasVerb(title) ? [first] : ofTitle;
 }
 
@@ -98,7 +100,14 @@ export function sentencesOf(
     );
   const isReply = houseOf(release) !== undefined;
   const subjects = subjectsOf(account, abbreviations);
-  let context: Context = { subjects, abbreviations, heading: '', before: [], read: [] };
+  let context: Context = {
+    title: account.title,
+    subjects,
+    abbreviations,
+    heading: '',
+    before: [],
+    read: [],
+  };
   let place = 0;
   let [lastParagraph, lastHeading] = ['', ''];
   let speaker = /\b(?:Prime Minister|Vice[- ]President|President|Minister)\b/.exec(

@@ -10,3 +10,8 @@ Deno.test('the day of a date is never taken for a year', () => {
   };
   for (const [typed, spelled] of Object.entries(dates)) assert.equal(inHouseStyle(typed), spelled);
 });
+
+Deno.test('a band keeps both of its sides', () => {
+  assert.equal(inHouseStyle('Bids stay within +3% of par.'), 'Bids stay within ±3% of par.');
+  assert.equal(inHouseStyle('Bids stay within +3% to -1%.'), 'Bids stay within +3% to -1%.');
+});

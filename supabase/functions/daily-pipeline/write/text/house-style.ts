@@ -25,6 +25,8 @@ const SPACING: Rewrite[] = [
 ];
 
 const AMOUNTS: Rewrite[] = [
+  // A band is often typed as an underlined plus, and plain text loses the line.
+  [/(?<=\bwithin (?:an? \w+ of )?)\+ ?(?=[\d.]+ ?%(?! (?:to|and) [-–]))/g, '±'],
   [/\b(20\d\d) ?([–-]) ?(\d\d)\b(?![,.]\d| [A-Z][a-z]+ 20)/g, '$1$2$3'],
   [/(?<=\b[A-Z]\w+) ?@ ?(?=20\d\d\b)/g, ' '],
   [/(?:at )?@ ?(?=[\d₹])/g, 'at '],

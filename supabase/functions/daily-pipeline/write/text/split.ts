@@ -3,7 +3,7 @@ import { DefaultAbbrMarkerOptions, split } from 'sentence-splitter';
 const { language } = DefaultAbbrMarkerOptions;
 /** Short forms that always have a name or a number after them. */
 const NEVER_LAST =
-  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Pte. Pty. Govt. Retd. Misc. Addl. Lt. Gen. PT. Pt. v. vs. sq. M/s.'.split(
+  'Rs. Re. No. Nos. Shri. Smt. Sh. Md. Sec. Art. Pvt. Pte. Pty. Govt. Retd. Misc. Addl. Dy. Jt. Asst. Spl. Exec. Supdt. Dist. Distt. Lt. Gen. PT. Pt. v. vs. sq. M/s.'.split(
     ' ',
   );
 const OPTIONS = {

@@ -19,6 +19,7 @@ const NOT_FOR_STUDY = {
   politics: /\bModi [Gg]ov|\b(?:previous|earlier|past) governments?\b|\b[Oo]pposition\b|\bBJP\b/,
   homage:
     /^(?!.*(?:[₹%]|\d (?:lakh|crore|\w+ 20\d\d))).*(?:(?:Minister|Modi)['’]s (?:\w+ )?(?:vision|leadership)|(?:vision|leadership) of (?:the )?Prime Minister)/,
+  vague: /\b(?:makes?|proposes?) (?:certain|some|various) (?:changes|amendments)(?: \w+){0,4}\.$/,
   supposition: /^If .* had .* would (?:not )?have\b/,
   signOff: /^This (?:\w+ )?was (?:given|stated|informed|submitted)/,
   // A scanned ₹ is often read as a 7.
