@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { figuresMissingFrom } from '../../check/figures.ts';
 import { pressLanguageIn } from '../../check/press-language.ts';
+import { leansOnPrevious } from '../story/references.ts';
 import { AREAS } from './areas.ts';
 import { mentionFinder } from './mentions.ts';
 
@@ -24,6 +25,13 @@ Deno.test('each half of an entry is one sentence that opens with no pronoun', ()
   for (const sentence of ENTRIES.flatMap(({ what, why }) => [what, why])) {
     assert.match(sentence, /^[A-Z][^.]+\.$/);
     assert.doesNotMatch(sentence, /^(?:It|Its|They|Their|This|These|Those|Such)\b/);
+  }
+});
+
+Deno.test('why a sector matters may serve as a fact, so it points back to nothing', () => {
+  for (const { why } of ENTRIES.filter(({ sector }) => sector)) {
+    assert.equal(leansOnPrevious(why), false, why);
+    assert.doesNotMatch(why, /\b[Tt]he (?:two|region|islands|crops|methods)\b|\btherefore\b/);
   }
 });
 

@@ -16,7 +16,7 @@ export interface GlossaryEntry {
   issuer?: true;
   /** One sentence on what it is. */
   what: string;
-  /** One sentence on why it matters. It is read straight after `what`. */
+  /** One sentence on why it matters. It is read straight after `what`, but a sector's must stand alone. */
   why: string;
   /** One sentence on what candidates get wrong about it. It names its subject and holds no digit. */
   pointer: string;

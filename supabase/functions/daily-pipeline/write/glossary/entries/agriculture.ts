@@ -116,8 +116,7 @@ export const AGRICULTURE: GlossaryEntry[] = [
     context: /farmer/i,
     what: 'A Farmer Producer Organisation (FPO) is a business owned by farmers, registered as a producer company or a co-operative, that buys and sells on their behalf.',
     why: 'Most Indian farms are small, so pooling through an FPO gives farmers cheaper inputs, easier credit and more bargaining power.',
-    pointer:
-      'An FPO may register as a producer company or as a cooperative, so a statement that allows only one form is wrong.',
+    pointer: 'An FPO may register as a producer company or as a cooperative.',
   },
   {
     names: ['Indian Council of Agricultural Research', 'ICAR'],
@@ -253,7 +252,7 @@ export const AGRICULTURE: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Precision farming uses sensors, satellites, drones and data to give each part of a field only the water, fertiliser and pesticide that it needs.',
-    why: 'Better targeting raises yields and cuts waste, but India’s small farms can afford the tools mainly as shared or rented services.',
+    why: 'Precision farming raises yields and cuts waste, but India’s small farms can afford the tools mainly as shared or rented services.',
     pointer:
       'Precision farming aims at the efficient use of inputs, and unlike organic farming it does not rule out chemicals.',
   },

@@ -95,7 +95,7 @@ export const CROPS: GlossaryEntry[] = [
     names: ['seeds', 'seed sector', 'Seeds Act', 'Seeds Bill', 'pesticide', 'insecticide'],
     sector: true,
     what: 'The quality of seeds and pesticides is regulated by central laws, under which State inspectors license dealers, test samples and prosecute sellers of spurious goods.',
-    why: 'A farmer cannot judge such inputs until the crop has grown, so a bad batch can cost a whole season’s income.',
+    why: 'A farmer cannot judge seeds or pesticides until the crop has grown, so a bad batch can cost a whole season’s income.',
     pointer:
       'Seed is multiplied from breeder to foundation to certified seed, and the last is what farmers buy.',
   },
@@ -103,7 +103,7 @@ export const CROPS: GlossaryEntry[] = [
     names: ['oilseed', 'edible oil', 'oil palm'],
     sector: true,
     what: 'Oilseeds such as mustard, soybean and groundnut are grown mostly on rain-fed land, and India imports over half of the cooking oil that it uses.',
-    why: 'Higher output at home would cut a large import bill and shield households from swings in world prices.',
+    why: 'Higher oilseed output at home would cut a large import bill and shield households from swings in world prices.',
     pointer:
       'Palm oil is the largest of India’s edible oil imports, and oil palm yields far more oil per hectare than oilseeds do.',
   },
@@ -126,7 +126,7 @@ export const CROPS: GlossaryEntry[] = [
     names: ['cotton'],
     sector: true,
     what: 'Cotton is a kharif crop, grown mostly on rain-fed black soils, and India has the largest area under it but low yields.',
-    why: 'The crop supports millions of farmers and feeds the textile industry, so its price sets growers’ interests against those of mills.',
+    why: 'Cotton supports millions of farmers and feeds the textile industry, so its price sets growers’ interests against those of mills.',
     pointer:
       'The Cotton Corporation of India, under the textile ministry, buys cotton at the support price.',
   },
@@ -144,7 +144,7 @@ export const CROPS: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'Horticulture covers fruit, vegetables, spices, flowers and plantation crops, and its output in India now rivals that of foodgrains.',
-    why: 'Growers earn more from the same land than with cereals, but the produce spoils quickly, so they depend on storage, processing and ready markets.',
+    why: 'Growers of fruit and vegetables earn more from their land than with cereals, but the produce spoils quickly, so they depend on storage, processing and ready markets.',
     pointer:
       'Fruit and vegetables have no minimum support price, and are helped through the Market Intervention Scheme.',
   },
@@ -152,7 +152,7 @@ export const CROPS: GlossaryEntry[] = [
     names: ['tea', 'coffee', 'rubber', 'spices', 'turmeric', 'Tobacco Board'],
     sector: true,
     what: 'Tea, coffee, rubber, spices and tobacco are commercial crops, each promoted by a statutory board under the commerce ministry.',
-    why: 'The crops earn export income and employ many small growers and estate workers, whose earnings swing with world prices and with buyers’ quality standards.',
+    why: 'Plantation crops earn export income and employ many small growers and estate workers, whose earnings swing with world prices and with buyers’ quality standards.',
     pointer:
       'The plantation boards come under the commerce ministry, whereas the Coconut Development Board is under the agriculture ministry.',
   },

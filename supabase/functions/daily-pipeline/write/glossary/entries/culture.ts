@@ -121,7 +121,7 @@ export const CULTURE: GlossaryEntry[] = [
     names: ['sport', 'athlete', 'Olympic', 'Commonwealth Games', 'cricket'],
     sector: true,
     what: 'Sport is a State subject, and national federations, which are not government bodies, run each game under a central law on their governance.',
-    why: 'The Centre adds money for grounds, coaching and the search for young talent, since few children otherwise have a path to the national team.',
+    why: 'The Centre adds money for sports grounds, coaching and the search for young talent, since few children otherwise have a path to the national team.',
     pointer:
       'The Khel Ratna and Arjuna awards are for athletes, whereas the Dronacharya award is for coaches.',
   },

@@ -136,7 +136,7 @@ export const DIGITAL: GlossaryEntry[] = [
     names: ['India Post', 'post office', 'postal', 'Department of Posts'],
     sector: true,
     what: 'India Post runs the world’s largest postal network, with most of its offices in villages, and offers savings, insurance and payments as well as mail.',
-    why: 'The network reaches places that banks and couriers do not, so the government uses it to deliver services to the last mile.',
+    why: 'The postal network reaches places that banks and couriers do not, so the government uses it to deliver services to the last mile.',
     pointer: 'India Post Payments Bank is regulated by the RBI and cannot lend.',
   },
   {

@@ -84,7 +84,7 @@ export const EARTH: GlossaryEntry[] = [
     names: ['monsoon', 'rainfall'],
     sector: true,
     what: 'The south-west monsoon, from June to September, brings most of India’s yearly rain, and the India Meteorological Department forecasts it against a long period average.',
-    why: 'The rain’s timing and spread decide sowing, reservoir levels and food prices, since about half of the farmland has no irrigation.',
+    why: 'The monsoon’s timing and spread decide sowing, reservoir levels and food prices, since about half of the farmland has no irrigation.',
     pointer:
       'Tamil Nadu gets much of its rain from the north-east monsoon, after the south-west monsoon withdraws.',
   },
@@ -105,7 +105,7 @@ export const EARTH: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'The Ministry of Earth Sciences runs India’s weather, ocean and earthquake services, and the India Meteorological Department is its forecasting agency.',
-    why: 'Earlier and more local warnings save lives in cyclones, floods and heat waves, and guide sowing on farms that depend on rain.',
+    why: 'Quicker and more local weather warnings save lives in cyclones, floods and heat waves, and guide sowing on farms that depend on rain.',
     pointer:
       'The IMD issues weather and cyclone warnings, whereas river flood forecasts come from the Central Water Commission.',
   },

@@ -97,7 +97,7 @@ export const ECONOMY: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'India’s official statistics come mainly from the National Statistics Office, which compiles the national accounts and price indices and runs sample surveys of households and enterprises.',
-    why: 'Interest rates, budgets and welfare schemes all rest on these numbers, so their timeliness and methods matter.',
+    why: 'Interest rates, budgets and welfare schemes all rest on official statistics, so their timeliness and methods matter.',
     pointer:
       'A sample survey estimates from selected households, whereas the census counts everyone and belongs to the home ministry.',
   },

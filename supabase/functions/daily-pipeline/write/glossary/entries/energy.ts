@@ -251,7 +251,7 @@ export const ENERGY: GlossaryEntry[] = [
     names: ['electric vehicle', 'EV', 'electric bus', 'e-bus', 'charging station'],
     sector: true,
     what: 'Electric vehicles run on batteries instead of fuel, and India promotes them through purchase incentives, lower tax and support for factories and charging stations.',
-    why: 'A shift to them cuts oil imports and city air pollution, though the climate gain depends on how the electricity is made.',
+    why: 'A shift to electric vehicles cuts oil imports and city air pollution, though the climate gain depends on how the electricity is made.',
     pointer:
       'Incentives for electric vehicles come mainly from the heavy industries ministry, not the road transport ministry.',
   },
@@ -269,7 +269,7 @@ export const ENERGY: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'India imports most of its crude oil and about half of its natural gas, while coal mined at home is its largest source of energy.',
-    why: 'World fuel prices therefore pass into the trade deficit and inflation, which is why policy favours domestic output, cleaner sources and a spread of suppliers.',
+    why: 'World fuel prices pass into India’s trade deficit and inflation, which is why policy favours domestic output, cleaner sources and a spread of suppliers.',
     pointer:
       'India imports crude oil but is a large exporter of refined products, and petrol and diesel lie outside GST.',
   },
@@ -277,7 +277,7 @@ export const ENERGY: GlossaryEntry[] = [
     names: ['coal', 'lignite'],
     sector: true,
     what: 'Coal fuels most of India’s electricity, and is mined mainly by the state-owned Coal India, though private firms may now win mines at auction and sell freely.',
-    why: 'Higher output at home saves foreign exchange and secures power supply, but sits uneasily with the goal of cutting emissions.',
+    why: 'Higher coal output at home saves foreign exchange and secures power supply, but sits uneasily with the goal of cutting emissions.',
     pointer:
       'India has large reserves of thermal coal, but imports most of the coking coal that steel plants need.',
   },

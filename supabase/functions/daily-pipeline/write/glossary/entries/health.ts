@@ -169,7 +169,7 @@ export const HEALTH: GlossaryEntry[] = [
     names: ['pharmaceutical', 'pharma', 'biopharma', 'medical device', 'biosimilar'],
     sector: true,
     what: 'India is among the largest suppliers of generic medicines and vaccines, but imports many drug ingredients and most advanced medical devices.',
-    why: 'Policy aims to move the industry into higher-value products, such as biological drugs, while keeping treatment affordable at home.',
+    why: 'Policy aims to move the drug industry into higher-value products, such as biological drugs, while keeping treatment affordable at home.',
     pointer:
       'A generic is an exact copy of a chemical drug, whereas a biosimilar is only a close match of a biological one.',
   },
@@ -188,7 +188,7 @@ export const HEALTH: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Ayush covers Ayurveda, yoga, naturopathy, Unani, Siddha, Sowa-Rigpa and homoeopathy, which have a ministry of their own and rely heavily on medicinal plants.',
-    why: 'Wider use and export of these systems depend on evidence that they work, and on the quality and traceable origin of their medicines.',
+    why: 'Wider use and export of Ayush systems depend on evidence that they work, and on the quality and traceable origin of their medicines.',
     pointer: 'The WHO’s Global Traditional Medicine Centre is at Jamnagar in Gujarat.',
   },
   {
@@ -227,7 +227,7 @@ export const HEALTH: GlossaryEntry[] = [
     names: ['cancer', 'diabetes', 'non-communicable', 'hypertension', 'obesity'],
     sector: true,
     what: 'Non-communicable diseases, such as heart disease, cancer and diabetes, now cause most deaths in India, and public programmes screen adults for the common ones.',
-    why: 'Treatment is long and costly, so prevention, early detection and better therapies decide both survival and the burden on families.',
+    why: 'Treating cancer and other chronic diseases is long and costly, so prevention, early detection and better therapies decide both survival and the burden on families.',
     pointer:
       'Screening looks for disease in people who have no symptoms, and a positive result still needs a diagnosis.',
   },

@@ -166,7 +166,7 @@ export const INDUSTRY: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Electronics has become one of India’s largest exports, led by mobile phones that are assembled here with the help of production incentives.',
-    why: 'Most components are still imported, so the gain in jobs and foreign exchange depends on how much of each product’s value is added at home.',
+    why: 'Most electronic components are still imported, so the gain in jobs and foreign exchange depends on how much of each product’s value is added at home.',
     pointer:
       'A rise in electronics exports is not the same as a rise in value added, since imported parts count in the export figure.',
   },
@@ -203,7 +203,7 @@ export const INDUSTRY: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'The chemical industry supplies the inputs for farming, medicines, textiles and plastics, and India imports many of its basic and intermediate chemicals.',
-    why: 'Plants need costly shared facilities for feedstock, safety and effluent treatment, which is why policy gathers them in dedicated parks.',
+    why: 'Chemical plants need costly shared facilities for feedstock, safety and effluent treatment, which is why policy gathers them in dedicated parks.',
     pointer:
       'Chemicals, fertilisers and pharmaceuticals have separate departments within one ministry.',
   },
@@ -244,7 +244,7 @@ export const INDUSTRY: GlossaryEntry[] = [
     names: ['drone', 'unmanned aerial'],
     sector: true,
     what: 'Drones are aircraft without a pilot on board, used for surveys, spraying, deliveries and defence, and their civil use is regulated by the aviation ministry.',
-    why: 'Many of their chips, motors and controllers are imported, so designing and making them in India matters for security as well as for jobs.',
+    why: 'Many of the chips, motors and controllers in drones are imported, so designing and making them in India matters for security as well as for jobs.',
     pointer:
       'India’s drone airspace is divided into green, yellow and red zones, and only green zones need no prior permission.',
   },

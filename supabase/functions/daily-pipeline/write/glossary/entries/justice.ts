@@ -115,7 +115,7 @@ export const JUSTICE: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Marriage, divorce and inheritance in India are governed mostly by the personal law of each religion, and disputes go to Family Courts that try conciliation first.',
-    why: 'Courts read these laws in the light of equality and dignity, particularly to protect dependent wives and children.',
+    why: 'Courts read personal laws in the light of equality and dignity, particularly to protect dependent wives and children.',
     pointer:
       'The criminal procedure code’s remedy of maintenance is open to wives of every religion.',
   },

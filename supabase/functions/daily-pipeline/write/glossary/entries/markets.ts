@@ -258,7 +258,7 @@ export const MARKETS: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'The securities market is where companies and governments raise money by issuing shares and bonds, and where investors then trade them, under SEBI’s regulation.',
-    why: 'Households will put their savings into it only if prices are fair, disclosure is honest and their holdings are safe.',
+    why: 'Households will put their savings into shares and bonds only if prices are fair, disclosure is honest and their holdings are safe.',
     pointer:
       'New securities are sold in the primary market, whereas trades in the secondary market bring the issuer no money.',
   },

@@ -5,7 +5,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['United States', 'USA', 'India-US', 'Trump'],
     sector: true,
     what: 'The United States is India’s largest export market and a main partner in technology, defence and education, with a large Indian diaspora.',
-    why: 'The two work together in the Indo-Pacific without being allies, and differ at times over tariffs, visas and India’s ties with Russia.',
+    why: 'India and the United States work together in the Indo-Pacific without being allies, and differ at times over tariffs, visas and India’s ties with Russia.',
     pointer:
       'India is a Major Defence Partner of the United States, not a treaty ally, and Yudh Abhyas is their army exercise.',
   },
@@ -43,7 +43,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['France', 'French'],
     sector: true,
     what: 'France is among India’s oldest strategic partners, and works with it on defence, space, nuclear energy and the Indian Ocean, where it has territory.',
-    why: 'Both countries value independence in foreign policy, and France is a main source of advanced weapons and a voice for India in Europe.',
+    why: 'India and France both value independence in foreign policy, and France is a main source of advanced weapons and a voice for India in Europe.',
     pointer: 'Varuna, Garuda and Shakti are the naval, air and army exercises of India and France.',
   },
   {
@@ -73,7 +73,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Israel'],
     sector: true,
     what: 'India and Israel are strategic partners that work together on defence, farming, water and technology, and Israel is a main supplier of arms.',
-    why: 'India keeps this tie alongside its support for a Palestinian state and its close relations with the Gulf countries and Iran.',
+    why: 'India keeps its ties with Israel alongside its support for a Palestinian state and its close relations with the Gulf countries and Iran.',
     pointer: 'India recognised Israel decades before the two opened full diplomatic relations.',
   },
   {
@@ -89,7 +89,7 @@ export const PARTNERS: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'The Gulf countries of West Asia supply much of India’s oil and gas, are among its largest trading partners and host millions of Indian workers.',
-    why: 'Trouble in the region, or in the Strait of Hormuz, quickly affects India’s fuel prices, shipping and remittances.',
+    why: 'Trouble in the Gulf, or in the Strait of Hormuz, quickly affects India’s fuel prices, shipping and remittances.',
     pointer:
       'The Strait of Hormuz joins the Persian Gulf to the Gulf of Oman, whereas Bab-el-Mandeb leads into the Red Sea.',
   },
@@ -105,14 +105,14 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Malaysia', 'Malaysian'],
     sector: true,
     what: 'Malaysia is a member of ASEAN with which India has a Comprehensive Strategic Partnership, and is home to one of the largest communities of Indian origin.',
-    why: 'The country lies on the Strait of Malacca, supplies palm oil and electronics, and is central to India’s Act East policy.',
+    why: 'Malaysia lies on the Strait of Malacca, supplies palm oil and electronics, and is central to India’s Act East policy.',
     pointer: 'Harimau Shakti is the army exercise of India and Malaysia.',
   },
   {
     names: ['Singapore', 'Vietnam', 'Viet Nam', 'Thailand', 'Philippines', 'Act East'],
     sector: true,
     what: 'India’s Act East policy builds trade, transport and security ties with Southeast Asia, both through ASEAN and with each of its members.',
-    why: 'The region lies on the sea lanes that carry much of India’s trade, and is a source of investment and a partner in balancing China.',
+    why: 'Southeast Asia lies on the sea lanes that carry much of India’s trade, and is a source of investment and a partner in balancing China.',
     pointer:
       'SIMBEX is India’s exercise with Singapore, Maitree with Thailand and VINBAX with Vietnam.',
   },
@@ -128,7 +128,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Sri Lanka'],
     sector: true,
     what: 'Sri Lanka is India’s close maritime neighbour, tied to it by Buddhism, a Tamil population, trade and Indian help in its debt crisis.',
-    why: 'The island lies beside the main sea lanes of the Indian Ocean, so links in energy and transport also serve India’s security.',
+    why: 'Sri Lanka lies beside the main sea lanes of the Indian Ocean, so links in energy and transport also serve India’s security.',
     pointer:
       'The Palk Strait separates India from Sri Lanka, and Mitra Shakti and SLINEX are their exercises.',
   },
@@ -136,7 +136,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Nepal'],
     sector: true,
     what: 'India and Nepal share an open border and a treaty of peace and friendship, and India is Nepal’s largest trading partner and main route to the sea.',
-    why: 'Rivers, hydropower and family ties bind the two, while boundary disputes and China’s influence test the relationship.',
+    why: 'Rivers, hydropower and family ties bind India and Nepal, while boundary disputes and China’s influence test the relationship.',
     pointer: 'Five Indian States border Nepal, and Surya Kiran is the two armies’ exercise.',
   },
   {
@@ -150,7 +150,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Bangladesh'],
     sector: true,
     what: 'Bangladesh shares India’s longest land border and dozens of rivers, and is its largest trading partner in South Asia.',
-    why: 'Good relations give the North-East shorter routes to the sea and help to secure the border, while water sharing and migration are lasting disputes.',
+    why: 'Good relations with Bangladesh give the North-East shorter routes to the sea and help to secure the border, while water sharing and migration are lasting disputes.',
     pointer:
       'India and Bangladesh have signed a treaty on sharing the Ganga, but none on the Teesta.',
   },
@@ -158,7 +158,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Myanmar'],
     sector: true,
     what: 'Myanmar is the only member of ASEAN that has a land border with India, and is its bridge by road to Southeast Asia.',
-    why: 'Conflict there spills into the North-East as refugees, drugs and insurgents, and delays India’s transport projects through the country.',
+    why: 'Conflict in Myanmar spills into the North-East as refugees, drugs and insurgents, and delays India’s transport projects through the country.',
     pointer:
       'Arunachal Pradesh, Nagaland, Manipur and Mizoram border Myanmar, and the Kaladan project uses its port of Sittwe.',
   },
@@ -166,7 +166,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Maldives', 'Mauritius', 'Seychelles', 'MAHASAGAR'],
     sector: true,
     what: 'The island states of the Indian Ocean, such as the Maldives, Mauritius and Seychelles, are partners to which India gives credit, training and help in emergencies.',
-    why: 'The islands command vast sea areas along India’s trade routes, where China also competes for influence.',
+    why: 'The island states of the Indian Ocean command vast sea areas along India’s trade routes, where China also competes for influence.',
     pointer:
       'Ekuverin is India’s exercise with the Maldives, and Lamitiye its exercise with Seychelles.',
   },
@@ -182,7 +182,7 @@ export const PARTNERS: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Afghanistan and the Central Asian republics are landlocked countries in India’s extended neighbourhood, with which it has old ties of trade and culture.',
-    why: 'The region matters for energy, minerals and the fight against terrorism, but Pakistan blocks the land route, so trade goes by air or through Iran.',
+    why: 'Central Asia matters for energy, minerals and the fight against terrorism, but Pakistan blocks the land route, so trade goes by air or through Iran.',
     pointer:
       'Afghanistan and Turkmenistan are not members of the Shanghai Cooperation Organisation.',
   },
@@ -214,7 +214,7 @@ export const PARTNERS: GlossaryEntry[] = [
     names: ['Brazil', 'Argentina', 'Chile', 'Peru', 'MERCOSUR', 'Latin America'],
     sector: true,
     what: 'India’s ties with Latin America rest on trade in oil, minerals, cooking oil and medicines, and on working with Brazil in groups such as BRICS.',
-    why: 'The region holds much of the world’s lithium and copper, which India needs for clean energy.',
+    why: 'Latin America holds much of the world’s lithium and copper, which India needs for clean energy.',
     pointer:
       'Argentina, Bolivia and Chile form the lithium triangle, and India’s pact with MERCOSUR is a preferential one.',
   },

@@ -174,7 +174,7 @@ export const POLITY: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Parliament usually meets in three sessions a year, called the Budget, Monsoon and Winter sessions, and no more than six months may pass between two.',
-    why: 'The days that it sits and the time lost to disruption decide how closely Bills are examined and ministers are questioned.',
+    why: 'The days that Parliament sits and the time lost to disruption decide how closely Bills are examined and ministers are questioned.',
     pointer:
       'The presiding officer adjourns a House sine die, whereas the President summons and prorogues it.',
   },
@@ -183,7 +183,7 @@ export const POLITY: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'A Bill becomes an Act only after both Houses of Parliament pass it in the same form and the President assents.',
-    why: 'Even then most Acts take effect on a date that the government notifies, and rely on rules that it makes under them.',
+    why: 'Most Acts take effect on a date that the government notifies, and rely on rules that it makes under them.',
     pointer:
       'The Rajya Sabha can only recommend changes to a Money Bill, and there is no joint sitting on a constitutional amendment.',
   },

@@ -143,7 +143,7 @@ export const SCIENCE: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Precision and regenerative medicine use a patient’s genes and cells to choose a treatment or to repair the body, as in gene and stem cell therapies.',
-    why: 'The methods promise cures for cancers and inherited diseases, but are costly and often unproven, so they need trials and close regulation.',
+    why: 'Gene and cell therapies promise cures for cancers and inherited diseases, but are costly and often unproven, so they need trials and close regulation.',
     pointer:
       'A change to body cells affects only the patient, whereas a change to germ cells would be inherited.',
   },
@@ -177,7 +177,7 @@ export const SCIENCE: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'Astronomers learn what the Sun, stars and galaxies are made of, and how they change, by measuring their radiation at different wavelengths and testing models against it.',
-    why: 'Basic research of this kind tests the laws of physics in conditions that no laboratory can create.',
+    why: 'Astronomy tests the laws of physics in conditions that no laboratory can create.',
     pointer:
       'Optical and radio telescopes work from the ground, whereas X-ray telescopes must be placed above the atmosphere.',
   },

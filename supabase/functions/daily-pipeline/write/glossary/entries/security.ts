@@ -6,8 +6,7 @@ export const SECURITY: GlossaryEntry[] = [
     generic: true,
     what: 'The Defence Research and Development Organisation (DRDO) is the defence ministry’s research arm, which develops missiles, radars and other military systems.',
     why: 'India is among the largest importers of arms, so DRDO designs that reach production reduce its dependence on foreign suppliers.',
-    pointer:
-      'A cruise missile is powered throughout its flight and a ballistic missile is not, so learn each DRDO system by its type and role.',
+    pointer: 'A cruise missile is powered throughout its flight and a ballistic missile is not.',
   },
   {
     names: [
@@ -155,7 +154,7 @@ export const SECURITY: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'India develops its own missiles and guided rockets, mainly through the Defence Research and Development Organisation, and proves them in repeated trials before and after they enter service.',
-    why: 'Other countries restrict the sale of such technology, so home-grown systems are the basis of a credible deterrent.',
+    why: 'Other countries restrict the sale of missile technology, so home-grown systems are the basis of a credible deterrent.',
     pointer:
       'A cruise missile is powered throughout its flight, whereas a ballistic missile is powered only at the start.',
   },
@@ -207,7 +206,7 @@ export const SECURITY: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'Police and public order are State subjects, while criminal law and criminal procedure are in the Concurrent List.',
-    why: 'The Centre therefore acts on internal security through national laws, central forces and agencies, and funds, and depends on the States for most policing.',
+    why: 'The Centre acts on internal security through national laws, central forces and agencies, and funds, and depends on the States for most policing.',
     pointer:
       'The National Crime Records Bureau compiles only the crimes that the police have registered.',
   },

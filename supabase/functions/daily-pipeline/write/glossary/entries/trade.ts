@@ -113,7 +113,7 @@ export const TRADE: GlossaryEntry[] = [
     names: ['patent', 'intellectual property', 'trade mark', 'trademark', 'copyright', 'IPR'],
     sector: true,
     what: 'Intellectual property rights, such as patents, trade marks and copyright, give creators control over the use of their inventions, brands and works.',
-    why: 'The law must reward innovation without pricing people out of medicines and knowledge, within the standards that the WTO’s agreement on the subject sets.',
+    why: 'Patent law must reward innovation without pricing people out of medicines and knowledge, within the standards that the WTO’s agreement on the subject sets.',
     pointer:
       'A patent needs a grant and runs for twenty years, whereas copyright arises without registration.',
   },

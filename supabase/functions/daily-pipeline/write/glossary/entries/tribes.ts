@@ -84,7 +84,7 @@ export const TRIBES: GlossaryEntry[] = [
     names: ['tribal', 'tribe', 'Scheduled Tribe', 'Adivasi'],
     sector: true,
     what: 'Scheduled Tribes are the communities notified for each State by the President, for whom the Constitution provides reservation and special protection of land and culture.',
-    why: 'Many live in remote forest areas and lag in health, schooling and income, so ministries must set aside funds for their development.',
+    why: 'Many tribal people live in remote forest areas and lag in health, schooling and income, so ministries must set aside funds for their development.',
     pointer:
       'Only Parliament can change a list of Scheduled Tribes, and a community listed in one State may not be listed in another.',
   },
@@ -102,7 +102,7 @@ export const TRIBES: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'The North-East’s eight States are joined to the rest of India by a narrow corridor, and the Constitution gives several of them special provisions for self-rule.',
-    why: 'Almost all of the region’s boundary is international, so its peace, development and connectivity are also matters of national security.',
+    why: 'Almost all of the North-East’s boundary is international, so its peace, development and connectivity are also matters of national security.',
     pointer: 'The North Eastern Council is a statutory body, chaired by the Union Home Minister.',
   },
 ];

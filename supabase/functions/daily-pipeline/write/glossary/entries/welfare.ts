@@ -138,7 +138,7 @@ export const WELFARE: GlossaryEntry[] = [
     names: ['disability', 'Divyangjan', 'Divyang', 'PwBD', 'disabled', 'accessibility'],
     sector: true,
     what: 'Indian law gives persons with disabilities rights to equality, accessibility and reasonable accommodation, with reservation in public jobs and higher education.',
-    why: 'What excludes people is often a barrier in buildings, websites or rules, so courts look at what a person can do with support.',
+    why: 'What excludes people with disabilities is often a barrier in buildings, websites or rules, so courts look at what a person can do with support.',
     pointer:
       'Reservation needs a benchmark disability, whereas reasonable accommodation is owed to every person with a disability.',
   },

@@ -109,7 +109,7 @@ export const WOMEN_AND_CHILDREN: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'The Constitution forbids discrimination on the ground of sex, and lets the State make special provision for women, on which protective laws and schemes rest.',
-    why: 'Safety, health and paid work reinforce one another, but policing and delivery lie with the States, so results differ widely across the country.',
+    why: 'Women’s safety, health and paid work reinforce one another, but policing and delivery lie with the States, so results differ widely across the country.',
     pointer:
       'Equal pay for equal work is a Directive Principle, whereas the bar on sex discrimination is a fundamental right.',
   },

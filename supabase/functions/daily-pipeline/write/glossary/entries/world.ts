@@ -151,7 +151,7 @@ export const WORLD: GlossaryEntry[] = [
     sector: true,
     generic: true,
     what: 'The United Nations is the world body for peace and cooperation, whose Security Council can bind all members and has five permanent members with a veto.',
-    why: 'India is a founding member and a leading provider of peacekeepers, and seeks a permanent seat on a reformed Council.',
+    why: 'India is a founding member of the United Nations and a leading provider of peacekeepers, and seeks a permanent seat on a reformed Security Council.',
     pointer:
       'General Assembly resolutions are recommendations, whereas Security Council decisions can bind.',
   },
