@@ -154,7 +154,7 @@ export const SECURITY: GlossaryEntry[] = [
     ],
     sector: true,
     what: 'India develops its own missiles and guided rockets, mainly through the Defence Research and Development Organisation, and proves them in repeated trials before and after they enter service.',
-    why: 'Other countries restrict the sale of missile technology, so home-grown systems are the basis of a credible deterrent.',
+    why: 'Supplier countries restrict the sale of missile technology, so home-grown systems are the basis of a credible deterrent.',
     pointer:
       'A cruise missile is powered throughout its flight, whereas a ballistic missile is powered only at the start.',
   },
