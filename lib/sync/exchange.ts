@@ -52,18 +52,44 @@ async function storeReply(workspace: Workspace, sent: SyncEntry[], reply: SyncRe
   await settleUnsent(workspace, reply.results);
 }
 
+function callSync({ server, store }: Workspace, entries: SyncEntry[], cursor: number) {
+  const profileTag = store.getState().profile?.tag;
+  return server.invoke('sync', { entries, cursor, profileTag }, syncReplySchema);
+}
+
+/**
+ * A page touches nearly every group of logs, so storing each in turn would write the whole history
+ * once a page. They are stored together instead.
+ */
+async function downloadRemainingPages(workspace: Workspace): Promise<void> {
+  const pages: SyncReply[] = [];
+  let last: SyncReply | undefined;
+  try {
+    do {
+      last = await callSync(workspace, [], last?.cursor ?? workspace.store.getState().cursor);
+      pages.push(last);
+    } while (last.hasMore);
+  } finally {
+    // After a failure too, so that a weak signal still gets to the end.
+    if (last) {
+      const events = pages.flatMap((page) => page.events);
+      const attempts = pages.flatMap((page) => page.attempts);
+      await storeReply(workspace, [], { ...last, events, attempts });
+    }
+  }
+}
+
 /** Sends each waiting entry once, and takes in what other devices have done. */
 export async function exchangeEntries(workspace: Workspace): Promise<void> {
   const waiting = unsentEntries(workspace).filter((entry) => entry.kind !== 'flag');
-  const batches = chunksOf(waiting, SYNC_BATCH_LIMIT);
-  for (let hasMore = true; hasMore || batches.length > 0;) {
-    const entries = batches.shift() ?? [];
-    const { cursor, profile } = workspace.store.getState();
-    const request = { entries, cursor, profileTag: profile?.tag };
-    const reply = await workspace.server.invoke('sync', request, syncReplySchema);
+  const batches = waiting.length > 0 ? chunksOf(waiting, SYNC_BATCH_LIMIT) : [[]];
+  let hasMore = false;
+  for (const entries of batches) {
+    const reply = await callSync(workspace, entries, workspace.store.getState().cursor);
     await storeReply(workspace, entries, reply);
     hasMore = reply.hasMore;
   }
+  if (hasMore) await downloadRemainingPages(workspace);
 }
 
 export async function sendFlags(workspace: Workspace): Promise<void> {

@@ -42,6 +42,51 @@ test('a queue of 2,500 arrives whole on a new device, within Android’s limits'
   expect(phone.state().texts.has(farOff)).toBe(true);
 }, 120_000);
 
+describe('a history of five pages', () => {
+  const eventCount = (phone) =>
+    [...phone.state().logs.values()].reduce((sum, { count }) => sum + count, 0);
+
+  async function phoneLeftBehind() {
+    const user = await newUser();
+    const phone = await newDevice().signIn(user);
+    const ratings = (await addTopics(100)).flatMap((id) =>
+      Array.from({ length: 45 }, (_, index) => rating(id, 'shaky', 45 - index)),
+    );
+    await syncAll(user, ratings);
+    return { user, phone };
+  }
+
+  test('is not written again for each page', async () => {
+    const { user, phone } = await phoneLeftBehind();
+    phone.written = [];
+    await phone.sync();
+    const writes = recordsOf(phone, 'logs').map(
+      ([group]) => phone.written.filter((key) => key === group).length,
+    );
+    expect(Math.max(...writes)).toBeLessThanOrEqual(2);
+
+    await phone.restart();
+    expect(eventCount(phone)).toBe(4500);
+    expect(phone.queue()).toEqual(await serverQueue(user));
+  }, 60_000);
+
+  test('goes on from the page at which the signal was lost', async () => {
+    const { phone } = await phoneLeftBehind();
+    let pagesLeft = 3;
+    phone.network = (send, url) =>
+      url.endsWith('/sync') && pagesLeft-- <= 0
+        ? Promise.reject(new TypeError('Network request failed'))
+        : send();
+    await expect(phone.sync()).rejects.toThrow();
+    await phone.restart();
+    expect(eventCount(phone)).toBe(3000);
+
+    pagesLeft = 2;
+    await phone.sync();
+    expect(eventCount(phone)).toBe(4500);
+  }, 60_000);
+});
+
 test('14 days of editions and the whole queue are held, and older unread topics leave', async () => {
   const examIds = ['CLAT_PG'];
   const editions = await addTopics(20, { examIds, publishedOn: daysFromToday(-1), perDay: 1 });
