@@ -77,7 +77,8 @@ function writeTopic(brief: WritingBrief): TopicDraft {
   const draft = draftFrom(withTellings(story, close), brief);
   const passes = (some: TopicDraft) => checkTopic(some, brief.event).length === 0;
   if (passes(draft) || tellings.length === 0) return draft;
-  const otherDrafts = [...close.slice(0, 1), withTellings(story, all)]
+  const withLooser = close.length < tellings.length ? [withTellings(story, all)] : [];
+  const otherDrafts = [...close.slice(0, 1), ...withLooser]
     .values()
     .map((each) => draftFrom(each, brief));
   return otherDrafts.find(passes) ?? draft;

@@ -11,7 +11,7 @@ import type { Story } from '../story/story.ts';
 import { inMidSentence, subjectOf, withArticle } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions, pattern } from '../text/patterns.ts';
-import { keywords, shareIn } from '../text/words.ts';
+import { keywords, shareIn, withoutThe } from '../text/words.ts';
 
 export type News = 'judgment' | 'rule' | 'law' | 'merger' | 'abroad' | 'scheme' | 'data' | 'other';
 
@@ -50,7 +50,7 @@ function namedIn({ title, abbreviations }: Story, facts: string[]): Matter | und
     );
   const [name, ...others] = facts
     .flatMap((fact) => namesIn(fact, abbreviations))
-    .filter(({ text }) => !HEADING.test(text) && isInTitle(text.replace(/^the /, '')));
+    .filter(({ text }) => !HEADING.test(text) && isInTitle(withoutThe(text)));
   const news = name && others.every(({ kind }) => kind === name.kind) && NEWS_BY_KIND[name.kind];
   return news ? { news, name: name.text } : undefined;
 }

@@ -1,4 +1,4 @@
-import type { GlossaryEntry } from '../glossary/entry.ts';
+import { type GlossaryEntry, namesOf } from '../glossary/entry.ts';
 import { presenceIn } from '../glossary/presence.ts';
 import { type Kind, tells } from '../questions/blank.ts';
 import type { Point } from '../questions/points.ts';
@@ -55,13 +55,9 @@ export function pointersFor({ story: { title, citation }, facts, background }: T
   const isSpecific = ({ sector, generic }: GlossaryEntry) => !sector && !generic;
 
   function isOnTopic(entry: GlossaryEntry): boolean {
-    const { names, ambiguousNames = [], pointer, generic, issuer } = entry;
+    const { pointer, generic, issuer } = entry;
     const namedIn = (text: string) =>
-      new Set(
-        [...names, ...ambiguousNames].filter(
-          (name) => mentions(text, name) || mentions(text, `${name}s`),
-        ),
-      );
+      new Set(namesOf(entry).filter((name) => mentions(text, name) || mentions(text, `${name}s`)));
     // An entry may cover several schemes, and its pointer one that the topic never touches.
     const pointedAt = namedIn(pointer);
     if (issuer || (pointedAt.size > 0 && pointedAt.isDisjointFrom(namedIn(topic)))) return false;

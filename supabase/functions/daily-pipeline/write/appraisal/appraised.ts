@@ -1,10 +1,10 @@
 import type { PlainSentence } from '../story/sentences.ts';
 import type { PlainStory } from '../story/story.ts';
-import { type Appraisal, appraise, type Network } from './network.ts';
+import { type Appraisal, appraise } from './network.ts';
 import { bearingOf, borrowingsOf, placeOf, releaseSettingOf } from './setting.ts';
 import { DECIDES_POLICY, figuresIn, SETS_A_RATE } from './signs.ts';
 import { PUFFERY, saysNothing, TRIVIA } from './waffle.ts';
-import shippedNetwork from './weights.json' with { type: 'json' };
+import network from './weights.json' with { type: 'json' };
 import { wordingFeaturesOf } from './wording.ts';
 
 /** Each method takes the sentence or a shorter form of it, and sees it in its place in its release. */
@@ -33,7 +33,7 @@ function knownOf(
   return PUFFERY.test(form) && figuresIn(form) < 1 ? OF_PRAISE : {};
 }
 
-export function withAppraisals(story: PlainStory, network: Network = shippedNetwork): Sentence[] {
+export function withAppraisals(story: PlainStory): Sentence[] {
   const setting = releaseSettingOf(story);
   return story.sentences.map((sentence) => {
     const place = placeOf(sentence, setting);

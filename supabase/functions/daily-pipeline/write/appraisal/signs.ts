@@ -24,13 +24,13 @@ export const SETS_A_RATE = /\b(?:voted|decided)\b.*\d%/;
 export const DECIDES_POLICY = pattern()`${SETS_A_RATE}|\bdecided to .* stance\b|\b(?:GDP|CPI inflation)\b.* (?:projected at|growth of) \d|\b(?:deposit|standing) facility\b.*\d%`;
 
 /** How much a text holds that can be learnt by heart. An amount counts as 1. */
-export const figuresIn = (text: string): number =>
-  countMatches(text.replace(SPAN, ''), AMOUNT) +
-  countMatches(text, PROVISION) +
-  0.5 *
-    [COUNT, COUNT_IN_WORDS, DATE_OR_RANK, DATED_LAW].filter((detail) =>
-      detail.test(text.replace(SPAN, '')),
-    ).length;
+export function figuresIn(text: string): number {
+  const withoutSpan = text.replace(SPAN, '');
+  const details = [COUNT, COUNT_IN_WORDS, DATE_OR_RANK, DATED_LAW].filter((detail) =>
+    detail.test(withoutSpan),
+  );
+  return countMatches(withoutSpan, AMOUNT) + countMatches(text, PROVISION) + 0.5 * details.length;
+}
 
 export const substanceIn = (text: string): number => Math.min(2, countMatches(text, SUBSTANCE));
 

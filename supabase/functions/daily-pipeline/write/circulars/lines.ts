@@ -1,6 +1,7 @@
 import { MAX_TEXT_CHARACTERS } from '../../collect/release.ts';
 import type { Release } from '../../types.ts';
 import { inHouseStyle, MONTH } from '../text/house-style.ts';
+import { PDF_LINE } from '../text/paragraphs.ts';
 import { mentions, pattern, rewrite, type Rewrite } from '../text/patterns.ts';
 import { isFunctionWord } from '../text/words.ts';
 
@@ -59,7 +60,6 @@ const CONTENTS = /^(?:(?:Table of )?Contents|Index)$/i;
 const MONTH_FIRST = pattern('g')`\b(${MONTH}) 0?(\d\d?)(?:st|nd|rd|th)?\b`;
 /** A table loses its layout in plain text, so a figure can't be tied to its row and column. */
 const TABLE_ROW = /^.*\|.*$/gm;
-const PDF_LINE = { shortest: 55, longest: 130 };
 
 function withoutCoveringMatter(text: string): string {
   const [letter = '', ...rest] = text.replace(SALUTATION, '').split(SIGNATURE);

@@ -3,10 +3,10 @@ import { figuresMissingFrom } from '../../check/figures.ts';
 import { pressLanguageIn } from '../../check/press-language.ts';
 import { leansOnPrevious } from '../story/references.ts';
 import { AREAS } from './areas.ts';
+import { namesOf } from './entry.ts';
 import { mentionFinder } from './mentions.ts';
 
 const ENTRIES = AREAS.flat();
-const namesOf = (entry) => [...entry.names, ...(entry.ambiguousNames ?? [])];
 const proseOf = (entry) => `${entry.what} ${entry.why}`;
 
 Deno.test('an entry holds no figure beyond the name that matched it', () => {

@@ -21,3 +21,8 @@ export interface GlossaryEntry {
   /** One sentence on what candidates get wrong about it. It names its subject and holds no digit. */
   pointer: string;
 }
+
+export const namesOf = ({ names, ambiguousNames = [] }: GlossaryEntry): string[] => [
+  ...names,
+  ...ambiguousNames,
+];

@@ -1,4 +1,4 @@
-import type { GlossaryEntry } from './entry.ts';
+import { type GlossaryEntry, namesOf } from './entry.ts';
 
 /** A name found in a text. Positions count words, and `end` is the word after the name. */
 export interface Mention {
@@ -46,7 +46,7 @@ function standsAt(name: string[], words: string[], start: number): boolean {
 export function mentionFinder(entries: readonly GlossaryEntry[]): (text: string) => Mention[] {
   const names = entries
     .flatMap((entry) =>
-      [...entry.names, ...(entry.ambiguousNames ?? [])].map((name) => ({
+      namesOf(entry).map((name) => ({
         entry,
         name,
         ambiguous: !entry.names.includes(name),

@@ -2,6 +2,7 @@ import { kindOf, namesIn } from '../story/names.ts';
 import { unnamedIn } from '../story/references.ts';
 import type { Sentence, Story } from '../story/story.ts';
 import { mentions } from '../text/patterns.ts';
+import { withoutThe } from '../text/words.ts';
 import { SURE } from './fact-subject.ts';
 
 /** Returns a test of whether a reader who has seen only some text would take the sentence as meant. */
@@ -38,7 +39,7 @@ export function clarityOf(
     ...unnamed.map((noun) =>
       /^(?:sides|countries)$/.test(noun) ? 'india' : noun.replace(/s$/, ''),
     ),
-    ...(needsScheme && scheme ? [scheme.text.replace(/^the /, '').toLowerCase()] : []),
+    ...(needsScheme && scheme ? [withoutThe(scheme.text).toLowerCase()] : []),
   ];
   // Talk of "schemes" in general names none.
   return (seen) =>

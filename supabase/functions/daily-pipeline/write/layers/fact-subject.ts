@@ -6,7 +6,7 @@ import { subjectOf } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { headlineHasVerb } from '../text/grammar.ts';
 import { mentions, pattern } from '../text/patterns.ts';
-import { capitalise, keywords, shareIn } from '../text/words.ts';
+import { capitalise, keywords, shareIn, withoutThe } from '../text/words.ts';
 
 const LONGEST_LABEL_WORDS = 8;
 /** The least chances, by the network, at which a sentence is taken to stand. */
@@ -114,7 +114,7 @@ function labelled(
   { scheme }: Sentence,
   { title, abbreviations }: Story,
 ): string {
-  const name = label.replace(/^the /, '');
+  const name = withoutThe(label);
   if (
     !label ||
     (shareIn(keywords(name), keywords(introduce(fact, abbreviations))) >= 0.75 &&

@@ -9,7 +9,7 @@ import { clausesOf } from '../text/clauses.ts';
 import { headlineHasVerb, PAST_VERB, presentOf } from '../text/grammar.ts';
 import { FULL_DATE } from '../text/house-style.ts';
 import { pattern, rewrite, type Rewrite } from '../text/patterns.ts';
-import { capitalise } from '../text/words.ts';
+import { capitalise, withoutThe } from '../text/words.ts';
 import type { Read } from './read.ts';
 
 const HEADLINE_STYLE: Rewrite[] = [
@@ -87,7 +87,7 @@ function standInsFor(opening: string, story: Story): string[] {
   const subjects = BOAST.test(title) ? subjectsIn(release.title) : [];
   return [
     (!isHistory && headlineFrom(opening, story)) || '',
-    ...namesIn(title, abbreviations).map(({ text }) => text.replace(/^the /, '')),
+    ...namesIn(title, abbreviations).map(({ text }) => withoutThe(text)),
     /^(?!\w+ing |\d)(?:\S+ ){3}/.test(subtitle) ? subtitle : '',
     ...subjects.filter((name) => / |.[A-Z]/.test(name)),
   ].map((standIn) => withFullName(capitalise(standIn), story));

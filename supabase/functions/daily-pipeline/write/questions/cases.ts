@@ -1,7 +1,7 @@
 import type { Story } from '../story/story.ts';
 import { inMidSentence } from '../story/subject.ts';
 import { keywords } from '../text/words.ts';
-import { type Item, itemOf } from './blank.ts';
+import { type Item, itemOf, WRONG_OPTIONS } from './blank.ts';
 import type { Chance } from './chance.ts';
 
 const RECENT_CASES = [
@@ -45,7 +45,7 @@ export function caseQuestion(story: Story, chance: Chance): Item | undefined {
       answer,
       after: '',
       kind: 'case',
-      wrongOptions: chance.shuffled(uncited).slice(0, 3),
+      wrongOptions: chance.shuffled(uncited).slice(0, WRONG_OPTIONS),
     },
     `The Court did so in ${citation}.`,
     chance,

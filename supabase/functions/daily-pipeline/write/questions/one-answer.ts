@@ -40,18 +40,17 @@ const SPAN = pattern()`${YEAR}\S* (?:to|till) .{0,14}${YEAR}|${YEAR}[–-]\d`;
 /** The sum of the other figures, the sum or difference of two of them, or a percentage that links two. */
 function canBeWorkedOut(text: string, { answer }: Gap): boolean {
   const [size] = sizesIn(answer);
-  const parts = sizesIn(text).flatMap(({ value, unit }) => (unit === size?.unit ? value : []));
+  const others = sizesIn(text);
+  const parts = others.flatMap(({ value, unit }) => (unit === size?.unit ? value : []));
   const results = parts.flatMap((a, at) =>
     parts.slice(at + 1).flatMap((b) => [a + b, Math.abs(a - b)]),
   );
-  const sums = sizesIn(text).flatMap(({ value, unit }) => (unit === 'percent' ? [] : value));
+  const sums = others.flatMap(({ value, unit }) => (unit === 'percent' ? [] : value));
   const growths =
     size?.unit === 'percent'
       ? sums.flatMap((a) => sums.flatMap((b) => [(100 * a) / b, 100 * Math.abs(a / b - 1)]))
       : [];
-  const shares = sizesIn(text).flatMap(({ value, unit }) =>
-    unit === 'percent' ? value / 100 : [],
-  );
+  const shares = others.flatMap(({ value, unit }) => (unit === 'percent' ? value / 100 : []));
   const scaled = shares.flatMap((share) =>
     parts.flatMap((part) => [part * share, part / share, part * (1 + share)]),
   );

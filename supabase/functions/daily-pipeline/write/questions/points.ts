@@ -97,12 +97,13 @@ export function pointsIn(
     .flatMap((claim, place) =>
       blanksIn(claim.text).flatMap((blank) => {
         if (!blank) return [];
-        const aspect = aspectOf(blank) ?? 'detail';
+        const found = aspectOf(blank);
+        const aspect = found ?? 'detail';
         return {
           ...blank,
           aspect,
           claim,
-          isTrivial: !aspectOf(blank) || isTrivia(blank, story),
+          isTrivial: !found || isTrivia(blank, found, story),
           worth: worthOf(blank, aspect, claim, story) - 0.1 * place,
         };
       }),

@@ -5,7 +5,7 @@ import type { Story } from '../story/story.ts';
 import { subjectOf } from '../story/subject.ts';
 import { introduce } from '../text/abbreviations.ts';
 import { mentions } from '../text/patterns.ts';
-import { capitalise, keywords } from '../text/words.ts';
+import { capitalise, keywords, withoutThe } from '../text/words.ts';
 import { filled, tells } from './blank.ts';
 import type { Point } from './points.ts';
 import { sizesIn } from './sizes.ts';
@@ -43,7 +43,7 @@ export function captionFor(points: Point[], story: Story): string | undefined {
     subjectOf(story),
   ];
   const caption = captions.find((text) => text && !news.some((point) => tells(text, point)));
-  if (caption) return capitalise(caption.replace(/^the /, ''));
+  if (caption) return capitalise(withoutThe(caption));
   return news.some((point) => unnamedIn(filled(point)).length > 0) ? title : undefined;
 }
 

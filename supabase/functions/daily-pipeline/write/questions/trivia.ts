@@ -1,7 +1,7 @@
 import type { Story } from '../story/story.ts';
 import { wordsLike } from '../text/patterns.ts';
 import { STATES } from '../text/places.ts';
-import { aspectOf } from './aspects.ts';
+import type { Aspect } from './aspects.ts';
 import { filled, type Gap, isQuantity, tells } from './blank.ts';
 import { caseNameOf } from './cases.ts';
 import { sizesIn } from './sizes.ts';
@@ -41,29 +41,26 @@ function isBaseline(gap: Gap, { date }: Story): boolean {
   const [, own] = /^(?: [a-z]+){0,2} (?:in|during) (?:FY ?)?(\d{4})/.exec(gap.after) ?? [];
   const [, opening] =
     /^(?:In|Between|During) [^,]*(\d{4})[^,]*,(?!.*\d{4})/.exec(filled(gap, '_')) ?? [];
-  return (
-    Number(date.slice(-4)) - Number(own ?? opening) > YEARS_TO_GO_STALE &&
-    aspectOf(gap) !== 'outlay'
-  );
+  return Number(date.slice(-4)) - Number(own ?? opening) > YEARS_TO_GO_STALE;
 }
 
 const isOfACourt = (story: Story): boolean =>
   caseNameOf(story) !== undefined || story.title.includes('Supreme Court');
 
-function isMinorFigure(gap: Gap, story: Story): boolean {
+function isMinorFigure(gap: Gap, aspect: Aspect, story: Story): boolean {
   const { answer, kind } = gap;
   const gapped = filled(gap, '_');
   if (MINOR_FIGURES.some((cue) => cue.test(gapped))) return true;
   if (kind === 'date')
     return (
-      (story.date.endsWith(answer) && aspectOf(gap) !== 'deadline') ||
-      (aspectOf(gap) === 'edition' && tells(story.title, gap)) ||
+      (story.date.endsWith(answer) && aspect !== 'deadline') ||
+      (aspect === 'edition' && tells(story.title, gap)) ||
       answer === GUESSABLE_YEAR
     );
   if (kind === 'provision') return !answer.startsWith('Article') && !isOfACourt(story);
-  if (answer === '100%' && aspectOf(gap) === 'target') return true;
-  if (isBaseline(gap, story)) return true;
-  if (aspectOf(gap) !== 'tally') return false;
+  if (answer === '100%' && aspect === 'target') return true;
+  if (aspect !== 'outlay' && isBaseline(gap, story)) return true;
+  if (aspect !== 'tally') return false;
   const others = kind === 'count' ? sizesIn(gapped) : [];
   if (isTooExact(gap) || others.some(({ unit }) => unit === 'money')) return true;
   return !tells(story.title, gap) && (others.length > 1 || namesAState(gapped, story.title));
@@ -72,14 +69,13 @@ function isMinorFigure(gap: Gap, story: Story): boolean {
 export const leansOnOtherText = (text: string): boolean => LEANS.test(text);
 
 /** What an examiner would hardly ask. It only saves a worthwhile topic from being dropped. */
-export function isTrivia(gap: Gap, story: Story): boolean {
+export function isTrivia(gap: Gap, aspect: Aspect, story: Story): boolean {
   const gapped = filled(gap, '_');
-  const isCeremony =
-    !story.citation && !/place|edition/.test(aspectOf(gap) ?? '') && CEREMONY.test(gapped);
+  const isCeremony = !story.citation && !/place|edition/.test(aspect) && CEREMONY.test(gapped);
   if (gap.kind === 'edition' && OF_ANOTHER_MEETING.test(gapped)) return true;
   if (isCeremony) return true;
   const isFigure = isQuantity(gap) || gap.kind === 'date' || gap.kind === 'provision';
   const isLocal =
     !story.citation && namesAState(gapped, `${story.title} ${story.sentences[0]?.text}`);
-  return isFigure && (isLocal || isMinorFigure(gap, story));
+  return isFigure && (isLocal || isMinorFigure(gap, aspect, story));
 }

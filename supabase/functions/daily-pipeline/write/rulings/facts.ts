@@ -2,7 +2,7 @@ import { countWords, REMEMBER_FACTS } from '../../../_shared/study/layers.ts';
 import { legalBasisOf } from '../circulars/force.ts';
 import { FIGURE } from '../circulars/worth.ts';
 import { backgroundFor } from '../glossary/background.ts';
-import type { GlossaryEntry } from '../glossary/entry.ts';
+import { type GlossaryEntry, namesOf } from '../glossary/entry.ts';
 import { FACT_WORDS, type Leeway } from '../layers/remember.ts';
 import { sparesFor, withSpares } from '../leeway.ts';
 import type { Story } from '../story/story.ts';
@@ -43,10 +43,9 @@ function wordingsOf(
 export function isOnTheMatter({ title, shortLabel = '' }: Story, entry?: GlossaryEntry): boolean {
   const matter = keywords(title).difference(keywords(`${shortLabel} Supreme Court`));
   return (
-    !entry?.sector &&
-    [...(entry?.names ?? []), ...(entry?.ambiguousNames ?? [])].some(
-      (name) => shareIn(keywords(name), matter) === 1,
-    )
+    entry !== undefined &&
+    !entry.sector &&
+    namesOf(entry).some((name) => shareIn(keywords(name), matter) === 1)
   );
 }
 
@@ -60,8 +59,9 @@ const hasSubstance = (rules: RulingPoint[]): boolean =>
 /** The law behind a circular teaches least, so it is a fact only where standing facts won't fill the list. */
 function withLegalBasis(facts: string[], story: Story, read: string, leeway: Leeway): string[] {
   const { title, lead: opening = '', label = '', release } = story;
+  if (facts.length >= REMEMBER_FACTS.min || !story.shortLabel || leeway.spares === 0) return facts;
   const basis = legalBasisOf(release.text);
-  if (!basis || !story.shortLabel || leeway.spares === 0) return facts;
+  if (!basis) return facts;
   const [entry] = backgroundFor({ title, opening, told: [read, ...facts].join(' ') }, release);
   const spares = isOnTheMatter(story, entry) ? sparesFor(leeway, entry) : [];
   const fact = `${capitalise(label)}: The rules were issued under ${basis}.`;

@@ -1,7 +1,7 @@
 import type { Abbreviations } from '../text/abbreviations.ts';
 import { FINITE_VERB } from '../text/grammar.ts';
 import { pattern } from '../text/patterns.ts';
-import { capitalise } from '../text/words.ts';
+import { capitalise, withoutThe } from '../text/words.ts';
 import { isSameName, KIND_WORD, kindOf, type Name, namesIn } from './names.ts';
 
 /** What a reader has in mind on reaching a sentence. */
@@ -34,7 +34,7 @@ export const atNewParagraph = (context: Context): Context => ({
   before: [],
 });
 
-const bare = ({ text }: Name): string => text.replace(/^the /, '');
+const bare = ({ text }: Name): string => withoutThe(text);
 
 /** "The scheme" and "is a central scheme" speak of one that is known already. */
 const KNOWN_ONE = pattern(

@@ -1,6 +1,6 @@
 import { abbreviate, type Abbreviations } from '../text/abbreviations.ts';
 import { anyOf, pattern } from '../text/patterns.ts';
-import { isFunctionWord, keywords, shareIn } from '../text/words.ts';
+import { isFunctionWord, keywords, shareIn, withoutThe } from '../text/words.ts';
 
 /** Releases use the words of a group for one another: a Yojana is later "the scheme". */
 const KINDS = [
@@ -91,7 +91,7 @@ export function namesIn(text: string, abbreviations: Abbreviations): Name[] {
         .join(' ');
       const kind = kindOf(word);
       const isAlias = short.some(({ text: known }) => {
-        const letters = known.replace(/^the /, '');
+        const letters = withoutThe(known);
         const spelled = abbreviations.get(letters) ?? letters;
         return name.includes(letters) || spelled.includes(name) || name.includes(spelled);
       });

@@ -1,7 +1,6 @@
 import { spellDay } from '../../check/dates.ts';
 import type { Release } from '../../types.ts';
 import { type Sentence, withAppraisals } from '../appraisal/appraised.ts';
-import type { Network } from '../appraisal/network.ts';
 import { type Abbreviations, abbreviationsIn } from '../text/abbreviations.ts';
 import { mentions } from '../text/patterns.ts';
 import { keywords } from '../text/words.ts';
@@ -46,7 +45,7 @@ function accountOf(release: Release): Account {
     : pressReleaseAccount(release);
 }
 
-export function storyOf(release: Release, network?: Network): Story {
+export function storyOf(release: Release): Story {
   const account = accountOf(release);
   const { paragraphs, jargon = [], ...framing } = account;
   const abbreviations = new Map([
@@ -76,7 +75,7 @@ export function storyOf(release: Release, network?: Network): Story {
     openingWords,
     sentences,
   };
-  return { ...story, sentences: withAppraisals(story, network) };
+  return { ...story, sentences: withAppraisals(story) };
 }
 
 const PLACES_PER_RELEASE = 1000;

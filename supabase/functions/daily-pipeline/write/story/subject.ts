@@ -1,6 +1,6 @@
 import { isEnglishWord } from '../text/dictionary.ts';
 import { mentions } from '../text/patterns.ts';
-import { isFunctionWord, keywords, shareIn } from '../text/words.ts';
+import { isFunctionWord, keywords, shareIn, withoutThe } from '../text/words.ts';
 import { themeOf } from './matter.ts';
 import { namesIn } from './names.ts';
 import type { Story } from './story.ts';
@@ -39,14 +39,14 @@ export function subjectOf(story: Story): string | undefined {
   const { citation, law, matter, title, sentences, abbreviations } = story;
   if (citation || law) return citation ?? law?.short;
   const isInTitle = (name = '') =>
-    mentions(title, name.replace(/^the /, '')) ||
+    mentions(title, withoutThe(name)) ||
     (keywords(name).size > 1 && shareIn(keywords(name), keywords(title)) >= 0.75);
   const named = sentences
     .slice(0, 4)
     .flatMap(({ text }) => namesIn(text, abbreviations))
     .filter(({ text }) => namesAMatter(text))
     .filter(({ text }) => mentions(title, EDITION.exec(text)?.[0] ?? title))
-    .find(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(text.replace(/^the /, ''))));
+    .find(({ text }) => isInTitle(text) || isInTitle(abbreviations.get(withoutThe(text))));
   if (named) return named.text;
 
   const theme = NOT_A_PHRASE.test(title) ? undefined : themeOf(title);

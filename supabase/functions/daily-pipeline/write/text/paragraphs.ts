@@ -24,7 +24,7 @@ const MARKERS = pattern()`^(?:${PARTS_OF_A_REPLY}\s*|[“"‘]?(?:${BULLET}|${IT
 const LIGATURE = /[\ufb00-\ufb06]/g;
 const PAGE_NUMBER = /^Page \d+ of \d+$/;
 const SENTENCE_END = /(?<!\b(?:Rs|Dr|Smt|No|Mr|Prof|viz))[.?!:][”"’]?$/;
-const PDF_LINE = { shortest: 55, longest: 130 };
+export const PDF_LINE = { shortest: 55, longest: 130 };
 
 /** Pages break lines at inline tags, and PDFs at the margin. Neither ends a paragraph. */
 function continues([previous = '', line = '', next = '']: string[], isWrapped: boolean): boolean {

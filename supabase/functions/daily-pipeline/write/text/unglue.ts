@@ -1,3 +1,4 @@
+import { tally } from '../../words.ts';
 import { isEnglishWord, isKnownWord } from './dictionary.ts';
 import { anyOf, pattern, rewrite, type Rewrite } from './patterns.ts';
 import { isFunctionWord } from './words.ts';
@@ -163,9 +164,7 @@ const splitWords = (text: string, usage: Usage): string =>
 export function unglue(text: string): string {
   const joined = withWholeWords(rewrite(text, STRAY_SPACES));
   const spaced = rewrite(joined, LOST_SPACES);
-  const counts = new Map<string, number>();
-  for (const word of spaced.match(/[A-Z]?[a-z]+/g) ?? [])
-    counts.set(word, (counts.get(word) ?? 0) + 1);
+  const counts = tally(spaced.match(/[A-Z]?[a-z]+/g) ?? []);
 
   const surely = splitWords(spaced, { counts, isFaulty: false });
   // A run of three words takes two rounds.

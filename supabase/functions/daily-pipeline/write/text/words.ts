@@ -57,3 +57,5 @@ export function isTitleCased(text: string, leastShare = 0.8): boolean {
 
 export const listOf = (items: string[]): string =>
   items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+
+export const withoutThe = (name: string): string => name.replace(/^the /, '');
